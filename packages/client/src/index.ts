@@ -1,0 +1,4 @@
+export * from './create-id';
+export * from './errors';
+export * from './services';
+export type * from './types';

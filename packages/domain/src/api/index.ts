@@ -1,0 +1,7 @@
+export * from './account';
+export * from './auth';
+export * from './endpoint';
+export * from './feedback';
+export * from './media';
+export * from './problem';
+export * from './sync';
