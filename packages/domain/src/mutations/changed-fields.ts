@@ -12,7 +12,9 @@ export function getChangedFields<E extends WritableEntityName>(
   edited: UpdateFields<E>,
 ): UpdateFields<E> {
   const groups = listFieldGroups(getDescriptor(entity));
-  const isChanged = (field: string) => (edited[field] ?? '') !== (initial[field] ?? '');
+  const initialFields: Fields = initial;
+  const editedFields: Fields = edited;
+  const isChanged = (field: string) => (editedFields[field] ?? '') !== (initialFields[field] ?? '');
   return Object.fromEntries(
     Object.entries(edited).filter(([field]) =>
       (groups.find((group) => group.includes(field)) ?? [field]).some(isChanged),
