@@ -1,0 +1,25 @@
+// Packages that are published as ES modules, JSX or Flow.
+const TRANSFORMED_PACKAGES = [
+  '@?react-native',
+  '@?expo',
+  '@legendapp',
+  '@maplibre',
+  '@noble',
+  'lucide-react-native',
+  'standard-navigation',
+  'uuid',
+];
+
+module.exports = {
+  projects: ['ios', 'android'].map((platform) => ({
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
+    modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
+  })),
+};
