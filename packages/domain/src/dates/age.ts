@@ -1,5 +1,5 @@
 import { toUtcDate } from './calendar';
-import type { PartialDate } from './partial-date';
+import { getYear, type PartialDate } from './partial-date';
 
 export interface Age {
   years: number;
@@ -12,7 +12,7 @@ function getLastDay(date: string, unit: 'day' | 'month' | 'year'): string {
 }
 
 function subtractYears(endDate: string, startDate: string): number {
-  return Number(endDate.slice(0, 4)) - Number(startDate.slice(0, 4));
+  return getYear({ date: endDate }) - getYear({ date: startDate });
 }
 
 function countCompletedYears(startDate: string, endDate: string): number {

@@ -19,9 +19,9 @@ function createCalendarDate(year: number, month = 1, day = 1): string | null {
   return exists ? utcDate.toISOString().slice(0, 10) : null;
 }
 
-/** Returns the date at the precision of its last defined part, or null when it does not exist. */
+/** Returns the date up to its first undefined part, or null when it does not exist. */
 export function createPartialDate(year: number, month?: number, day?: number): PartialDate | null {
-  const date = createCalendarDate(year, month, day);
+  const date = createCalendarDate(year, month, month === undefined ? 1 : day);
   if (date === null) return null;
   if (month === undefined) return { date, datePrecision: 'year' };
   return { date, datePrecision: day === undefined ? 'month' : 'day' };

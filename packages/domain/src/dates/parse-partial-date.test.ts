@@ -1,15 +1,9 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
+import { listCases } from '../../test/list-cases';
 import { calendarDateSchema, parsePartialDate, truncateDate } from '.';
 
 const LOCALES = ['en-US', 'en-GB', 'es-MX', 'es-PR', 'de-DE'];
-
-/** Expands `{key: 'a | b'}` to `[['a', key], ['b', key]]`. */
-function listCases(textsByKey) {
-  return Object.entries(textsByKey).flatMap(([key, texts]) =>
-    texts.split(/\s*\|\s*/).map((text) => [text, key]),
-  );
-}
 
 describe('parsePartialDate', () => {
   test.each(

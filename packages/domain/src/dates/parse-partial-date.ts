@@ -121,3 +121,12 @@ export function parsePartialDate(text: string, locale: string): DateParseResult 
   const result = interpretTokens(tokenizeDate(trimmedText), locale);
   return typeof result === 'string' ? { ok: false, reason: result } : { ok: true, ...result };
 }
+
+/** Returns the date in `text` if it is the same whichever of day and month comes first. */
+export function parseUnambiguousDate(text: string): PartialDate | null {
+  const monthFirst = parsePartialDate(text, 'en-US');
+  const dayFirst = parsePartialDate(text, 'en-GB');
+  return monthFirst.ok && dayFirst.ok && monthFirst.date === dayFirst.date
+    ? { date: dayFirst.date, datePrecision: dayFirst.datePrecision }
+    : null;
+}

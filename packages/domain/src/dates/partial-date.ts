@@ -29,3 +29,7 @@ export function truncateDate(date: string, datePrecision: DatePrecision): string
       return `${date.slice(0, 3)}0-01-01`;
   }
 }
+
+export function getYear({ date }: Pick<PartialDate, 'date'>): number {
+  return Number(date.slice(0, 4));
+}

@@ -1,0 +1,3 @@
+export * from './detect-media-type';
+export * from './file-name-date';
+export * from './read-photo-metadata';
