@@ -6,6 +6,7 @@ export * from './limits';
 export * from './media-types';
 export * from './mutations';
 export * from './permissions';
+export * from './photo-metadata';
 export * from './scalars';
 export * from './text';
 export * from './time';
