@@ -18,7 +18,6 @@ await execa('expo', ['export', '--platform', 'web', '--output-dir', outputDirect
     EXPO_OFFLINE: '1',
     EXPO_NO_TELEMETRY: '1',
     EXPO_UNSTABLE_HEADLESS: '1',
-    EXPO_PUBLIC_FOLDER: path.relative(projectDirectory, path.join(appDirectory, 'public')),
     // The exported web app talks to the origin that serves it.
     EXPO_NO_DOTENV: '1',
     EXPO_PUBLIC_SERVER_URL: undefined,
