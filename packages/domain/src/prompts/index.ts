@@ -1,0 +1,3 @@
+export * from './catalogue';
+export { getPromptText, PROMPT_THEMES } from './prompt';
+export type { Prompt, PromptTheme } from './prompt';
