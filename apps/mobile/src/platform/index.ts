@@ -1,1 +1,2 @@
+export { createPlatformServices } from './create-platform-services';
 export type * from './types';

@@ -1,5 +1,5 @@
 import type { ClientServices, FileSource, LocalFile, ReadonlyStore } from '@storytelling/client';
-import type { DatePrecision } from '@storytelling/domain';
+import type { PhotoMetadata } from '@storytelling/domain';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 
@@ -80,6 +80,8 @@ export interface PickedFile {
   name: string;
   size: number;
   source: FileSource;
+  /** A photo taken in the app is often of an old print, so `preparePhoto` gives it no date. */
+  isCameraCapture?: boolean;
   /** Reads the bytes from `start` (default 0) up to `end` (default `size`), exclusive. */
   readBytes: (start?: number, end?: number) => Promise<Uint8Array<ArrayBuffer>>;
 }
@@ -93,13 +95,7 @@ export interface PreparedPhoto {
   height: number | null;
   /** Of the picked file, for finding duplicates. */
   sourceSha256: string;
-  metadata: {
-    date: string | null;
-    datePrecision: DatePrecision | null;
-    caption: string | null;
-    latitude: number | null;
-    longitude: number | null;
-  };
+  metadata: PhotoMetadata;
 }
 
 export type PhotoFailureReason = 'empty' | 'corrupt' | 'unsupported' | 'tooLarge';
@@ -209,6 +205,16 @@ export interface LifecycleService {
   subscribeToEvents: (listener: (event: LifecycleEvent) => void) => Unsubscribe;
 }
 
+/** This running copy of the app. A phone has one; a browser has one in each tab. */
+export interface AppInstance {
+  /** `superseded` while another tab holds the database. `openDatabase` waits meanwhile. */
+  state: ReadonlyStore<'active' | 'superseded'>;
+  /** True once a newer web app is downloaded. It runs from the next page load on. */
+  isUpdateAvailable: ReadonlyStore<boolean>;
+  /** Reloads the page, which takes over from any other tab and applies a downloaded update. */
+  activate: () => void;
+}
+
 export interface PlatformServices extends ClientServices {
   recorder: Recorder;
   player: Player;
@@ -221,4 +227,5 @@ export interface PlatformServices extends ClientServices {
   clipboard: ClipboardService;
   speech: SpeechService;
   lifecycle: LifecycleService;
+  instance: AppInstance;
 }

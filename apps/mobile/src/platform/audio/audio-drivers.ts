@@ -1,0 +1,39 @@
+import type { PlayerState, RecordingStopReason } from '../types';
+
+export const RECORDING_BITS_PER_SECOND = 96_000;
+export const STATUS_INTERVAL_MS = 100;
+
+export interface CaptureSession {
+  /** `levelDb` is relative to full scale. */
+  getStatus: () => { isCapturing: boolean; durationSec: number; levelDb: number };
+  pause: () => void;
+  resume: () => void;
+  /** Releases the microphone. Rejects if a part of the audio could not be stored. */
+  stop: () => Promise<void>;
+}
+
+/** The platform's part of the recorder. */
+export interface AudioCapture {
+  mime: string;
+  /** `onEnd` reports that the session cannot go on. The caller still calls `stop`. */
+  startCapture: (
+    path: string,
+    onEnd: (reason: RecordingStopReason) => void,
+  ) => Promise<CaptureSession>;
+  /** Returns the seconds of audio stored at `path`, which is 0 for a missing file. */
+  measureDuration: (path: string) => Promise<number>;
+}
+
+export interface Playback {
+  play: () => void;
+  pause: () => void;
+  /** Can be called before the file has loaded. */
+  seekTo: (positionSec: number) => void;
+  release: () => void;
+}
+
+/** The platform's part of the player. `onUpdate` is not called after `release`. */
+export type OpenPlayback = (
+  uri: string,
+  onUpdate: (update: Partial<Omit<PlayerState, 'trackId'>>) => void,
+) => Playback;

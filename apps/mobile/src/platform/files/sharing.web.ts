@@ -1,0 +1,51 @@
+import { clipboard } from '../device/clipboard';
+import { readBlob } from '../storage/browser-files';
+import type { SharedFile, SharingService } from '../types';
+import { sanitizeFileName } from './file-names';
+
+// No event tells when the browser has finished reading a download's URL.
+const DOWNLOAD_URL_TTL_MS = 60_000;
+
+async function openShareSheet(data: ShareData): Promise<'shared' | 'cancelled' | 'unavailable'> {
+  if (!('canShare' in navigator) || !navigator.canShare(data)) return 'unavailable';
+  try {
+    await navigator.share(data);
+    return 'shared';
+  } catch (error) {
+    return error instanceof Error && error.name === 'AbortError' ? 'cancelled' : 'unavailable';
+  }
+}
+
+function startDownload(href: string, fileName: string): void {
+  Object.assign(document.createElement('a'), { href, download: fileName }).click();
+}
+
+function downloadFile(file: File): void {
+  const url = URL.createObjectURL(file);
+  startDownload(url, file.name);
+  setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_URL_TTL_MS);
+}
+
+async function readSharedFile({ path, mime, fileName }: SharedFile): Promise<File> {
+  const blob = await readBlob(path);
+  if (!blob) throw new Error(`No file at path ${path}`);
+  return new File([blob], sanitizeFileName(fileName), { type: mime });
+}
+
+export const sharing: SharingService = {
+  async shareText(text) {
+    const outcome = await openShareSheet({ text });
+    if (outcome !== 'unavailable') return outcome;
+    await clipboard.copyText(text);
+    return 'copied';
+  },
+  async shareFile(sharedFile) {
+    const file = await readSharedFile(sharedFile);
+    if ((await openShareSheet({ files: [file] })) === 'unavailable') downloadFile(file);
+  },
+  saveFile: async (sharedFile) => downloadFile(await readSharedFile(sharedFile)),
+  downloadUrl(url, { fileName }) {
+    startDownload(url, sanitizeFileName(fileName));
+    return Promise.resolve();
+  },
+};

@@ -1,0 +1,36 @@
+import {
+  launchCamera,
+  launchImageLibrary,
+  type ImagePickerResponse,
+  type OptionsCommon,
+} from 'react-native-image-picker';
+import { createUriFile } from '../files/uri-file';
+import type { PickedFile } from '../types';
+
+// Any resizing or re-encoding by the picker drops the photo's date and coordinates.
+const ORIGINAL_FILE_OPTIONS: OptionsCommon = {
+  mediaType: 'photo',
+  quality: 1,
+  maxWidth: 0,
+  maxHeight: 0,
+  assetRepresentationMode: 'current',
+  includeExtra: false,
+};
+
+function readResponse({ assets = [], errorCode, errorMessage }: ImagePickerResponse) {
+  if (errorCode) throw new Error(`The image picker failed with ${errorCode}: ${errorMessage}`);
+  return assets.flatMap(({ uri, fileName }) => (uri ? [createUriFile(uri, fileName)] : []));
+}
+
+export async function openPhotoLibrary(selectionLimit: number): Promise<PickedFile[]> {
+  return readResponse(
+    await launchImageLibrary({
+      ...ORIGINAL_FILE_OPTIONS,
+      selectionLimit: Number.isFinite(selectionLimit) ? selectionLimit : 0,
+    }),
+  );
+}
+
+export async function openSystemCamera(): Promise<PickedFile[]> {
+  return readResponse(await launchCamera({ ...ORIGINAL_FILE_OPTIONS, saveToPhotos: false }));
+}

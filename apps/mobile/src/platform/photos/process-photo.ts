@@ -1,0 +1,62 @@
+import type { FileSource } from '@storytelling/client';
+import {
+  detectMediaType,
+  getMediaKind,
+  MAX_IMAGE_BYTES,
+  MAX_IMAGE_PIXELS,
+  readPhotoMetadata,
+} from '@storytelling/domain';
+import { imageDimensionsFromData } from 'image-dimensions';
+import { hashBytes } from '../storage/hash-bytes';
+import type { PickedFile, PreparePhotoResult } from '../types';
+import { isImageComplete } from './image-completeness';
+
+export const JPEG_QUALITY = 0.8;
+
+const SIGNATURE_BYTES = 4_096;
+// Every device decodes these formats up to this size, so a failure means a damaged file.
+const UNIVERSAL_MIMES = new Set(['image/jpeg', 'image/png', 'image/gif', 'image/webp']);
+const UNIVERSAL_MAX_PIXELS = 50_000_000;
+
+/** Produces the upright, bounded JPEG. `skipped` leaves a valid file for the server to convert. */
+export type ConvertToJpeg = (
+  bytes: Uint8Array<ArrayBuffer>,
+  mime: string,
+) => Promise<{ source: FileSource; width: number; height: number } | 'undecodable' | 'skipped'>;
+
+/** Resolves to null if the file was moved or its drive removed after it was picked. */
+function tryReadBytes(file: PickedFile, end?: number) {
+  return file.readBytes(0, end).catch(() => null);
+}
+
+export async function processPhoto(
+  file: PickedFile,
+  convertToJpeg: ConvertToJpeg,
+): Promise<PreparePhotoResult> {
+  if (file.size === 0) return { ok: false, reason: 'empty' };
+  const signature = await tryReadBytes(file, SIGNATURE_BYTES);
+  if (!signature) return { ok: false, reason: 'corrupt' };
+  const mime = detectMediaType(signature);
+  if (mime === null || getMediaKind(mime) !== 'image') return { ok: false, reason: 'unsupported' };
+  if (file.size > MAX_IMAGE_BYTES) return { ok: false, reason: 'tooLarge' };
+
+  const bytes = await tryReadBytes(file);
+  if (!bytes || !isImageComplete(bytes, mime)) return { ok: false, reason: 'corrupt' };
+  const dimensions = imageDimensionsFromData(bytes);
+  const pixelCount = dimensions ? dimensions.width * dimensions.height : 0;
+  if (pixelCount > MAX_IMAGE_PIXELS) return { ok: false, reason: 'tooLarge' };
+
+  const [jpeg, sourceSha256] = await Promise.all([convertToJpeg(bytes, mime), hashBytes(bytes)]);
+  if (jpeg === 'undecodable' && UNIVERSAL_MIMES.has(mime) && pixelCount <= UNIVERSAL_MAX_PIXELS) {
+    return { ok: false, reason: 'corrupt' };
+  }
+  const image =
+    typeof jpeg === 'string'
+      ? { source: file.source, mime, width: null, height: null }
+      : { ...jpeg, mime: 'image/jpeg' };
+  const metadata = {
+    ...readPhotoMetadata(bytes, file.name),
+    ...(file.isCameraCapture && { date: null, datePrecision: null }),
+  };
+  return { ok: true, photo: { ...image, sourceSha256, metadata } };
+}

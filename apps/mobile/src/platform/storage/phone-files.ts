@@ -1,0 +1,53 @@
+import { createId } from '@storytelling/client';
+import { Directory, File, Paths } from 'expo-file-system';
+
+// Locations are resolved on each use and never stored: the iOS container moves on update.
+const STORE_DIRECTORY = 'files';
+const TEMPORARY_DIRECTORY = 'temporary';
+
+export function getStoredFile(path: string): File {
+  return new File(Paths.document, STORE_DIRECTORY, path);
+}
+
+export function getStoredDirectory(path: string): Directory {
+  return new Directory(Paths.document, STORE_DIRECTORY, path);
+}
+
+export function createParentDirectory(file: File): void {
+  file.parentDirectory.create({ intermediates: true, idempotent: true });
+}
+
+export function deleteIfExists(entry: File | Directory): void {
+  if (entry.exists) entry.delete();
+}
+
+/** Renames `file`, so that `path` never holds a partly written file. */
+export function moveIntoStore(file: File, path: string): void {
+  const destination = getStoredFile(path);
+  createParentDirectory(destination);
+  // `moveSync` changes the `uri` of its receiver, which the caller may go on to delete.
+  new File(file.uri).moveSync(destination, { overwrite: true });
+}
+
+/** Returns an unused location, in a directory of its own that the next launch deletes. */
+export function createTemporaryFile(fileName: string): File {
+  const file = new File(Paths.cache, TEMPORARY_DIRECTORY, createId(), fileName);
+  createParentDirectory(file);
+  return file;
+}
+
+export async function withTemporaryFile<T>(
+  fileName: string,
+  callback: (file: File) => Promise<T>,
+): Promise<T> {
+  const file = createTemporaryFile(fileName);
+  try {
+    return await callback(file);
+  } finally {
+    deleteIfExists(file.parentDirectory);
+  }
+}
+
+export function deleteTemporaryFiles(): void {
+  deleteIfExists(new Directory(Paths.cache, TEMPORARY_DIRECTORY));
+}
