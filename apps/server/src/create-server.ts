@@ -1,0 +1,73 @@
+import { randomUUID } from 'node:crypto';
+import compress from '@fastify/compress';
+import swagger from '@fastify/swagger';
+import websocket from '@fastify/websocket';
+import { API_PREFIX, MAX_REQUEST_BYTES } from '@storytelling/domain';
+import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+import { features } from './features';
+import { registerAccessControl } from './features/auth';
+import { ProblemError, sendProblem } from './http';
+import type { ServerServices } from './services';
+
+const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
+
+async function registerApi(api: FastifyInstance, services: ServerServices): Promise<void> {
+  await api.register(compress, {
+    encodings: ['gzip'],
+    zlibOptions: { level: 1 },
+    globalDecompression: false,
+  });
+  api.removeContentTypeParser('text/plain');
+  api.addHook('onRequest', (_request, reply, done) => {
+    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    done();
+  });
+  registerAccessControl(api, services);
+  api.setNotFoundHandler(() => {
+    throw new ProblemError('not_found', 'No route matches the method and path');
+  });
+  api.get(
+    '/openapi.json',
+    { config: { access: 'public' }, schema: { summary: 'Get this document' } },
+    () => api.swagger(),
+  );
+  for (const { registerRoutes } of features) {
+    // A scope per feature keeps its hooks and body parsers from the others.
+    await api.register(async (scope) => registerRoutes?.(scope, services));
+  }
+}
+
+/** Plugins load on `listen` or `ready`, so the caller can still add hooks to the result. */
+export function createServer(services: ServerServices): FastifyInstance {
+  const loggerInstance: FastifyBaseLogger = services.logger;
+  const app = fastify({
+    loggerInstance,
+    // The default request log holds the URL, and with it signatures and invite codes.
+    logController: new LogController({ disableRequestLogging: true }),
+    genReqId: () => randomUUID(),
+    bodyLimit: MAX_REQUEST_BYTES,
+    frameworkErrors: sendProblem,
+  });
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler(sendProblem);
+  app.register(websocket, { options: { maxPayload: MAX_WEBSOCKET_MESSAGE_BYTES } });
+  app.register(swagger, {
+    transform: jsonSchemaTransform,
+    openapi: {
+      openapi: '3.1.0',
+      info: { title: 'Family Storytelling', version: '1' },
+      components: { securitySchemes: { sessionToken: { type: 'http', scheme: 'bearer' } } },
+    },
+  });
+  app.register((api) => registerApi(api, services), { prefix: API_PREFIX });
+  for (const { registerPages } of features) {
+    app.register(async (scope) => registerPages?.(scope, services));
+  }
+  return app;
+}

@@ -1,0 +1,132 @@
+import { createHash } from 'node:crypto';
+import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
+import pg from 'pg';
+import type { DB } from './schema.generated';
+
+const { builtins } = pg.types;
+const CONNECTION_TIMEOUT_MS = 10_000;
+
+/** A prepared statement whose rows have type `R`. Hot paths use these to skip query planning. */
+export interface Statement<R> {
+  name: string;
+  text: string;
+  rowType?: R;
+}
+
+export function defineStatement<R = never>(text: string): Statement<R> {
+  return { name: createHash('sha256').update(text).digest('base64url'), text };
+}
+
+export interface Connection {
+  /** Tables and columns are in camelCase. */
+  db: Kysely<DB>;
+  execute: <R>(statement: Statement<R>, values: unknown[]) => Promise<R[]>;
+  /** For a statement that always returns a row. */
+  executeOne: <R>(statement: Statement<R>, values: unknown[]) => Promise<R>;
+}
+
+type TransactionBody<T> = (transaction: Connection) => Promise<T>;
+
+/** Its own `db` and `execute` run as the database owner, outside any transaction. */
+export interface Database extends Connection {
+  pool: pg.Pool;
+  /** Runs a transaction as the unprivileged role, under the row-level security of `userId`. */
+  runAsUser: <T>(userId: string, body: TransactionBody<T>) => Promise<T>;
+  /** As `runAsUser`, read-only on one snapshot. */
+  readAsUser: <T>(userId: string, body: TransactionBody<T>) => Promise<T>;
+  /** Runs a transaction as the database owner: for sign-in, jobs and admin commands. */
+  runAsSystem: <T>(body: TransactionBody<T>) => Promise<T>;
+  close: () => Promise<void>;
+}
+
+function createTypeParsers() {
+  const types = new pg.TypeOverrides();
+  const parseTimestamp = pg.types.getTypeParser(builtins.TIMESTAMPTZ) as (text: string) => Date;
+  types.setTypeParser(builtins.DATE, String);
+  types.setTypeParser(builtins.INT8, Number);
+  types.setTypeParser(builtins.TIMESTAMPTZ, (text) => parseTimestamp(text).toISOString());
+  return types;
+}
+
+function createConnection(queryable: pg.Pool | pg.PoolClient, pool: PostgresPool): Connection {
+  const execute = async <R>({ name, text }: Statement<R>, values: unknown[]) =>
+    (await queryable.query({ name, text, values })).rows as R[];
+  return {
+    db: new Kysely<DB>({
+      dialect: new PostgresDialect({ pool }),
+      plugins: [new CamelCasePlugin({ maintainNestedObjectKeys: true })],
+    }),
+    execute,
+    async executeOne(statement, values) {
+      const [row] = await execute(statement, values);
+      if (row === undefined) throw new Error(`Statement returned no row: ${statement.text}`);
+      return row;
+    },
+  };
+}
+
+export function createDatabase(options: {
+  url: string;
+  poolSize: number;
+  onError: (error: Error) => void;
+}): Database {
+  const pool = new pg.Pool({
+    connectionString: options.url,
+    max: options.poolSize,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    options: '-c jit=off -c TimeZone=UTC -c DateStyle=ISO',
+    types: createTypeParsers(),
+  });
+  // A connection that breaks emits an error, which would end the process without a listener.
+  pool.on('error', options.onError);
+  pool.on('connect', (client) => client.on('error', options.onError));
+  const transactionsByClient = new WeakMap<pg.PoolClient, Connection>();
+
+  function getTransaction(client: pg.PoolClient): Connection {
+    const transaction =
+      transactionsByClient.get(client) ??
+      createConnection(client, {
+        connect: () =>
+          Promise.resolve({ query: client.query.bind(client), release: () => undefined }),
+        end: () => Promise.resolve(),
+      });
+    transactionsByClient.set(client, transaction);
+    return transaction;
+  }
+
+  async function runTransaction<T>(beginSql: string, body: TransactionBody<T>): Promise<T> {
+    const client = await pool.connect();
+    let isBroken = false;
+    try {
+      await client.query(beginSql);
+      const result = await body(getTransaction(client));
+      // COMMIT of an aborted transaction rolls back without an error.
+      const { command } = await client.query('COMMIT');
+      if (command !== 'COMMIT')
+        throw new Error(`Transaction ended with ${command} instead of COMMIT`);
+      return result;
+    } catch (error) {
+      await client.query('ROLLBACK').catch(() => (isBroken = true));
+      throw error;
+    } finally {
+      client.release(isBroken);
+    }
+  }
+
+  const getIdentitySql = (userId: string) =>
+    `SET LOCAL ROLE storytelling_app; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)}`;
+
+  return {
+    ...createConnection(pool, pool),
+    pool,
+    runAsUser: (userId, body) => runTransaction(`BEGIN; ${getIdentitySql(userId)}`, body),
+    readAsUser: (userId, body) =>
+      runTransaction(
+        `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${getIdentitySql(userId)}`,
+        body,
+      ),
+    runAsSystem: (body) => runTransaction('BEGIN', body),
+    close: () => pool.end(),
+  };
+}

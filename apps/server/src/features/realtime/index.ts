@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { registerRealtimeRoutes } from './routes';
+
+export const realtimeFeature: Feature = { registerRoutes: registerRealtimeRoutes };

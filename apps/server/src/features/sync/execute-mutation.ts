@@ -1,0 +1,165 @@
+import {
+  applyMutation,
+  canMutateRow,
+  getDescriptor,
+  listReferences,
+  requiresWriteAccess,
+  type Actor,
+  type AnyRow,
+  type MediaFile,
+  type Mutation,
+  type MutationContext,
+  type MutationResult,
+  type ProblemCode,
+} from '@storytelling/domain';
+import type { Connection } from '../../database';
+import { findMediaFileViolation } from './media-file-rules';
+import type { StoryRows } from './story-rows';
+
+export interface BatchState extends MutationContext, Actor {
+  transaction: Connection;
+  rows: StoryRows;
+  hasWriteAccess: boolean;
+  storedBytes: number;
+}
+
+export interface Rejection {
+  status: Exclude<MutationResult['status'], 200>;
+  code: ProblemCode;
+  detail: string;
+}
+
+export const FORBIDDEN: Rejection = {
+  status: 403,
+  code: 'forbidden',
+  detail: 'The role of the caller does not allow this mutation',
+};
+const ENTITLEMENT_REQUIRED: Rejection = {
+  status: 402,
+  code: 'entitlement_required',
+  detail: 'The trial has ended and no entitlement is active',
+};
+const ITEM_REMOVED: Rejection = {
+  status: 410,
+  code: 'item_removed',
+  detail: 'The row or its parent was deleted',
+};
+
+export function rejectAsInvalid(detail: string): Rejection {
+  return { status: 422, code: 'invalid', detail };
+}
+
+export function listRequiredRows({ entity, entityId, fields }: Mutation) {
+  return [{ entity, id: entityId }, ...listReferences(entity, fields)];
+}
+
+async function writeFields(
+  batch: BatchState,
+  current: AnyRow | null,
+  mutation: Mutation,
+): Promise<Rejection | null> {
+  const { rows, storyId, timestamp } = batch;
+  const { entity, entityId } = mutation;
+  // A memory is kept even if its album or place was purged while the device was offline.
+  const fields = { ...mutation.fields };
+  for (const reference of listReferences(entity, fields)) {
+    if (rows.getRow(reference).state === 'purged') fields[reference.field] = null;
+  }
+  const updatedAt = mutation.updatedAt < timestamp ? mutation.updatedAt : timestamp;
+  const { row, supersededTexts } = applyMutation(
+    current,
+    { ...mutation, fields, updatedAt },
+    batch,
+  );
+  if (!row) return ITEM_REMOVED;
+  const violation = getDescriptor(entity).findViolation?.(row);
+  if (violation) return rejectAsInvalid(violation);
+
+  if (current) {
+    await rows.updateRow(entity, row);
+    const revisions = supersededTexts.map((superseded) => ({
+      ...superseded,
+      storyId,
+      entity,
+      entityId,
+      createdAt: timestamp,
+    }));
+    if (revisions.length > 0)
+      await batch.transaction.db.insertInto('revision').values(revisions).execute();
+    return null;
+  }
+  if (entity === 'mediaFile') {
+    const file = row as MediaFile;
+    const fileViolation = await findMediaFileViolation(rows, file, batch.storedBytes);
+    if (fileViolation) return { status: 422, ...fileViolation };
+    batch.storedBytes += file.bytes;
+  }
+  rows.insertRow(entity, row);
+  return null;
+}
+
+/** Authorizes, validates and writes one mutation. A rejected mutation writes nothing. */
+export async function executeMutation(
+  batch: BatchState,
+  mutation: Mutation,
+): Promise<Rejection | null> {
+  const { rows } = batch;
+  const { entity, entityId, operation } = mutation;
+  const key = { entity, id: entityId };
+  if (requiresWriteAccess(operation) && !batch.hasWriteAccess) return ENTITLEMENT_REQUIRED;
+  if (entity === 'story' && entityId !== batch.storyId)
+    return rejectAsInvalid('entityId of a story must equal storyId');
+
+  await rows.loadRows(listRequiredRows(mutation));
+  const target = rows.getRow(key);
+  if (target.state === 'purged')
+    return operation === 'delete' || operation === 'purge' ? null : ITEM_REMOVED;
+  if (target.state === 'absent' && operation !== 'create')
+    return rejectAsInvalid(`${entity} ${entityId} does not exist in this story`);
+
+  const row = target.row ?? { ...mutation.fields, authorId: batch.userId };
+  const parents = listReferences(entity, row).filter(({ isParent }) => isParent);
+  await rows.loadRows(parents);
+  const unknownReference = listReferences(entity, mutation.fields).find(
+    (reference) => rows.getRow(reference).state === 'absent',
+  );
+  if (unknownReference)
+    return rejectAsInvalid(
+      `${unknownReference.field} ${unknownReference.id} does not exist in this story`,
+    );
+  const parentStates = parents.map((parent) => rows.getRow(parent).state);
+  if (parentStates.includes('purged')) return ITEM_REMOVED;
+  if (
+    !canMutateRow(
+      batch,
+      mutation,
+      row,
+      (parentEntity, id) => rows.getRow({ entity: parentEntity, id }).row ?? undefined,
+    )
+  )
+    return FORBIDDEN;
+
+  const isDeleted = target.state === 'deleted';
+  const hasDeletedParent = parentStates.includes('deleted');
+  switch (operation) {
+    case 'create':
+    case 'update':
+      if (isDeleted || hasDeletedParent) return ITEM_REMOVED;
+      if (operation === 'create' && target.row)
+        return rejectAsInvalid(`${entity} ${entityId} already exists`);
+      return writeFields(batch, target.row, mutation);
+    case 'delete':
+      if (!isDeleted) await rows.setDeletedAt(key, batch.timestamp);
+      return null;
+    case 'restore':
+      if (hasDeletedParent) return ITEM_REMOVED;
+      if (isDeleted) await rows.setDeletedAt(key, null);
+      return null;
+    case 'purge':
+      // A relative may have restored the row since the caller chose to purge it.
+      if (!isDeleted)
+        return rejectAsInvalid(`${entity} ${entityId} must be deleted before it is purged`);
+      await rows.purgeRow(key);
+      return null;
+  }
+}

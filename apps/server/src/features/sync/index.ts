@@ -1,0 +1,40 @@
+import {
+  hasWriteAccess,
+  MAX_MUTATION_REQUEST_BYTES,
+  syncApi,
+  toTimestamp,
+} from '@storytelling/domain';
+import type { Feature } from '../../feature';
+import { registerEndpoint } from '../../http';
+import { executeBatch } from './execute-batch';
+import { readChanges } from './read-changes';
+
+export { getRowJsonSql, toSnakeCase } from './entity-sql';
+export { executeBatch };
+
+export const syncFeature: Feature = {
+  registerRoutes(api, { clock, database }) {
+    registerEndpoint(
+      api,
+      syncApi.pushMutations,
+      ({ session: { user }, params: { storyId }, body: { mutations } }) =>
+        database.runAsUser(user.id, (transaction) =>
+          executeBatch(transaction, {
+            storyId,
+            mutations,
+            userId: user.id,
+            hasWriteAccess: hasWriteAccess(user, clock.now()),
+            timestamp: toTimestamp(clock.now()),
+          }),
+        ),
+      { bodyLimit: MAX_MUTATION_REQUEST_BYTES },
+    );
+
+    registerEndpoint(
+      api,
+      syncApi.pullChanges,
+      ({ session, params: { storyId }, query: { cursor } }) =>
+        readChanges(database, { userId: session.user.id, storyId, cursor }),
+    );
+  },
+};

@@ -1,0 +1,49 @@
+import helmet from '@fastify/helmet';
+import staticFiles from '@fastify/static';
+import type { Feature } from '../../feature';
+import { ProblemError } from '../../http';
+
+const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
+
+export const webAppFeature: Feature = {
+  async registerPages(app, { config }) {
+    await app.register(helmet, {
+      contentSecurityPolicy: {
+        useDefaults: false,
+        directives: {
+          defaultSrc: ["'self'"],
+          scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+          // react-native-web creates its style sheet at run time.
+          styleSrc: ["'self'", "'unsafe-inline'"],
+          imgSrc: ["'self'", 'blob:', 'data:'],
+          mediaSrc: ["'self'", 'blob:'],
+          connectSrc: ["'self'", 'blob:'],
+          objectSrc: ["'none'"],
+          baseUri: ["'none'"],
+          formAction: ["'self'"],
+          frameAncestors: ["'none'"],
+        },
+      },
+    });
+    await app.register(staticFiles, {
+      root: config.WEB_DIRECTORY,
+      preCompressed: true,
+      cacheControl: false,
+      // Without a wildcard route, an unknown API path reaches the API's own 404 handler.
+      wildcard: false,
+      setHeaders(reply, filePath) {
+        reply.header(
+          'cache-control',
+          CONTENT_HASH_PATTERN.test(filePath) ? 'public, max-age=31536000, immutable' : 'no-cache',
+        );
+      },
+    });
+    // The app routes on the client, so every page path serves the same document.
+    app.setNotFoundHandler((request, reply) => {
+      const isPagePath =
+        ['GET', 'HEAD'].includes(request.method) && !/^[^?]*\.\w+(\?|$)/.test(request.url);
+      if (!isPagePath) throw new ProblemError('not_found', 'No file matches the path');
+      return reply.sendFile('index.html');
+    });
+  },
+};

@@ -1,0 +1,3 @@
+export * from './problem';
+export * from './rate-limit';
+export * from './register-endpoint';

@@ -1,0 +1,33 @@
+import { systemClock, type Clock } from '@storytelling/domain';
+import { pino, type Logger } from 'pino';
+import { createMailer, type Mailer } from './adapters/mailer';
+import type { Config } from './config';
+import { createDatabase, type Database } from './database';
+
+export interface ServerServices {
+  config: Config;
+  clock: Clock;
+  logger: Logger;
+  database: Database;
+  mailer: Mailer;
+}
+
+/** Creates the real services. Tests and the development entry point pass `overrides`. */
+export function createServices(
+  config: Config,
+  overrides: Partial<ServerServices> = {},
+): ServerServices {
+  const logger = overrides.logger ?? pino({ level: config.LOG_LEVEL });
+  return {
+    config,
+    clock: systemClock,
+    logger,
+    database: createDatabase({
+      url: config.DATABASE_URL,
+      poolSize: config.DATABASE_POOL_SIZE,
+      onError: (error) => logger.warn({ err: error }, 'Database connection failed'),
+    }),
+    mailer: createMailer(config),
+    ...overrides,
+  };
+}

@@ -1,0 +1,44 @@
+import type { FastifyInstance } from 'fastify';
+import { OperatorError } from './config';
+import { createServer } from './create-server';
+import { migrateDatabase } from './database';
+import { features } from './features';
+import { startWorker } from './jobs';
+import type { ServerServices } from './services';
+
+/** Migrates the database, then starts the API, the worker or both, as PROCESS_ROLE says. */
+export async function startServer(
+  services: ServerServices,
+  configureApp?: (app: FastifyInstance) => void,
+) {
+  const { HOST, PORT, PROCESS_ROLE } = services.config;
+  await services.database.pool.query('SELECT').catch((error: NodeJS.ErrnoException) => {
+    throw new OperatorError(
+      `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
+    );
+  });
+  await migrateDatabase(services.database);
+
+  const app = PROCESS_ROLE === 'worker' ? null : createServer(services);
+  if (app) configureApp?.(app);
+  await app?.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new OperatorError(`PORT ${PORT} is already in use on ${HOST}.`)
+      : error;
+  });
+  const worker =
+    PROCESS_ROLE === 'api'
+      ? null
+      : await startWorker(
+          services,
+          features.flatMap(({ jobs }) => jobs ?? []),
+        );
+
+  return {
+    app,
+    stop: async () => {
+      await Promise.all([app?.close(), worker?.stop()]);
+      await services.database.close();
+    },
+  };
+}

@@ -1,0 +1,3 @@
+export * from './test-environment';
+export * from './test-server';
+export * from './test-user';
