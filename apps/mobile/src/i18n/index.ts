@@ -1,0 +1,5 @@
+export { defineMessages, type Translate } from './define-messages';
+export { LocaleProvider, useLocale, useMessages } from './locale';
+export { sharedMessages } from './shared-messages';
+export { errorMessages, useDescribeError } from './use-describe-error';
+export { formatDuration, useFormat } from './use-format';

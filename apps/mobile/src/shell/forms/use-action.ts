@@ -1,0 +1,46 @@
+import { ApiError, NetworkError, StorageFullError } from '@storytelling/client';
+import { useRef, useState } from 'react';
+import { useDescribeError } from '../../i18n';
+import { useToast } from '../../ui';
+import { useServices } from '../services';
+
+const EXPECTED_ERROR_CLASSES = [ApiError, NetworkError, StorageFullError];
+
+/**
+ * Runs an asynchronous handler, such as Save, at most once at a time. A failure becomes
+ * `errorMessage`, and with `hasErrorToast` also a toast.
+ */
+export function useAction<Parameters extends unknown[]>(
+  action: (...parameters: Parameters) => Promise<unknown>,
+  { hasErrorToast = false } = {},
+) {
+  const { reportError } = useServices();
+  const describeError = useDescribeError();
+  const showToast = useToast();
+  const isRunningRef = useRef(false);
+  const [state, setState] = useState<{ isSubmitted: boolean; isPending: boolean; error: unknown }>({
+    isSubmitted: false,
+    isPending: false,
+    error: null,
+  });
+
+  const finishAction = (error: unknown) => {
+    isRunningRef.current = false;
+    setState({ isSubmitted: true, isPending: false, error });
+  };
+  const run = (...parameters: Parameters) => {
+    if (isRunningRef.current) return;
+    isRunningRef.current = true;
+    setState({ isSubmitted: true, isPending: true, error: null });
+    action(...parameters).then(
+      () => finishAction(null),
+      (error: unknown) => {
+        finishAction(error);
+        if (!EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass))
+          reportError(error);
+        if (hasErrorToast) showToast({ message: describeError(error) });
+      },
+    );
+  };
+  return { ...state, run, errorMessage: state.error === null ? null : describeError(state.error) };
+}

@@ -1,0 +1,26 @@
+export { useAccount, useSyncStatus, useUser } from './account/account-context';
+export * from './account/use-endpoint';
+export * from './account/use-require-write-access';
+export * from './forms/use-action';
+export * from './forms/use-draft';
+export * from './forms/use-leave-guard';
+export * from './media/local-image';
+export * from './media/media-image';
+export { useMediaUnavailableReason } from './media/media-notice';
+export * from './media/use-media-uri';
+export * from './navigation/not-found-screen';
+export * from './navigation/root-layout';
+export * from './navigation/routes';
+export * from './preferences';
+export { useClient, useServices, useSession, type AppServices } from './services';
+export {
+  useCommit,
+  useIsNew,
+  useIsStoryComplete,
+  useStory,
+  useStoryId,
+} from './story/story-context';
+export * from './story/story-layout';
+export * from './story/use-member-name';
+export * from './sync/sync-badge';
+export * from './sync/use-synchronize';

@@ -1,0 +1,36 @@
+import { defineMessages } from '../i18n';
+
+export const messages = defineMessages('shell', {
+  en: {
+    pageNotFound: 'Page not found',
+    pageNotFoundMessage: 'The link may be incomplete or out of date.',
+    storyNotFoundMessage: 'It may have been deleted, or you may need an invite to see it.',
+    goToStories: 'Go to my stories',
+    crashTitle: 'Something went wrong',
+    crashMessage: 'Everything you saved is still safe. Please try again.',
+    discardTitle: 'Discard your changes?',
+    discardMessage: "What you added here hasn't been saved yet.",
+    keepEditing: 'Keep editing',
+    draftNotSaved: "We couldn't keep a draft of this. {{reason}}",
+    mediaWaiting: "Waiting on {{name}}'s device",
+    mediaProcessing: 'Almost ready',
+    mediaRejected: "This file couldn't be opened",
+    mediaOffline: "Shown when you're back online",
+  },
+  es: {
+    pageNotFound: 'No se encontró la página',
+    pageNotFoundMessage: 'Puede que el enlace esté incompleto o sea antiguo.',
+    storyNotFoundMessage: 'Puede que se haya eliminado o que necesites una invitación para verla.',
+    goToStories: 'Ir a mis historias',
+    crashTitle: 'Algo salió mal',
+    crashMessage: 'Todo lo que guardaste sigue a salvo. Inténtalo de nuevo.',
+    discardTitle: '¿Descartar los cambios?',
+    discardMessage: 'Lo que añadiste aquí todavía no se ha guardado.',
+    keepEditing: 'Seguir editando',
+    draftNotSaved: 'No pudimos guardar un borrador. {{reason}}',
+    mediaWaiting: 'Esperando al dispositivo de {{name}}',
+    mediaProcessing: 'Casi listo',
+    mediaRejected: 'No se pudo abrir este archivo',
+    mediaOffline: 'Se verá cuando tengas conexión',
+  },
+});

@@ -1,0 +1,35 @@
+import { router } from 'expo-router';
+import { errorMessages, sharedMessages, useMessages } from '../../i18n';
+import { Button, EmptyState, Screen, useGoBack } from '../../ui';
+import { messages } from '../messages';
+import { routes } from './routes';
+
+export function NotFoundScreen({ title, message }: { title?: string; message?: string }) {
+  const t = useMessages(messages);
+  const shownTitle = title ?? t('pageNotFound');
+  return (
+    <Screen title={shownTitle} header="none">
+      <EmptyState
+        illustration="search"
+        title={shownTitle}
+        message={message ?? t('pageNotFoundMessage')}
+      >
+        <Button label={t('goToStories')} onPress={() => router.dismissTo(routes.stories)} />
+      </EmptyState>
+    </Screen>
+  );
+}
+
+/** For a detail screen or an editor whose memory, event or album no longer exists. */
+export function ItemRemovedScreen() {
+  const title = useMessages(errorMessages)('removed');
+  const tShared = useMessages(sharedMessages);
+  const goBack = useGoBack();
+  return (
+    <Screen title={title} header="none">
+      <EmptyState illustration="search" title={title}>
+        <Button label={tShared('back')} onPress={goBack} />
+      </EmptyState>
+    </Screen>
+  );
+}

@@ -1,0 +1,37 @@
+import { DefaultTheme, ThemeProvider } from 'expo-router';
+import { StatusBar } from 'expo-status-bar';
+import { useMemo, type ReactNode } from 'react';
+import { ToastProvider, useTheme } from '../../ui';
+import { AccountGuard } from '../account/account-guard';
+import { useSession } from '../services';
+import { SyncObserver } from '../sync/sync-observer';
+import { AppStack } from './app-stack';
+
+/** Every other route requires an account. */
+const PUBLIC_ROUTE_NAMES = new Set(['sign-in', 'answer/[token]', '+not-found']);
+
+function guardScreen(screen: ReactNode, routeName: string): ReactNode {
+  return PUBLIC_ROUTE_NAMES.has(routeName) ? screen : <AccountGuard>{screen}</AccountGuard>;
+}
+
+export function RootLayout() {
+  const { colors, isDark } = useTheme();
+  const session = useSession();
+  const navigationTheme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: isDark,
+      colors: { ...DefaultTheme.colors, background: colors.background },
+    }),
+    [colors, isDark],
+  );
+  return (
+    <ThemeProvider value={navigationTheme}>
+      <StatusBar style="auto" />
+      <ToastProvider>
+        <AppStack wrapScreen={guardScreen} />
+        {session.status !== 'signedOut' && <SyncObserver account={session.account} />}
+      </ToastProvider>
+    </ThemeProvider>
+  );
+}

@@ -1,0 +1,50 @@
+import type { SyncState } from '@storytelling/client';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Clock from 'lucide-react-native/icons/clock';
+import CloudUpload from 'lucide-react-native/icons/cloud-upload';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import { useState } from 'react';
+import { useMessages } from '../../i18n';
+import { Badge, MIN_TARGET_SIZE, radii, Touchable, type IconComponent, type Tone } from '../../ui';
+import { useStory } from '../story/story-context';
+import { messages } from './messages';
+import { useSynchronize } from './use-synchronize';
+
+const BADGE_PROPS: Record<SyncState, { tone: Tone; icon: IconComponent }> = {
+  local: { tone: 'warning', icon: Clock },
+  uploading: { tone: 'warning', icon: CloudUpload },
+  synced: { tone: 'success', icon: CircleCheck },
+  failed: { tone: 'danger', icon: RotateCw },
+};
+
+/**
+ * The sync state of a row of the open story. "Synced" shows only for a row that this badge has
+ * seen pending. A failed badge is a button, so keep it outside other controls.
+ */
+export function SyncBadge({ itemId }: { itemId: string }) {
+  const t = useMessages(messages);
+  const synchronize = useSynchronize();
+  const syncState = useStory((view) => view.syncStates.get(itemId) ?? 'synced');
+  const [pendingItemId, setPendingItemId] = useState<string | null>(null);
+  if (pendingItemId !== itemId) {
+    if (syncState === 'synced') return null;
+    setPendingItemId(itemId);
+  }
+
+  const badge = <Badge label={t(`state.${syncState}`)} {...BADGE_PROPS[syncState]} />;
+  if (syncState !== 'failed') return badge;
+  return (
+    <Touchable
+      label={null}
+      onPress={synchronize}
+      style={{
+        minHeight: MIN_TARGET_SIZE,
+        maxWidth: '100%',
+        justifyContent: 'center',
+        borderRadius: radii.card,
+      }}
+    >
+      {badge}
+    </Touchable>
+  );
+}

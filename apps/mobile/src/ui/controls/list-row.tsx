@@ -1,0 +1,78 @@
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Icon, type IconComponent } from '../icon';
+import { Text } from '../text';
+import { radii, spacing } from '../theme';
+import { Touchable } from './touchable';
+
+interface ListRowProps {
+  title: string;
+  description?: string;
+  icon?: IconComponent;
+  /** Replaces `icon`, as an avatar or a thumbnail does. */
+  leading?: ReactNode;
+  /** Defaults to a chevron in a row that is a button. Null shows nothing. */
+  trailing?: ReactNode;
+  onPress?: () => void;
+  role?: 'button' | 'menuitem' | 'checkbox' | 'radio' | 'switch';
+  isChecked?: boolean;
+  isDestructive?: boolean;
+  isDisabled?: boolean;
+}
+
+export function ListRow({
+  title,
+  description,
+  icon,
+  leading,
+  trailing,
+  onPress,
+  role = 'button',
+  isChecked,
+  isDestructive = false,
+  isDisabled,
+}: ListRowProps) {
+  const hasChevron = trailing === undefined && onPress !== undefined && role === 'button';
+  const content = (
+    <>
+      {leading ?? (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />)}
+      <View style={styles.texts}>
+        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+        {description ? (
+          <Text variant="caption" color="textMuted">
+            {description}
+          </Text>
+        ) : null}
+      </View>
+      {hasChevron ? <Icon icon={ChevronRight} color="textMuted" size={20} /> : trailing}
+    </>
+  );
+  if (!onPress) return <View style={styles.row}>{content}</View>;
+  return (
+    <Touchable
+      label={null}
+      role={role}
+      aria-checked={isChecked}
+      isDisabled={isDisabled}
+      onPress={onPress}
+      style={styles.row}
+    >
+      {content}
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    minHeight: 56,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.md,
+    borderRadius: radii.control,
+    outlineOffset: -2,
+  },
+  texts: { flex: 1 },
+});

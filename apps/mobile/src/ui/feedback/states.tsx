@@ -1,0 +1,100 @@
+import { NetworkError } from '@storytelling/client';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { defineMessages, sharedMessages, useDescribeError, useMessages } from '../../i18n';
+import { Button } from '../controls/button';
+import { Card } from '../layout/card';
+import { Column } from '../layout/flex';
+import { Text } from '../text';
+import { radii, spacing, useTheme } from '../theme';
+import { Illustration, type IllustrationName } from './illustration';
+
+const messages = defineMessages('states', {
+  en: { offlineTitle: 'No connection', errorTitle: "That didn't work" },
+  es: { offlineTitle: 'Sin conexión', errorTitle: 'No funcionó' },
+});
+
+interface EmptyStateProps {
+  illustration: IllustrationName;
+  title: string;
+  /** What to do next. */
+  message?: string;
+  /** Buttons. */
+  children?: ReactNode;
+}
+
+export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  return (
+    <Column justify="center" style={styles.emptyState}>
+      <Illustration name={illustration} />
+      <Column gap="sm">
+        <Text variant="title" align="center" headingLevel={2}>
+          {title}
+        </Text>
+        {message !== undefined && (
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        )}
+      </Column>
+      {children ? (
+        <Column gap="md" style={styles.actions}>
+          {children}
+        </Column>
+      ) : null}
+    </Column>
+  );
+}
+
+export function ErrorState({ error, onRetry }: { error: unknown; onRetry: () => unknown }) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const describeError = useDescribeError();
+  return (
+    <EmptyState
+      illustration="cloud"
+      title={t(error instanceof NetworkError ? 'offlineTitle' : 'errorTitle')}
+      message={describeError(error)}
+    >
+      <Button label={tShared('retry')} icon={RotateCw} variant="secondary" onPress={onRetry} />
+    </EmptyState>
+  );
+}
+
+export function Skeleton({ width = '100%', height }: { width?: DimensionValue; height: number }) {
+  const { colors } = useTheme();
+  return (
+    <View
+      style={{ width, height, borderRadius: radii.image, backgroundColor: colors.surfaceMuted }}
+    />
+  );
+}
+
+/** Skeleton cards in the place of a list that is loading. */
+export function LoadingState({ cardCount = 3 }: { cardCount?: number }) {
+  const t = useMessages(sharedMessages);
+  return (
+    <Column gap="md" accessible role="progressbar" aria-label={t('loading')}>
+      {Array.from({ length: cardCount }, (_value, index) => (
+        <Card key={index}>
+          <Skeleton width="55%" height={22} />
+          <Skeleton width="35%" height={16} />
+          <Skeleton height={64} />
+        </Card>
+      ))}
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  emptyState: {
+    flexGrow: 1,
+    width: '100%',
+    maxWidth: 400,
+    marginHorizontal: 'auto',
+    paddingHorizontal: spacing.sm,
+    paddingVertical: spacing.xl,
+  },
+  actions: { paddingTop: spacing.sm },
+});

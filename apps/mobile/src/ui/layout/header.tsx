@@ -1,0 +1,56 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../text';
+import { MAX_PINNED_TEXT_SCALE, spacing, type ColumnWidth } from '../theme';
+import { getContentColumnStyle } from './flex';
+
+interface HeaderProps {
+  title: string;
+  subtitle?: string;
+  /** Without it the title is large. */
+  leading?: ReactNode;
+  actions?: ReactNode;
+  width?: ColumnWidth;
+}
+
+export function Header({ title, subtitle, leading, actions, width }: HeaderProps) {
+  return (
+    <View style={[getContentColumnStyle(width), styles.header]}>
+      {leading}
+      <View style={[styles.titles, !leading && styles.largeTitles]}>
+        <Text
+          variant={leading ? 'title' : 'display'}
+          headingLevel={1}
+          numberOfLines={2}
+          maxScale={MAX_PINNED_TEXT_SCALE}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text
+            variant="caption"
+            color="textMuted"
+            numberOfLines={1}
+            maxScale={MAX_PINNED_TEXT_SCALE}
+          >
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {actions}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: {
+    minHeight: 68,
+    flexDirection: 'row',
+    alignItems: 'center',
+    paddingLeft: spacing.xs,
+    paddingRight: spacing.xs,
+    paddingVertical: spacing.sm,
+  },
+  titles: { flex: 1 },
+  largeTitles: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
+});

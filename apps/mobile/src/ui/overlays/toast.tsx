@@ -1,0 +1,104 @@
+import { SECOND_MS } from '@storytelling/domain';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { Touchable } from '../controls/touchable';
+import { useLiveRegion } from '../feedback/use-live-region';
+import { Text } from '../text';
+import { createStyles, FLOATING_SHADOW, MIN_TARGET_SIZE, radii, spacing } from '../theme';
+import { Entrance } from './entrance';
+
+const TOAST_DURATION_MS = 6 * SECOND_MS;
+const ACTION_TOAST_DURATION_MS = 15 * SECOND_MS;
+
+interface Toast {
+  message: string;
+  action?: { label: string; onPress: () => void };
+}
+
+const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const styles = useStyles();
+  const { bottom } = useSafeAreaInsets();
+  const [toast, setToast] = useState<Toast | null>(null);
+  const liveRegionProps = useLiveRegion(toast?.message);
+
+  useEffect(() => {
+    if (!toast) return;
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      <View {...liveRegionProps} style={[styles.region, { marginBottom: bottom }]}>
+        {toast && (
+          <Entrance key={toast.message} style={styles.toast}>
+            <View style={styles.message}>
+              <Text color="background">{toast.message}</Text>
+            </View>
+            {toast.action && (
+              <Touchable
+                label={toast.action.label}
+                overlayColor="background"
+                style={styles.action}
+                onPress={() => {
+                  setToast(null);
+                  toast.action?.onPress();
+                }}
+              >
+                <Text variant="label" color="background" style={styles.actionLabel}>
+                  {toast.action.label}
+                </Text>
+              </Touchable>
+            )}
+          </Entrance>
+        )}
+      </View>
+    </ToastContext>
+  );
+}
+
+/** Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen. */
+export function useToast(): (toast: Toast) => void {
+  const showToast = use(ToastContext);
+  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
+  return showToast;
+}
+
+const useStyles = createStyles(({ colors, isWide }) => ({
+  // On a phone it clears the tab bar and the Add button.
+  region: {
+    position: 'absolute',
+    left: spacing.lg,
+    right: spacing.lg,
+    bottom: isWide ? spacing.xxl : 156,
+    alignItems: 'center',
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    width: '100%',
+    maxWidth: 480,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    padding: spacing.xs,
+    borderRadius: radii.card,
+    backgroundColor: colors.text,
+    boxShadow: FLOATING_SHADOW,
+  },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: spacing.md },
+  action: {
+    minHeight: MIN_TARGET_SIZE,
+    justifyContent: 'center',
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.control,
+  },
+  actionLabel: { textDecorationLine: 'underline' },
+}));

@@ -1,0 +1,86 @@
+import type { RotationDegrees } from '@storytelling/domain';
+import { Image } from 'expo-image';
+import ImageIcon from 'lucide-react-native/icons/image';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { Icon } from './icon';
+import { useTheme } from './theme';
+
+const FADE_DURATION_MS = 180;
+
+export interface PictureProps {
+  uri: string | null;
+  /** The text alternative. Null inside a control that has its own label. */
+  label: string | null;
+  /** Identifies the image, so that a recycled list row never shows the previous one. */
+  recyclingKey: string;
+  thumbHash?: string | null;
+  rotationDegrees?: RotationDegrees;
+  fit?: 'cover' | 'contain';
+  /** Must give the frame its size, so that nothing shifts when the image arrives. */
+  style?: StyleProp<ViewStyle>;
+  /** Shown instead of the image. */
+  fallback?: ReactNode;
+}
+
+/** Fills its parent with `children` rotated. A quarter turn swaps their width and height. */
+function RotatedFrame({ degrees, children }: { degrees: RotationDegrees; children: ReactNode }) {
+  const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
+  const size = degrees % 180 === 0 ? { width, height } : { width: height, height: width };
+  return (
+    <View
+      style={[StyleSheet.absoluteFill, styles.frame]}
+      onLayout={(event) => setSize(event.nativeEvent.layout)}
+    >
+      <View style={[size, { transform: [{ rotate: `${degrees}deg` }] }]}>{children}</View>
+    </View>
+  );
+}
+
+export function Picture({
+  uri,
+  label,
+  recyclingKey,
+  thumbHash,
+  rotationDegrees = 0,
+  fit = 'cover',
+  style,
+  fallback,
+}: PictureProps) {
+  const { colors, isMotionReduced } = useTheme();
+  const [undecodableUri, setUndecodableUri] = useState<string | null>();
+  const image = (
+    <Image
+      source={uri === null ? null : { uri }}
+      recyclingKey={recyclingKey}
+      placeholder={thumbHash ? { thumbhash: thumbHash } : null}
+      placeholderContentFit={fit}
+      contentFit={fit}
+      transition={isMotionReduced ? 0 : FADE_DURATION_MS}
+      // Every URI is already a local file.
+      cachePolicy="memory"
+      accessible={label !== null}
+      accessibilityLabel={label ?? ''}
+      onError={() => setUndecodableUri(uri)}
+      style={StyleSheet.absoluteFill}
+    />
+  );
+  // Most browsers cannot decode HEIC or TIFF until the server has converted the file.
+  const substitute =
+    fallback ?? (uri === undecodableUri ? <Icon icon={ImageIcon} color="textMuted" /> : null);
+  const hasBackground = fit === 'cover' || substitute !== null;
+  return (
+    <View style={[styles.frame, hasBackground && { backgroundColor: colors.surfaceMuted }, style]}>
+      {substitute ??
+        (rotationDegrees === 0 ? (
+          image
+        ) : (
+          <RotatedFrame degrees={rotationDegrees}>{image}</RotatedFrame>
+        ))}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
+});

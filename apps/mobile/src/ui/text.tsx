@@ -1,0 +1,37 @@
+import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { getTextStyle, MAX_TEXT_SCALE, useTheme, type ColorName, type TextVariant } from './theme';
+
+interface TextProps extends NativeTextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  align?: 'center' | 'right';
+  /** Makes the text a heading for screen readers. A screen's title is level 1. */
+  headingLevel?: 1 | 2 | 3;
+  /** Limits the growth of text in bars of a fixed width. */
+  maxScale?: number;
+}
+
+export function Text({
+  variant = 'body',
+  color = 'text',
+  align,
+  headingLevel,
+  maxScale = MAX_TEXT_SCALE,
+  style,
+  ...textProps
+}: TextProps) {
+  const { colors, textScale } = useTheme();
+  return (
+    <NativeText
+      // `textScale` already includes the system text size.
+      allowFontScaling={false}
+      {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
+      {...textProps}
+      style={[
+        getTextStyle(variant, Math.min(textScale, maxScale)),
+        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        style,
+      ]}
+    />
+  );
+}

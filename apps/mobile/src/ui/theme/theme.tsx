@@ -1,0 +1,80 @@
+import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
+import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import { darkColors, lightColors, MAX_TEXT_SCALE, WIDE_BREAKPOINT, type Colors } from './tokens';
+import { useSystemTextScale } from './use-system-text-scale';
+
+interface Theme {
+  colors: Colors;
+  isDark: boolean;
+  isWide: boolean;
+  isMotionReduced: boolean;
+  /** The system text size times the user's preference, from 1 to MAX_TEXT_SCALE. */
+  textScale: number;
+}
+
+const ThemeContext = createContext<Theme>({
+  colors: lightColors,
+  isDark: false,
+  isWide: false,
+  isMotionReduced: false,
+  textScale: 1,
+});
+
+function useIsMotionReduced(): boolean {
+  const [isReduced, setIsReduced] = useState(false);
+  useEffect(() => {
+    void AccessibilityInfo.isReduceMotionEnabled().then(setIsReduced);
+    const subscription = AccessibilityInfo.addEventListener('reduceMotionChanged', setIsReduced);
+    return () => subscription.remove();
+  }, []);
+  return isReduced;
+}
+
+interface ThemeProviderProps {
+  preferredTextScale: number;
+  children: ReactNode;
+}
+
+export function ThemeProvider({ preferredTextScale, children }: ThemeProviderProps) {
+  const isDark = useColorScheme() === 'dark';
+  const isWide = useWindowDimensions().width >= WIDE_BREAKPOINT;
+  const isMotionReduced = useIsMotionReduced();
+  const textScale = Math.min(
+    MAX_TEXT_SCALE,
+    Math.max(1, useSystemTextScale()) * preferredTextScale,
+  );
+  const theme = useMemo(
+    () => ({
+      colors: isDark ? darkColors : lightColors,
+      isDark,
+      isWide,
+      isMotionReduced,
+      textScale,
+    }),
+    [isDark, isWide, isMotionReduced, textScale],
+  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
+}
+
+export function useIsWide(): boolean {
+  return useTheme().isWide;
+}
+
+/** Returns a hook for a style sheet that is built once per theme. */
+export function createStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  buildStyles: (theme: Theme) => Styles & StyleSheet.NamedStyles<Record<string, unknown>>,
+): () => Styles {
+  const stylesByTheme = new WeakMap<Theme, Styles>();
+  const getStyles = (theme: Theme) => {
+    const styles = stylesByTheme.get(theme) ?? StyleSheet.create<Styles>(buildStyles(theme));
+    stylesByTheme.set(theme, styles);
+    return styles;
+  };
+  return function useStyles() {
+    return getStyles(useTheme());
+  };
+}
