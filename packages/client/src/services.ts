@@ -90,6 +90,8 @@ export interface ClientServices {
   databaseDriver: DatabaseDriver;
   fileStore: FileStore;
   secureStorage: SecureStorage;
+  /** The bound of the media cache. The default is 500 MiB. */
+  maxMediaCacheBytes?: number;
   /** Receives unexpected errors of background work. */
   reportError: (error: unknown) => void;
 }

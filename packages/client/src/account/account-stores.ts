@@ -1,0 +1,79 @@
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { listSummaries, type AccountContext } from '../replica';
+import type { SyncEngine } from '../sync';
+import type { StoryListState, SyncStatus, UnsavedItem } from '../types';
+import { summarizePendingWork } from './pending-work';
+import { createStoryStores, reuseIfEqual } from './story-stores';
+
+function publishState<T>(store: StoreApi<T>, state: T): void {
+  store.setState(reuseIfEqual(store.getState(), state), true);
+}
+
+/** The stores that screens read. They only ever show committed state. */
+export function createAccountStores(context: AccountContext, engine: SyncEngine) {
+  const { scope, connection, database, tables, replica } = context;
+  const { publishStories, ...storyStores } = createStoryStores(context, engine, requestPublish);
+  let pendingWork = summarizePendingWork(tables, engine);
+  /** The size of `uploadedFiles` when the upload queue was last empty. */
+  let initialUploadedCount = tables.uploadedFiles.records.size;
+  let isPublishRequested = false;
+
+  function getSyncStatus(previous?: SyncStatus): SyncStatus {
+    const { itemCounts, queuedUploadCount, storageProblem } = pendingWork;
+    if (queuedUploadCount === 0) initialUploadedCount = tables.uploadedFiles.records.size;
+    const uploadedCount = Math.max(0, tables.uploadedFiles.records.size - initialUploadedCount);
+    const progress = { uploadedCount, totalCount: uploadedCount + queuedUploadCount };
+    return {
+      ...itemCounts,
+      isOnline: connection.state.getState().isOnline,
+      uploadProgress:
+        queuedUploadCount > 0 ? reuseIfEqual(previous?.uploadProgress, progress) : null,
+      storageProblem: database.isFull.getState() ? 'deviceFull' : storageProblem,
+    };
+  }
+
+  const getStoryList = (previous?: StoryListState): StoryListState => ({
+    isLoaded: context.getAccount().isStoryListLoaded,
+    summaries: reuseIfEqual(previous?.summaries, listSummaries(tables.stories.records.values())),
+  });
+  const listUnsavedItems = (): readonly UnsavedItem[] =>
+    [...tables.unsavedItems.records.values()].sort((left, right) => (left.id < right.id ? 1 : -1));
+
+  const user = createStore(() => context.getAccount().user);
+  const storyList = createStore(() => getStoryList());
+  const syncStatus = createStore(() => getSyncStatus());
+  const unsavedItems = createStore(listUnsavedItems);
+
+  function publishChanges(): void {
+    if (!isPublishRequested) return;
+    isPublishRequested = false;
+    pendingWork = summarizePendingWork(tables, engine);
+    publishStories(pendingWork.statesByStoryId);
+    publishState(user, context.getAccount().user);
+    publishState(storyList, getStoryList(storyList.getState()));
+    publishState(syncStatus, getSyncStatus(syncStatus.getState()));
+  }
+
+  /** Ensures that a transaction ends, at which point no uncommitted write is in memory. */
+  function requestPublish(): void {
+    if (isPublishRequested) return;
+    isPublishRequested = true;
+    scope.runInBackground(database.transact(() => undefined));
+  }
+
+  database.subscribeToTransactionEnd(publishChanges);
+  const { accounts, stories, uploads } = tables;
+  const sources = [
+    accounts,
+    stories,
+    uploads,
+    replica,
+    connection.state,
+    database.isFull,
+    engine.uploadQueue,
+  ];
+  for (const source of sources) source.subscribe(requestPublish);
+  tables.unsavedItems.subscribe(() => publishState(unsavedItems, listUnsavedItems()));
+
+  return { ...storyStores, user, storyList, syncStatus, unsavedItems };
+}

@@ -1,0 +1,114 @@
+import { toTimestamp, type Membership, type Mutation, type User } from '@storytelling/domain';
+import { createId } from '../create-id';
+import { ApiError } from '../errors';
+import { createDeletionSnapshots, enqueueMutations, type DeletionSnapshots } from '../outbox';
+import {
+  createStoryRecord,
+  type AccountContext,
+  type EntityRow,
+  type StoryTransaction,
+} from '../replica';
+import { removeStory, type SyncEngine } from '../sync';
+import type { CommitInput } from '../types';
+import { buildUnsavedCommit } from '../unsaved';
+import { reconcileUploads } from '../uploads';
+
+function createOwnerMembership({ entityId, updatedAt }: Mutation, user: User): EntityRow {
+  const row: Membership = {
+    id: createId(),
+    storyId: entityId,
+    authorId: user.id,
+    createdAt: updatedAt,
+    updatedAt,
+    fieldVersions: {},
+    userId: user.id,
+    role: 'owner',
+    displayName: user.displayName,
+    joinedAt: updatedAt,
+    removedAt: null,
+  };
+  return { entity: 'membership', id: row.id, row };
+}
+
+function isStoryCreate({ entity, operation }: Pick<Mutation, 'entity' | 'operation'>): boolean {
+  return entity === 'story' && operation === 'create';
+}
+
+function createStoryNotFoundError(storyId: string): ApiError {
+  return new ApiError(404, 'story_not_found', `storyId ${storyId} is not on this device`);
+}
+
+/** The writes that the user makes to a story. */
+export function createStoryCommands(context: AccountContext, engine: SyncEngine) {
+  const { scope, database, tables, files, replica } = context;
+  // In memory only: Undo is offered for seconds, and deleted content must not stay on disk.
+  const deletionSnapshots: DeletionSnapshots = new Map();
+
+  function getImpliedRows(mutation: Mutation): EntityRow[] | undefined {
+    if (isStoryCreate(mutation))
+      return [createOwnerMembership(mutation, context.getAccount().user)];
+    return mutation.operation === 'restore' ? deletionSnapshots.get(mutation.entityId) : undefined;
+  }
+
+  async function applyCommit(story: StoryTransaction, input: CommitInput) {
+    const { transaction, storyId } = story;
+    if (!story.getRecord() && input.mutations.some(isStoryCreate)) {
+      tables.stories.put(transaction, storyId, createStoryRecord(storyId, 'owner'));
+    }
+    enqueueMutations(story, input, getImpliedRows);
+    for (const [id, rows] of createDeletionSnapshots(story.initialView, input.mutations)) {
+      deletionSnapshots.set(id, rows);
+    }
+    // The story can disappear while an editor is open.
+    const isStoryGone = !story.getRecord();
+    if (isStoryGone) await removeStory(story, 'storyGone');
+    else reconcileUploads(story);
+
+    const draft =
+      input.draftKey === undefined ? undefined : tables.drafts.records.get(input.draftKey);
+    if (draft) tables.drafts.delete(transaction, draft.key);
+    return { isStoryGone, draftPaths: draft?.filePaths ?? [] };
+  }
+
+  return {
+    commit: async (storyId: string, input: CommitInput): Promise<void> => {
+      const result = await replica.updateStory(storyId, (story) => applyCommit(story, input));
+      scope.runInBackground(files.deleteUnretainedFiles(result.draftPaths));
+      if (result.isStoryGone) {
+        context.rejections.emit('storyGone');
+        throw createStoryNotFoundError(storyId);
+      }
+      engine.startPush(storyId);
+    },
+
+    markStoryVisited: (storyId: string): Promise<string | null> =>
+      replica.updateStory(storyId, (story) => {
+        const previousVisitedAt = story.getRecord()?.visitedAt ?? null;
+        // The estimate of the server time can lag behind a memory that is already on screen.
+        let visitedAt = toTimestamp(story.serverTimeMs);
+        for (const { createdAt } of story.getRows().confirmed.memory.values()) {
+          if (createdAt > visitedAt) visitedAt = createdAt;
+        }
+        story.updateRecord({ visitedAt });
+        return previousVisitedAt;
+      }),
+
+    saveUnsavedItem: async (itemId: string, storyId: string): Promise<void> => {
+      await replica.updateStory(storyId, (story) => {
+        if (!story.getRecord()) throw createStoryNotFoundError(storyId);
+        const item = tables.unsavedItems.records.get(itemId);
+        if (!item) return;
+        const album = story.initialView.album.get(String(item.fields.albumId));
+        enqueueMutations(story, buildUnsavedCommit(item, album?.id ?? null));
+        tables.unsavedItems.delete(story.transaction, itemId);
+      });
+      engine.startPush(storyId);
+    },
+
+    discardUnsavedItem: async (itemId: string): Promise<void> => {
+      const itemFiles = tables.unsavedItems.records.get(itemId)?.files ?? [];
+      await database.transact((transaction) => tables.unsavedItems.delete(transaction, itemId));
+      await files.deleteUnretainedFiles(itemFiles.map(({ path }) => path));
+    },
+  };
+}

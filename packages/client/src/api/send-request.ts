@@ -1,0 +1,94 @@
+import {
+  API_PREFIX,
+  problemSchema,
+  SECOND_MS,
+  type Endpoint,
+  type EndpointInput,
+  type EndpointResponse,
+  type ProblemCode,
+} from '@storytelling/domain';
+import { ApiError, NetworkError } from '../errors';
+import type { ClientServices } from '../services';
+import type { TaskScope } from '../tasks';
+
+export const API_TIMEOUT_MS = 15 * SECOND_MS;
+const BASE_TRANSFER_TIMEOUT_MS = 60 * SECOND_MS;
+const MIN_TRANSFER_BYTES_PER_SEC = 4_000;
+const GATEWAY_STATUSES = [502, 503, 504];
+
+interface RequestParts {
+  params?: Record<string, string | number>;
+  query?: Record<string, string | number | boolean | null | undefined>;
+  body?: unknown;
+}
+
+export function getTransferTimeoutMs(bytes: number): number {
+  return BASE_TRANSFER_TIMEOUT_MS + Math.ceil(bytes / MIN_TRANSFER_BYTES_PER_SEC) * SECOND_MS;
+}
+
+function parseJson(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return undefined;
+  }
+}
+
+/** A gateway status without problem details comes from a proxy that cannot reach the server. */
+export function parseErrorResponse(status: number, body: string): ApiError | NetworkError {
+  const { data: problem } = problemSchema.safeParse(parseJson(body));
+  if (problem) return new ApiError(status, problem.code as ProblemCode, problem.detail);
+  const message = `Response has status ${status} and no problem details`;
+  return GATEWAY_STATUSES.includes(status)
+    ? new NetworkError(message)
+    : new ApiError(status, 'internal_error', message);
+}
+
+function formatPath({ path }: Endpoint, { params = {}, query = {} }: RequestParts): string {
+  const search = Object.entries(query)
+    .flatMap(([name, value]) =>
+      value === undefined || value === null ? [] : [`${name}=${encodeURIComponent(value)}`],
+    )
+    .join('&');
+  const pathname = path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  return `${API_PREFIX}${pathname}${search && `?${search}`}`;
+}
+
+export async function sendRequest<E extends Endpoint>(
+  { services: { fetch, serverUrl }, scope }: { services: ClientServices; scope: TaskScope },
+  endpoint: E,
+  input: EndpointInput<E>,
+  { token, signal }: { token?: string; signal?: AbortSignal } = {},
+): Promise<EndpointResponse<E>> {
+  const parts = input as RequestParts;
+  const route = `${endpoint.method} ${endpoint.path}`;
+  const url = serverUrl + formatPath(endpoint, parts);
+  const init = {
+    method: endpoint.method,
+    headers: {
+      ...(token !== undefined && { authorization: `Bearer ${token}` }),
+      ...(parts.body !== undefined && { 'content-type': 'application/json' }),
+    },
+    body: JSON.stringify(parts.body),
+  };
+  const { status, text } = await scope.runRequest(
+    async (requestSignal) => {
+      try {
+        const response = await fetch(url, { ...init, signal: requestSignal });
+        return { status: response.status, text: await response.text() };
+      } catch (cause) {
+        throw new NetworkError(`${route} received no response`, { cause });
+      }
+    },
+    { timeoutMs: API_TIMEOUT_MS, signal },
+  );
+  if (status >= 300) throw parseErrorResponse(status, text);
+  const body = text === '' ? undefined : parseJson(text);
+  // A captive portal answers 200 with a page of its own.
+  if (body === undefined && status !== 204) {
+    throw new NetworkError(`${route} received a response that is not JSON`);
+  }
+  return body as EndpointResponse<E>;
+}

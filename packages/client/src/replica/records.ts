@@ -1,0 +1,126 @@
+import type { AnyRow, EntityName, Feedback, Mutation, Role, User } from '@storytelling/domain';
+import { listDraftPaths, loadRecordTable, type Database, type RecordTable } from '../storage';
+import type { Draft, LocalFile, StorySummary, UnsavedItem } from '../types';
+
+export const OUTBOX_FORMAT_VERSION = 1;
+
+export interface RowKey {
+  entity: EntityName;
+  id: string;
+}
+
+export interface EntityRow extends RowKey {
+  row: AnyRow;
+}
+
+export interface AccountRecord {
+  user: User;
+  /** Server time minus device time. */
+  clockOffsetMs: number;
+  lastServerTimeMs: number;
+  isStoryListLoaded: boolean;
+}
+
+export interface StoryRecord {
+  id: string;
+  /** Applies until the user's membership row has arrived. */
+  initialRole: Role;
+  /** The position after the last pulled page. Null before the first. */
+  checkpoint: { cursor: string; sequence: number; epoch: string; hasMore: boolean } | null;
+  /** True once a pull has reached the head. */
+  isComplete: boolean;
+  /** True from an epoch change until a pull reaches the new head. */
+  hasStaleRows: boolean;
+  visitedAt: string | null;
+  summary: StorySummary | null;
+}
+
+export interface OutboxEntry {
+  formatVersion: number;
+  /** Orders the entries of one story. */
+  position: number;
+  storyId: string;
+  mutation: Mutation;
+  /** What the user regards as changed: for a file or a place, its memory or event. */
+  item: RowKey;
+  /** The item before this edit, for "Not saved" in case its tombstone arrives first. */
+  itemRow?: AnyRow;
+  /** Rows that the server adds as a side effect: restored rows, or a new story's membership. */
+  impliedRows?: readonly EntityRow[];
+  /** Set by a 402. */
+  isHeld?: boolean;
+  acknowledgement?: { sequence: number; epoch: string };
+}
+
+/** The local content of a `mediaFile` row that this device created. */
+export interface OwnFile {
+  mediaId: string;
+  storyId: string;
+  item: RowKey;
+  pageIndex: number;
+  file: LocalFile;
+  /** The server time at which the file was uploaded or its row deleted. Null while it is queued. */
+  retainedSinceMs: number | null;
+}
+
+export interface UnsavedRecord extends UnsavedItem {
+  rowId: string;
+}
+
+export type AccountTables = Awaited<ReturnType<typeof loadAccountTables>>;
+
+export async function loadAccountTables(database: Database) {
+  const outbox = await loadRecordTable<OutboxEntry>(database, 'outbox');
+  for (const { formatVersion } of outbox.records.values()) {
+    if (formatVersion !== OUTBOX_FORMAT_VERSION) {
+      throw new RangeError(`Outbox formatVersion ${formatVersion} is not supported`);
+    }
+  }
+  return {
+    outbox,
+    accounts: await loadRecordTable<AccountRecord>(database, 'account'),
+    stories: await loadRecordTable<StoryRecord>(database, 'story'),
+    /** Files that the server does not have. */
+    uploads: await loadRecordTable<OwnFile>(database, 'upload'),
+    uploadedFiles: await loadRecordTable<OwnFile>(database, 'uploaded_file'),
+    unsavedItems: await loadRecordTable<UnsavedRecord>(database, 'unsaved_item'),
+    feedback: await loadRecordTable<Feedback>(database, 'feedback'),
+    drafts: await loadRecordTable<Draft>(database, 'draft'),
+  };
+}
+
+export function listStoryRecords<T extends { storyId: string }>(
+  table: RecordTable<T>,
+  storyId: string,
+): T[] {
+  return [...table.records.values()].filter((record) => record.storyId === storyId);
+}
+
+/** Lists the outbox entries of `storyId` in commit order. */
+export function listEntries({ outbox }: AccountTables, storyId: string): OutboxEntry[] {
+  return listStoryRecords(outbox, storyId).sort((left, right) => left.position - right.position);
+}
+
+export function listUnacknowledgedEntries(tables: AccountTables, storyId: string): OutboxEntry[] {
+  return listEntries(tables, storyId).filter((entry) => !entry.acknowledgement);
+}
+
+export function listQueuedUploads({ uploads }: AccountTables): OwnFile[] {
+  return [...uploads.records.values()].filter((upload) => upload.retainedSinceMs === null);
+}
+
+export function findOwnFile(tables: AccountTables, mediaId: string): OwnFile | undefined {
+  return tables.uploads.records.get(mediaId) ?? tables.uploadedFiles.records.get(mediaId);
+}
+
+export function listOwnFiles({ uploads, uploadedFiles }: AccountTables): OwnFile[] {
+  return [...uploads.records.values(), ...uploadedFiles.records.values()];
+}
+
+export function listRetainedPaths(tables: AccountTables): string[] {
+  const files = [
+    ...listOwnFiles(tables).map(({ file }) => file),
+    ...[...tables.unsavedItems.records.values()].flatMap((item) => item.files),
+  ];
+  return [...files.map(({ path }) => path), ...listDraftPaths(tables.drafts)];
+}

@@ -1,0 +1,6 @@
+export * from './database';
+export * from './draft-store';
+export * from './file-directory';
+export * from './migrations';
+export * from './preference-store';
+export * from './record-table';

@@ -1,0 +1,2 @@
+export * from './remove-story';
+export * from './sync-engine';

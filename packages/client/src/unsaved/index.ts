@@ -1,0 +1,2 @@
+export * from './build-unsaved-commit';
+export * from './record-unsaved-items';
