@@ -45,6 +45,6 @@ test('findPrompt resolves every listed id and no other', () => {
 test('prompt ids are stable', () => {
   const ids = listPrompts().map(({ id }) => id);
   expect(createHash('sha256').update(ids.sort().join()).digest('hex')).toMatchInlineSnapshot(
-    `"202c9743bcb05501b98e2186355738cb58753d5717a74d9eb5c5fe1dd1444323"`,
+    `"f2311ee5f0b55050b952f3225c852366077835de419cf115b1b92fc455eb319f"`,
   );
 });

@@ -197,4 +197,8 @@ export const FAMILY_TEMPLATES: ThemeTemplates = {
     en: 'Which family custom has faded away, and how would you bring it back?',
     es: '¿Qué costumbre familiar se ha ido perdiendo y cómo la recuperarías?',
   },
+  'morning-routine': {
+    en: 'What do you remember of an ordinary morning under the same roof as {name}?',
+    es: '¿Qué recuerdas de una mañana cualquiera bajo el mismo techo que {name}?',
+  },
 };

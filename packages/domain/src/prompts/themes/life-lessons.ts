@@ -193,6 +193,10 @@ export const LIFE_LESSONS_TEMPLATES: ThemeTemplates = {
     en: 'What did you say yes to on a whim, and where did it lead?',
     es: '¿A qué dijiste que sí sin pensarlo y adónde te llevó?',
   },
+  'over-the-years': {
+    en: 'How have you seen {name} change over the years, and what has stayed the same?',
+    es: '¿En qué has visto cambiar a {name} con los años y qué se ha mantenido igual?',
+  },
   'hundred-years': {
     en: 'Someone in your family finds this a hundred years from now. What do you want them to know?',
     es: 'Alguien de tu familia encuentra esto dentro de cien años. ¿Qué quieres que sepa?',

@@ -109,10 +109,6 @@ export const LOVE_TEMPLATES: ThemeTemplates = {
     en: 'Who turned up for you when you needed it most, and what did they do?',
     es: '¿Quién estuvo a tu lado cuando más lo necesitabas y qué hizo?',
   },
-  'foolish-thing': {
-    en: 'What is the boldest or silliest thing you have done for love?',
-    es: '¿Cuál es la mayor locura que has hecho por amor?',
-  },
   'took-your-side': {
     en: 'When did {name} take your side?',
     es: '¿Cuándo se puso {name} de tu parte?',
@@ -144,10 +140,6 @@ export const LOVE_TEMPLATES: ThemeTemplates = {
   'kindest-words': {
     en: 'What is the loveliest thing anyone has ever said to you?',
     es: '¿Qué es lo más bonito que te han dicho en la vida?',
-  },
-  'long-talk': {
-    en: 'Tell about a conversation that went on far into the night.',
-    es: 'Habla de una conversación que se alargó hasta la madrugada.',
   },
   'great-lengths': {
     en: 'When did {name} go to great lengths for another person?',

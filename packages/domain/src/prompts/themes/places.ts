@@ -169,6 +169,10 @@ export const PLACES_TEMPLATES: ThemeTemplates = {
     en: 'Which sight along the way has always told you that you were nearly home?',
     es: '¿Qué señal del camino te ha avisado siempre de que ya estabas llegando a casa?',
   },
+  'turning-season': {
+    en: 'How could you tell that the season was changing in the place where you lived longest?',
+    es: '¿En qué notabas el cambio de estación en el lugar donde más tiempo has vivido?',
+  },
   'year-after-year': {
     en: 'Which place did you go back to year after year, and what did you do first on arriving?',
     es: '¿A qué lugar volvías año tras año y qué era lo primero que hacías al llegar?',
@@ -180,6 +184,14 @@ export const PLACES_TEMPLATES: ThemeTemplates = {
   building: {
     en: 'Which building made you feel small the first time you went in, and why were you there?',
     es: '¿Qué edificio te impresionó la primera vez que entraste y a qué ibas?',
+  },
+  'visited-without': {
+    en: 'Where have you been that made you wish {name} were there to see it?',
+    es: '¿En qué lugar has pensado «ojalá {name} pudiera ver esto»?',
+  },
+  'almost-lived': {
+    en: 'Where did you very nearly go to live, and what decided it?',
+    es: '¿Adónde estuviste a punto de irte a vivir y qué inclinó la balanza?',
   },
   belonging: {
     en: 'When did a new place begin to feel like home?',

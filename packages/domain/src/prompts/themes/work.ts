@@ -77,10 +77,6 @@ export const WORK_TEMPLATES: ThemeTemplates = {
     en: 'Which job would you never do again, and how did you get through it?',
     es: '¿Qué trabajo no volverías a hacer nunca y cómo lo aguantaste?',
   },
-  clothes: {
-    en: 'What did you wear to work, and how did you feel in it?',
-    es: '¿Qué ropa usabas para trabajar y cómo te sentías con ella?',
-  },
   'favorite-tale': {
     en: 'What is the best story about work that you heard from {name}?',
     es: '¿Cuál es la mejor anécdota de trabajo que le oíste a {name}?',
@@ -124,10 +120,6 @@ export const WORK_TEMPLATES: ThemeTemplates = {
   'given-a-chance': {
     en: 'Who gave you a chance before you had proved yourself?',
     es: '¿Quién te dio una oportunidad cuando aún no habías demostrado nada?',
-  },
-  commute: {
-    en: 'Describe the journey to work that you made most often. What did you see along the way?',
-    es: 'Describe el camino al trabajo que más veces hiciste. ¿Qué veías al pasar?',
   },
   workspace: {
     en: 'Describe the desk, bench, kitchen or patch of ground that you connect with {name}.',
@@ -192,10 +184,6 @@ export const WORK_TEMPLATES: ThemeTemplates = {
   scheme: {
     en: 'What was the most ambitious project {name} ever dreamed up, and how did it turn out?',
     es: '¿Cuál fue el proyecto más ambicioso que se le ocurrió a {name} y en qué terminó?',
-  },
-  'day-off': {
-    en: 'How did you spend a hard-earned day off?',
-    es: '¿Cómo aprovechabas un día de descanso bien ganado?',
   },
   'last-day': {
     en: 'Tell about the day you left a job for good. What did you do the next morning?',
