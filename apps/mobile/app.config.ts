@@ -1,13 +1,98 @@
 import type { ExpoConfig } from 'expo/config';
 
+const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.example.familystorytelling';
+const BACKGROUND_COLORS = { light: '#FAF6EF', dark: '#1C1815' };
+
+const PERMISSION_TEXTS = {
+  en: {
+    NSCameraUsageDescription:
+      'The camera lets you add photos and scan letters for your family’s story.',
+    NSLocationWhenInUseUsageDescription:
+      'Your location shows where you are on the map, so you can add a place nearby.',
+    NSMicrophoneUsageDescription: 'The microphone lets you record memories in your own voice.',
+    NSPhotoLibraryUsageDescription: 'Choose the photos you want to add to your family’s story.',
+  },
+  es: {
+    NSCameraUsageDescription:
+      'La cámara te permite añadir fotos y escanear cartas para la historia de tu familia.',
+    NSLocationWhenInUseUsageDescription:
+      'Tu ubicación muestra dónde estás en el mapa, para que puedas añadir un lugar cercano.',
+    NSMicrophoneUsageDescription: 'El micrófono te permite grabar recuerdos con tu propia voz.',
+    NSPhotoLibraryUsageDescription:
+      'Elige las fotos que quieres añadir a la historia de tu familia.',
+  },
+};
+
+// Both systems verify a link's domain over HTTPS only.
+const serverUrl = URL.parse(process.env.EXPO_PUBLIC_SERVER_URL ?? '');
+const linkHosts = serverUrl?.protocol === 'https:' ? [serverUrl.hostname] : [];
+
 const config: ExpoConfig = {
   name: 'Family Storytelling',
   slug: 'family-storytelling',
   scheme: 'familystorytelling',
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
+  icon: './assets/icon.png',
+  locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
+  ios: {
+    bundleIdentifier: APP_IDENTIFIER,
+    buildNumber: '1',
+    supportsTablet: true,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { ...PERMISSION_TEXTS.en, CFBundleAllowMixedLocalizations: true },
+    associatedDomains: linkHosts.map((host) => `applinks:${host}`),
+  },
+  android: {
+    package: APP_IDENTIFIER,
+    versionCode: 1,
+    adaptiveIcon: {
+      foregroundImage: './assets/adaptive-icon.png',
+      monochromeImage: './assets/monochrome-icon.png',
+    },
+    // The system's backup would copy the family's stories to a third party's servers.
+    allowBackup: false,
+    // Expo's template and libraries request these by default.
+    blockedPermissions: [
+      'android.permission.READ_EXTERNAL_STORAGE',
+      'android.permission.WRITE_EXTERNAL_STORAGE',
+      'android.permission.SYSTEM_ALERT_WINDOW',
+      'android.permission.VIBRATE',
+    ],
+    intentFilters: linkHosts.map((host) => ({
+      action: 'VIEW',
+      autoVerify: true,
+      category: ['BROWSABLE', 'DEFAULT'],
+      data: { scheme: 'https', host, pathPrefix: '/join/' },
+    })),
+  },
   web: { bundler: 'metro', output: 'single' },
-  plugins: ['expo-router'],
+  plugins: [
+    'expo-router',
+    ['expo-audio', { enableBackgroundRecording: true, enableBackgroundPlayback: true }],
+    ['expo-camera', { barcodeScannerEnabled: false }],
+    'expo-iap',
+    ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/splash-icon.png',
+        imageWidth: 160,
+        backgroundColor: BACKGROUND_COLORS.light,
+        dark: { backgroundColor: BACKGROUND_COLORS.dark },
+      },
+    ],
+    '@maplibre/maplibre-react-native',
+  ],
 };
 
 export default config;
