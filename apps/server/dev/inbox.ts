@@ -5,7 +5,7 @@ import { SMTPServer } from 'smtp-server';
 
 export type ReceivedMail = ParsedMail & { recipient: string };
 
-export function findSignInCode({ text = '' }: ReceivedMail): string | undefined {
+export function findSignInCode({ text = '' }: { text?: string }): string | undefined {
   return /^\D+ (\d{6})\n/.exec(text)?.[1];
 }
 

@@ -1,0 +1,59 @@
+import { randomBytes } from 'node:crypto';
+import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
+import path from 'node:path';
+import cors from '@fastify/cors';
+import { API_PREFIX } from '@storytelling/domain';
+import { parseConfig, type Environment } from '../src/config';
+import { createServices } from '../src/services';
+import { startServer } from '../src/start-server';
+import { DATA_DIRECTORY, getMailPath, INBOX_DIRECTORY } from './data-directory';
+import { findSignInCode, startInbox, type ReceivedMail } from './inbox';
+import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
+
+function loadSigningSecret(): string {
+  const secretPath = path.join(DATA_DIRECTORY, 'signing-secret');
+  if (!existsSync(secretPath))
+    writeFileSync(secretPath, randomBytes(32).toString('hex'), { mode: 0o600 });
+  return readFileSync(secretPath, 'utf8');
+}
+
+function printMail(mail: ReceivedMail): void {
+  const { recipient, subject, text = '' } = mail;
+  writeFileSync(getMailPath(recipient), text);
+  const code = findSignInCode(mail);
+  console.log(
+    code ? `Sign-in code for ${recipient}: ${code}` : `E-mail to ${recipient}: ${subject}\n${text}`,
+  );
+}
+
+/** Starts the API, the worker and an SMTP inbox, for a web app that Expo serves at `webUrl`. */
+export async function startDevelopmentServer(settings: Environment, webUrl: string) {
+  await createDatabaseIfMissing();
+  mkdirSync(INBOX_DIRECTORY, { recursive: true });
+  const inbox = await startInbox(printMail);
+  const config = parseConfig({
+    MAIL_FROM: 'Family Storytelling <stories@localhost>',
+    SIGNING_SECRET: loadSigningSecret(),
+    MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
+    LOG_LEVEL: 'warn',
+    ...process.env,
+    DATABASE_URL: getDatabaseUrl(),
+    SMTP_URL: inbox.url,
+    ...settings,
+  });
+  const server = await startServer(createServices(config), (app) => {
+    // Requests carry a bearer token and no cookie, so any origin may send them.
+    app.register(cors, {
+      origin: true,
+      methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
+      maxAge: 600,
+    });
+    // Invite links point to PUBLIC_URL, but Expo serves the pages.
+    app.addHook('onRequest', (request, reply, done) => {
+      const isPage = !request.url.startsWith(API_PREFIX) && (request.is404 || request.url === '/');
+      if (isPage) reply.redirect(webUrl + request.url);
+      else done();
+    });
+  });
+  return { stop: () => Promise.all([server.stop(), inbox.stop()]) };
+}

@@ -1,0 +1,24 @@
+import { defineConfig } from '@playwright/test';
+import { chromiumLaunchOptions } from './scripts/chromium';
+
+export default defineConfig({
+  testDir: 'e2e',
+  globalSetup: './apps/server/test/global-setup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  workers: 2,
+  retries: 0,
+  timeout: 120_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    viewport: { width: 390, height: 844 },
+    locale: 'en-US',
+    permissions: ['microphone', 'camera'],
+    // Precaching costs seconds per browser context, so only the tests of offline start allow it.
+    serviceWorkers: 'block',
+    actionTimeout: 30_000,
+    screenshot: 'only-on-failure',
+    launchOptions: chromiumLaunchOptions,
+  },
+});

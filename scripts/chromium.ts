@@ -1,0 +1,31 @@
+import { existsSync } from 'node:fs';
+import which from 'which';
+
+const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome', 'google-chrome-stable'];
+const APPLICATION_PATHS = [
+  '/Applications/Chromium.app/Contents/MacOS/Chromium',
+  '/Applications/Google Chrome.app/Contents/MacOS/Google Chrome',
+  'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
+];
+
+/** Returns CHROMIUM_PATH if it is set, or else the path of an installed Chromium or Chrome. */
+export function findChromium(): string | undefined {
+  const { CHROMIUM_PATH } = process.env;
+  const candidates = CHROMIUM_PATH
+    ? [CHROMIUM_PATH]
+    : [
+        ...COMMAND_NAMES.flatMap((name) => which.sync(name, { nothrow: true }) ?? []),
+        ...APPLICATION_PATHS,
+      ];
+  return candidates.find((candidate) => existsSync(candidate));
+}
+
+/** Playwright launch options: a synthetic microphone and camera, and no host but loopback. */
+export const chromiumLaunchOptions = {
+  executablePath: findChromium(),
+  args: [
+    '--use-fake-device-for-media-stream',
+    '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
+    '--disable-quic',
+  ],
+};
