@@ -28,6 +28,7 @@ export const MAX_RECORDING_DURATION_SEC = 15 * 60;
 export const MAX_AUDIO_DURATION_SEC = 4 * 60 * 60;
 export const MAX_AUDIO_BYTES = 2_000 * MEBIBYTE;
 export const MAX_STORY_BYTES = 100 * 1024 * MEBIBYTE;
+export const MAX_GEDCOM_BYTES = 100 * MEBIBYTE;
 export const WAVEFORM_PEAK_COUNT = 96;
 
 export const MAX_MUTATIONS_PER_REQUEST = 100;

@@ -4,3 +4,4 @@ export * from './format-partial-date';
 export * from './parse-partial-date';
 export * from './partial-date';
 export * from './timeline-order';
+export { hasDateQualifier } from './tokenize-date';

@@ -124,9 +124,10 @@ export function parsePartialDate(text: string, locale: string): DateParseResult 
 
 /** Returns the date in `text` if it is the same whichever of day and month comes first. */
 export function parseUnambiguousDate(text: string): PartialDate | null {
-  const monthFirst = parsePartialDate(text, 'en-US');
-  const dayFirst = parsePartialDate(text, 'en-GB');
-  return monthFirst.ok && dayFirst.ok && monthFirst.date === dayFirst.date
-    ? { date: dayFirst.date, datePrecision: dayFirst.datePrecision }
-    : null;
+  if (text.length > MAX_DATE_TEXT_LENGTH) return null;
+  const tokens = tokenizeDate(text);
+  const monthFirst = interpretTokens(tokens, 'en-US');
+  const dayFirst = interpretTokens(tokens, 'en-GB');
+  if (typeof monthFirst === 'string' || typeof dayFirst === 'string') return null;
+  return monthFirst.date === dayFirst.date ? dayFirst : null;
 }

@@ -5,7 +5,8 @@ interface TimelineItem {
   createdAt: string;
 }
 
-function compareStrings(left: string, right: string): number {
+/** Orders by UTF-16 code unit, which unlike `localeCompare` is the same on every device. */
+export function compareStrings(left: string, right: string): number {
   return Number(left > right) - Number(left < right);
 }
 

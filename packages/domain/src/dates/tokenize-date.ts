@@ -65,9 +65,18 @@ function classifyWord(word: string, index: number, words: string[]): DateToken {
   return { kind: vocabulary.RANGE_WORDS.has(word) ? 'range' : 'unknown', value: 0 };
 }
 
+function splitWords(text: string): string[] {
+  return normalizeDateText(text).match(TOKEN_PATTERN) ?? [];
+}
+
 /** Splits `text` into date parts, without punctuation and the words that carry no part. */
 export function tokenizeDate(text: string): DateToken[] {
-  return (normalizeDateText(text).match(TOKEN_PATTERN) ?? [])
-    .filter((word) => !vocabulary.IGNORED_WORDS.has(word))
+  return splitWords(text)
+    .filter((word) => !vocabulary.STOP_WORDS.has(word) && !vocabulary.QUALIFIERS.has(word))
     .map(classifyWord);
+}
+
+/** Decides whether `text` has a qualifier that its parsed date loses, as "about 1950" has. */
+export function hasDateQualifier(text: string): boolean {
+  return /[?~≈]/.test(text) || splitWords(text).some((word) => vocabulary.QUALIFIERS.has(word));
 }

@@ -64,10 +64,12 @@ export const DECADE_NAMES = createWordSet(`
   veintes treintas cuarentas cincuentas sesentas setentas ochentas noventas
 `);
 
-/** Articles, prepositions, approximations, and parts of a period that no precision stores. */
-export const IGNORED_WORDS = createWordSet(`
-  the of in on year day el la de del en a ano dia mes
+export const STOP_WORDS = createWordSet('the of in on year day el la de del en a ano dia mes');
+
+/** Approximations, and parts of a period that no precision stores. */
+export const QUALIFIERS = createWordSet(`
   about abt around approx approximately roughly circa c ca maybe probably sometime ish
+  est estimated cal calculated
   hacia alrededor aprox aproximadamente cerca sobre por como quiza quizas
   early mid middle late beginning start end principios comienzos inicios mediados finales fines
   spring summer autumn fall winter primavera verano otono invierno

@@ -1,0 +1,4 @@
+export type { TreeEventKind } from './event-kinds';
+export * from './list-tree-events';
+export * from './parse-family-tree';
+export * from './rank-individuals';
