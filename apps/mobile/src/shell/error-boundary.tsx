@@ -1,6 +1,5 @@
 import { StorageFullError } from '@storytelling/client';
-import { SplashScreen } from 'expo-router';
-import { Component, useEffect, type ComponentProps, type ReactNode } from 'react';
+import { Component, type ComponentProps, type ReactNode } from 'react';
 import { ScrollView } from 'react-native';
 import { sharedMessages, useDescribeError, useMessages } from '../i18n';
 import { Button, EmptyState, spacing, useTheme } from '../ui';
@@ -9,7 +8,6 @@ import { messages } from './messages';
 /** A full-screen message that needs neither the client nor the router. */
 export function StandaloneMessage(props: ComponentProps<typeof EmptyState>) {
   const { colors } = useTheme();
-  useEffect(() => void SplashScreen.hideAsync(), []);
   return (
     <ScrollView
       role="main"

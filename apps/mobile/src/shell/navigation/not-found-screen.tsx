@@ -20,9 +20,8 @@ export function NotFoundScreen({ title, message }: { title?: string; message?: s
   );
 }
 
-/** For a detail screen or an editor whose memory, event or album no longer exists. */
-export function ItemRemovedScreen() {
-  const title = useMessages(errorMessages)('removed');
+function UnavailableScreen({ reason }: { reason: 'removed' | 'forbidden' }) {
+  const title = useMessages(errorMessages)(reason);
   const tShared = useMessages(sharedMessages);
   const goBack = useGoBack();
   return (
@@ -32,4 +31,14 @@ export function ItemRemovedScreen() {
       </EmptyState>
     </Screen>
   );
+}
+
+/** For a detail screen or an editor whose memory, event or album no longer exists. */
+export function ItemRemovedScreen() {
+  return <UnavailableScreen reason="removed" />;
+}
+
+/** For a link to an editor that the user's role does not allow. */
+export function ForbiddenScreen() {
+  return <UnavailableScreen reason="forbidden" />;
 }

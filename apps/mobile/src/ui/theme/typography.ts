@@ -1,18 +1,6 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Literata_400Regular } from '@expo-google-fonts/literata/400Regular';
-import { Literata_400Regular_Italic } from '@expo-google-fonts/literata/400Regular_Italic';
-import { Literata_600SemiBold } from '@expo-google-fonts/literata/600SemiBold';
 import { FontDisplay, useFonts } from 'expo-font';
 import { Platform } from 'react-native';
-
-const FONT_ASSETS = {
-  Inter_400Regular,
-  Inter_600SemiBold,
-  Literata_400Regular,
-  Literata_400Regular_Italic,
-  Literata_600SemiBold,
-};
+import { FONT_ASSETS } from './font-assets';
 
 const FONT_SOURCES = Object.fromEntries(
   Object.entries(FONT_ASSETS).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
@@ -46,6 +34,7 @@ const TEXT_VARIANTS = {
   captionStrong: defineVariant('Inter_600SemiBold', 15, 21),
   small: defineVariant('Inter_400Regular', 13, 18),
   smallStrong: defineVariant('Inter_600SemiBold', 13, 18),
+  code: defineVariant('Inter_600SemiBold', 28, 36),
   timer: defineVariant('Inter_600SemiBold', 56, 64),
 };
 export type TextVariant = keyof typeof TEXT_VARIANTS;

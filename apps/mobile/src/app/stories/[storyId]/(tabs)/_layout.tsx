@@ -1,0 +1,1 @@
+export { StoryHomeLayout as default } from '../../../../features/story-home';

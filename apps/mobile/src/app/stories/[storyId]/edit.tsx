@@ -1,0 +1,1 @@
+export { EditStoryScreen as default } from '../../../features/stories';

@@ -1,0 +1,1 @@
+export { NewStoryScreen as default } from '../../features/stories';

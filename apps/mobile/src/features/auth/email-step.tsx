@@ -1,0 +1,52 @@
+import { emailSchema } from '@storytelling/domain';
+import { useState } from 'react';
+import { useMessages } from '../../i18n';
+import { routes, useAction, useRequestedPath, useSession } from '../../shell';
+import { Button, TextField, useGoBack } from '../../ui';
+import { messages } from './messages';
+import { SignInStep } from './sign-in-step';
+import { useCodeRequest } from './use-code-request';
+
+export function EmailStep() {
+  const t = useMessages(messages);
+  const session = useSession();
+  const goBack = useGoBack();
+  const [requestedPath] = useRequestedPath();
+  const { requestCode } = useCodeRequest();
+  const isExpired = session.status === 'expired';
+  const [text, setText] = useState(isExpired ? session.account.user.getState().email : '');
+  const email = emailSchema.safeParse(text).data;
+  const submit = useAction(async () => {
+    if (email) await requestCode(email);
+  });
+
+  const isInvited = requestedPath?.startsWith(routes.joinWithCode(''));
+  const greeting = isExpired ? 'expired' : isInvited ? 'invited' : 'welcome';
+  return (
+    <SignInStep
+      illustration="photos"
+      title={t(`${greeting}Title`)}
+      message={t(`${greeting}Message`)}
+      submitLabel={t('sendCode')}
+      submit={submit}
+      error={submit.error}
+      field={
+        <TextField
+          label={t('email')}
+          value={text}
+          onChangeText={setText}
+          hint={t('emailHint')}
+          error={submit.isSubmitted && !email ? t('emailInvalid') : null}
+          inputMode="email"
+          autoComplete="email"
+          autoCapitalize="none"
+          autoCorrect={false}
+          enterKeyHint="send"
+          onSubmitEditing={() => submit.run()}
+        />
+      }
+    >
+      {isExpired && <Button label={t('notNow')} variant="text" onPress={goBack} />}
+    </SignInStep>
+  );
+}

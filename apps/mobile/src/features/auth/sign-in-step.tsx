@@ -1,0 +1,77 @@
+import { ApiError, NetworkError } from '@storytelling/client';
+import CloudOff from 'lucide-react-native/icons/cloud-off';
+import type { ReactNode } from 'react';
+import { sharedMessages, useDescribeError, useMessages } from '../../i18n';
+import {
+  Banner,
+  Button,
+  Column,
+  FieldError,
+  Illustration,
+  Screen,
+  Text,
+  type IllustrationName,
+} from '../../ui';
+import { messages } from './messages';
+
+interface SignInStepProps {
+  illustration: IllustrationName;
+  title: string;
+  message: string;
+  field: ReactNode;
+  submitLabel: string;
+  submit: { run: () => void; isPending: boolean };
+  /** A failure that `field` does not show, or null. */
+  error: unknown;
+  /** Secondary buttons. */
+  children?: ReactNode;
+}
+
+export function SignInStep({
+  illustration,
+  title,
+  message,
+  field,
+  submitLabel,
+  submit,
+  error,
+  children,
+}: SignInStepProps) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const describeError = useDescribeError();
+  const isUnreachable =
+    error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
+  return (
+    <Screen title={t('signIn')} header="none" width="form">
+      <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
+        <Illustration name={illustration} width={260} />
+        <Column gap="sm">
+          <Text variant="captionStrong" color="accent" align="center">
+            {tShared('appName')}
+          </Text>
+          <Text variant="display" align="center" headingLevel={1}>
+            {title}
+          </Text>
+          <Text color="textMuted" align="center">
+            {message}
+          </Text>
+        </Column>
+        {field}
+        <Column gap="md">
+          {isUnreachable ? (
+            <Banner tone="danger" icon={CloudOff} message={t('unreachable')} />
+          ) : (
+            error !== null && <FieldError message={describeError(error)} />
+          )}
+          <Button
+            label={isUnreachable ? tShared('retry') : submitLabel}
+            isBusy={submit.isPending}
+            onPress={submit.run}
+          />
+          {children}
+        </Column>
+      </Column>
+    </Screen>
+  );
+}

@@ -1,0 +1,134 @@
+import { NetworkError } from '@storytelling/client';
+import { router } from 'expo-router';
+import Plus from 'lucide-react-native/icons/plus';
+import Settings from 'lucide-react-native/icons/settings';
+import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { View } from 'react-native';
+import { useStore } from 'zustand';
+import { useMessages } from '../../i18n';
+import {
+  routes,
+  useAccount,
+  useOpenEditor,
+  useServices,
+  useSynchronize,
+  useSyncStatus,
+} from '../../shell';
+import {
+  Banner,
+  Button,
+  Card,
+  createStyles,
+  EmptyState,
+  ErrorState,
+  IconButton,
+  ListRow,
+  LoadingState,
+  Row,
+  Screen,
+  spacing,
+  useIsWide,
+} from '../../ui';
+import { messages } from './messages';
+import { StoryCard } from './story-card';
+
+function NotSavedEntry() {
+  const t = useMessages(messages);
+  const count = useStore(useAccount().unsavedItems, (items) => items.length);
+  if (count === 0) return null;
+  return (
+    <Card tone="warning" isPadded={false}>
+      <ListRow
+        icon={TriangleAlert}
+        title={t('notSaved')}
+        description={t('notSavedCount', { count })}
+        onPress={() => router.push(routes.notSaved)}
+      />
+    </Card>
+  );
+}
+
+function UpdateBanner() {
+  const t = useMessages(messages);
+  const { isUpdateAvailable, activate } = useServices().instance;
+  if (!useStore(isUpdateAvailable)) return null;
+  return (
+    <Banner
+      tone="success"
+      message={t('updateAvailable')}
+      action={{ label: t('update'), onPress: activate }}
+    />
+  );
+}
+
+function FirstLoadState() {
+  const { isOnline } = useSyncStatus();
+  const synchronize = useSynchronize();
+  return isOnline ? (
+    <LoadingState cardCount={2} />
+  ) : (
+    <ErrorState error={new NetworkError()} onRetry={synchronize} />
+  );
+}
+
+export function StoriesScreen() {
+  const t = useMessages(messages);
+  const styles = useStyles();
+  const isWide = useIsWide();
+  const openEditor = useOpenEditor();
+  const { isLoaded, summaries } = useStore(useAccount().storyList);
+  const isEmpty = isLoaded && summaries.length === 0;
+  const buttons = (
+    <>
+      <Button label={t('newStory')} icon={Plus} onPress={() => openEditor(routes.newStory)} />
+      <Button
+        label={t('joinWithCode')}
+        variant="secondary"
+        onPress={() => router.navigate(routes.join)}
+      />
+    </>
+  );
+
+  return (
+    <Screen
+      title={t('title')}
+      header="large"
+      width="grid"
+      actions={
+        <Row gap="md">
+          {isWide && !isEmpty && buttons}
+          <IconButton
+            icon={Settings}
+            label={t('settings')}
+            onPress={() => router.navigate(routes.settings)}
+          />
+        </Row>
+      }
+      footer={!isWide && buttons}
+    >
+      <UpdateBanner />
+      <NotSavedEntry />
+      {isEmpty && (
+        <EmptyState illustration="album" title={t('emptyTitle')} message={t('emptyMessage')}>
+          {isWide && buttons}
+        </EmptyState>
+      )}
+      {summaries.length > 0 ? (
+        <View style={styles.grid}>
+          {summaries.map((summary) => (
+            <View key={summary.story.id} style={styles.cell}>
+              <StoryCard summary={summary} />
+            </View>
+          ))}
+        </View>
+      ) : (
+        !isLoaded && <FirstLoadState />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = createStyles(({ isWide }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
+  cell: { width: isWide ? '33.33%' : '100%', padding: spacing.sm },
+}));

@@ -1,0 +1,1 @@
+export { StoryHomeLayout } from './story-home-layout';
