@@ -14,6 +14,10 @@ import { useCodeRequest } from './use-code-request';
 
 const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 
+function isCompleteCode(text: string): boolean {
+  return CODE_PATTERN.test(removeCodeSeparators(text));
+}
+
 export function CodeStep({ email }: { email: string }) {
   const t = useMessages(messages);
   const client = useClient();
@@ -21,12 +25,10 @@ export function CodeStep({ email }: { email: string }) {
   const showToast = useToast();
   const { requestCode, clearRequest } = useCodeRequest();
   const [text, setText] = useState('');
-  const code = removeCodeSeparators(text);
-  // An incomplete code never reaches the server, where it would use up an attempt.
-  const isComplete = CODE_PATTERN.test(code);
 
-  const submit = useAction(async () => {
-    if (!isComplete) return;
+  const submit = useAction(async (code: string = text) => {
+    // An incomplete code would use up one of the server's attempts.
+    if (!isCompleteCode(code)) return;
     await client.signIn({ email, code, language });
     clearRequest();
   });
@@ -40,23 +42,26 @@ export function CodeStep({ email }: { email: string }) {
 
   const isRejected = submit.error instanceof ApiError && submit.error.code === 'invalid_code';
   const incompleteMessage =
-    submit.isSubmitted && !isComplete
+    submit.isSubmitted && !isCompleteCode(text)
       ? t('codeIncomplete', { digitCount: SIGN_IN_CODE_LENGTH })
       : null;
   return (
     <SignInStep
       illustration="letter"
       title={t('codeTitle')}
-      message={t('codeMessage', { email, digitCount: SIGN_IN_CODE_LENGTH })}
+      message={t('codeMessage', { email })}
       submitLabel={t('signIn')}
       submit={submit}
       error={isRejected ? null : submit.error}
       field={
         <TextField
-          label={t('code')}
+          label={t('code', { digitCount: SIGN_IN_CODE_LENGTH })}
           variant="code"
           value={text}
-          onChangeText={setText}
+          onChangeText={(newText) => {
+            setText(newText);
+            if (isCompleteCode(newText)) submit.run(newText);
+          }}
           hint={t('codeHint', { minutes: SIGN_IN_CODE_TTL_MINUTES })}
           error={isRejected ? submit.errorMessage : incompleteMessage}
           autoFocus

@@ -6,6 +6,8 @@ export interface DraftSessionOptions<Value> {
   draftStore: DraftStore;
   key: string;
   storyId: string | null;
+  /** The editor's path with its query, which reopens the draft. */
+  path: string;
   schema: z.ZodType<Value>;
   initialValue: Value;
   getFilePaths?: (value: Value) => readonly string[];
@@ -13,20 +15,21 @@ export interface DraftSessionOptions<Value> {
 }
 
 /**
- * One editor's state. The stored draft is `{initialValue, value}`: a restored edit is compared
- * with what the editor first opened with, so it never reverts a relative's later change.
+ * One editor's state. The stored draft is `{initialValue, value, path}`. A restored edit is
+ * compared with what the editor first opened with, so it never reverts a relative's later change.
  */
 export function createDraftSession<Value extends object>({
   draftStore,
   key,
   storyId,
+  path,
   schema,
   initialValue: currentValue,
   getFilePaths = () => [],
   onSaveError,
 }: DraftSessionOptions<Value>) {
   const restoredDraft = z
-    .record(z.enum(['initialValue', 'value']), schema)
+    .object({ initialValue: schema, value: schema })
     .safeParse(draftStore.drafts.getState().get(key)?.value).data;
   // Parsing orders the keys as the schema does.
   const serializeValue = (value: Value) => JSON.stringify(schema.safeParse(value).data ?? value);
@@ -59,7 +62,7 @@ export function createDraftSession<Value extends object>({
         ? draftStore.saveDraft({
             key,
             storyId,
-            value: { initialValue, value },
+            value: { initialValue, value, path },
             filePaths: getFilePaths(value),
           })
         : draftStore.deleteDraft(key);

@@ -1,3 +1,4 @@
+import { useUnstableGlobalHref } from 'expo-router';
 import { use, useState } from 'react';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
@@ -28,11 +29,13 @@ export function useDraft<Value extends object>(
   const { anonymousDrafts } = useClient();
   const draftStore = use(AccountContext) ?? anonymousDrafts;
   const storyId = use(StoryContext)?.storyId ?? null;
+  const path = useUnstableGlobalHref();
   const [{ state, ...session }] = useState(() =>
     createDraftSession({
       draftStore,
       key,
       storyId,
+      path,
       schema,
       initialValue,
       getFilePaths,
