@@ -8,9 +8,26 @@ import {
 } from 'expo-sqlite';
 import { detectStorageFull } from './storage-full';
 
-function createConnection(database: SQLiteDatabase): SqlConnection {
-  function withStatement<T>(source: string, execute: (statement: SQLiteStatement) => Promise<T>) {
+async function openConnection(name: string): Promise<SqlConnection> {
+  // Without `useNewConnection`, Android shares a handle that any of its holders can release.
+  const openHandle = () => openDatabaseAsync(name, { useNewConnection: true });
+  let handle: SQLiteDatabase | null = await detectStorageFull(openHandle);
+
+  function withHandle<T>(execute: (database: SQLiteDatabase) => Promise<T>) {
     return detectStorageFull(async () => {
+      try {
+        return await execute((handle ??= await openHandle()));
+      } catch (error) {
+        // In a browser this exception unwinds through SQLite, whose handle can then neither commit
+        // nor close. A new handle rolls the interrupted transaction back from its journal.
+        if (String(error).includes('QuotaExceededError')) handle = null;
+        throw error;
+      }
+    });
+  }
+
+  function withStatement<T>(source: string, execute: (statement: SQLiteStatement) => Promise<T>) {
+    return withHandle(async (database) => {
       const statement = await database.prepareAsync(source);
       const result = await execute(statement).catch(async (error: unknown) => {
         // Finalizing a failed statement fails too. `runAsync` would report that error instead.
@@ -23,7 +40,7 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
   }
 
   return {
-    execute: (statements) => detectStorageFull(() => database.execAsync(statements)),
+    execute: (statements) => withHandle((database) => database.execAsync(statements)),
     async run(source, parameters) {
       await withStatement(source, (statement) => statement.executeAsync([...parameters]));
     },
@@ -32,7 +49,7 @@ function createConnection(database: SQLiteDatabase): SqlConnection {
         const result = await statement.executeAsync<T>([...parameters]);
         return result.getAllAsync();
       }),
-    close: () => database.closeAsync(),
+    close: async () => handle?.closeAsync(),
   };
 }
 
@@ -40,12 +57,7 @@ export function createDatabaseDriver(): DatabaseDriver {
   // In a browser, concurrent first calls would each initialize the SQLite worker's file system.
   const mutex = new Mutex();
   return {
-    openDatabase: (name) =>
-      mutex.runExclusive(async () => {
-        // Without `useNewConnection`, Android shares a handle that any of its holders can release.
-        const open = () => openDatabaseAsync(name, { useNewConnection: true });
-        return createConnection(await detectStorageFull(open));
-      }),
+    openDatabase: (name) => mutex.runExclusive(() => openConnection(name)),
     deleteDatabase: (name) => mutex.runExclusive(() => deleteDatabaseAsync(name)),
   };
 }
