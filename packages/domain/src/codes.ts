@@ -3,16 +3,22 @@ export const INVITE_CODE_ALPHABET = '23456789ABCDEFGHJKLMNPQRSTUVWXYZ';
 export const INVITE_CODE_LENGTH = 8;
 
 const INVITE_CODE_PATTERN = new RegExp(`^[${INVITE_CODE_ALPHABET}]{${INVITE_CODE_LENGTH}}$`);
-// Whitespace, dashes, and the invisible formatting characters that mail apps add to copied text.
-const SEPARATOR_PATTERN = /[\s\-\u00AD\u200B-\u2015\u202A-\u202E\u2060\u2212]/g;
+
+/** Unifies dashes and removes the invisible formatting characters that apps add to copied text. */
+function normalizeCopiedText(text: string): string {
+  return text
+    .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/[\p{Pd}\u2212]/gu, '-');
+}
 
 export function removeCodeSeparators(text: string): string {
-  return text.normalize('NFKC').replace(SEPARATOR_PATTERN, '');
+  return normalizeCopiedText(text).replace(/[\s\p{P}]/gu, '');
 }
 
 /** Extracts the invite code from a typed code or a text that holds its link. */
 export function parseInviteCode(text: string): string | null {
-  const linkedCode = /\/join\/([a-z0-9-]+)/i.exec(text)?.[1];
+  const linkedCode = /\/join\/([a-z0-9-]+)/i.exec(normalizeCopiedText(text))?.[1];
   const code = removeCodeSeparators(linkedCode ?? text).toUpperCase();
   return INVITE_CODE_PATTERN.test(code) ? code : null;
 }

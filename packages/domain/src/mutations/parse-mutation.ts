@@ -1,6 +1,7 @@
 import type { z } from 'zod';
 import { truncateDate, type DatePrecision } from '../dates/partial-date';
 import { getDescriptor, type EntityDescriptor, type Fields } from '../entities';
+import { sanitizeText } from '../text';
 import { toTimestamp } from '../time';
 import { mutationSchema, type Mutation } from './mutation';
 
@@ -15,7 +16,7 @@ function describeIssues({ issues }: z.ZodError): string {
     .slice(0, MAX_REPORTED_ISSUES)
     .map(
       ({ path, message }) =>
-        `${path.join('.') || 'fields'}: ${message.slice(0, MAX_ISSUE_MESSAGE_LENGTH)}`,
+        `${path.join('.') || 'fields'}: ${sanitizeText(message.slice(0, MAX_ISSUE_MESSAGE_LENGTH))}`,
     )
     .join('; ');
 }
