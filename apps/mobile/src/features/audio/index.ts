@@ -1,0 +1,1 @@
+export { LocalVoicePlayer, VoicePlayer } from './voice-player';

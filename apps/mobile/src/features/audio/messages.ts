@@ -1,0 +1,76 @@
+import { defineMessages } from '../../i18n';
+
+export const messages = defineMessages('audio', {
+  en: {
+    recording: 'recording',
+    play: 'Play {{title}}',
+    pausePlayback: 'Pause {{title}}',
+    position: 'Position in {{title}}',
+    positionValue: '{{position}} of {{duration}}',
+    playbackOffline: "You can listen when you're back online.",
+    playbackFailed: "This didn't play. Please try again.",
+    playbackUnconverted:
+      "This device can't play the file yet. You can listen once it has uploaded.",
+    record: 'Record',
+    pause: 'Pause',
+    resume: 'Continue',
+    stop: 'Stop',
+    'status.idle': 'Take your time. You have up to {{minutes}} minutes.',
+    'status.starting': 'Getting the microphone ready',
+    'status.recording': 'Recording',
+    'status.paused': 'Paused',
+    'status.interrupted': 'Paused by a call or another app',
+    'status.stopping': 'Finishing',
+    timeLeft: '{{duration}} left',
+    recordAgain: 'Record again',
+    recordAgainTitle: 'Replace this recording?',
+    recordAgainMessage: 'A new recording starts now, and this one is deleted.',
+    recordAgainConfirm: 'Delete and record again',
+    keepRecording: 'Keep this one',
+    'notice.recovered': 'Your recording was interrupted, and we kept it. Have a listen.',
+    'notice.durationLimit':
+      'That was {{minutes}} minutes, the most for one memo. All of it is kept.',
+    'notice.interrupted': 'The microphone stopped. Everything up to that point is kept.',
+    'notice.storageFull':
+      'This device ran out of space, so the recording stopped. Everything up to that point is kept.',
+    'notice.writeFailed':
+      'Something went wrong, so the recording stopped. Everything up to that point is kept.',
+    'notice.empty': 'Nothing was recorded. Please try again.',
+  },
+  es: {
+    recording: 'grabación',
+    play: 'Reproducir {{title}}',
+    pausePlayback: 'Pausar {{title}}',
+    position: 'Posición en {{title}}',
+    positionValue: '{{position}} de {{duration}}',
+    playbackOffline: 'Podrás escucharla cuando tengas conexión.',
+    playbackFailed: 'No se pudo reproducir. Inténtalo de nuevo.',
+    playbackUnconverted:
+      'Este dispositivo aún no puede reproducir el archivo. Podrás escucharlo cuando se suba.',
+    record: 'Grabar',
+    pause: 'Pausar',
+    resume: 'Seguir',
+    stop: 'Detener',
+    'status.idle': 'Tómate tu tiempo. Tienes hasta {{minutes}} minutos.',
+    'status.starting': 'Preparando el micrófono',
+    'status.recording': 'Grabando',
+    'status.paused': 'En pausa',
+    'status.interrupted': 'En pausa por una llamada u otra aplicación',
+    'status.stopping': 'Terminando',
+    timeLeft: 'quedan {{duration}}',
+    recordAgain: 'Grabar de nuevo',
+    recordAgainTitle: '¿Reemplazar esta grabación?',
+    recordAgainMessage: 'Empezará una grabación nueva y esta se eliminará.',
+    recordAgainConfirm: 'Eliminar y grabar de nuevo',
+    keepRecording: 'Conservar esta',
+    'notice.recovered': 'Tu grabación se interrumpió y la conservamos. Escúchala.',
+    'notice.durationLimit':
+      'Fueron {{minutes}} minutos, el máximo para una nota. Se conserva entera.',
+    'notice.interrupted': 'El micrófono se detuvo. Se conserva todo lo grabado hasta ese momento.',
+    'notice.storageFull':
+      'El dispositivo se quedó sin espacio y la grabación se detuvo. Se conserva todo lo grabado hasta ese momento.',
+    'notice.writeFailed':
+      'Algo salió mal y la grabación se detuvo. Se conserva todo lo grabado hasta ese momento.',
+    'notice.empty': 'No se grabó nada. Inténtalo de nuevo.',
+  },
+});

@@ -1,0 +1,1 @@
+export { usePromptText } from './use-prompt-catalogue';
