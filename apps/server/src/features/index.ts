@@ -1,8 +1,10 @@
 import type { Feature } from '../feature';
 import { accountFeature } from './account';
 import { authFeature } from './auth';
+import { erasureFeature } from './erasure';
 import { feedbackFeature } from './feedback';
 import { healthFeature } from './health';
+import { historyFeature } from './history';
 import { membersFeature } from './members';
 import { realtimeFeature } from './realtime';
 import { syncFeature } from './sync';
@@ -11,8 +13,10 @@ import { webAppFeature } from './web-app';
 export const features: readonly Feature[] = [
   accountFeature,
   authFeature,
+  erasureFeature,
   feedbackFeature,
   healthFeature,
+  historyFeature,
   membersFeature,
   realtimeFeature,
   syncFeature,

@@ -22,6 +22,7 @@ export const PROBLEM_STATUSES = {
   unsupported_media_type: 415,
   range_not_satisfiable: 416,
   invalid: 422,
+  invalid_email_code: 422,
   checksum_mismatch: 422,
   limit_exceeded: 422,
   rate_limited: 429,

@@ -78,6 +78,8 @@ CREATE TABLE memory (
   transcript text CHECK (char_length(transcript) <= 200000),
   transcript_source text CHECK (transcript_source IN ('person', 'automatic')),
   credit_name text CHECK (char_length(credit_name) <= 80),
+  -- Sent through an answer link: the author only asked. Not synced.
+  is_link_answer boolean NOT NULL DEFAULT false,
   CHECK (type <> 'quote' OR body IS NOT NULL),
   CHECK (is_partial_date(date, date_precision)),
   FOREIGN KEY (story_id, album_id) REFERENCES album (story_id, id) ON DELETE SET NULL (album_id),

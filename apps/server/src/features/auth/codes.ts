@@ -77,17 +77,17 @@ export async function sendCode(
 }
 
 /**
- * Uses up `code`, or rejects with `invalid_code`. Every unexpired code of the address is accepted,
+ * Uses up `code`, or resolves to false. Every unexpired code of the address is accepted,
  * since e-mails arrive out of order, and an attempt counts against each of them.
  */
 export async function consumeCode(
   { config, clock, database }: ServerServices,
   { email, purpose }: CodeTarget,
   code: string,
-): Promise<void> {
+): Promise<boolean> {
   const emailHash = computeKeyedHash(config, 'email', email);
   const codeHash = computeKeyedHash(config, 'code', purpose, email, code);
-  const isValid = await database.runAsSystem(async ({ db, execute }) => {
+  return database.runAsSystem(async ({ db, execute }) => {
     await execute(lockEmailStatement, [emailHash]);
     const unusedCodes = db
       .updateTable('signInCode')
@@ -103,5 +103,4 @@ export async function consumeCode(
     if (hasMatch) await unusedCodes.set({ isUsed: true }).execute();
     return hasMatch;
   });
-  if (!isValid) throw new ProblemError('invalid_code', 'code is wrong, expired or already used');
 }

@@ -1,11 +1,15 @@
 import type { Feature } from '../../feature';
+import { registerCodeRoutes } from './code-routes';
+import { registerDeviceRoutes } from './device-routes';
 import { purgeExpiredCredentialsJob } from './purge-job';
-import { registerAuthRoutes } from './routes';
 
 export { registerAccessControl } from './access-control';
 export { createSession, findSession } from './sessions';
 
 export const authFeature: Feature = {
-  registerRoutes: registerAuthRoutes,
+  registerRoutes(api, services) {
+    registerCodeRoutes(api, services);
+    registerDeviceRoutes(api, services);
+  },
   jobs: [purgeExpiredCredentialsJob],
 };

@@ -106,3 +106,15 @@ test('a new display name reaches the other members', async () => {
   await member.request('PATCH', '/account', { displayName: 'Lucía' });
   expect(await findMembership(member)).toMatchObject({ displayName: 'Lucía' });
 });
+
+test('the operator passes a story on to a member of any role', async () => {
+  await expect(
+    server.runAdminCommand('transfer-ownership', storyId, relative.email),
+  ).rejects.toThrow('not a member');
+  await owner.addMember(storyId, relative, 'viewer');
+  await server.runAdminCommand('transfer-ownership', storyId, relative.email);
+  expect([(await findMembership(owner)).role, (await findMembership(relative)).role]).toEqual([
+    'editor',
+    'owner',
+  ]);
+});
