@@ -56,6 +56,7 @@ describe('dates', () => {
       1998: 'Scandinavia 1998.jpg | Tuscany 1998.jpg',
       '1970s': '1970s beach.jpg',
       none: `IMG_1968.JPG | IMG_1968 (1).jpg | IMG_E1968.jpg | IMG_1968 beach.jpg | DSC01968.JPG
+        | PICT1968 beach.jpg | SAM_1968.JPG | Scan 1968 copy.jpg
         | DSCN1968.jpg | _DSC1968.jpg | 100_1968.jpg | P1011968.jpg | scan1968.jpg | image (1968).png
         | FB_IMG_1601011234567.jpg | 19420312_10154321987654321_123456789_n.jpg | wall 1920x1080.png
         | 0A1B2C3D-1968-4ABC-8DEF-0123456789AB.jpeg | Rosa 1944-2019.jpg | 2021-02-30.jpg | 2085.jpg
