@@ -1,6 +1,8 @@
 import { systemClock, type Clock } from '@storytelling/domain';
 import { pino, type Logger } from 'pino';
 import { createMailer, type Mailer } from './adapters/mailer';
+import { ffmpegAudioConverter, type AudioConverter } from './adapters/media-conversion';
+import { createMediaStorage, type MediaStorage } from './adapters/media-storage';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
 
@@ -10,6 +12,8 @@ export interface ServerServices {
   logger: Logger;
   database: Database;
   mailer: Mailer;
+  mediaStorage: MediaStorage;
+  audioConverter: AudioConverter;
 }
 
 /** Creates the real services. Tests and the development entry point pass `overrides`. */
@@ -28,6 +32,8 @@ export function createServices(
       onError: (error) => logger.warn({ err: error }, 'Database connection failed'),
     }),
     mailer: createMailer(config),
+    mediaStorage: createMediaStorage(config),
+    audioConverter: ffmpegAudioConverter,
     ...overrides,
   };
 }

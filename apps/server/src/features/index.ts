@@ -5,6 +5,7 @@ import { erasureFeature } from './erasure';
 import { feedbackFeature } from './feedback';
 import { healthFeature } from './health';
 import { historyFeature } from './history';
+import { mediaFeature } from './media';
 import { membersFeature } from './members';
 import { realtimeFeature } from './realtime';
 import { syncFeature } from './sync';
@@ -17,6 +18,7 @@ export const features: readonly Feature[] = [
   feedbackFeature,
   healthFeature,
   historyFeature,
+  mediaFeature,
   membersFeature,
   realtimeFeature,
   syncFeature,

@@ -40,14 +40,29 @@ type Handler<E extends Endpoint> = (
   context: HandlerContext<E>,
 ) => E extends { response: z.ZodType } ? Promise<EndpointResponse<E> | Buffer> : Promise<void>;
 
+interface EndpointOptions extends RouteShorthandOptions {
+  /** The types of the files that the handler sends through `reply`, in place of JSON. */
+  fileMimes?: string[];
+}
+
+function describeSuccess({ response }: Endpoint, fileMimes?: string[]) {
+  if (!fileMimes) return response ? { 200: response } : { 204: z.undefined() };
+  const content = Object.fromEntries(fileMimes.map((mime) => [mime, { schema: z.file() }]));
+  return {
+    200: { description: 'The file', content },
+    206: { description: 'The requested range of the file', content },
+  };
+}
+
 export function registerEndpoint<E extends Endpoint>(
   api: FastifyInstance,
   endpoint: E,
   handler: Handler<E>,
-  options: RouteShorthandOptions = {},
+  { fileMimes, ...options }: EndpointOptions = {},
 ): void {
   const { method, path, summary, access, params, query, body, response } = endpoint;
   api.route({
+    ...(fileMimes && { compress: false }),
     ...options,
     method,
     url: path,
@@ -59,7 +74,7 @@ export function registerEndpoint<E extends Endpoint>(
       ...(query && { querystring: query }),
       ...(body && { body }),
       response: {
-        ...(response ? { 200: response } : { 204: z.undefined() }),
+        ...describeSuccess(endpoint, fileMimes),
         default: {
           description: 'Problem details',
           content: { 'application/problem+json': { schema: problemSchema } },
@@ -78,6 +93,7 @@ export function registerEndpoint<E extends Endpoint>(
         reply,
       };
       const result: unknown = await handler(context as unknown as HandlerContext<E>);
+      if (fileMimes) return reply;
       return response
         ? reply.type('application/json; charset=utf-8').send(result)
         : reply.code(204).send();

@@ -1,0 +1,53 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import { constants, setPriority } from 'node:os';
+import { HOUR_MS } from '@storytelling/domain';
+import { isSystemErrorMessage } from './rejection';
+
+const MAX_STDERR_LENGTH = 2_000;
+/** The exit codes after a signal, and of a program that could not be loaded. */
+const INTERRUPTED_EXIT_CODES = [123, 126, 127, 255];
+
+/** The program ran to its end on a healthy machine and refused its input. */
+export class InvalidInputError extends Error {
+  override name = 'InvalidInputError';
+}
+
+/** Runs `program` below the API's CPU priority and yields its standard output. */
+export async function* streamProgramOutput(
+  program: 'ffmpeg' | 'ffprobe',
+  programArguments: string[],
+  signal?: AbortSignal,
+): AsyncGenerator<Buffer> {
+  const child = spawn(program, ['-v', 'error', ...programArguments], {
+    stdio: ['ignore', 'pipe', 'pipe'],
+    timeout: HOUR_MS,
+    killSignal: 'SIGKILL',
+    signal,
+  });
+  let stderr = '';
+  child.stderr.on('data', (chunk: Buffer) => {
+    stderr = (stderr + chunk.toString()).slice(-MAX_STDERR_LENGTH);
+  });
+  const closed = once(child, 'close');
+  // The rejection is awaited after the output, and must not count as unhandled until then.
+  closed.catch(() => undefined);
+  try {
+    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
+    yield* child.stdout;
+    await closed;
+  } finally {
+    child.kill('SIGKILL');
+  }
+  const { exitCode, signalCode } = child;
+  const message = `${program} ended with ${signalCode ?? `exit code ${exitCode}`}: ${stderr}`;
+  // ffmpeg can exit with 0 after a failed read or write.
+  if (
+    exitCode === null ||
+    INTERRUPTED_EXIT_CODES.includes(exitCode) ||
+    isSystemErrorMessage(stderr)
+  ) {
+    throw new Error(message);
+  }
+  if (exitCode !== 0) throw new InvalidInputError(message);
+}

@@ -1,0 +1,2 @@
+export * from './audio-converter';
+export * from './convert-image';

@@ -1,0 +1,2 @@
+export * from './process-client';
+export * from './serve-requests';

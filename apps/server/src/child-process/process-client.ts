@@ -1,0 +1,78 @@
+import { fork, type ChildProcess } from 'node:child_process';
+import { resolvePackagePath, resolveProcessEntry } from '../package-paths';
+import type { RequestMessage, ResponseMessage } from './messages';
+
+interface ProcessOptions {
+  /** The process ends after this long without a call, which returns all of its memory. */
+  idleTimeoutMs: number;
+  /** The process is killed when one call takes longer. */
+  callTimeoutMs: number;
+  environment?: Record<string, string>;
+}
+
+interface RunningProcess<Output> {
+  child: ChildProcess;
+  callbacksById: Map<number, (response: ResponseMessage<Output>) => void>;
+  idleTimer?: NodeJS.Timeout;
+}
+
+/**
+ * Returns a function that calls the `serveRequests` handler of `src/<name>.process.ts`. The process
+ * starts on demand and inherits no settings. If it dies, its pending calls reject.
+ */
+export function createProcessClient<Input, Output>(name: string, options: ProcessOptions) {
+  let current: RunningProcess<Output> | null = null;
+  let callCount = 0;
+
+  function stopProcess(running: RunningProcess<Output>, reason: string): void {
+    if (current === running) current = null;
+    running.child.kill('SIGKILL');
+    for (const [id, callback] of running.callbacksById) {
+      callback({ id, error: new Error(`Process ${name} ended: ${reason}`) });
+    }
+  }
+
+  function startProcess(): RunningProcess<Output> {
+    const { modulePath, execArgv } = resolveProcessEntry(name);
+    const { PATH, TMPDIR } = process.env;
+    const child = fork(modulePath, {
+      execArgv,
+      cwd: resolvePackagePath('.'),
+      env: { PATH, TMPDIR, ...options.environment },
+      serialization: 'advanced',
+      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+    });
+    const running: RunningProcess<Output> = { child, callbacksById: new Map() };
+    child.on('message', (response: ResponseMessage<Output>) =>
+      running.callbacksById.get(response.id)?.(response),
+    );
+    child.on('error', (error) => stopProcess(running, error.message));
+    child.on('exit', (code, signal) => stopProcess(running, signal ?? `exit code ${code}`));
+    // Only the timer of a pending call keeps the parent running.
+    child.unref();
+    child.channel?.unref();
+    return running;
+  }
+
+  return (input: Input) =>
+    new Promise<Output>((resolve, reject) => {
+      const running = (current ??= startProcess());
+      const request: RequestMessage<Input> = { id: (callCount += 1), input };
+      const callTimer = setTimeout(
+        () => stopProcess(running, `a call exceeded ${options.callTimeoutMs} ms`),
+        options.callTimeoutMs,
+      );
+      clearTimeout(running.idleTimer);
+      running.callbacksById.set(request.id, (response) => {
+        clearTimeout(callTimer);
+        running.callbacksById.delete(request.id);
+        if (running.callbacksById.size === 0) {
+          running.idleTimer = setTimeout(() => stopProcess(running, 'idle'), options.idleTimeoutMs);
+          running.idleTimer.unref();
+        }
+        if ('error' in response) reject(response.error);
+        else resolve(response.output);
+      });
+      running.child.send(request);
+    });
+}

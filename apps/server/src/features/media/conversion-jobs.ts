@@ -1,0 +1,85 @@
+import { createReadStream } from 'node:fs';
+import path from 'node:path';
+import { buffer } from 'node:stream/consumers';
+import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
+import { convertImage } from '../../adapters/media-conversion';
+import { defineJob, type Job } from '../../jobs';
+import type { ServerServices } from '../../services';
+import { withTemporaryDirectory } from '../../temporary-directory';
+import { deleteMediaObjectsJob } from './deletion-jobs';
+import { findMediaFile, mediaPayloadSchema, type MediaPayload } from './job-payload';
+import { advanceStatus, type MediaFileResult } from './media-file-status';
+import { getUploadKey, getVariantKey, type StoredMediaFile } from './storage-keys';
+import { detectContentMime } from './verify-content';
+
+/** Stores the variants of `file`. A result without `rejectionReason` makes the row ready. */
+type VariantWriter = (
+  services: ServerServices,
+  file: StoredMediaFile,
+  source: { filePath: string; mime: string; signal: AbortSignal },
+) => Promise<MediaFileResult>;
+
+const writeImageVariants: VariantWriter = async ({ mediaStorage }, file, { filePath, mime }) => {
+  const result = await convertImage({ filePath, mime });
+  if ('rejectionReason' in result) return result;
+  const { thumbnail, preview, full, ...measurements } = result;
+  const fullKey = getVariantKey(file, 'full');
+  await Promise.all([
+    mediaStorage.putObject(getVariantKey(file, 'thumbnail'), thumbnail),
+    mediaStorage.putObject(getVariantKey(file, 'preview'), preview),
+    full
+      ? mediaStorage.putObject(fullKey, full)
+      : mediaStorage.copyObject(getUploadKey(file), fullKey),
+  ]);
+  return measurements;
+};
+
+const writeAudioVariant: VariantWriter = ({ audioConverter, mediaStorage }, file, source) =>
+  withTemporaryDirectory(async (directory) => {
+    const outputPath = path.join(directory, 'full.m4a');
+    const result = await audioConverter.convertAudio({ ...source, outputPath });
+    if ('rejectionReason' in result) return result;
+    const output = createReadStream(outputPath);
+    await mediaStorage
+      .putObject(getVariantKey(file, 'full'), output)
+      .finally(() => output.destroy());
+    return result;
+  });
+
+function createConversionRunner(writeVariants: VariantWriter): Job<MediaPayload>['run'] {
+  return async (services, payload, context) => {
+    const file = await findMediaFile(services.database, payload);
+    // An earlier attempt may have written variants after the row was purged.
+    if (!file) return deleteMediaObjectsJob.run(services, payload, context);
+    if (file.status !== 'uploaded') return;
+
+    const result = await services.mediaStorage.withLocalFile(
+      getUploadKey(file),
+      async (filePath): Promise<MediaFileResult> => {
+        const headBytes = await buffer(
+          createReadStream(filePath, { end: MEDIA_TYPE_HEAD_BYTES - 1 }),
+        );
+        const mime = detectContentMime(headBytes, file.mime);
+        if (!mime) return { rejectionReason: 'unsupported' };
+        return writeVariants(services, file, { filePath, mime, signal: context.signal });
+      },
+    );
+    const status = result.rejectionReason ? 'rejected' : 'ready';
+    await services.database.runAsSystem((transaction) =>
+      advanceStatus(transaction, file, { from: 'uploaded', to: status, ...result }),
+    );
+  };
+}
+
+export const convertImageJob = defineJob({
+  name: 'convert_image',
+  payloadSchema: mediaPayloadSchema,
+  run: createConversionRunner(writeImageVariants),
+});
+
+export const convertAudioJob = defineJob({
+  name: 'convert_audio',
+  payloadSchema: mediaPayloadSchema,
+  priority: -1,
+  run: createConversionRunner(writeAudioVariant),
+});

@@ -1,0 +1,29 @@
+import type { Feature } from '../../feature';
+import { convertAudioJob, convertImageJob } from './conversion-jobs';
+import {
+  deleteMediaObjectsJob,
+  deleteStoryObjectsJob,
+  purgeIncompleteWritesJob,
+} from './deletion-jobs';
+import { registerDownloadRoutes } from './download-routes';
+import { registerUploadRoutes } from './upload-routes';
+
+export { sendStoredObject } from './send-stored-object';
+export { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
+export { getStoryPrefix, getUploadKey, getVariantKey, hasVariant } from './storage-keys';
+export { storeUpload } from './store-upload';
+export { createUploadUrls } from './upload-routes';
+
+export const mediaFeature: Feature = {
+  registerRoutes(api, services) {
+    registerUploadRoutes(api, services);
+    registerDownloadRoutes(api, services);
+  },
+  jobs: [
+    convertImageJob,
+    convertAudioJob,
+    deleteMediaObjectsJob,
+    deleteStoryObjectsJob,
+    purgeIncompleteWritesJob,
+  ],
+};

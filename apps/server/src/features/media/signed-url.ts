@@ -1,0 +1,64 @@
+import { timingSafeEqual } from 'node:crypto';
+import { API_PREFIX, MINUTE_MS, SIGNED_URL_TTL_MINUTES, type Endpoint } from '@storytelling/domain';
+import { z } from 'zod';
+import { ProblemError } from '../../http';
+import { computeKeyedHash } from '../../keyed-hash';
+import type { ServerServices } from '../../services';
+
+/** The `query` of a signed endpoint. A missing or malformed value fails as an invalid signature. */
+export const signedQuerySchema = z.object({
+  userId: z.string().default(''),
+  expires: z.string().default(''),
+  signature: z.string().default(''),
+});
+
+type SignedQuery = z.infer<typeof signedQuerySchema>;
+type SigningServices = Pick<ServerServices, 'config' | 'clock'>;
+type PathParams = Record<string, string | number>;
+
+function formatPath({ path }: Endpoint, params: PathParams): string {
+  return path.replace(/:(\w+)/g, (_match, name: string) => String(params[name]));
+}
+
+function computeSignature(
+  { config }: SigningServices,
+  endpoint: Endpoint,
+  params: PathParams,
+  { userId, expires }: Omit<SignedQuery, 'signature'>,
+): string {
+  const values = [endpoint.method, formatPath(endpoint, params), userId, expires];
+  return computeKeyedHash(config, 'signed-url', ...values).toString('base64url');
+}
+
+/** Signs the method, every path parameter, the user and the expiry. `params` must be URL-safe. */
+export function createSignedUrl(
+  services: SigningServices,
+  endpoint: Endpoint,
+  {
+    params,
+    userId,
+    ttlMs = SIGNED_URL_TTL_MINUTES * MINUTE_MS,
+  }: { params: PathParams; userId: string; ttlMs?: number },
+): string {
+  const claims = { userId, expires: String(Math.floor(services.clock.now() + ttlMs)) };
+  const signature = computeSignature(services, endpoint, params, claims);
+  const query = new URLSearchParams({ ...claims, signature }).toString();
+  return `${services.config.PUBLIC_URL}${API_PREFIX}${formatPath(endpoint, params)}?${query}`;
+}
+
+/** Returns the id of the user that the URL was issued to. The caller checks their current access. */
+export function verifySignedUrl(
+  services: SigningServices,
+  endpoint: Endpoint,
+  { params, query }: { params: PathParams; query: SignedQuery },
+): string {
+  const expected = Buffer.from(computeSignature(services, endpoint, params, query));
+  const actual = Buffer.from(query.signature);
+  if (actual.length !== expected.length || !timingSafeEqual(actual, expected)) {
+    throw new ProblemError('invalid_signature', 'signature does not match the URL and method');
+  }
+  if (services.clock.now() >= Number(query.expires)) {
+    throw new ProblemError('url_expired', 'The signed URL has expired');
+  }
+  return query.userId;
+}

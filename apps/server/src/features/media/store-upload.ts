@@ -1,0 +1,51 @@
+import { Readable } from 'node:stream';
+import { finished } from 'node:stream/promises';
+import { getMediaKind, type MediaFile } from '@storytelling/domain';
+import { StorageFullError } from '../../adapters/media-storage';
+import { ProblemError } from '../../http';
+import { enqueueJob } from '../../jobs';
+import type { ServerServices } from '../../services';
+import { convertAudioJob, convertImageJob } from './conversion-jobs';
+import { advanceStatus } from './media-file-status';
+import { getUploadKey, type StoredMediaFile } from './storage-keys';
+import { verifyContent, type DeclaredContent } from './verify-content';
+
+export type DeclaredMediaFile = StoredMediaFile & DeclaredContent & Pick<MediaFile, 'status'>;
+
+/**
+ * Verifies and durably stores the content of a committed row, and enqueues its conversion.
+ * Rejects with a `ProblemError` for wrong content. Repeating it changes nothing.
+ */
+export async function storeUpload(
+  { database, logger, mediaStorage }: ServerServices,
+  file: DeclaredMediaFile,
+  content: AsyncIterable<Uint8Array>,
+): Promise<void> {
+  const verifiedContent = verifyContent(content, file);
+  if (file.status !== 'pending') return finished(Readable.from(verifiedContent).resume());
+  try {
+    await mediaStorage.putObject(getUploadKey(file), verifiedContent);
+  } catch (error) {
+    if (error instanceof StorageFullError) {
+      logger.error({ err: error }, 'Upload failed');
+      throw new ProblemError('storage_full', error.message);
+    }
+    // The checksum matched, so no later upload to this row can succeed.
+    if (error instanceof ProblemError && error.code === 'unsupported_media_type') {
+      await database.runAsSystem((transaction) =>
+        advanceStatus(transaction, file, {
+          from: 'pending',
+          to: 'rejected',
+          rejectionReason: 'unsupported',
+        }),
+      );
+    }
+    throw error;
+  }
+  await database.runAsSystem(async (transaction) => {
+    if (!(await advanceStatus(transaction, file, { from: 'pending', to: 'uploaded' }))) return;
+    const job = getMediaKind(file.mime) === 'image' ? convertImageJob : convertAudioJob;
+    const { storyId, memoryId, id } = file;
+    await enqueueJob(transaction, job, { storyId, memoryId, mediaId: id });
+  });
+}
