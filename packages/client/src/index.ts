@@ -2,5 +2,6 @@ export * from './create-client';
 export * from './create-id';
 export * from './errors';
 export * from './mutation-builders';
+export * from './selectors';
 export * from './services';
 export type * from './types';

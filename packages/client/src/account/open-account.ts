@@ -15,26 +15,35 @@ import {
   loadPreferenceStore,
   openDatabase,
 } from '../storage';
-import { createSyncEngine } from '../sync';
+import { createSyncEngine, removeStory } from '../sync';
 import { createEmitter, createTaskScope } from '../tasks';
 import type { AccountClient } from '../types';
 import { createAccountStores } from './account-stores';
 import { createStoryCommands } from './story-commands';
 
-const getDatabaseName = (userId: string) => `account-${userId}.db`;
-const getDirectory = (userId: string) => `accounts/${userId}`;
+const getDatabaseName = (storageId: string) => `account-${storageId}.db`;
+const getDirectory = (storageId: string) => `accounts/${storageId}`;
 
-type TokenReader = () => Promise<string | null>;
+interface AccountOptions {
+  /** Shown until the first account fetch. */
+  user: User;
+  /** Names the account's database and directory. */
+  storageId: string;
+  readToken: () => Promise<string | null>;
+}
 
 async function createContext(
   services: ClientServices,
-  user: User,
-  readToken: TokenReader,
+  { user, storageId, readToken }: AccountOptions,
 ): Promise<AccountContext> {
   const { databaseDriver, fileStore, clock } = services;
   const userId = user.id;
   const scope = createTaskScope(services);
-  const database = await openDatabase(databaseDriver, getDatabaseName(userId), ACCOUNT_MIGRATIONS);
+  const database = await openDatabase(
+    databaseDriver,
+    getDatabaseName(storageId),
+    ACCOUNT_MIGRATIONS,
+  );
   const tables = await loadAccountTables(database);
   const initialAccount = { user, clockOffsetMs: 0, lastServerTimeMs: 0, isStoryListLoaded: false };
   const getAccount = () => tables.accounts.records.get(userId) ?? initialAccount;
@@ -54,7 +63,7 @@ async function createContext(
     files: createFileDirectory({
       fileStore,
       database,
-      directory: `${getDirectory(userId)}/files`,
+      directory: `${getDirectory(storageId)}/files`,
       listRetainedPaths: () => listRetainedPaths(tables),
     }),
   };
@@ -62,9 +71,9 @@ async function createContext(
 
 export type OpenAccount = Awaited<ReturnType<typeof openAccount>>;
 
-/** Opens the database of `user`, who is shown until the first account fetch. Sends no request. */
-export async function openAccount(services: ClientServices, user: User, readToken: TokenReader) {
-  const context = await createContext(services, user, readToken);
+/** Opens the account's database. Sends no request. */
+export async function openAccount(services: ClientServices, options: AccountOptions) {
+  const context = await createContext(services, options);
   const { scope, connection, database, tables, files } = context;
   const { clock } = services;
   const engine = createSyncEngine(context);
@@ -74,7 +83,7 @@ export async function openAccount(services: ClientServices, user: User, readToke
     ...createStoryCommands(context, engine),
     api: connection.api,
     preferences: await loadPreferenceStore(database),
-    media: createMediaCache(context, `${getDirectory(user.id)}/cache`),
+    media: createMediaCache(context, `${getDirectory(options.storageId)}/cache`),
     getEffectiveTime: () => Math.max(clock.now(), context.getAccount().lastServerTimeMs),
     synchronize: engine.synchronize,
     subscribeToRejections: context.rejections.subscribe,
@@ -84,8 +93,15 @@ export async function openAccount(services: ClientServices, user: User, readToke
 
   return {
     client,
-    userId: user.id,
     connectionState: connection.state,
+    /** Removes every story, and moves the user's own items to "Not saved". */
+    removeStories: async (): Promise<void> => {
+      for (const storyId of [...tables.stories.records.keys()]) {
+        await context.replica.updateStory(storyId, (story) =>
+          removeStory(story, 'missingAfterRestore'),
+        );
+      }
+    },
     close: (): Promise<void> => {
       scope.close();
       engine.disconnect();
@@ -94,7 +110,10 @@ export async function openAccount(services: ClientServices, user: User, readToke
   };
 }
 
-export async function eraseAccount({ databaseDriver, fileStore }: ClientServices, userId: string) {
-  await fileStore.deleteDirectory(getDirectory(userId));
-  await databaseDriver.deleteDatabase(getDatabaseName(userId));
+export async function eraseAccount(
+  { databaseDriver, fileStore }: ClientServices,
+  storageId: string,
+) {
+  await fileStore.deleteDirectory(getDirectory(storageId));
+  await databaseDriver.deleteDatabase(getDatabaseName(storageId));
 }

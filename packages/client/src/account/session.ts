@@ -2,6 +2,7 @@ import { authApi, type User } from '@storytelling/domain';
 import { Mutex } from 'async-mutex';
 import { createStore } from 'zustand/vanilla';
 import { sendRequest } from '../api';
+import { createId } from '../create-id';
 import type { ClientServices } from '../services';
 import { loadRecordTable, type Database } from '../storage';
 import type { TaskScope } from '../tasks';
@@ -16,13 +17,17 @@ const ERASING_KEY = 'erasing';
 /** Restores the session that the device's `database` names, and manages sign-in and sign-out. */
 export async function loadSession(services: ClientServices, scope: TaskScope, database: Database) {
   const users = await loadRecordTable<User>(database, 'session');
+  const storageIds = await loadRecordTable<string>(database, 'storage_id');
   const tokens = createTokenStorage(services.secureStorage);
   const session = createStore<SessionState>(() => ({ status: 'signedOut' }));
   const mutex = new Mutex();
   let activeAccount: OpenAccount | null = null;
 
   async function activateAccount(user: User): Promise<void> {
-    const account = await openAccount(services, user, () => tokens.readToken(user.id));
+    const storageId = storageIds.records.get(user.id) ?? createId();
+    await database.transact((transaction) => storageIds.put(transaction, user.id, storageId));
+    const readToken = () => tokens.readToken(user.id);
+    const account = await openAccount(services, { user, storageId, readToken });
     activeAccount = account;
     account.connectionState.subscribe(({ isExpired }, previous) => {
       if (account !== activeAccount || isExpired === previous.isExpired) return;
@@ -43,8 +48,12 @@ export async function loadSession(services: ClientServices, scope: TaskScope, da
   async function completeErasure(): Promise<void> {
     const user = users.records.get(ERASING_KEY);
     if (!user) return;
-    await eraseAccount(services, user.id);
-    await database.transact((transaction) => users.delete(transaction, ERASING_KEY));
+    const storageId = storageIds.records.get(user.id);
+    if (storageId !== undefined) await eraseAccount(services, storageId);
+    await database.transact((transaction) => {
+      users.delete(transaction, ERASING_KEY);
+      storageIds.delete(transaction, user.id);
+    });
   }
 
   const signIn: Client['signIn'] = async (credentials) => {
@@ -53,9 +62,20 @@ export async function loadSession(services: ClientServices, scope: TaskScope, da
     });
     await mutex.runExclusive(async () => {
       await completeErasure();
-      if (activeAccount?.userId !== user.id) await deactivateAccount();
+      const previousUser = activeAccount?.client.user.getState();
+      // The same address has a new id when a restored backup predates the account. The new account
+      // takes over the database, which nobody could open again otherwise.
+      const isSuccessor = previousUser?.email === user.email && previousUser.id !== user.id;
+      if (isSuccessor) await activeAccount?.removeStories();
+      if (previousUser?.id !== user.id) await deactivateAccount();
       await tokens.writeToken(user.id, token);
-      await database.transact((transaction) => users.put(transaction, SIGNED_IN_KEY, user));
+      await database.transact((transaction) => {
+        users.put(transaction, SIGNED_IN_KEY, user);
+        const inheritedId = isSuccessor && storageIds.records.get(previousUser.id);
+        if (!inheritedId) return;
+        storageIds.delete(transaction, previousUser.id);
+        storageIds.put(transaction, user.id, inheritedId);
+      });
       if (!activeAccount) return activateAccount(user);
       activeAccount.connectionState.setState({ isOnline: true, isExpired: false });
     });

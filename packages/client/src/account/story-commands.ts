@@ -1,7 +1,12 @@
 import { toTimestamp, type Membership, type Mutation, type User } from '@storytelling/domain';
 import { createId } from '../create-id';
 import { ApiError } from '../errors';
-import { createDeletionSnapshots, enqueueMutations, type DeletionSnapshots } from '../outbox';
+import {
+  createDeletionSnapshots,
+  enqueueMutations,
+  isStoryCreate,
+  type DeletionSnapshots,
+} from '../outbox';
 import {
   createStoryRecord,
   type AccountContext,
@@ -28,10 +33,6 @@ function createOwnerMembership({ entityId, updatedAt }: Mutation, user: User): E
     removedAt: null,
   };
   return { entity: 'membership', id: row.id, row };
-}
-
-function isStoryCreate({ entity, operation }: Pick<Mutation, 'entity' | 'operation'>): boolean {
-  return entity === 'story' && operation === 'create';
 }
 
 function createStoryNotFoundError(storyId: string): ApiError {

@@ -17,6 +17,13 @@ import {
 import type { CommitInput } from '../types';
 import { createItemResolver } from './item-resolver';
 
+export function isStoryCreate({
+  entity,
+  operation,
+}: Pick<Mutation, 'entity' | 'operation'>): boolean {
+  return entity === 'story' && operation === 'create';
+}
+
 /** True when `mutation` carries something that the user wrote, recorded or photographed. */
 export function hasUserContent({ entity, operation, fields }: Mutation): boolean {
   if (operation === 'create' && (entity === 'memory' || entity === 'mediaFile')) return true;

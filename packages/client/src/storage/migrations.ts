@@ -6,7 +6,9 @@ function defineRecordTables(...names: string[]): string {
     .join(';');
 }
 
-export const DEVICE_MIGRATIONS = [defineRecordTables('session', 'preference', 'draft')];
+export const DEVICE_MIGRATIONS = [
+  defineRecordTables('session', 'storage_id', 'preference', 'draft'),
+];
 
 export const ACCOUNT_MIGRATIONS = [
   `CREATE TABLE confirmed_row (

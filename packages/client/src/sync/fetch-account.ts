@@ -27,7 +27,9 @@ export async function fetchAccount(context: AccountContext) {
   for (const { id, checkpoint } of knownRecords) {
     const isRemoved = removedStoryIds.includes(id);
     const isFromOtherEpoch = checkpoint !== null && checkpoint.epoch !== epoch;
-    if (!memberStoryIds.has(id) && (isRemoved || isFromOtherEpoch)) {
+    const isEmpty =
+      !tables.stories.records.get(id)?.checkpoint && listEntries(tables, id).length === 0;
+    if (!memberStoryIds.has(id) && (isRemoved || isFromOtherEpoch || isEmpty)) {
       const reason = isRemoved ? 'storyGone' : 'missingAfterRestore';
       const removal = await replica.updateStory(id, (story) => removeStory(story, reason));
       if (removal.hasFailures) context.rejections.emit(reason);

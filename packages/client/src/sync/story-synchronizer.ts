@@ -1,4 +1,5 @@
 import { Semaphore } from 'async-mutex';
+import { isStoryCreate } from '../outbox';
 import { listEntries, type AccountContext } from '../replica';
 import { coalesceTask, type RetrySchedule } from '../tasks';
 import { pullChanges } from './pull';
@@ -32,12 +33,13 @@ export function createStorySynchronizer(
 
   function needsPull(storyId: string, heads: readonly StoryHead[]): boolean {
     const checkpoint = tables.stories.records.get(storyId)?.checkpoint;
+    const entries = listEntries(tables, storyId);
+    if (entries.some((entry) => isStoryCreate(entry.mutation) && !entry.acknowledgement))
+      return false;
     if (!checkpoint || checkpoint.hasMore) return true;
     const isAhead = ({ sequence, epoch = checkpoint.epoch }: StoryHead) =>
       sequence > checkpoint.sequence || epoch !== checkpoint.epoch;
-    return (
-      heads.some(isAhead) || listEntries(tables, storyId).some((entry) => entry.acknowledgement)
-    );
+    return heads.some(isAhead) || entries.some((entry) => entry.acknowledgement);
   }
 
   /** Resolves to the number of batches sent. */
