@@ -5,6 +5,7 @@ const TRANSFORMED_PACKAGES = [
   '@legendapp',
   '@maplibre',
   '@noble',
+  'image-dimensions',
   'lucide-react-native',
   'standard-navigation',
   'uuid',

@@ -1,0 +1,62 @@
+import { expect, jest, test } from '@jest/globals';
+import { StorageFullError } from '@storytelling/client';
+import Database from 'better-sqlite3';
+import { openDatabaseAsync } from 'expo-sqlite';
+import { createDatabaseDriver } from './database-driver';
+
+jest.mock('expo-file-system', () => jest.requireActual('../../../test/device/fake-file-system'));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+
+/** As in expo-sqlite, finalizing a failed statement throws an error that hides the first one. */
+function createStatement(statement) {
+  let hasFailed = true;
+  return {
+    async executeAsync(parameters) {
+      const rows = statement.reader ? statement.all(parameters) : statement.run(parameters);
+      hasFailed = false;
+      return { getAllAsync: async () => rows };
+    },
+    async finalizeAsync() {
+      if (hasFailed) throw new Error('Error finalizing statement');
+    },
+  };
+}
+
+async function openConnection() {
+  const database = new Database(':memory:');
+  const handle = {
+    execAsync: jest.fn(async (statements) => database.exec(statements)),
+    prepareAsync: async (source) => createStatement(database.prepare(source)),
+  };
+  openDatabaseAsync.mockReset().mockResolvedValue(handle);
+  const connection = await createDatabaseDriver().openDatabase('account.db');
+  await connection.execute('CREATE TABLE note (body TEXT UNIQUE)');
+  await connection.run('INSERT INTO note VALUES (?)', ['first']);
+  return { connection, handle };
+}
+
+test('opens one connection that is not shared', async () => {
+  const { connection } = await openConnection();
+
+  expect(await connection.selectAll('SELECT body FROM note', [])).toEqual([{ body: 'first' }]);
+  expect(openDatabaseAsync.mock.calls).toEqual([['account.db', { useNewConnection: true }]]);
+});
+
+test('tells a full disk from other failures', async () => {
+  const { connection } = await openConnection();
+  await connection.execute('PRAGMA max_page_count = 4');
+  const insertNote = (body) => connection.run('INSERT INTO note VALUES (?)', [body]);
+
+  await expect(insertNote('x'.repeat(100_000))).rejects.toThrow(StorageFullError);
+  await expect(insertNote('first')).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_UNIQUE' });
+});
+
+test("replaces a handle that a browser's quota has interrupted", async () => {
+  const { connection, handle } = await openConnection();
+  handle.execAsync.mockRejectedValueOnce(new Error('QuotaExceededError: No space available'));
+
+  await expect(connection.execute('COMMIT')).rejects.toThrow(StorageFullError);
+  await connection.execute('SELECT 1');
+
+  expect(openDatabaseAsync).toHaveBeenCalledTimes(2);
+});

@@ -1,0 +1,23 @@
+import { expect, jest, test } from '@jest/globals';
+import { getItemAsync, setItemAsync } from 'expo-secure-store';
+import { secureStorage } from './secure-storage';
+
+jest.mock('expo-secure-store', () => ({
+  AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+  getItemAsync: jest.fn(),
+  setItemAsync: jest.fn(),
+}));
+
+test('writes items that stay readable while the phone is locked', async () => {
+  await secureStorage.setItem('key', 'value');
+
+  expect(setItemAsync).toHaveBeenCalledWith('key', 'value', {
+    keychainAccessible: 'afterFirstUnlock',
+  });
+});
+
+test('does not report a locked keychain as a missing item', async () => {
+  getItemAsync.mockRejectedValue(new Error('User interaction is not allowed'));
+
+  await expect(secureStorage.getItem('key')).rejects.toThrow('not allowed');
+});

@@ -1,0 +1,132 @@
+import { randomUUID } from 'node:crypto';
+import { appendFileSync } from 'node:fs';
+import { Platform } from 'react-native';
+import { File, Paths } from './fake-file-system';
+import { readFixture } from './fixtures';
+
+// expo-audio, with the faults that its Swift and Kotlin sources show.
+
+export const AudioQuality = { HIGH: 96 };
+export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
+export const audioDevice = {
+  mode: {},
+  hasNotificationPermission: true,
+  recorder: null,
+  player: null,
+};
+
+/** Omitted fields are reset. */
+export async function setAudioModeAsync(mode) {
+  audioDevice.mode = mode;
+}
+
+export async function requestNotificationPermissionsAsync() {
+  if (Platform.OS !== 'android') throw new Error('Only available on Android');
+  return { granted: audioDevice.hasNotificationPermission };
+}
+
+class SharedObject {
+  listeners = new Set();
+  isReleased = false;
+
+  addListener(_eventName, listener) {
+    this.listeners.add(listener);
+    return { remove: () => this.listeners.delete(listener) };
+  }
+  emitStatus(status) {
+    for (const listener of this.listeners) listener(status);
+  }
+  release() {
+    this.isReleased = true;
+  }
+}
+
+class AudioRecorder extends SharedObject {
+  isRecording = false;
+  durationMillis = 0;
+
+  constructor(options) {
+    super();
+    this.options = options;
+    audioDevice.recorder = this;
+  }
+  async prepareToRecordAsync() {
+    const { mode, hasNotificationPermission } = audioDevice;
+    if (this.uri) throw new Error('AudioRecorder has already been prepared');
+    if (Platform.OS === 'android' && mode.allowsBackgroundRecording && !hasNotificationPermission) {
+      throw new Error('POST_NOTIFICATIONS has not been granted');
+    }
+    const { directory = 'cache', extension } = this.options;
+    const subdirectory = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
+    const file = new File(Paths[directory], subdirectory, `recording-${randomUUID()}${extension}`);
+    file.parentDirectory.create();
+    file.write('');
+    this.uri = file.uri;
+  }
+  record() {
+    const { allowsRecording, playsInSilentMode } = audioDevice.mode;
+    if (!allowsRecording || !playsInSilentMode) throw new Error('Recording is not allowed');
+    if (this.isRecording) throw new Error('IllegalStateException');
+    this.isRecording = true;
+  }
+  /** Also what a call does on iOS. It emits no event. */
+  pause() {
+    this.isRecording = false;
+  }
+  getStatus() {
+    if (this.isReleased) throw new Error('The shared object was already released');
+    return { isRecording: this.isRecording, durationMillis: this.durationMillis, metering: -30 };
+  }
+  /** Reports no error, even when the file is empty. */
+  async stop() {
+    Object.assign(this, { isRecording: false, durationMillis: 0 });
+    this.emitStatus({ isFinished: true, hasError: false });
+  }
+  /** Appends 3.1 s of ADTS, or the first `byteCount` bytes of it. */
+  captureAudio(byteCount) {
+    appendFileSync(new File(this.uri).path, readFixture('audio/adts.aac').subarray(0, byteCount));
+    this.durationMillis += 3_100;
+  }
+}
+
+export const AudioModule = { AudioRecorder };
+
+class AudioPlayer extends SharedObject {
+  isLoaded = false;
+  playing = false;
+  currentTime = 0;
+  duration = 0;
+
+  play() {
+    this.isPlayRequested = true;
+    this.updateStatus({ playing: this.isLoaded });
+  }
+  pause() {
+    this.isPlayRequested = false;
+    this.updateStatus({ playing: false });
+  }
+  /** A seek before the file has loaded is lost. */
+  async seekTo(currentTime) {
+    if (this.isLoaded) this.updateStatus({ currentTime });
+  }
+  setActiveForLockScreen(isActive) {
+    this.hasLockScreenControls = isActive;
+  }
+  clearLockScreenControls() {
+    this.hasLockScreenControls = false;
+  }
+  remove() {
+    this.isRemoved = true;
+  }
+  finishLoading(duration) {
+    this.updateStatus({ isLoaded: true, duration, playing: this.isPlayRequested });
+  }
+  /** `transientFields` appear in this one event only. */
+  updateStatus(fields, transientFields) {
+    this.emitStatus({ ...Object.assign(this, fields), ...transientFields });
+  }
+}
+
+export function createAudioPlayer() {
+  return (audioDevice.player = new AudioPlayer());
+}
