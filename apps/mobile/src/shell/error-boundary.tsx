@@ -19,7 +19,13 @@ export function StandaloneMessage(props: ComponentProps<typeof EmptyState>) {
   );
 }
 
-export function CrashScreen({ error, onRetry }: { error: unknown; onRetry: () => void }) {
+interface CrashScreenProps {
+  error: unknown;
+  onRetry: () => void;
+  exitButton?: ReactNode;
+}
+
+export function CrashScreen({ error, onRetry, exitButton }: CrashScreenProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const describeError = useDescribeError();
@@ -30,12 +36,14 @@ export function CrashScreen({ error, onRetry }: { error: unknown; onRetry: () =>
       message={error instanceof StorageFullError ? describeError(error) : t('crashMessage')}
     >
       <Button label={tShared('retry')} onPress={onRetry} />
+      {exitButton}
     </StandaloneMessage>
   );
 }
 
 interface ErrorBoundaryProps {
   onError: (error: unknown) => void;
+  exitButton?: ReactNode;
   children: ReactNode;
 }
 
@@ -53,6 +61,12 @@ export class ErrorBoundary extends Component<ErrorBoundaryProps, { error: unknow
   override render() {
     const { error } = this.state;
     if (error === null) return this.props.children;
-    return <CrashScreen error={error} onRetry={() => this.setState({ error: null })} />;
+    return (
+      <CrashScreen
+        error={error}
+        exitButton={this.props.exitButton}
+        onRetry={() => this.setState({ error: null })}
+      />
+    );
   }
 }

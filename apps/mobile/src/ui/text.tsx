@@ -1,5 +1,7 @@
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 import { getTextStyle, MAX_TEXT_SCALE, useTheme, type ColorName, type TextVariant } from './theme';
+
+const BALANCED_STYLE: object | undefined = Platform.select({ web: { textWrapStyle: 'balance' } });
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -30,6 +32,7 @@ export function Text({
       style={[
         getTextStyle(variant, Math.min(textScale, maxScale)),
         { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        align === 'center' && BALANCED_STYLE,
         style,
       ]}
     />

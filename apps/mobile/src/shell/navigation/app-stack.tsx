@@ -1,7 +1,10 @@
 import { Stack, useIsFocused, type NativeStackNavigationOptions } from 'expo-router';
 import type { ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import { ConfirmProvider, useTheme } from '../../ui';
+import { sharedMessages, useMessages } from '../../i18n';
+import { Button, ConfirmProvider, useGoBack, useTheme } from '../../ui';
+import { ErrorBoundary } from '../error-boundary';
+import { useServices } from '../services';
 
 /** The routes whose screen is an `EditorScreen`. */
 const EDITOR_ROUTE_PATTERN = /(^|\/)(new|edit|ask|paywall)$/;
@@ -12,13 +15,22 @@ const DIALOG_OPTIONS: NativeStackNavigationOptions = {
   contentStyle: { backgroundColor: 'transparent' },
 };
 
+function ExitButton() {
+  const t = useMessages(sharedMessages);
+  const goBack = useGoBack();
+  return <Button label={t('back')} variant="secondary" onPress={goBack} />;
+}
+
 function ScreenScope({ children }: { children: ReactNode }) {
+  const { reportError } = useServices();
   const isFocused = useIsFocused();
   // The screen behind a dialog stays visible, and must not take the keyboard focus.
   const webProps: object | undefined = Platform.select({ web: { inert: !isFocused } });
   return (
     <View style={{ flex: 1 }} {...webProps}>
-      <ConfirmProvider>{children}</ConfirmProvider>
+      <ErrorBoundary onError={reportError} exitButton={<ExitButton />}>
+        <ConfirmProvider>{children}</ConfirmProvider>
+      </ErrorBoundary>
     </View>
   );
 }

@@ -16,7 +16,8 @@ const BUTTON_VARIANTS = {
   tonal: { foreground: 'accent', background: 'accentSurface' },
   text: { foreground: 'accent' },
   plain: { foreground: 'text' },
-  danger: { foreground: 'onAccent', background: 'danger' },
+  // Not filled, since a filled red is too close to the primary color.
+  danger: { foreground: 'danger', background: 'dangerSurface', border: 'danger' },
   dangerText: { foreground: 'danger' },
   onMedia: { foreground: 'onMedia', background: 'scrim' },
 } satisfies Record<string, ButtonColors>;

@@ -93,7 +93,7 @@ const styles = StyleSheet.create({
     width: '100%',
     maxWidth: 400,
     marginHorizontal: 'auto',
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.lg,
     paddingVertical: spacing.xl,
   },
   actions: { paddingTop: spacing.sm },

@@ -71,7 +71,7 @@ export function TextField({
   const textStyle = getTextStyle(variant, textScale);
   const minHeight =
     (inputProps.multiline ? minLineCount : 1) * textStyle.lineHeight + 2 * INPUT_PADDING;
-  const ringColor = shownError ? colors.danger : isFocused ? colors.accent : null;
+  const ringColor = shownError ? colors.danger : isFocused ? colors.text : null;
 
   return (
     <Column gap="sm">

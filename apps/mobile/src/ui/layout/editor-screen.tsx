@@ -101,6 +101,7 @@ const useStyles = createStyles(({ colors, isWide }) => ({
         alignSelf: 'center',
         overflow: 'hidden',
         padding: spacing.sm,
+        paddingTop: 0,
         borderRadius: radii.sheet,
         borderWidth: 1,
         borderColor: colors.border,

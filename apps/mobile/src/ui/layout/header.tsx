@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { View } from 'react-native';
 import { Text } from '../text';
-import { MAX_PINNED_TEXT_SCALE, spacing, type ColumnWidth } from '../theme';
+import { createStyles, MAX_PINNED_TEXT_SCALE, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 
 interface HeaderProps {
@@ -14,6 +14,7 @@ interface HeaderProps {
 }
 
 export function Header({ title, subtitle, leading, actions, width }: HeaderProps) {
+  const styles = useStyles();
   return (
     <View style={[getContentColumnStyle(width), styles.header]}>
       {leading}
@@ -42,15 +43,15 @@ export function Header({ title, subtitle, leading, actions, width }: HeaderProps
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isWide }) => ({
   header: {
     minHeight: 68,
     flexDirection: 'row',
     alignItems: 'center',
     paddingLeft: spacing.xs,
     paddingRight: spacing.xs,
-    paddingVertical: spacing.sm,
+    paddingVertical: isWide ? spacing.lg : spacing.sm,
   },
   titles: { flex: 1 },
   largeTitles: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
-});
+}));
