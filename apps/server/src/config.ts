@@ -3,11 +3,20 @@ import { z } from 'zod';
 import { resolvePackagePath } from './package-paths';
 
 const directorySchema = z.string().transform((directory) => path.resolve(directory));
+const proxyListSchema = z
+  .string()
+  .transform((list) => list.split(',').map((entry) => entry.trim()))
+  .pipe(
+    z.array(
+      z.union([z.ipv4(), z.ipv6(), z.cidrv4(), z.cidrv6()], 'Expected IP addresses or CIDR ranges'),
+    ),
+  );
+const portSchema = z.coerce.number().int().min(0).max(65_535);
 
 const configSchema = z.object({
   DATABASE_URL: z.string().regex(/^postgres(ql)?:\/\//, 'Expected a postgres:// URL'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+  PORT: portSchema.default(3000),
   PUBLIC_URL: z.url({ protocol: /^https?$/ }).transform((url) => new URL(url).origin),
   SMTP_URL: z.url({ protocol: /^smtps?$/ }),
   MAIL_FROM: z.string().includes('@'),
@@ -15,6 +24,10 @@ const configSchema = z.object({
   MEDIA_DIRECTORY: directorySchema,
   PROCESS_ROLE: z.enum(['all', 'api', 'worker']).default('all'),
   DATABASE_POOL_SIZE: z.coerce.number().int().min(4).default(16),
+  TRUSTED_PROXIES: proxyListSchema.optional(),
+  MAX_REQUESTS_PER_MINUTE: z.coerce.number().int().min(1).default(60_000),
+  METRICS_HOST: z.string().default('127.0.0.1'),
+  METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WEB_DIRECTORY: directorySchema.prefault(resolvePackagePath('../mobile/dist')),
 });
@@ -27,13 +40,20 @@ export class OperatorError extends Error {
   override name = 'OperatorError';
 }
 
-/** Validates all settings and names every problem at once. An empty variable counts as unset. */
-export function parseConfig(environment: Environment): Config {
+/**
+ * Validates all settings, and names every problem at once together with `otherProblems`. An empty
+ * variable counts as unset.
+ */
+export function parseConfig(
+  environment: Environment,
+  otherProblems: readonly string[] = [],
+): Config {
   const settings = Object.fromEntries(Object.entries(environment).filter(([, value]) => value));
   const result = configSchema.safeParse(settings, {
     error: ({ input }) => (input === undefined ? 'Not set' : undefined),
   });
-  if (result.success) return result.data;
-  const lines = result.error.issues.map((issue) => `  ${issue.path.join('.')}: ${issue.message}`);
-  throw new OperatorError(['Invalid settings:', ...lines].join('\n'));
+  if (result.success && otherProblems.length === 0) return result.data;
+  const problems =
+    result.error?.issues.map((issue) => `${issue.path.join('.')}: ${issue.message}`) ?? [];
+  throw new OperatorError(['Invalid settings:', ...problems, ...otherProblems].join('\n  '));
 }

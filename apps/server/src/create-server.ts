@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import compress from '@fastify/compress';
 import swagger from '@fastify/swagger';
 import websocket from '@fastify/websocket';
-import { API_PREFIX, MAX_REQUEST_BYTES } from '@storytelling/domain';
+import { API_PREFIX, MAX_REQUEST_BYTES, MINUTE_MS } from '@storytelling/domain';
 import fastify, { LogController, type FastifyBaseLogger, type FastifyInstance } from 'fastify';
 import {
   jsonSchemaTransform,
@@ -11,10 +11,19 @@ import {
 } from 'fastify-type-provider-zod';
 import { features } from './features';
 import { registerAccessControl } from './features/auth';
-import { ProblemError, sendProblem } from './http';
+import { ProblemError, registerRequestLimit, registerRequestLog, sendProblem } from './http';
 import type { ServerServices } from './services';
 
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
+/** A connection that transfers nothing for this long is closed. Slow uploads have no total limit. */
+const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
+const API_HEADERS = {
+  'cache-control': 'no-store',
+  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
+  'referrer-policy': 'no-referrer',
+  'strict-transport-security': 'max-age=31536000; includeSubDomains',
+  'x-content-type-options': 'nosniff',
+};
 
 async function registerApi(api: FastifyInstance, services: ServerServices): Promise<void> {
   await api.register(compress, {
@@ -24,9 +33,10 @@ async function registerApi(api: FastifyInstance, services: ServerServices): Prom
   });
   api.removeContentTypeParser('text/plain');
   api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers({ 'cache-control': 'no-store', 'x-content-type-options': 'nosniff' });
+    reply.headers(API_HEADERS);
     done();
   });
+  await registerRequestLimit(api, services);
   registerAccessControl(api, services);
   api.setNotFoundHandler(() => {
     throw new ProblemError('not_found', 'No route matches the method and path');
@@ -51,8 +61,11 @@ export function createServer(services: ServerServices): FastifyInstance {
     logController: new LogController({ disableRequestLogging: true }),
     genReqId: () => randomUUID(),
     bodyLimit: MAX_REQUEST_BYTES,
+    connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
+    trustProxy: services.config.TRUSTED_PROXIES,
     frameworkErrors: sendProblem,
   });
+  registerRequestLog(app);
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);

@@ -1,10 +1,20 @@
+import { setTimeout as sleep } from 'node:timers/promises';
+import { SECOND_MS } from '@storytelling/domain';
 import { parseConfig } from './config';
+import { listProductionProblems } from './production-settings';
 import { runEntryPoint, waitForShutdownSignal } from './run-entry-point';
 import { createServices } from './services';
 import { startServer } from './start-server';
 
+/** Work that outlasts this is cut off. Devices retry requests, and another worker reruns jobs. */
+const SHUTDOWN_TIMEOUT_MS = 25 * SECOND_MS;
+
 await runEntryPoint(async () => {
-  const server = await startServer(createServices(parseConfig(process.env)));
-  await waitForShutdownSignal();
-  await server.stop();
+  const services = createServices(
+    parseConfig(process.env, await listProductionProblems(process.env)),
+  );
+  const server = await startServer(services);
+  services.logger.info({ signal: await waitForShutdownSignal() }, 'Shutting down');
+  await Promise.race([server.stop(), sleep(SHUTDOWN_TIMEOUT_MS)]);
+  process.exit(0);
 });

@@ -1,10 +1,11 @@
 import { systemClock, type Clock } from '@storytelling/domain';
-import { pino, type Logger } from 'pino';
+import type { Logger } from 'pino';
 import { createMailer, type Mailer } from './adapters/mailer';
 import { ffmpegAudioConverter, type AudioConverter } from './adapters/media-conversion';
 import { createMediaStorage, type MediaStorage } from './adapters/media-storage';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
+import { createLogger } from './logger';
 
 export interface ServerServices {
   config: Config;
@@ -21,7 +22,7 @@ export function createServices(
   config: Config,
   overrides: Partial<ServerServices> = {},
 ): ServerServices {
-  const logger = overrides.logger ?? pino({ level: config.LOG_LEVEL });
+  const logger = overrides.logger ?? createLogger(config);
   return {
     config,
     clock: systemClock,

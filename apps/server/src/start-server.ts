@@ -6,12 +6,24 @@ import { features } from './features';
 import { startWorker } from './jobs';
 import type { ServerServices } from './services';
 
+async function listenOnPort(
+  app: FastifyInstance | null,
+  host: string,
+  port: number | undefined,
+): Promise<void> {
+  await app?.listen({ host, port }).catch((error: NodeJS.ErrnoException) => {
+    throw error.code === 'EADDRINUSE'
+      ? new OperatorError(`Port ${port} is already in use on ${host}.`)
+      : error;
+  });
+}
+
 /** Migrates the database, then starts the API, the worker or both, as PROCESS_ROLE says. */
 export async function startServer(
   services: ServerServices,
   configureApp?: (app: FastifyInstance) => void,
 ) {
-  const { HOST, PORT, PROCESS_ROLE } = services.config;
+  const { HOST, PORT, METRICS_HOST, METRICS_PORT, PROCESS_ROLE } = services.config;
   await services.database.pool.query('SELECT').catch((error: NodeJS.ErrnoException) => {
     throw new OperatorError(
       `Cannot connect to PostgreSQL at DATABASE_URL: ${error.message || error.code}`,
@@ -21,11 +33,12 @@ export async function startServer(
 
   const app = PROCESS_ROLE === 'worker' ? null : createServer(services);
   if (app) configureApp?.(app);
-  await app?.listen({ host: HOST, port: PORT }).catch((error: NodeJS.ErrnoException) => {
-    throw error.code === 'EADDRINUSE'
-      ? new OperatorError(`PORT ${PORT} is already in use on ${HOST}.`)
-      : error;
-  });
+  const metricsServer =
+    METRICS_PORT === undefined
+      ? null
+      : (await import('./metrics')).createMetricsServer(services, app);
+  await listenOnPort(metricsServer, METRICS_HOST, METRICS_PORT);
+  await listenOnPort(app, HOST, PORT);
   const worker =
     PROCESS_ROLE === 'api'
       ? null
@@ -37,7 +50,7 @@ export async function startServer(
   return {
     app,
     stop: async () => {
-      await Promise.all([app?.close(), worker?.stop()]);
+      await Promise.all([app?.close(), metricsServer?.close(), worker?.stop()]);
       await services.database.close();
     },
   };

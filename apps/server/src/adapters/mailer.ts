@@ -1,5 +1,6 @@
 import { createTransport } from 'nodemailer';
 import type { Config } from '../config';
+import { isLoopbackUrl } from '../loopback';
 
 // Below the client's 15 s timeout, so that a stalled SMTP server yields a 503.
 const SMTP_TIMEOUT_MS = 10_000;
@@ -18,6 +19,8 @@ export function createMailer({ SMTP_URL, MAIL_FROM }: Pick<Config, 'SMTP_URL' | 
   for (const option of ['connectionTimeout', 'greetingTimeout', 'socketTimeout']) {
     url.searchParams.set(option, String(SMTP_TIMEOUT_MS));
   }
+  // With smtp: this refuses a server that does not offer STARTTLS.
+  if (!isLoopbackUrl(url)) url.searchParams.set('requireTLS', 'true');
   const transport = createTransport(url.href);
   return {
     async sendMail({ to, ...mail }: Mail): Promise<void> {

@@ -1,3 +1,4 @@
 export * from './problem';
 export * from './rate-limit';
 export * from './register-endpoint';
+export * from './request-log';

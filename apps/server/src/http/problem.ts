@@ -1,8 +1,10 @@
 import { STATUS_CODES } from 'node:http';
 import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@storytelling/domain';
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
+import { isTransientDatabaseError, SQLSTATES } from '../database';
 
-const INSUFFICIENT_PRIVILEGE_SQLSTATE = '42501';
+const STORAGE_FULL_CODES = [SQLSTATES.diskFull, 'ENOSPC', 'EDQUOT'];
+const CONNECTION_FAILURE_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 
 /** Thrown by a route to answer with problem details. `detail` never holds users' text. */
 export class ProblemError extends Error {
@@ -26,7 +28,7 @@ function toProblemError(error: FastifyError | ProblemError, request: FastifyRequ
   if (error instanceof ProblemError) return error;
   if (error.validationContext === 'params') return new ProblemError('not_found', error.message);
   if (error.validation) return new ProblemError('invalid', error.message);
-  if (error.code === INSUFFICIENT_PRIVILEGE_SQLSTATE) {
+  if (error.code === SQLSTATES.insufficientPrivilege) {
     return new ProblemError('forbidden', 'The role of the caller does not allow this request');
   }
   if (error.statusCode === 413) {
@@ -40,6 +42,15 @@ function toProblemError(error: FastifyError | ProblemError, request: FastifyRequ
   if (error.statusCode !== undefined && error.statusCode < 500)
     return new ProblemError('malformed_request', error.message);
   request.log.error({ err: error }, 'Request failed');
+  if (STORAGE_FULL_CODES.includes(error.code)) {
+    return new ProblemError('storage_full', 'The server has no space left. Nothing was stored.');
+  }
+  if (CONNECTION_FAILURE_CODES.includes(error.code) || isTransientDatabaseError(error)) {
+    return new ProblemError(
+      'unavailable',
+      'A service that this request needs is unavailable. Retry it.',
+    );
+  }
   return new ProblemError('internal_error', `Request ${request.id} failed`);
 }
 

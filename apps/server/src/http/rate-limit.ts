@@ -1,4 +1,6 @@
-import { SECOND_MS, toTimestamp } from '@storytelling/domain';
+import rateLimit, { normalizeIP } from '@fastify/rate-limit';
+import { MINUTE_MS, SECOND_MS, toTimestamp } from '@storytelling/domain';
+import type { FastifyInstance, FastifyRequest } from 'fastify';
 import { defineStatement } from '../database';
 import { computeKeyedHash } from '../keyed-hash';
 import type { ServerServices } from '../services';
@@ -46,4 +48,27 @@ export async function enforceRateLimit(
   ]);
   if (counter && counter.hitCount > limit.maxCount)
     throw createRateLimitError(limit, Date.parse(counter.expiresAt) - nowMs);
+}
+
+/** The client's address behind TRUSTED_PROXIES. An IPv6 client counts as its /64 network. */
+export function getClientAddress(request: FastifyRequest): string {
+  return normalizeIP(request.ip);
+}
+
+/** Limits all requests per client address. It counts in memory, so each instance counts alone. */
+export async function registerRequestLimit(
+  api: FastifyInstance,
+  { config }: ServerServices,
+): Promise<void> {
+  const limit: RateLimit = {
+    name: 'requests per client address',
+    maxCount: config.MAX_REQUESTS_PER_MINUTE,
+    windowMs: MINUTE_MS,
+  };
+  await api.register(rateLimit, { global: false });
+  const countRequest = api.createRateLimit({ max: limit.maxCount, timeWindow: limit.windowMs });
+  api.addHook('onRequest', async (request) => {
+    const counter = await countRequest(request);
+    if (!counter.isAllowed && counter.isExceeded) throw createRateLimitError(limit, counter.ttl);
+  });
 }

@@ -1,6 +1,12 @@
 import { authApi, HOUR_MS } from '@storytelling/domain';
 import type { FastifyInstance } from 'fastify';
-import { enforceRateLimit, ProblemError, registerEndpoint, type RateLimit } from '../../http';
+import {
+  enforceRateLimit,
+  getClientAddress,
+  ProblemError,
+  registerEndpoint,
+  type RateLimit,
+} from '../../http';
 import type { ServerServices } from '../../services';
 import { consumeCode, sendCode } from './codes';
 import { changeEmail } from './email-change';
@@ -24,12 +30,12 @@ const getEmailChangePurpose = (userId: string) => `email-change:${userId}`;
 
 export function registerCodeRoutes(api: FastifyInstance, services: ServerServices): void {
   registerEndpoint(api, authApi.requestCode, async ({ body, request }) => {
-    await enforceRateLimit(services, CODES_PER_CLIENT, request.ip);
+    await enforceRateLimit(services, CODES_PER_CLIENT, getClientAddress(request));
     await sendCode(services, { email: body.email, purpose: SIGN_IN_PURPOSE }, body.language);
   });
 
   registerEndpoint(api, authApi.createSession, async ({ body, request }) => {
-    await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, request.ip);
+    await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, getClientAddress(request));
     const isValid = await consumeCode(
       services,
       { email: body.email, purpose: SIGN_IN_PURPOSE },
@@ -43,7 +49,7 @@ export function registerCodeRoutes(api: FastifyInstance, services: ServerService
     api,
     authApi.requestEmailChangeCode,
     async ({ session: { user }, body, request }) => {
-      await enforceRateLimit(services, CODES_PER_CLIENT, request.ip);
+      await enforceRateLimit(services, CODES_PER_CLIENT, getClientAddress(request));
       await sendCode(
         services,
         { email: body.email, purpose: getEmailChangePurpose(user.id) },
@@ -56,7 +62,7 @@ export function registerCodeRoutes(api: FastifyInstance, services: ServerService
     api,
     authApi.changeEmail,
     async ({ session: { user }, body: { email, code }, request }) => {
-      await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, request.ip);
+      await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, getClientAddress(request));
       const isValid = await consumeCode(
         services,
         { email, purpose: getEmailChangePurpose(user.id) },

@@ -1,9 +1,8 @@
 import type { Language, User } from '@storytelling/domain';
 import pg from 'pg';
+import { SQLSTATES } from '../../database';
 import { ProblemError } from '../../http';
 import type { ServerServices } from '../../services';
-
-const UNIQUE_VIOLATION_SQLSTATE = '23505';
 
 const noticeByLanguage: Record<Language, { subject: string; text: string }> = {
   en: {
@@ -26,7 +25,7 @@ export async function changeEmail(
     await database.db.updateTable('appUser').set({ email }).where('id', '=', user.id).execute();
   } catch (error) {
     const isDuplicate =
-      error instanceof pg.DatabaseError && error.code === UNIQUE_VIOLATION_SQLSTATE;
+      error instanceof pg.DatabaseError && error.code === SQLSTATES.uniqueViolation;
     throw isDuplicate
       ? new ProblemError('email_in_use', 'email belongs to another account')
       : error;

@@ -13,7 +13,13 @@ import {
 } from '@storytelling/domain';
 import type { FastifyInstance } from 'fastify';
 import { defineStatement, type Connection } from '../../database';
-import { enforceRateLimit, ProblemError, registerEndpoint, type RateLimit } from '../../http';
+import {
+  enforceRateLimit,
+  getClientAddress,
+  ProblemError,
+  registerEndpoint,
+  type RateLimit,
+} from '../../http';
 import type { ServerServices } from '../../services';
 
 const INVITES_PER_USER: RateLimit = { name: 'invites per user', maxCount: 500, windowMs: DAY_MS };
@@ -114,7 +120,7 @@ export function registerInviteRoutes(api: FastifyInstance, services: ServerServi
 
   registerEndpoint(api, membersApi.acceptInvite, async ({ session: { user }, body, request }) => {
     await enforceRateLimit(services, ATTEMPTS_PER_USER, user.id);
-    await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, request.ip);
+    await enforceRateLimit(services, ATTEMPTS_PER_CLIENT, getClientAddress(request));
     const [membership] = await database.runAsUser(user.id, ({ execute }) =>
       execute(acceptInviteStatement, [parseInviteCode(body.code), toTimestamp(clock.now())]),
     );

@@ -1,0 +1,5 @@
+import { execa } from 'execa';
+
+export async function isFfmpegAvailable(): Promise<boolean> {
+  return !(await execa({ reject: false })`ffmpeg -version`).failed;
+}

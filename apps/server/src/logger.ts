@@ -1,0 +1,38 @@
+import { pino, stdTimeFunctions, type DestinationStream, type Logger } from 'pino';
+import type { Config } from './config';
+
+const DIAGNOSTIC_PROPERTIES = [
+  'code',
+  'syscall',
+  'constraint',
+  'table',
+  'routine',
+  'responseCode',
+  'exitCode',
+  'signal',
+];
+
+/**
+ * Keeps an error's type, codes and stack frames. Its message is dropped: those of PostgreSQL, SMTP
+ * servers and parsers quote their input, which can be an address or a family's text.
+ */
+function serializeError(error: unknown): object {
+  if (!(error instanceof Error)) return { type: typeof error };
+  const properties = Object.entries(error).filter(([name]) => DIAGNOSTIC_PROPERTIES.includes(name));
+  return {
+    type: error.constructor.name,
+    ...Object.fromEntries(properties),
+    stack: error.stack?.replace(error.message, '').match(/(?<=^ {4})at .*/gm),
+    cause: error.cause === undefined ? undefined : serializeError(error.cause),
+  };
+}
+
+export function createLogger(
+  { LOG_LEVEL }: Pick<Config, 'LOG_LEVEL'>,
+  destination?: DestinationStream,
+): Logger {
+  return pino(
+    { level: LOG_LEVEL, timestamp: stdTimeFunctions.isoTime, serializers: { err: serializeError } },
+    destination,
+  );
+}

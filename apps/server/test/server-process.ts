@@ -1,0 +1,51 @@
+import { once } from 'node:events';
+import { createServer } from 'node:net';
+import { setTimeout as sleep } from 'node:timers/promises';
+import { execaNode } from 'execa';
+import type { Environment } from '../src/config';
+import { resolvePackagePath } from '../src/package-paths';
+import { createTestCaller } from './test-user';
+
+const POLL_INTERVAL_MS = 25;
+
+export async function findFreePort(): Promise<string> {
+  const server = createServer().listen(0, '127.0.0.1');
+  await once(server, 'listening');
+  const { port } = server.address();
+  await once(server.close(), 'close');
+  return String(port);
+}
+
+/** Starts the built server (`npm run build`) as a process. Awaiting it gives its exit and output. */
+export function spawnServer(settings: Environment) {
+  return execaNode(resolvePackagePath('dist/main.js'), {
+    env: settings,
+    nodeOptions: [],
+    all: true,
+    reject: false,
+  });
+}
+
+/** Starts the built server, on `settings.PORT` or a free port, and waits until it is healthy. */
+export async function startServerProcess(settings: Environment) {
+  const PORT = Number(settings.PORT) ? settings.PORT : await findFreePort();
+  const url = `http://127.0.0.1:${PORT}`;
+  const subprocess = spawnServer({ ...settings, PORT, PUBLIC_URL: url });
+  const caller = createTestCaller(url);
+  while ((await caller.request('GET', '/health').catch(() => null))?.status !== 200) {
+    if (subprocess.exitCode !== null)
+      throw new Error(`The server exited at start: ${(await subprocess).all}`);
+    await sleep(POLL_INTERVAL_MS);
+  }
+  return {
+    ...caller,
+    url,
+    pid: subprocess.pid,
+    /** Resolves to the exit code and the output. */
+    async stop(signal: NodeJS.Signals = 'SIGTERM') {
+      subprocess.kill(signal);
+      const { exitCode, all } = await subprocess;
+      return { exitCode, output: all };
+    },
+  };
+}
