@@ -1,0 +1,1 @@
+export { StorySettingsScreen as default } from '../../../features/story-settings';

@@ -1,0 +1,2 @@
+export { OfflineNote, OnlineButton, useIsOnline } from './online-only';
+export { useRefetchOnChange } from './use-refetch-on-change';

@@ -1,0 +1,3 @@
+export { LeaveStoryRow } from './leave-story-row';
+export { MembersScreen } from './members-screen';
+export { TransferOwnershipRow } from './transfer-ownership';

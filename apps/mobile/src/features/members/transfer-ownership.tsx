@@ -1,0 +1,103 @@
+import { selectActiveMembers } from '@storytelling/client';
+import { membersApi } from '@storytelling/domain';
+import { router } from 'expo-router';
+import KeyRound from 'lucide-react-native/icons/key-round';
+import { useState } from 'react';
+import { sharedMessages, useMessages } from '../../i18n';
+import { routes, useAction, useEndpointMutation, useStory, useStoryId } from '../../shell';
+import {
+  Avatar,
+  Button,
+  ConfirmProvider,
+  Dialog,
+  FieldError,
+  ListGroup,
+  ListRow,
+  Text,
+  useConfirm,
+  useToast,
+} from '../../ui';
+import { useIsOnline } from '../connection';
+import { messages } from './messages';
+
+export function useTransferOwnership(onTransferred: () => void) {
+  const t = useMessages(messages);
+  const storyId = useStoryId();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const transferOwnership = useEndpointMutation(membersApi.transferOwnership);
+  return useAction(async (userId: string, name: string) => {
+    const isConfirmed = await confirm({
+      title: t('transferTitle', { name }),
+      message: t('transferMessage'),
+      confirmLabel: t('makeOwner'),
+    });
+    if (!isConfirmed) return;
+    await transferOwnership.mutateAsync({ params: { storyId }, body: { userId } });
+    onTransferred();
+    showToast({ message: t('transferred', { name }) });
+  });
+}
+
+function EditorChoices({ onClose }: { onClose: () => void }) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const storyId = useStoryId();
+  const editors = useStory(selectActiveMembers).filter(({ role }) => role === 'editor');
+  const transfer = useTransferOwnership(onClose);
+  if (editors.length === 0) {
+    return (
+      <>
+        <Text color="textMuted">{t('noEditors')}</Text>
+        <Button
+          label={t('openMembers')}
+          onPress={() => {
+            onClose();
+            router.push(routes.members(storyId));
+          }}
+        />
+      </>
+    );
+  }
+  return (
+    <>
+      <Text color="textMuted">{t('chooseOwner')}</Text>
+      <ListGroup>
+        {editors.map(({ userId, displayName }) => {
+          const name = displayName ?? tShared('unnamedMember');
+          return (
+            <ListRow
+              key={userId}
+              title={name}
+              leading={<Avatar name={name} size={40} />}
+              onPress={() => transfer.run(userId, name)}
+            />
+          );
+        })}
+      </ListGroup>
+      <FieldError message={transfer.errorMessage} />
+    </>
+  );
+}
+
+export function TransferOwnershipRow() {
+  const t = useMessages(messages);
+  const [isOpen, setIsOpen] = useState(false);
+  const closeDialog = () => setIsOpen(false);
+  return (
+    <>
+      <ListRow
+        icon={KeyRound}
+        title={t('transfer')}
+        description={t('transferHint')}
+        isDisabled={!useIsOnline()}
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog isOpen={isOpen} title={t('transfer')} onClose={closeDialog}>
+        <ConfirmProvider>
+          <EditorChoices onClose={closeDialog} />
+        </ConfirmProvider>
+      </Dialog>
+    </>
+  );
+}

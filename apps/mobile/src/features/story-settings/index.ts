@@ -1,0 +1,1 @@
+export { StorySettingsScreen } from './story-settings-screen';
