@@ -12,11 +12,14 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 module.exports = {
+  // The first render transforms every route.
+  testTimeout: 120_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
+    transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns: [
       `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
