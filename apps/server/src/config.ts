@@ -30,6 +30,20 @@ const configSchema = z.object({
   METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WEB_DIRECTORY: directorySchema.prefault(resolvePackagePath('../mobile/dist')),
+  APP_IDENTIFIER: z.string().optional(),
+  APPLE_TEAM_ID: z.string().length(10).optional(),
+  ANDROID_CERTIFICATE_FINGERPRINTS: z
+    .string()
+    .transform((list) =>
+      list
+        .toUpperCase()
+        .trim()
+        .split(/[\s,]+/),
+    )
+    .pipe(
+      z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'Expected a SHA-256 fingerprint')),
+    )
+    .optional(),
 });
 
 export type Config = z.infer<typeof configSchema>;

@@ -1,5 +1,6 @@
 import type { Feature } from '../feature';
 import { accountFeature } from './account';
+import { appLinksFeature } from './app-links';
 import { authFeature } from './auth';
 import { erasureFeature } from './erasure';
 import { feedbackFeature } from './feedback';
@@ -13,6 +14,7 @@ import { webAppFeature } from './web-app';
 
 export const features: readonly Feature[] = [
   accountFeature,
+  appLinksFeature,
   authFeature,
   erasureFeature,
   feedbackFeature,
