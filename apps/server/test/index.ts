@@ -1,3 +1,4 @@
+export * from '../dev/api-caller';
 export * from './server-process';
 export * from './test-environment';
 export * from './test-media';

@@ -1,10 +1,10 @@
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { setTimeout as sleep } from 'node:timers/promises';
-import { execaNode } from 'execa';
+import { execa } from 'execa';
+import { createApiCaller } from '../dev/api-caller';
 import type { Environment } from '../src/config';
 import { resolvePackagePath } from '../src/package-paths';
-import { createTestCaller } from './test-user';
 
 const POLL_INTERVAL_MS = 25;
 
@@ -18,9 +18,8 @@ export async function findFreePort(): Promise<string> {
 
 /** Starts the built server (`npm run build`) as a process. Awaiting it gives its exit and output. */
 export function spawnServer(settings: Environment) {
-  return execaNode(resolvePackagePath('dist/main.js'), {
+  return execa(process.execPath, [resolvePackagePath('dist/main.js')], {
     env: settings,
-    nodeOptions: [],
     all: true,
     reject: false,
   });
@@ -31,7 +30,7 @@ export async function startServerProcess(settings: Environment) {
   const PORT = Number(settings.PORT) ? settings.PORT : await findFreePort();
   const url = `http://127.0.0.1:${PORT}`;
   const subprocess = spawnServer({ ...settings, PORT, PUBLIC_URL: url });
-  const caller = createTestCaller(url);
+  const caller = createApiCaller(url);
   while ((await caller.request('GET', '/health').catch(() => null))?.status !== 200) {
     if (subprocess.exitCode !== null)
       throw new Error(`The server exited at start: ${(await subprocess).all}`);

@@ -1,13 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { accountApi, type AssignableRole } from '@storytelling/domain';
 import type { FastifyInstance } from 'fastify';
+import { createApiCaller } from '../dev/api-caller';
 import { parseConfig, type Environment } from '../src/config';
 import { features } from '../src/features';
 import { createSession } from '../src/features/auth';
 import { createServices, type ServerServices } from '../src/services';
 import { startServer } from '../src/start-server';
 import { createTestEnvironment } from './test-environment';
-import { createTestCaller, createTestUser, type TestUser } from './test-user';
+import { createTestUser, type TestUser } from './test-user';
 
 export interface TestServerOptions {
   /** Settings to add or replace. `PROCESS_ROLE: 'api'` leaves jobs unprocessed. */
@@ -41,7 +42,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
   /** Signs a user in without the e-mail step. */
   async function createUser(displayName = 'Elena', email = `${randomUUID()}@example.test`) {
     const { token } = await createSession(services, { email, language: 'en', deviceName: null });
-    const { user } = await createTestCaller(url, token).call(accountApi.updateAccount, {
+    const { user } = await createApiCaller(url, token).call(accountApi.updateAccount, {
       body: { displayName },
     });
     return createTestUser(url, { token, user }, clock);

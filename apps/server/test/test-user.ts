@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import {
-  API_PREFIX,
   membersApi,
   syncApi,
   toTimestamp,
@@ -8,59 +7,17 @@ import {
   type Change,
   type Clock,
   type CreateFields,
-  type Endpoint,
-  type EndpointInput,
-  type EndpointResponse,
   type User,
   type WritableEntityName,
 } from '@storytelling/domain';
-
-/** Calls the API at `serverUrl` over HTTP, with a session if `token` is given. */
-export function createTestCaller(serverUrl: string, token?: string) {
-  /** Resolves to the status, headers and parsed body, whatever the status. */
-  async function request(method: string, path: string, body?: unknown, headers = {}) {
-    const response = await fetch(`${serverUrl}${API_PREFIX}${path}`, {
-      method,
-      headers: {
-        ...(token && { authorization: `Bearer ${token}` }),
-        ...(body !== undefined && { 'content-type': 'application/json' }),
-        ...headers,
-      },
-      body: JSON.stringify(body),
-    });
-    const text = await response.text();
-    return {
-      status: response.status,
-      headers: response.headers,
-      body: text ? JSON.parse(text) : undefined,
-    };
-  }
-
-  /** Resolves to the response body. Rejects with an error that has the problem's `status` and `code`. */
-  async function call<E extends Endpoint>(
-    endpoint: E,
-    input: EndpointInput<E>,
-  ): Promise<EndpointResponse<E>> {
-    const path = endpoint.path.replace(/:(\w+)/g, (_match, name) => input.params[name]);
-    const query = input.query ? `?${new URLSearchParams(input.query)}` : '';
-    const { status, body } = await request(endpoint.method, path + query, input.body);
-    if (status >= 400)
-      throw Object.assign(
-        new Error(`${endpoint.method} ${path} answered ${status}: ${body.detail}`),
-        body,
-      );
-    return body;
-  }
-
-  return { request, call };
-}
+import { createApiCaller } from '../dev/api-caller';
 
 export function createTestUser(
   serverUrl: string,
   { token, user }: { token: string; user: User },
   clock: Clock,
 ) {
-  const { request, call } = createTestCaller(serverUrl, token);
+  const { request, call } = createApiCaller(serverUrl, token);
 
   /** Pushes the mutations, filling in `id` and `updatedAt`, and resolves to their results. */
   async function push(storyId: string, ...inputs: object[]) {
