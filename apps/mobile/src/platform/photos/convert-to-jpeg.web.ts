@@ -19,6 +19,9 @@ export const convertToJpeg: ConvertToJpeg = async (bytes, mime) => {
     context.drawImage(bitmap, 0, 0, width, height);
     const blob = await canvas.convertToBlob({ type: 'image/jpeg', quality: JPEG_QUALITY });
     return { source: { blob }, width, height };
+  } catch {
+    // The canvas could not be allocated or encoded.
+    return 'skipped';
   } finally {
     bitmap.close();
   }

@@ -1,3 +1,4 @@
+import { readPhotoMetadata } from '@storytelling/domain';
 import { Mutex } from 'async-mutex';
 import type { PhotoService } from '../types';
 import { convertToJpeg } from './convert-to-jpeg';
@@ -9,5 +10,6 @@ const mutex = new Mutex();
 
 export const photos: PhotoService = {
   pickPhotos: openPhotoLibrary,
-  preparePhoto: (file) => mutex.runExclusive(() => processPhoto(file, convertToJpeg)),
+  preparePhoto: (file) =>
+    mutex.runExclusive(() => processPhoto(file, convertToJpeg, readPhotoMetadata)),
 };

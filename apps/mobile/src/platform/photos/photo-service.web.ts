@@ -1,6 +1,8 @@
+import { readFileNameDate } from '@storytelling/domain';
 import { Semaphore } from 'async-mutex';
 import { wrap, type Remote } from 'comlink';
 import { filePicker } from '../files/file-picker';
+import { reportError } from '../report-error';
 import type { PhotoService, PickedFile, PreparePhotoResult } from '../types';
 import { convertToJpeg } from './convert-to-jpeg';
 import type { ProcessBlob } from './photo-worker';
@@ -39,7 +41,7 @@ async function processInWorker(file: PickedFile): Promise<PreparePhotoResult> {
   const photoWorker = idleWorkers.pop() ?? startWorker();
   try {
     const result = await new Promise<PreparePhotoResult>((resolve, reject) => {
-      photoWorker.worker.onerror = reject;
+      photoWorker.worker.onerror = () => reject(new Error('The photo worker failed to start'));
       photoWorker.processBlob(blob, file.name, file.isCameraCapture).then(resolve, reject);
     });
     releaseWorker(photoWorker);
@@ -50,12 +52,26 @@ async function processInWorker(file: PickedFile): Promise<PreparePhotoResult> {
   }
 }
 
+/** Offline, the worker's script with its tag parsers loads only once the service worker has it. */
+function processWithoutTags(file: PickedFile): Promise<PreparePhotoResult> {
+  const metadata = {
+    date: null,
+    datePrecision: null,
+    caption: null,
+    latitude: null,
+    longitude: null,
+  };
+  return processPhoto(file, convertToJpeg, () => ({ ...metadata, ...readFileNameDate(file.name) }));
+}
+
 export const photos: PhotoService = {
   pickPhotos: (selectionLimit) =>
     filePicker.pickFiles(['image'], { multiple: selectionLimit !== 1 }),
   preparePhoto: (file) =>
     semaphore.runExclusive(() =>
-      // Offline, the worker's script cannot load until the service worker has cached it.
-      processInWorker(file).catch(() => processPhoto(file, convertToJpeg)),
+      processInWorker(file).catch((error: unknown) => {
+        reportError(error);
+        return processWithoutTags(file);
+      }),
     ),
 };

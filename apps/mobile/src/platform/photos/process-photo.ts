@@ -4,7 +4,8 @@ import {
   getMediaKind,
   MAX_IMAGE_BYTES,
   MAX_IMAGE_PIXELS,
-  readPhotoMetadata,
+  MEDIA_TYPE_HEAD_BYTES,
+  type PhotoMetadata,
 } from '@storytelling/domain';
 import { imageDimensionsFromData } from 'image-dimensions';
 import { hashBytes } from '../storage/hash-bytes';
@@ -13,7 +14,6 @@ import { isImageComplete } from './image-completeness';
 
 export const JPEG_QUALITY = 0.8;
 
-const SIGNATURE_BYTES = 4_096;
 // Every device decodes these formats up to this size, so a failure means a damaged file.
 const UNIVERSAL_MIMES = new Set(['image/jpeg', 'image/png', 'image/gif', 'image/webp']);
 const UNIVERSAL_MAX_PIXELS = 50_000_000;
@@ -32,9 +32,10 @@ function tryReadBytes(file: PickedFile, end?: number) {
 export async function processPhoto(
   file: PickedFile,
   convertToJpeg: ConvertToJpeg,
+  readMetadata: (bytes: Uint8Array, fileName: string) => PhotoMetadata,
 ): Promise<PreparePhotoResult> {
   if (file.size === 0) return { ok: false, reason: 'empty' };
-  const signature = await tryReadBytes(file, SIGNATURE_BYTES);
+  const signature = await tryReadBytes(file, MEDIA_TYPE_HEAD_BYTES);
   if (!signature) return { ok: false, reason: 'corrupt' };
   const mime = detectMediaType(signature);
   if (mime === null || getMediaKind(mime) !== 'image') return { ok: false, reason: 'unsupported' };
@@ -55,7 +56,7 @@ export async function processPhoto(
       ? { source: file.source, mime, width: null, height: null }
       : { ...jpeg, mime: 'image/jpeg' };
   const metadata = {
-    ...readPhotoMetadata(bytes, file.name),
+    ...readMetadata(bytes, file.name),
     ...(file.isCameraCapture && { date: null, datePrecision: null }),
   };
   return { ok: true, photo: { ...image, sourceSha256, metadata } };
