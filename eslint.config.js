@@ -13,6 +13,7 @@ export default defineConfig(
     '**/.expo/',
     '**/.data/',
     '**/.cache/',
+    '**/public/maplibre/',
     'test-results/',
     'playwright-report/',
   ]),

@@ -1,7 +1,19 @@
+const { cpSync } = require('node:fs');
+const path = require('node:path');
 const { getDefaultConfig } = require('expo/metro-config');
+
+/** MapLibre starts its web worker from a static file of the same version as the library. */
+function copyMapWorker(projectRoot) {
+  const { version } = require('maplibre-gl/package.json');
+  cpSync(
+    require.resolve('maplibre-gl/dist/maplibre-gl-worker.mjs'),
+    path.join(projectRoot, 'public', 'maplibre', `worker-${version}.mjs`),
+  );
+}
 
 /** Returns the Metro configuration that the production and the development project share. */
 function createMetroConfig(projectRoot) {
+  copyMapWorker(projectRoot);
   const config = getDefaultConfig(projectRoot);
   // Assets of the web app: expo-sqlite's WebAssembly module, and the fonts.
   config.resolver.assetExts.push('wasm', 'woff2');

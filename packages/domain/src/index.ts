@@ -7,6 +7,7 @@ export * from './media-types';
 export * from './mutations';
 export * from './permissions';
 export * from './photo-metadata';
+export * from './position';
 export * from './scalars';
 export * from './text';
 export * from './time';

@@ -1,0 +1,13 @@
+export { MapFrame, TOWN_ZOOM } from './map-frame';
+export { Pin } from './pin';
+export { buildPlaceChange } from './place-change';
+export { PlaceField } from './place-field';
+export {
+  createPlaceInput,
+  getPlaceLabel,
+  getPosition,
+  placeInputSchema,
+  type PlaceInput,
+} from './place-input';
+export { PlaceMap } from './place-map';
+export { useDescribePosition } from './use-place-search';

@@ -1,0 +1,85 @@
+import Minus from 'lucide-react-native/icons/minus';
+import Plus from 'lucide-react-native/icons/plus';
+import { useRef, useState } from 'react';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { useMessages } from '../../i18n';
+import { MapView, type MapCamera, type MapViewProps } from '../../platform/map';
+import { Card, Column, IconButton, spacing, Text, useTheme } from '../../ui';
+import { messages } from './messages';
+import { useMapStyle } from './use-map-style';
+
+/** Shows a town with its neighbors. */
+export const TOWN_ZOOM = 9;
+const ANIMATION_DURATION_MS = 300;
+
+interface MapFrameProps
+  extends
+    Pick<MapViewProps, 'label' | 'camera' | 'markers' | 'interaction' | 'onPress'>,
+    Partial<Pick<MapViewProps, 'onViewportChange' | 'onUnavailable'>> {
+  style: StyleProp<ViewStyle>;
+}
+
+/** A map in the app's frame and colors, with zoom buttons unless it is still. */
+export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
+  const t = useMessages(messages);
+  const { isMotionReduced } = useTheme();
+  const styleProps = useMapStyle();
+  const [isUnavailable, setIsUnavailable] = useState(false);
+  const currentCameraRef = useRef(camera);
+  // A zoom button's target applies until the parent passes another camera.
+  const [zoomRequest, setZoomRequest] = useState<{ base: MapCamera; target: MapCamera }>();
+
+  function changeZoom(delta: number) {
+    const { center, zoom } = currentCameraRef.current;
+    currentCameraRef.current = { center, zoom: zoom + delta };
+    setZoomRequest({ base: camera, target: currentCameraRef.current });
+  }
+
+  if (isUnavailable) {
+    return (
+      <Card tone="neutral">
+        <Text variant="caption" color="textMuted" align="center">
+          {t('mapUnavailable')}
+        </Text>
+      </Card>
+    );
+  }
+  return (
+    <Card isPadded={false} style={style}>
+      <MapView
+        {...mapProps}
+        {...styleProps}
+        camera={zoomRequest?.base === camera ? zoomRequest.target : camera}
+        animationDurationMs={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
+        onViewportChange={(viewport) => {
+          currentCameraRef.current = viewport;
+          mapProps.onViewportChange?.(viewport);
+        }}
+        onUnavailable={() => {
+          setIsUnavailable(true);
+          mapProps.onUnavailable?.();
+        }}
+      />
+      {mapProps.interaction !== 'none' && (
+        <Column gap="sm" style={styles.zoomButtons}>
+          <IconButton
+            label={t('zoomIn')}
+            icon={Plus}
+            variant="secondary"
+            onPress={() => changeZoom(1)}
+          />
+          <IconButton
+            label={t('zoomOut')}
+            icon={Minus}
+            variant="secondary"
+            onPress={() => changeZoom(-1)}
+          />
+        </Column>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  zoomButtons: { position: 'absolute', top: spacing.sm, right: spacing.sm },
+});
