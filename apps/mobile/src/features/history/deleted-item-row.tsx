@@ -1,0 +1,78 @@
+import { DAY_MS, DELETED_ITEM_RETENTION_DAYS, type DeletedItem } from '@storytelling/domain';
+import { useFormat, useMessages } from '../../i18n';
+import { useAccount, useMemberName } from '../../shell';
+import {
+  Card,
+  Column,
+  IconCircle,
+  Picture,
+  radii,
+  Row,
+  SelectionMark,
+  spacing,
+  Text,
+  Touchable,
+} from '../../ui';
+import { messages } from './messages';
+import { useItemKind } from './use-item-kind';
+
+const THUMBNAIL_SIZE = 48;
+const URGENT_DAYS_LEFT = 3;
+
+interface DeletedItemRowProps {
+  item: DeletedItem;
+  isSelected: boolean;
+  onToggle: () => void;
+}
+
+export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowProps) {
+  const t = useMessages(messages);
+  const { formatTimestamp } = useFormat();
+  const kind = useItemKind(item.entity, item.memoryType);
+  const name = useMemberName(item.authorId);
+  const elapsedMs = Math.max(0, useAccount().getEffectiveTime() - Date.parse(item.deletedAt));
+  const daysLeft = Math.max(0, Math.ceil(DELETED_ITEM_RETENTION_DAYS - elapsedMs / DAY_MS));
+  return (
+    <Card isPadded={false}>
+      <Touchable
+        label={null}
+        role="checkbox"
+        aria-checked={isSelected}
+        onPress={onToggle}
+        style={{ padding: spacing.lg, borderRadius: radii.card, outlineOffset: -2 }}
+      >
+        <Row gap="md">
+          {item.thumbHash ? (
+            <Picture
+              uri={null}
+              label={null}
+              recyclingKey={item.id}
+              thumbHash={item.thumbHash}
+              style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.image }}
+            />
+          ) : (
+            <IconCircle icon={kind.icon} size={THUMBNAIL_SIZE} />
+          )}
+          <Column gap="none" isFlexible>
+            <Text variant="heading" numberOfLines={2}>
+              {item.excerpt ?? kind.label}
+            </Text>
+            <Text variant="caption" color="textMuted">
+              {item.excerpt !== null && `${kind.label} · `}
+              <Text
+                variant="captionStrong"
+                color={daysLeft <= URGENT_DAYS_LEFT ? 'danger' : 'textMuted'}
+              >
+                {t('daysLeft', { count: daysLeft })}
+              </Text>
+            </Text>
+            <Text variant="small" color="textMuted">
+              {t('addedBy', { name, date: formatTimestamp(item.createdAt) })}
+            </Text>
+          </Column>
+          <SelectionMark isSelected={isSelected} />
+        </Row>
+      </Touchable>
+    </Card>
+  );
+}

@@ -1,0 +1,82 @@
+import { createId, type AccountClient, type StoryView } from '@storytelling/client';
+import {
+  historyApi,
+  MAX_MUTATIONS_PER_REQUEST,
+  syncApi,
+  toTimestamp,
+  type DeletedItem,
+} from '@storytelling/domain';
+import { useMessages } from '../../i18n';
+import { useAccount, useAction, useEndpointQuery, useStory, useStoryId } from '../../shell';
+import { useConfirm, useToast } from '../../ui';
+import { useIsOnline, useRefetchOnChange } from '../connection';
+import { messages } from './messages';
+
+type Operation = 'restore' | 'purge';
+
+/**
+ * Bypasses the outbox: the rows are not on the device, and a purge must not run days later.
+ * Resolves to the number of mutations that the server refused.
+ */
+async function pushOperation(
+  account: AccountClient,
+  storyId: string,
+  operation: Operation,
+  items: readonly DeletedItem[],
+): Promise<number> {
+  const updatedAt = toTimestamp(account.getEffectiveTime());
+  let refusedCount = 0;
+  for (let offset = 0; offset < items.length; offset += MAX_MUTATIONS_PER_REQUEST) {
+    const mutations = items
+      .slice(offset, offset + MAX_MUTATIONS_PER_REQUEST)
+      .map(({ entity, id }) => ({ id: createId(), entity, entityId: id, operation, updatedAt }));
+    const { results } = await account.api.call(syncApi.pushMutations, {
+      params: { storyId },
+      body: { mutations },
+    });
+    refusedCount += results.filter(({ status }) => status !== 200).length;
+  }
+  return refusedCount;
+}
+
+/** Changes when a row is deleted or restored, and again when the server has confirmed it. */
+function selectRowCounts({ tables, syncStates }: StoryView): string {
+  return [...Object.values(tables), syncStates].map(({ size }) => size).join();
+}
+
+export function useDeletedItems() {
+  const t = useMessages(messages);
+  const account = useAccount();
+  const storyId = useStoryId();
+  const confirm = useConfirm();
+  const showToast = useToast();
+  const query = useEndpointQuery(historyApi.listDeletedItems, { params: { storyId } });
+  useRefetchOnChange(query, useStory(selectRowCounts));
+  useRefetchOnChange(query, useIsOnline());
+
+  async function applyOperation(operation: Operation, items: readonly DeletedItem[]) {
+    const refusedCount = await pushOperation(account, storyId, operation, items);
+    await account.synchronize();
+    await query.refetch();
+    showToast({
+      message:
+        refusedCount > 0
+          ? t(`refused.${operation}`, { count: refusedCount })
+          : t(`completed.${operation}`, { count: items.length }),
+    });
+  }
+
+  return {
+    query,
+    restore: useAction((items: readonly DeletedItem[]) => applyOperation('restore', items)),
+    purge: useAction(async (items: readonly DeletedItem[]) => {
+      const isConfirmed = await confirm({
+        title: t('purgeTitle', { count: items.length }),
+        message: t('purgeMessage'),
+        confirmLabel: t('deleteForever'),
+        isDestructive: true,
+      });
+      if (isConfirmed) await applyOperation('purge', items);
+    }),
+  };
+}

@@ -1,0 +1,2 @@
+export { NotSavedBanner } from './not-saved-banner';
+export { NotSavedScreen } from './not-saved-screen';
