@@ -14,6 +14,7 @@ export default defineConfig(
     '**/.data/',
     '**/.cache/',
     '**/public/maplibre/',
+    '**/public/pdfjs/',
     'test-results/',
     'playwright-report/',
   ]),

@@ -11,9 +11,21 @@ function copyMapWorker(projectRoot) {
   );
 }
 
+/** PDF.js loads its web worker and its image decoders in the same way. */
+function copyPdfFiles(projectRoot) {
+  const { version } = require('pdfjs-dist/package.json');
+  for (const file of ['legacy/build/pdf.worker.min.mjs', 'wasm/jbig2.wasm', 'wasm/openjpeg.wasm']) {
+    cpSync(
+      require.resolve(`pdfjs-dist/${file}`),
+      path.join(projectRoot, 'public', 'pdfjs', version, path.basename(file)),
+    );
+  }
+}
+
 /** Returns the Metro configuration that the production and the development project share. */
 function createMetroConfig(projectRoot) {
   copyMapWorker(projectRoot);
+  copyPdfFiles(projectRoot);
   const config = getDefaultConfig(projectRoot);
   // Assets of the web app: expo-sqlite's WebAssembly module, and the fonts.
   config.resolver.assetExts.push('wasm', 'woff2');

@@ -3,7 +3,7 @@ import { Platform, View, type GestureResponderEvent } from 'react-native';
 import { useFormat, useMessages } from '../../i18n';
 import { MIN_TARGET_SIZE, radii, useTheme } from '../../ui';
 import { messages } from './messages';
-import { resamplePeaks } from './resample-peaks';
+import { resamplePeaks } from './peaks';
 import { Waveform } from './waveform';
 
 const BAR_PITCH = 5.5;

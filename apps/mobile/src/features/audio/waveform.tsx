@@ -2,7 +2,7 @@ import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Svg, { Path } from 'react-native-svg';
 import { useTheme } from '../../ui';
-import { MAX_PEAK } from './resample-peaks';
+import { MAX_PEAK } from './peaks';
 
 const BAR_WIDTH_RATIO = 0.56;
 const INACTIVE_OPACITY = 0.5;

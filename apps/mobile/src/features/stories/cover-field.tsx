@@ -10,7 +10,8 @@ import {
   useServices,
   type EditorDraft,
 } from '../../shell';
-import { Banner, Button, Column, FieldError, radii, Row, Text } from '../../ui';
+import { Button, Column, FieldError, radii, Row, Text } from '../../ui';
+import { PermissionNotice, usePermission } from '../capture';
 import { messages } from './messages';
 import { COVER_ASPECT_RATIO } from './story-cover';
 import type { StoryForm } from './story-form';
@@ -32,17 +33,15 @@ interface CoverFieldProps {
 export function CoverField({ draft, savedCover, onPreparingChange }: CoverFieldProps) {
   const t = useMessages(messages);
   const account = useAccount();
-  const { photos, permissions } = useServices();
-  const [problem, setProblem] = useState<
-    'photosDenied' | 'coverUnreadable' | 'coverTooLarge' | null
-  >(null);
+  const { photos } = useServices();
+  const permission = usePermission('photos');
+  const [problem, setProblem] = useState<'coverUnreadable' | 'coverTooLarge' | null>(null);
   const { pickedCover, coverMediaId } = draft.value;
   const hasCover = pickedCover !== null || coverMediaId !== null;
 
   const pickCover = useAction(async () => {
     setProblem(null);
-    if ((await permissions.requestPermission('photos')) === 'denied')
-      return setProblem('photosDenied');
+    if (!(await permission.requestAccess())) return;
     const [pickedFile] = await photos.pickPhotos(1);
     if (!pickedFile) return;
     onPreparingChange(true);
@@ -85,14 +84,8 @@ export function CoverField({ draft, savedCover, onPreparingChange }: CoverFieldP
           />
         )}
       </Row>
-      {problem === 'photosDenied' ? (
-        <Banner
-          message={t(problem)}
-          action={{ label: t('openSettings'), onPress: () => void permissions.openSettings?.() }}
-        />
-      ) : (
-        <FieldError message={problem ? t(problem) : pickCover.errorMessage} />
-      )}
+      <PermissionNotice permission={permission} />
+      <FieldError message={problem ? t(problem) : pickCover.errorMessage} />
     </Column>
   );
 }

@@ -38,8 +38,6 @@ export const messages = defineMessages('stories', {
     removeCover: 'Remove photo',
     coverUnreadable: "We couldn't open that photo. Please choose another one.",
     coverTooLarge: 'That photo is too large. Please choose a smaller one.',
-    photosDenied: 'To choose a cover, the app needs access to your photos.',
-    openSettings: 'Open settings',
 
     joinMessage: 'Enter the code from your invite, or paste the whole link.',
     inviteCode: 'Invite code',
@@ -83,8 +81,6 @@ export const messages = defineMessages('stories', {
     removeCover: 'Quitar foto',
     coverUnreadable: 'No pudimos abrir esa foto. Elige otra.',
     coverTooLarge: 'Esa foto es demasiado grande. Elige una más pequeña.',
-    photosDenied: 'Para elegir una portada, la app necesita acceso a tus fotos.',
-    openSettings: 'Abrir ajustes',
 
     joinMessage: 'Escribe el código de tu invitación o pega el enlace completo.',
     inviteCode: 'Código de invitación',

@@ -1,0 +1,10 @@
+export { importAudioFile } from './import-audio-file';
+export { importImages, type ImportedImage } from './import-images';
+export type { ImportFailure } from './import-result';
+export { ImportStatus } from './import-status';
+export { renderPdfPages } from './pdf/pdf-renderer';
+export { PermissionNotice } from './permission-notice';
+export { useCamera } from './use-camera';
+export { useFileDrop } from './use-file-drop';
+export { useImageImport } from './use-image-import';
+export { usePermission } from './use-permission';
