@@ -1,0 +1,1 @@
+export { PromptsTab as default } from '../../../../features/prompts';

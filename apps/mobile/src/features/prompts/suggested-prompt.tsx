@@ -1,0 +1,31 @@
+import Shuffle from 'lucide-react-native/icons/shuffle';
+import { useMessages } from '../../i18n';
+import { Card, Column, IconButton, Row, spacing, Text, useLiveRegion } from '../../ui';
+import { AnswerButtons } from './answer-buttons';
+import { messages } from './messages';
+import { PromptMenu } from './prompt-menu';
+import { usePromptActions } from './use-prompt-actions';
+import type { StoryPrompt } from './use-prompt-catalogue';
+
+export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSkip: () => void }) {
+  const t = useMessages(messages);
+  const { answerPrompt } = usePromptActions(prompt.id);
+  const liveRegionProps = useLiveRegion(prompt.text);
+  return (
+    <Card tone="accent" style={{ paddingTop: spacing.xs, gap: 0 }}>
+      <Row gap="none" style={{ marginRight: -spacing.lg }}>
+        <Text variant="captionStrong" color="accent" headingLevel={2} style={{ flex: 1 }}>
+          {t('suggestedNext')}
+        </Text>
+        <IconButton icon={Shuffle} variant="text" label={t('suggestAnother')} onPress={onSkip} />
+        <PromptMenu prompt={prompt} />
+      </Row>
+      <Column gap="md">
+        <Text variant="question" {...liveRegionProps}>
+          {prompt.text}
+        </Text>
+        <AnswerButtons onAnswer={answerPrompt} />
+      </Column>
+    </Card>
+  );
+}
