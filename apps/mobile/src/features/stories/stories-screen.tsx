@@ -29,6 +29,7 @@ import {
   spacing,
   useIsWide,
 } from '../../ui';
+import { DraftBanner } from '../drafts';
 import { messages } from './messages';
 import { StoryCard } from './story-card';
 
@@ -108,6 +109,7 @@ export function StoriesScreen() {
     >
       <UpdateBanner />
       <NotSavedEntry />
+      <DraftBanner />
       {isEmpty && (
         <EmptyState illustration="album" title={t('emptyTitle')} message={t('emptyMessage')}>
           {isWide && buttons}

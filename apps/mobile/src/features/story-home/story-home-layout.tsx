@@ -4,16 +4,18 @@ import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
 import { Platform, ScrollView, View } from 'react-native';
 import { useMessages } from '../../i18n';
-import { routes, useStory } from '../../shell';
+import { routes, useStory, useStoryId } from '../../shell';
 import {
   Button,
   createStyles,
   FLOATING_SHADOW,
+  getContentColumnStyle,
   ScreenBanner,
   ScreenFrame,
   spacing,
   useIsWide,
 } from '../../ui';
+import { DraftBanner } from '../drafts';
 import { AddButton } from './add-button';
 import { messages } from './messages';
 import { StoryHeader } from './story-header';
@@ -38,6 +40,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
   const t = useMessages(messages);
   const styles = useStyles();
   const isWide = useIsWide();
+  const storyId = useStoryId();
   const subjectName = useStory((view) => view.story.subjectName);
   const tabs = <StoryTabs activeRouteName={use(ActiveRouteContext)} />;
   return (
@@ -61,6 +64,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
           <StoryHeader />
           <ScreenBanner />
           <UploadProgress />
+          <DraftBanner storyId={storyId} style={styles.draftBanner} />
           <View style={styles.fill}>
             {!isWide && <AddButton style={styles.floatingButton} />}
             {children}
@@ -100,6 +104,7 @@ const useStyles = createStyles(({ colors }) => ({
     backgroundColor: colors.surface,
   },
   railContent: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
+  draftBanner: { ...getContentColumnStyle(), paddingBottom: spacing.sm },
   allStories: { alignSelf: 'flex-start' },
   // It precedes the tab's long list in the focus order, and is drawn above it.
   floatingButton: {

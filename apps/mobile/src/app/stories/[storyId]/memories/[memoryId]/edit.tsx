@@ -1,0 +1,1 @@
+export { EditMemoryScreen as default } from '../../../../../features/memory-editor';

@@ -1,0 +1,40 @@
+import type { Draft } from '@storytelling/client';
+import { MEMORY_TYPES } from '@storytelling/domain';
+import { z } from 'zod';
+
+const TEXT_FIELDS = ['title', 'subjectName', 'body', 'description', 'quoteContext', 'transcript'];
+const KINDS_BY_KEY_PREFIX = ['event', 'story'] as const;
+
+/** The part of a `useDraft` record that is the same for every editor. */
+const storedDraftSchema = z.object({
+  path: z.string(),
+  value: z.looseObject({ type: z.enum(MEMORY_TYPES).optional().catch(undefined) }),
+});
+
+export type DraftSummary = ReturnType<typeof summarizeDrafts>[number];
+
+/** Recordings first, then the most recent. */
+export function summarizeDrafts(drafts: Iterable<Draft>) {
+  return [...drafts]
+    .flatMap((draft) => {
+      const { data } = storedDraftSchema.safeParse(draft.value);
+      if (!data) return [];
+      const { path, value } = data;
+      const keyKind = KINDS_BY_KEY_PREFIX.find((prefix) => draft.key.startsWith(`${prefix}:`));
+      const texts = TEXT_FIELDS.map((field) => value[field]).filter(
+        (text) => typeof text === 'string',
+      );
+      return {
+        ...draft,
+        path,
+        kind: value.type ?? keyKind ?? ('other' as const),
+        hasRecording: value.type === 'voice' && draft.filePaths.length > 0,
+        text: texts.filter(Boolean).join('\n\n'),
+      };
+    })
+    .sort(
+      (left, right) =>
+        Number(right.hasRecording) - Number(left.hasRecording) ||
+        right.updatedAt.localeCompare(left.updatedAt),
+    );
+}

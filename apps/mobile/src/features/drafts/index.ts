@@ -1,0 +1,1 @@
+export { DraftBanner } from './draft-banner';

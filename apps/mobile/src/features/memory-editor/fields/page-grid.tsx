@@ -1,0 +1,71 @@
+import ChevronLeft from 'lucide-react-native/icons/chevron-left';
+import ChevronRight from 'lucide-react-native/icons/chevron-right';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { View } from 'react-native';
+import { useMessages } from '../../../i18n';
+import { Card, createStyles, IconButton, Row, spacing, Text } from '../../../ui';
+import { messages } from '../messages';
+import { ImagePreview } from './image-preview';
+import type { ImageList } from './use-image-list';
+
+export function PageGrid({ imageList }: { imageList: ImageList }) {
+  const t = useMessages(messages);
+  const styles = useStyles();
+  const { images, moveImage, rotateImage, removeImage } = imageList;
+  return (
+    <View role="list" style={styles.grid}>
+      {images.map((page, index) => {
+        const number = index + 1;
+        return (
+          <View key={page.mediaId} role="listitem" style={styles.cell}>
+            <Card isPadded={false}>
+              <Row justify="space-between" gap="none" style={{ paddingLeft: spacing.md }}>
+                <Text variant="captionStrong">{t('pageNumber', { number })}</Text>
+                <IconButton
+                  icon={X}
+                  label={t('removePage', { number })}
+                  onPress={() => removeImage(page)}
+                />
+              </Row>
+              <ImagePreview
+                image={page}
+                label={t('pageNumber', { number })}
+                fit="contain"
+                style={styles.page}
+              />
+              <Row justify="space-between" gap="none">
+                <IconButton
+                  icon={ChevronLeft}
+                  label={t('moveEarlier', { number })}
+                  isDisabled={index === 0}
+                  style={styles.button}
+                  onPress={() => moveImage(page, index - 1)}
+                />
+                <IconButton
+                  icon={RotateCw}
+                  label={t('rotatePage', { number })}
+                  onPress={() => rotateImage(page)}
+                />
+                <IconButton
+                  icon={ChevronRight}
+                  label={t('moveLater', { number })}
+                  isDisabled={number === images.length}
+                  style={styles.button}
+                  onPress={() => moveImage(page, index + 1)}
+                />
+              </Row>
+            </Card>
+          </View>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = createStyles(({ colors, isWide }) => ({
+  grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
+  cell: { width: isWide ? '33.33%' : '50%', padding: spacing.xs },
+  page: { width: '100%', aspectRatio: 0.85, backgroundColor: colors.surfaceMuted },
+  button: { flexShrink: 1 },
+}));

@@ -1,0 +1,122 @@
+import { selectMemoryFiles, type LocalFile } from '@storytelling/client';
+import { getMimeExtension } from '@storytelling/domain';
+import Download from 'lucide-react-native/icons/download';
+import { useMessages } from '../../../i18n';
+import { useAccount, useAction, useServices, useStory } from '../../../shell';
+import { Button, Card, Column, MIN_TARGET_SIZE, spacing, TYPE_ICONS } from '../../../ui';
+import {
+  RecorderControls,
+  RecorderDisplay,
+  RecorderNotices,
+  RecordingPreview,
+  useVoiceRecorder,
+  VoicePlayer,
+} from '../../audio';
+import { EditorFrame, Question } from '../editor-frame';
+import { AudioFileButton } from '../fields/audio-file-button';
+import { DetailsFields } from '../fields/details-fields';
+import { MemoryTextField } from '../fields/memory-text-field';
+import { messages } from '../messages';
+import type { EditorProps } from '../use-memory-editor';
+
+function VoiceFields({ editor }: EditorProps) {
+  const t = useMessages(messages);
+  return (
+    <>
+      <MemoryTextField editor={editor} name="title" label={t('title')} variant="story" />
+      <DetailsFields editor={editor} />
+    </>
+  );
+}
+
+function DownloadButton({ file }: { file: LocalFile }) {
+  const t = useMessages(messages);
+  const { sharing } = useServices();
+  const fileName = `${t('screen.voice')}.${getMimeExtension(file.mime)}`;
+  const download = useAction(() => sharing.saveFile({ ...file, fileName }), {
+    hasErrorToast: true,
+  });
+  return (
+    <Button
+      label={t('downloadRecording')}
+      icon={Download}
+      variant="secondary"
+      onPress={download.run}
+    />
+  );
+}
+
+function NewVoiceForm({ editor }: EditorProps) {
+  const t = useMessages(messages);
+  const { draft, form } = editor;
+  const recorder = useVoiceRecorder(useAccount(), draft);
+  const file = form.audio?.file;
+
+  if (!file) {
+    return (
+      <EditorFrame
+        editor={editor}
+        hasSaveButton={false}
+        footer={<RecorderControls recorder={recorder} />}
+      >
+        <RecorderNotices recorder={recorder} />
+        <Column gap="xxl" justify="center" style={{ flexGrow: 1, paddingTop: spacing.lg }}>
+          <Question editor={editor} fallback={t('voiceInvitation')} align="center" />
+          <RecorderDisplay recorder={recorder} />
+          <Column style={{ minHeight: MIN_TARGET_SIZE }}>
+            {form.audio === null && <AudioFileButton editor={editor} />}
+          </Column>
+        </Column>
+      </EditorFrame>
+    );
+  }
+
+  // The second memo keeps the details of the first.
+  const startNextRecording = () => {
+    draft.update({ audio: null, transcript: '' });
+    recorder.startRecording();
+  };
+  return (
+    <EditorFrame
+      editor={editor}
+      footer={
+        <>
+          {editor.hasSaveFailed && <DownloadButton file={file} />}
+          {recorder.notice === 'durationLimit' && (
+            <Button
+              label={t('saveAndContinue')}
+              icon={TYPE_ICONS.voice}
+              variant="secondary"
+              onPress={() => editor.saveMemory(startNextRecording)}
+            />
+          )}
+        </>
+      }
+    >
+      <RecorderNotices recorder={recorder} />
+      <Question editor={editor} align="center" />
+      <RecordingPreview recorder={recorder} />
+      <VoiceFields editor={editor} />
+    </EditorFrame>
+  );
+}
+
+function SavedVoiceForm({ editor }: EditorProps) {
+  const { memory } = editor;
+  const file = useStory((view) => memory && selectMemoryFiles(view, memory.id)[0]);
+  return (
+    <EditorFrame editor={editor}>
+      <Question editor={editor} />
+      {file && (
+        <Card>
+          <VoicePlayer file={file} size="large" />
+        </Card>
+      )}
+      <VoiceFields editor={editor} />
+    </EditorFrame>
+  );
+}
+
+export function VoiceForm({ editor }: EditorProps) {
+  return editor.isNew ? <NewVoiceForm editor={editor} /> : <SavedVoiceForm editor={editor} />;
+}
