@@ -13,6 +13,7 @@ import { permissions } from './device/permissions';
 import { filePicker } from './files/file-picker';
 import { sharing } from './files/sharing';
 import { startInstance } from './instance/start-instance';
+import { createServerPlaceSearch } from './map/place-search';
 import { camera } from './photos/camera';
 import { photos } from './photos/photo-service';
 import { reportError } from './report-error';
@@ -60,5 +61,6 @@ export function createPlatformServices(): PlatformServices {
     speech,
     lifecycle: createLifecycle(serverUrl),
     instance,
+    createPlaceSearch: createServerPlaceSearch,
   };
 }

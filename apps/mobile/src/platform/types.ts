@@ -1,7 +1,16 @@
-import type { ClientServices, FileSource, LocalFile, ReadonlyStore } from '@storytelling/client';
+import type {
+  ApiClient,
+  ClientServices,
+  FileSource,
+  LocalFile,
+  ReadonlyStore,
+} from '@storytelling/client';
 import type { PhotoMetadata } from '@storytelling/domain';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
+import type { PlaceSearch } from './map/place-search';
+
+export type { PlaceSearch };
 
 export type Unsubscribe = () => void;
 
@@ -228,4 +237,6 @@ export interface PlatformServices extends ClientServices {
   speech: SpeechService;
   lifecycle: LifecycleService;
   instance: AppInstance;
+  /** Called with the signed-in account's API client. */
+  createPlaceSearch: (api: ApiClient) => PlaceSearch;
 }
