@@ -8,6 +8,14 @@ const FEEDBACK_PER_USER: RateLimit = {
   windowMs: DAY_MS,
 };
 
+/** `JSON.stringify` leaves DEL and the C1 controls, which a terminal would interpret, unescaped. */
+function formatJsonLine(row: object): string {
+  return JSON.stringify(row).replace(
+    /\p{Cc}/gu,
+    (character) => `\\u00${character.charCodeAt(0).toString(16)}`,
+  );
+}
+
 const listFeedbackCommand: AdminCommand = {
   name: 'list-feedback',
   usage: '- Print all feedback as JSON lines, oldest first.',
@@ -18,8 +26,7 @@ const listFeedbackCommand: AdminCommand = {
       .select(['feedback.createdAt', 'email', 'category', 'appVersion', 'message'])
       .orderBy('feedback.createdAt')
       .execute();
-    // JSON escapes the control characters that a terminal would interpret.
-    return rows.map((row) => JSON.stringify(row)).join('\n');
+    return rows.map(formatJsonLine).join('\n');
   },
 };
 
