@@ -2,6 +2,10 @@
 import 'react-native-get-random-values';
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from './src/platform';
+import { createConfiguredCrashReporter } from './src/shell/crash-reports/crash-reporter';
 import { createApp } from './src/shell/create-app';
 
-registerRootComponent(createApp(createPlatformServices()));
+const platformServices = createPlatformServices();
+const crashReporter = createConfiguredCrashReporter(platformServices);
+
+registerRootComponent(createApp({ ...platformServices, crashReporter }));

@@ -6,6 +6,7 @@ import { createStore, useStore } from 'zustand';
 import { LocaleProvider, useMessages } from '../i18n';
 import { Button, ThemeProvider, useAreFontsReady } from '../ui';
 import { AppProviders } from './app-providers';
+import { attachCrashReporter } from './crash-reports/crash-reporter';
 import { CrashScreen, StandaloneMessage } from './error-boundary';
 import { messages } from './messages';
 import type { AppServices } from './services';
@@ -36,7 +37,8 @@ function SupersededScreen({ onActivate }: { onActivate: () => void }) {
 }
 
 /** Opens the device's data and returns the root component. */
-export function createApp(services: AppServices) {
+export function createApp(entryServices: AppServices) {
+  const services = attachCrashReporter(entryServices);
   const startupStore = createStore<StartupState>(() => ({ status: 'starting' }));
   const startClient = () => {
     startupStore.setState({ status: 'starting' }, true);

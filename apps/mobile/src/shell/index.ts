@@ -1,6 +1,7 @@
 export { useAccount, useSyncStatus, useUser } from './account/account-context';
 export * from './account/use-endpoint';
 export * from './account/use-require-write-access';
+export * from './app-version';
 export * from './forms/local-file-schema';
 export * from './forms/use-action';
 export * from './forms/use-draft';

@@ -2,9 +2,13 @@ import type { Client } from '@storytelling/client';
 import { createContext, use } from 'react';
 import { useStore } from 'zustand';
 import type { PlatformServices } from '../platform';
+import type { CrashReporter } from './crash-reports/crash-reporter';
 
 /** Everything that an entry point hands to `createApp`. */
-export type AppServices = PlatformServices;
+export interface AppServices extends PlatformServices {
+  /** Absent in development, and in a build that does not enable crash reports. */
+  crashReporter?: CrashReporter;
+}
 
 export const AppContext = createContext<{ services: AppServices; client: Client } | null>(null);
 

@@ -1,5 +1,6 @@
 export * from './account';
 export * from './auth';
+export * from './crash-reports';
 export * from './endpoint';
 export * from './erasure';
 export * from './feedback';
