@@ -17,10 +17,11 @@ function QueryProvider({ children }: { children: ReactNode }) {
   const [queryClient] = useState(
     () =>
       // The device's network state is unreliable, so every request is attempted.
+      // Results are small, and stay until the account changes.
       new QueryClient({
         defaultOptions: {
-          queries: { networkMode: 'always', retry: false },
-          mutations: { networkMode: 'always' },
+          queries: { networkMode: 'always', retry: false, gcTime: Infinity },
+          mutations: { networkMode: 'always', gcTime: 0 },
         },
       }),
   );

@@ -1,8 +1,18 @@
 import { router } from 'expo-router';
 import { errorMessages, sharedMessages, useMessages } from '../../i18n';
-import { Button, EmptyState, Screen, useGoBack } from '../../ui';
+import { Button, EmptyState, LoadingState, Screen, useGoBack } from '../../ui';
 import { messages } from '../messages';
+import { useIsStoryComplete } from '../story/story-context';
 import { routes } from './routes';
+
+export function LoadingScreen() {
+  const t = useMessages(sharedMessages);
+  return (
+    <Screen title={t('loading')}>
+      <LoadingState />
+    </Screen>
+  );
+}
 
 export function NotFoundScreen({ title, message }: { title?: string; message?: string }) {
   const t = useMessages(messages);
@@ -35,7 +45,7 @@ function UnavailableScreen({ reason }: { reason: 'removed' | 'forbidden' }) {
 
 /** For a detail screen or an editor whose memory, event or album no longer exists. */
 export function ItemRemovedScreen() {
-  return <UnavailableScreen reason="removed" />;
+  return useIsStoryComplete() ? <UnavailableScreen reason="removed" /> : <LoadingScreen />;
 }
 
 /** For a link to an editor that the user's role does not allow. */

@@ -4,11 +4,11 @@ import { useLocalSearchParams } from 'expo-router';
 import { useEffect, useMemo, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { errorMessages, sharedMessages, useMessages } from '../../i18n';
-import { ErrorState, LoadingState, Screen } from '../../ui';
+import { ErrorState, Screen } from '../../ui';
 import { useAccount } from '../account/account-context';
 import { messages } from '../messages';
 import { AppStack } from '../navigation/app-stack';
-import { NotFoundScreen } from '../navigation/not-found-screen';
+import { LoadingScreen, NotFoundScreen } from '../navigation/not-found-screen';
 import { useServices } from '../services';
 import { useSynchronize } from '../sync/use-synchronize';
 import {
@@ -52,11 +52,7 @@ function StoryProvider({ storyId, children }: { storyId: string; children: React
 
   switch (status) {
     case 'loading':
-      return (
-        <Screen title={t('loading')}>
-          <LoadingState />
-        </Screen>
-      );
+      return <LoadingScreen />;
     case 'unavailable':
       return (
         <Screen title={t('appName')}>

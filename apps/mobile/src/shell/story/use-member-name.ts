@@ -1,11 +1,10 @@
+import { selectAuthorName } from '@storytelling/client';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useStory } from './story-context';
 
-/** The display name of a current or former member of the open story. */
-export function useMemberName(userId: string | null): string {
+/** The display name of a current or former member of the open story, or an imported row's credit. */
+export function useMemberName(userId: string | null, creditName: string | null = null): string {
   const t = useMessages(sharedMessages);
-  const membership = useStory((view) =>
-    [...view.tables.membership.values()].find((row) => row.userId === userId),
-  );
-  return membership?.displayName ?? t(userId === null ? 'formerMember' : 'unnamedMember');
+  const name = useStory((view) => selectAuthorName(view, { authorId: userId, creditName }));
+  return name ?? t(userId === null ? 'formerMember' : 'unnamedMember');
 }
