@@ -60,7 +60,6 @@ const MESSAGE_KEY_BY_CODE: Partial<Record<ProblemCode, ErrorMessageKey>> = {
   unauthenticated: 'signedOut',
   invalid_code: 'invalidCode',
   invalid_email_code: 'invalidCode',
-  invalid_email_code: 'invalidCode',
   entitlement_required: 'subscriptionRequired',
   forbidden: 'forbidden',
   not_found: 'removed',
