@@ -3,11 +3,13 @@ import { existsSync, mkdirSync, readFileSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import cors from '@fastify/cors';
 import { API_PREFIX } from '@storytelling/domain';
+import { isFfmpegAvailable } from '../src/adapters/ffmpeg-availability';
 import { parseConfig, type Environment } from '../src/config';
 import { createServices } from '../src/services';
 import { startServer } from '../src/start-server';
 import { DATA_DIRECTORY, getMailPath, INBOX_DIRECTORY } from './data-directory';
 import { findSignInCode, startInbox, type ReceivedMail } from './inbox';
+import { passthroughAudioConverter } from './passthrough-audio-converter';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
 
 function loadSigningSecret(): string {
@@ -41,7 +43,12 @@ export async function startDevelopmentServer(settings: Environment, webUrl: stri
     SMTP_URL: inbox.url,
     ...settings,
   });
-  const server = await startServer(createServices(config), (app) => {
+  const services = createServices(config);
+  if (!(await isFfmpegAvailable())) {
+    console.log('ffmpeg is not installed, so recordings play as uploaded and have no waveform.');
+    services.audioConverter = passthroughAudioConverter;
+  }
+  const server = await startServer(services, (app) => {
     // Requests carry a bearer token and no cookie, so any origin may send them.
     app.register(cors, {
       origin: true,

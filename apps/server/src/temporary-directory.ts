@@ -1,4 +1,4 @@
-import { mkdtemp, rm } from 'node:fs/promises';
+import { mkdtemp, readdir, rm, stat } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 
@@ -11,5 +11,17 @@ export async function withTemporaryDirectory<T>(body: (directory: string) => Pro
     return await body(directory);
   } finally {
     await rm(directory, { recursive: true, force: true });
+  }
+}
+
+/** Removes the directories that a killed process of this user left before `beforeMs`. */
+export async function purgeTemporaryDirectories(beforeMs: number): Promise<void> {
+  for (const name of await readdir(tmpdir())) {
+    if (!name.startsWith(DIRECTORY_PREFIX)) continue;
+    const directory = path.join(tmpdir(), name);
+    const stats = await stat(directory).catch(() => null);
+    if (stats && stats.uid === (process.getuid?.() ?? 0) && stats.mtimeMs < beforeMs) {
+      await rm(directory, { recursive: true, force: true });
+    }
   }
 }

@@ -1,5 +1,8 @@
 import { createHash } from 'node:crypto';
+import { once } from 'node:events';
 import { readFileSync } from 'node:fs';
+import http from 'node:http';
+import { Readable } from 'node:stream';
 import { setTimeout } from 'node:timers/promises';
 import {
   mediaApi,
@@ -7,6 +10,7 @@ import {
   type MediaFile,
   type MediaVariant,
 } from '@storytelling/domain';
+import type { MediaStorage } from '../src/adapters/media-storage';
 import { resolvePackagePath } from '../src/package-paths';
 import type { TestUser } from './test-user';
 
@@ -107,6 +111,30 @@ export async function downloadFile(...request: Parameters<typeof getDownloadUrl>
   const response = await fetch(await getDownloadUrl(...request));
   if (!response.ok) throw new Error(`Download answered ${response.status}`);
   return Buffer.from(await response.arrayBuffer());
+}
+
+/** Sends all of `content` but its last byte. `finish` sends that and resolves to the status. */
+export function startPartialUpload(url: string, content: Uint8Array) {
+  const request = http.request(url, {
+    method: 'PUT',
+    headers: { 'content-length': content.length },
+  });
+  const status = once(request, 'response').then(
+    ([response]) => response.resume().statusCode,
+    () => 'disconnected',
+  );
+  request.on('error', () => undefined).write(content.subarray(0, -1));
+  return {
+    abort: () => request.destroy(),
+    finish() {
+      request.end(content.subarray(-1));
+      return status;
+    },
+  };
+}
+
+export async function listStoredKeys(storage: MediaStorage, prefix: string): Promise<string[]> {
+  return (await Readable.from(storage.listObjects(prefix)).toArray()).map(({ key }) => key).sort();
 }
 
 function defineMemoryFactory(type: 'photo' | 'voice', fixturePath: string, mime: string) {

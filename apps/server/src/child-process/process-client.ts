@@ -18,7 +18,8 @@ interface RunningProcess<Output> {
 
 /**
  * Returns a function that calls the `serveRequests` handler of `src/<name>.process.ts`. The process
- * starts on demand and inherits no settings. If it dies, its pending calls reject.
+ * starts on demand and inherits no settings. If it dies, its pending calls reject. Aborting a
+ * call kills it.
  */
 export function createProcessClient<Input, Output>(name: string, options: ProcessOptions) {
   let current: RunningProcess<Output> | null = null;
@@ -28,7 +29,8 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
     if (current === running) current = null;
     running.child.kill('SIGKILL');
     for (const [id, callback] of running.callbacksById) {
-      callback({ id, error: new Error(`Process ${name} ended: ${reason}`) });
+      const error = new Error(`Process ${name} ended: ${reason}`);
+      callback({ id, error: Object.assign(error, { code: reason }) });
     }
   }
 
@@ -54,17 +56,21 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
     return running;
   }
 
-  return (input: Input) =>
+  return (input: Input, signal?: AbortSignal) =>
     new Promise<Output>((resolve, reject) => {
+      signal?.throwIfAborted();
       const running = (current ??= startProcess());
       const request: RequestMessage<Input> = { id: (callCount += 1), input };
       const callTimer = setTimeout(
         () => stopProcess(running, `a call exceeded ${options.callTimeoutMs} ms`),
         options.callTimeoutMs,
       );
+      const abortCall = () => stopProcess(running, 'a call was aborted');
+      signal?.addEventListener('abort', abortCall);
       clearTimeout(running.idleTimer);
       running.callbacksById.set(request.id, (response) => {
         clearTimeout(callTimer);
+        signal?.removeEventListener('abort', abortCall);
         running.callbacksById.delete(request.id);
         if (running.callbacksById.size === 0) {
           running.idleTimer = setTimeout(() => stopProcess(running, 'idle'), options.idleTimeoutMs);

@@ -10,6 +10,7 @@ import { mediaFeature } from './media';
 import { membersFeature } from './members';
 import { realtimeFeature } from './realtime';
 import { syncFeature } from './sync';
+import { transcriptsFeature } from './transcripts';
 import { webAppFeature } from './web-app';
 
 export const features: readonly Feature[] = [
@@ -24,5 +25,6 @@ export const features: readonly Feature[] = [
   membersFeature,
   realtimeFeature,
   syncFeature,
+  transcriptsFeature,
   webAppFeature,
 ];

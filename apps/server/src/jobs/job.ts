@@ -17,6 +17,8 @@ export interface Job<Payload = unknown> {
   schedule?: string;
   /** Lower runs first. The default is 0. */
   priority?: number;
+  /** The most that one worker runs at once. A long job sets it, so that it cannot starve the others. */
+  maxConcurrency?: number;
   run(services: ServerServices, payload: Payload, context: JobContext): Promise<void>;
 }
 

@@ -1,34 +1,105 @@
-import { availableParallelism } from 'node:os';
-import { Logger, parseCronItems, run, type Task } from 'graphile-worker';
+import { EventEmitter } from 'node:events';
+import { SECOND_MS } from '@storytelling/domain';
+import {
+  Logger,
+  parseCronItems,
+  run,
+  type Runner,
+  type Task,
+  type WorkerEvents,
+} from 'graphile-worker';
 import type { ServerServices } from '../services';
+import { sendHeartbeats } from './heartbeat';
 import type { Job } from './job';
+import { createSlotOptions } from './job-slots';
+import { waitUnlessAborted } from './wait-unless-aborted';
 
-export async function startWorker(services: ServerServices, jobs: readonly Job[]) {
-  const createTask =
-    (job: Job): Task =>
-    async (payload, helpers) => {
-      try {
-        await job.run(services, job.payloadSchema.parse(payload), {
-          signal: helpers.abortSignal,
-          attemptCount: helpers.job.attempts,
-        });
-      } catch (error) {
-        services.logger.error(
-          { err: error, jobName: job.name, jobId: helpers.job.id },
-          'Job failed',
-        );
-        throw error;
-      }
-    };
+const RESTART_DELAY_MS = SECOND_MS;
+
+type RunningJobs = Set<{ id: string; name: string }>;
+
+function createTask(services: ServerServices, job: Job, runningJobs: RunningJobs): Task {
+  return async (payload, helpers) => {
+    const runningJob = { id: helpers.job.id, name: job.name };
+    runningJobs.add(runningJob);
+    try {
+      await job.run(services, job.payloadSchema.parse(payload), {
+        signal: helpers.abortSignal,
+        attemptCount: helpers.job.attempts,
+      });
+    } catch (error) {
+      services.logger.error({ err: error, jobName: job.name, jobId: runningJob.id }, 'Job failed');
+      throw error;
+    } finally {
+      runningJobs.delete(runningJob);
+    }
+  };
+}
+
+/** `stop` rejects when the runner is stopping already. `runner.promise` reports the end. */
+const requestStop = (runner: Runner) => void runner.stop().catch(() => undefined);
+
+async function startRunner(
+  services: ServerServices,
+  jobs: readonly Job[],
+  runningJobs: RunningJobs,
+) {
+  const events: WorkerEvents = new EventEmitter();
   const runner = await run({
+    ...createSlotOptions(jobs, runningJobs, events),
+    events,
     pgPool: services.database.pool,
-    concurrency: availableParallelism(),
     noHandleSignals: true,
     logger: new Logger(() => () => undefined),
-    taskList: Object.fromEntries(jobs.map((job) => [job.name, createTask(job)])),
+    taskList: Object.fromEntries(
+      jobs.map((job) => [job.name, createTask(services, job, runningJobs)]),
+    ),
     parsedCronItems: parseCronItems(
       jobs.flatMap(({ name, schedule }) => (schedule ? [{ task: name, match: schedule }] : [])),
     ),
+    // With batching, a failure to record a job's outcome stops the runner instead of the process.
+    preset: { worker: { completeJobBatchDelay: 0, failJobBatchDelay: 0 } },
   });
-  return { stop: () => runner.stop() };
+  // graphile-worker caches a failure of its first fetch, and then never fetches a job.
+  const stopRunner = () => requestStop(runner);
+  const confirmFetch = () => events.off('worker:getJob:error', stopRunner);
+  events.once('worker:getJob:error', stopRunner);
+  events.once('worker:getJob:empty', confirmFetch);
+  events.once('job:start', confirmFetch);
+  return runner;
+}
+
+/** Runs `jobs` until `stop`. A runner that ends after a database failure is started again. */
+export async function startWorker(services: ServerServices, jobs: readonly Job[]) {
+  const runningJobs: RunningJobs = new Set();
+  const shutdown = new AbortController();
+  const heartbeatShutdown = new AbortController();
+  let runner = await startRunner(services, jobs, runningJobs);
+
+  async function superviseRunner(): Promise<void> {
+    for (;;) {
+      await runner.promise;
+      await waitUnlessAborted(RESTART_DELAY_MS, shutdown.signal);
+      if (shutdown.signal.aborted) return;
+      try {
+        runner = await startRunner(services, jobs, runningJobs);
+        services.logger.warn('Job runner restarted');
+      } catch (error) {
+        services.logger.warn({ err: error }, 'Job runner failed to restart');
+      }
+      if (shutdown.signal.aborted) requestStop(runner);
+    }
+  }
+
+  const stopped = Promise.all([
+    superviseRunner().finally(() => heartbeatShutdown.abort()),
+    sendHeartbeats(services, runningJobs, heartbeatShutdown.signal),
+  ]);
+  return {
+    async stop(): Promise<void> {
+      shutdown.abort();
+      requestStop(runner);
+      await stopped;
+    },
+  };
 }

@@ -1,7 +1,7 @@
-import { json, text } from 'node:stream/consumers';
+import { text } from 'node:stream/consumers';
 import { MAX_AUDIO_DURATION_SEC } from '@storytelling/domain';
-import { z } from 'zod';
-import { InvalidInputError, streamProgramOutput } from './ffmpeg';
+import { probeAudioTrack, type AudioTrack } from './audio-track';
+import { getInputArguments, InvalidInputError, streamProgramOutput } from './ffmpeg';
 import type { Rejection } from './rejection';
 import { createWaveformMeter, WAVEFORM_SAMPLE_RATE } from './waveform';
 
@@ -23,89 +23,81 @@ export interface AudioConverter {
   convertAudio: (request: AudioRequest) => Promise<AudioMeasurements | Rejection>;
 }
 
-const DEMUXER_BY_MIME: Record<string, string> = {
-  'audio/3gpp': 'mov',
-  'audio/aac': 'aac',
-  'audio/aiff': 'aiff',
-  'audio/amr': 'amr',
-  'audio/flac': 'flac',
-  'audio/mp4': 'mov',
-  'audio/mpeg': 'mp3',
-  'audio/ogg': 'ogg',
-  'audio/wav': 'wav',
-  'audio/webm': 'matroska',
-  'audio/x-caf': 'caf',
-  'audio/x-ms-wma': 'asf',
-};
-const PLAYABLE_AAC_PROFILES = ['LC', 'HE-AAC', 'HE-AACv2'];
+const MAX_SAMPLE_RATE = 48_000;
+const SAMPLE_RATES = [16_000, 22_050, 24_000, 32_000, 44_100];
 const KBPS_PER_CHANNEL = 64;
 
-const trackSchema = z.object({
-  codec_name: z.string().optional(),
-  profile: z.string().default(''),
-  channels: z.int().default(0),
-  sample_rate: z.coerce.number().default(0),
-});
-const probeSchema = z.object({ streams: z.array(trackSchema).default([]) });
-type Track = z.infer<typeof trackSchema>;
-
-function getCodecArguments(
-  { codec_name, profile, channels, sample_rate }: Track,
-  filter: string[],
-) {
-  if (codec_name === 'aac' && PLAYABLE_AAC_PROFILES.includes(profile) && channels <= 2) {
-    return ['-c:a', 'copy'];
+/** Decodes the whole track: headers omit or misstate the duration, and do not show damage. */
+async function decodeTrack({ filePath, mime, signal }: AudioRequest, track: AudioTrack) {
+  const meter = createWaveformMeter();
+  let hasErrors = false;
+  const chunks = streamProgramOutput(
+    'ffmpeg',
+    [
+      ...getInputArguments(filePath, mime),
+      ...track.decodeArguments,
+      ...`-ac 1 -ar ${WAVEFORM_SAMPLE_RATE} -flush_packets 0 -f s16le -`.split(' '),
+    ],
+    { signal, onErrorOutput: () => (hasErrors = true) },
+  );
+  for await (const chunk of chunks) {
+    meter.addSamples(chunk);
+    if (meter.getDurationSec() > MAX_AUDIO_DURATION_SEC) break;
   }
-  const channelCount = channels > 1 ? 2 : 1;
-  const sampleRate = Math.min(48_000, Math.max(16_000, sample_rate));
-  return [
-    ...filter,
-    ...`-c:a aac -aac_coder fast -ac ${channelCount} -ar ${sampleRate} -b:a ${channelCount * KBPS_PER_CHANNEL}k`.split(
-      ' ',
-    ),
+  return { hasErrors, durationSec: meter.getDurationSec(), waveformPeaks: meter.getPeaks() };
+}
+
+/** Only reads, so that no failure to write can pass for a corrupt file. */
+async function inspectAudio(request: AudioRequest) {
+  try {
+    const track = await probeAudioTrack(request.filePath, request.mime, request.signal);
+    if (!track) return 'unsupported';
+    const decoded = await decodeTrack(request, track);
+    if (decoded.durationSec === 0) return 'corrupt';
+    return decoded.durationSec > MAX_AUDIO_DURATION_SEC ? 'too_long' : { track, ...decoded };
+  } catch (error) {
+    if (error instanceof InvalidInputError) return 'corrupt';
+    throw error;
+  }
+}
+
+async function writeM4a(
+  { filePath, mime, outputPath, signal }: AudioRequest,
+  trackArguments: string[],
+) {
+  const ffmpegArguments = [
+    ...getInputArguments(filePath, mime),
+    ...trackArguments,
+    ...'-map_metadata -1 -map_chapters -1 -movflags +faststart -f ipod -y'.split(' '),
+    outputPath,
   ];
+  await text(streamProgramOutput('ffmpeg', ffmpegArguments, { signal }));
+}
+
+function encodeTrack(request: AudioRequest, track: AudioTrack): Promise<void> {
+  const channelCount = track.channelCount > 1 ? 2 : 1;
+  const sampleRate = SAMPLE_RATES.find((rate) => rate >= track.sampleRate) ?? MAX_SAMPLE_RATE;
+  return writeM4a(request, [
+    ...track.decodeArguments,
+    ...`-ac ${channelCount} -ar ${sampleRate}`.split(' '),
+    ...`-c:a aac -aac_coder fast -b:a ${channelCount * KBPS_PER_CHANNEL}k`.split(' '),
+  ]);
 }
 
 export const ffmpegAudioConverter: AudioConverter = {
-  async convertAudio({ filePath, mime, outputPath, signal }) {
-    const demuxer = DEMUXER_BY_MIME[mime];
-    if (!demuxer) return { rejectionReason: 'unsupported' };
-    // A fixed demuxer keeps an uploaded playlist from naming other files.
-    const input = ['-protocol_whitelist', 'file', '-f', demuxer, '-i', filePath];
-    const meter = createWaveformMeter();
-    let track: Track | undefined;
-    let filter: string[];
-    try {
-      const probeArguments = [...input, ...'-select_streams a:0 -show_streams -of json'.split(' ')];
-      [track] = probeSchema.parse(
-        await json(streamProgramOutput('ffprobe', probeArguments, signal)),
-      ).streams;
-      if (!track?.codec_name) return { rejectionReason: 'unsupported' };
-      filter = track.codec_name.startsWith('amr')
-        ? ['-af', 'aresample=async=1:min_hard_comp=0.01:first_pts=0']
-        : [];
-      const decodeArguments = [
-        ...input,
-        ...filter,
-        ...`-map 0:a:0 -ac 1 -ar ${WAVEFORM_SAMPLE_RATE} -f s16le -`.split(' '),
-      ];
-      for await (const chunk of streamProgramOutput('ffmpeg', decodeArguments, signal)) {
-        meter.addSamples(chunk);
-        if (meter.getDurationSec() > MAX_AUDIO_DURATION_SEC) return { rejectionReason: 'too_long' };
-      }
-    } catch (error) {
-      if (error instanceof InvalidInputError) return { rejectionReason: 'corrupt' };
-      throw error;
+  async convertAudio(request) {
+    const inspection = await inspectAudio(request);
+    if (typeof inspection === 'string') return { rejectionReason: inspection };
+    const { track, hasErrors, ...measurements } = inspection;
+    // A player stops at a damaged frame, so only an intact track is copied.
+    if (track.isPlayableAac && !hasErrors) {
+      await writeM4a(request, '-map 0:a:0 -c:a copy'.split(' ')).catch((error: unknown) => {
+        if (error instanceof InvalidInputError) return encodeTrack(request, track);
+        throw error;
+      });
+    } else {
+      await encodeTrack(request, track);
     }
-    if (meter.getDurationSec() === 0) return { rejectionReason: 'corrupt' };
-    const output = '-map 0:a:0 -map_metadata -1 -map_chapters -1 -movflags +faststart -f ipod';
-    await text(
-      streamProgramOutput(
-        'ffmpeg',
-        [...input, ...getCodecArguments(track, filter), ...output.split(' '), outputPath],
-        signal,
-      ),
-    );
-    return { durationSec: meter.getDurationSec(), waveformPeaks: meter.getPeaks() };
+    return measurements;
   },
 };

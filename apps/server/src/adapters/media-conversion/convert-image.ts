@@ -8,8 +8,12 @@ import type { Rejection } from './rejection';
 export const convertImage = createProcessClient<ImageInput, ImageVariants | Rejection>(
   'adapters/media-conversion/image',
   {
-    idleTimeoutMs: 5 * MINUTE_MS,
+    idleTimeoutMs: MINUTE_MS,
     callTimeoutMs: 10 * MINUTE_MS,
-    environment: { UV_THREADPOOL_SIZE: String(availableParallelism() + 2) },
+    environment: {
+      UV_THREADPOOL_SIZE: String(Math.max(4, availableParallelism())),
+      // By default glibc raises this threshold, and then keeps each thread's freed bitmaps.
+      MALLOC_MMAP_THRESHOLD_: String(1024 * 1024),
+    },
   },
 );

@@ -1,5 +1,6 @@
 import { readFile, stat } from 'node:fs/promises';
 import { MAX_IMAGE_EDGE_PX, MAX_IMAGE_PIXELS } from '@storytelling/domain';
+import { Mutex } from 'async-mutex';
 import sharp, { type Metadata, type OutputInfo, type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 import { isSystemErrorMessage, type Rejection } from './rejection';
@@ -10,6 +11,10 @@ const PREVIEW_EDGE_PX = 1_280;
 const THUMBNAIL_EDGE_PX = 400;
 const THUMB_HASH_EDGE_PX = 32;
 const MAX_UNCHANGED_JPEG_BYTES = 16 * 1024 * 1024;
+const MAX_CONCURRENT_IMAGE_PIXELS = 25_000_000;
+
+/** Some decoders hold a whole image in memory, so large images decode one at a time. */
+const largeImageMutex = new Mutex();
 
 export interface ImageInput {
   filePath: string;
@@ -40,20 +45,6 @@ const openBitmap = ({ data, info: { width, height, channels } }: Bitmap) =>
 const encodeJpeg = (bitmap: Bitmap, quality: number) =>
   openBitmap(bitmap).jpeg({ quality }).toBuffer();
 
-async function openHeic(filePath: string): Promise<Sharp> {
-  const { default: heicDecode } = await import('heic-decode');
-  const images = await heicDecode.all({ buffer: await readFile(filePath) });
-  try {
-    const [image] = images;
-    if (!image) throw new Error('HEIC file holds no image');
-    if (image.width * image.height > MAX_IMAGE_PIXELS) throw new Error('exceeds pixel limit');
-    const { data, width, height } = await image.decode();
-    return sharp(data, { raw: { width, height, channels: 4 } });
-  } finally {
-    images.dispose();
-  }
-}
-
 function isDisplayReadyJpeg({ format, width, height, orientation = 1, space, icc }: Metadata) {
   return (
     format === 'jpeg' &&
@@ -74,12 +65,12 @@ async function createSmallVariants(previewBitmap: Bitmap) {
   return { thumbnail, thumbHash };
 }
 
-async function convertFile({ filePath, mime }: ImageInput): Promise<ImageVariants> {
-  const image =
-    mime === 'image/heic'
-      ? await openHeic(filePath)
-      : sharp(filePath, { failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS });
-  const [metadata, { size }] = await Promise.all([image.metadata(), stat(filePath)]);
+async function encodeVariants(
+  image: Sharp,
+  metadata: Metadata,
+  filePath: string,
+): Promise<ImageVariants> {
+  const { size } = await stat(filePath);
   const strippedJpeg =
     isDisplayReadyJpeg(metadata) && size <= MAX_UNCHANGED_JPEG_BYTES
       ? stripJpegMetadata(await readFile(filePath))
@@ -101,6 +92,21 @@ async function convertFile({ filePath, mime }: ImageInput): Promise<ImageVariant
   const { width, height } = strippedJpeg ? metadata : bitmap.info;
   const isUnchanged = strippedJpeg?.length === size;
   return { width, height, ...smallVariants, preview, full: isUnchanged ? null : full };
+}
+
+async function convertFile({ filePath, mime }: ImageInput): Promise<ImageVariants> {
+  if (mime === 'image/heic') {
+    return largeImageMutex.runExclusive(async () => {
+      const image = await (await import('./open-heic')).openHeic(filePath);
+      return encodeVariants(image, await image.metadata(), filePath);
+    });
+  }
+  // Many cameras write JPEGs with harmless warnings, on which sharp fails by default.
+  const image = sharp(filePath, { failOn: 'error', limitInputPixels: MAX_IMAGE_PIXELS });
+  const metadata = await image.metadata();
+  const encode = () => encodeVariants(image, metadata, filePath);
+  const isLarge = metadata.width * metadata.height > MAX_CONCURRENT_IMAGE_PIXELS;
+  return isLarge ? largeImageMutex.runExclusive(encode) : encode();
 }
 
 export async function createImageVariants(input: ImageInput): Promise<ImageVariants | Rejection> {

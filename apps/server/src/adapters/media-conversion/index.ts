@@ -1,2 +1,3 @@
 export * from './audio-converter';
 export * from './convert-image';
+export { getInputArguments, streamProgramOutput } from './ffmpeg';

@@ -1,6 +1,7 @@
 import type { Config } from '../../config';
 import { createDiskStorage } from './disk-storage';
 import type { MediaStorage } from './media-storage';
+import { createS3Storage } from './s3-storage';
 
 export {
   ObjectNotFoundError,
@@ -8,8 +9,9 @@ export {
   type ByteRange,
   type MediaStorage,
 } from './media-storage';
-export { createDiskStorage };
 
 export function createMediaStorage(config: Config): MediaStorage {
-  return createDiskStorage(config.MEDIA_DIRECTORY);
+  return config.S3_BUCKET
+    ? createS3Storage(config, config.S3_BUCKET)
+    : createDiskStorage(config.MEDIA_DIRECTORY);
 }

@@ -36,7 +36,9 @@ LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   PERFORM graphile_worker.add_job(
     job_name, payload,
-    run_at := now() + delay_ms * interval '1 millisecond', job_key := job_key, priority := priority
+    run_at := now() + delay_ms * interval '1 millisecond', job_key := job_key, priority := priority,
+    -- A worker skips the flags of the jobs that are at their maxConcurrency.
+    flags := ARRAY[job_name]
   );
 END $$;
 

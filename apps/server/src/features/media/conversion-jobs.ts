@@ -1,4 +1,5 @@
 import { createReadStream } from 'node:fs';
+import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
@@ -74,12 +75,14 @@ function createConversionRunner(writeVariants: VariantWriter): Job<MediaPayload>
 export const convertImageJob = defineJob({
   name: 'convert_image',
   payloadSchema: mediaPayloadSchema,
+  // The jobs beyond the core count keep the decoder busy while others wait for the store.
+  maxConcurrency: availableParallelism() + 2,
   run: createConversionRunner(writeImageVariants),
 });
 
 export const convertAudioJob = defineJob({
   name: 'convert_audio',
   payloadSchema: mediaPayloadSchema,
-  priority: -1,
+  maxConcurrency: Math.max(2, Math.floor(availableParallelism() / 2)),
   run: createConversionRunner(writeAudioVariant),
 });

@@ -1,6 +1,7 @@
 import { DAY_MS, storyParamsSchema } from '@storytelling/domain';
 import { z } from 'zod';
 import { defineJob } from '../../jobs';
+import { purgeTemporaryDirectories } from '../../temporary-directory';
 import { findMediaFile, mediaPayloadSchema } from './job-payload';
 import { getMediaPrefix, getStoryPrefix } from './storage-keys';
 
@@ -28,5 +29,10 @@ export const purgeIncompleteWritesJob = defineJob({
   name: 'purge_incomplete_writes',
   payloadSchema: z.object({}),
   schedule: '23 * * * *',
-  run: ({ clock, mediaStorage }) => mediaStorage.purgeIncompleteWrites(clock.now() - DAY_MS),
+  async run({ mediaStorage }) {
+    // File times come from the system, not from the injected clock.
+    const beforeMs = Date.now() - DAY_MS;
+    await purgeTemporaryDirectories(beforeMs);
+    await mediaStorage.purgeIncompleteWrites(beforeMs);
+  },
 });

@@ -9,7 +9,7 @@ import {
   uploadFile,
   waitUntilConverted,
 } from '../../../test';
-import { probeAudio, readQuadrantColors } from '../../../test/inspect-media';
+import { probeAudio, readQuadrantColors } from '../../../test/media-tools';
 import { startServerForFile } from '../../../test/server-for-file';
 
 const server = await startServerForFile();

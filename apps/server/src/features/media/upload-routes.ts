@@ -6,7 +6,6 @@ import {
   MAX_AUDIO_BYTES,
   MAX_IMAGE_BYTES,
   mediaApi,
-  MINUTE_MS,
   storyParamsSchema,
 } from '@storytelling/domain';
 import type { FastifyInstance } from 'fastify';
@@ -17,8 +16,6 @@ import type { ServerServices } from '../../services';
 import { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
 import { storeUpload, type DeclaredMediaFile } from './store-upload';
 import { createLengthMismatchError } from './verify-content';
-
-const UPLOAD_IDLE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 const uploadEndpoint = defineEndpoint({
   method: 'PUT',
@@ -74,7 +71,6 @@ function checkContentLength({ headers }: IncomingMessage, { mime, bytes }: Decla
 }
 
 async function* readBody(request: IncomingMessage): AsyncGenerator<Uint8Array> {
-  request.setTimeout(UPLOAD_IDLE_TIMEOUT_MS);
   try {
     // The connection outlives a refused body, so that the client receives the problem.
     yield* request.iterator({ destroyOnReturn: false });

@@ -1,4 +1,4 @@
-import { writeFile } from 'node:fs/promises';
+import { readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { execa } from 'execa';
 import sharp from 'sharp';
@@ -34,5 +34,14 @@ export function probeAudio(content: Uint8Array) {
     const { stdout } =
       await execa`ffprobe -v error -show_streams -show_format -of json ${filePath}`;
     return JSON.parse(stdout);
+  });
+}
+
+/** Resolves to the file that ffmpeg writes for `options`, which are separated by spaces. */
+export function generateAudio(options: string, extension: string) {
+  return withTemporaryDirectory(async (directory) => {
+    const filePath = path.join(directory, `audio.${extension}`);
+    await execa`ffmpeg -v error ${options.split(' ')} ${filePath}`;
+    return readFile(filePath);
   });
 }
