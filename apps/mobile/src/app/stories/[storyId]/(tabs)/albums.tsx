@@ -1,0 +1,1 @@
+export { AlbumsTab as default } from '../../../../features/albums';

@@ -1,0 +1,1 @@
+export { MemoriesTab as default } from '../../../../features/memories';

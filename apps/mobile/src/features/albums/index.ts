@@ -1,0 +1,2 @@
+export { AlbumDetailScreen } from './album-detail-screen';
+export { AlbumsTab } from './albums-tab';

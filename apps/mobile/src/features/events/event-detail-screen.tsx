@@ -1,0 +1,123 @@
+import { selectEventMemories, selectPlace } from '@storytelling/client';
+import { canAddContent, canEditItem, type StoryEvent } from '@storytelling/domain';
+import { useLocalSearchParams } from 'expo-router';
+import { useMemo } from 'react';
+import { sharedMessages, useFormat, useMessages } from '../../i18n';
+import { ItemRemovedScreen, routes, useStory } from '../../shell';
+import {
+  Card,
+  CATEGORY_ICONS,
+  Column,
+  IconCircle,
+  List,
+  Row,
+  Screen,
+  spacing,
+  Text,
+} from '../../ui';
+import { Byline, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';
+import { PlaceMap } from '../places';
+import { useOpenViewer } from '../viewer';
+import { EventFooter } from './event-footer';
+import { capitalizeText, useEventFacts } from './event-text';
+import { messages } from './messages';
+
+function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: number }) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const { formatDate } = useFormat();
+  const facts = useEventFacts(event);
+  const canAdd = useStory((view) => canAddContent(view.actor));
+  return (
+    <Column style={{ paddingBottom: spacing.md }}>
+      <Text variant="display" headingLevel={2} selectable>
+        {event.title}
+      </Text>
+      <Row gap="md">
+        <IconCircle icon={CATEGORY_ICONS[event.category]} size={52} />
+        <Column gap="none" isFlexible>
+          <Text variant="heading">{capitalizeText(formatDate(event))}</Text>
+          {facts !== '' && (
+            <Text variant="caption" color="textMuted">
+              {facts}
+            </Text>
+          )}
+        </Column>
+      </Row>
+      {event.description !== null && (
+        <Text variant="story" selectable>
+          {event.description}
+        </Text>
+      )}
+      {memoryCount > 0 ? (
+        <Text
+          variant="captionStrong"
+          color="textMuted"
+          headingLevel={3}
+          style={{ paddingTop: spacing.sm }}
+        >
+          {tShared('memoryCount', { count: memoryCount })}
+        </Text>
+      ) : (
+        <Card tone="neutral">
+          <Text variant="heading">{t('noMemories')}</Text>
+          {canAdd && <Text color="textMuted">{t('noMemoriesHint')}</Text>}
+        </Card>
+      )}
+    </Column>
+  );
+}
+
+function EventDetail({ event }: { event: StoryEvent }) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const { formatRelativeTime } = useFormat();
+  const openViewer = useOpenViewer();
+  const actor = useStory((view) => view.actor);
+  const place = useStory((view) => selectPlace(view, event));
+  const memories = useStory((view) => selectEventMemories(view, event.id));
+  const blocks = useMemo(() => groupIntoBlocks(memories), [memories]);
+  const openPhoto = (memoryId: string) => openViewer(memoryId, { eventId: event.id });
+  return (
+    <Screen
+      title={tShared('type.event')}
+      isScrollable={false}
+      footer={canAddContent(actor) && <EventFooter event={event} />}
+      actions={
+        canEditItem(actor, event) && (
+          <EditActions
+            editorPath={routes.editEvent(event.storyId, event.id)}
+            deletion={{
+              entity: 'event',
+              ids: [event.id],
+              title: t('deleteTitle', { title: event.title }),
+              message: t('deleteMessage', { count: memories.length }),
+              toastMessage: t('deleted'),
+            }}
+          />
+        )
+      }
+    >
+      <List
+        data={blocks}
+        keyExtractor={(block) => block.key}
+        renderItem={({ item }) => <MemoryBlockView block={item} onPressTile={openPhoto} />}
+        estimatedItemSize={160}
+        gap={spacing.sm}
+        ListHeaderComponent={<EventHeader event={event} memoryCount={memories.length} />}
+        ListFooterComponent={
+          <Column gap="xl" style={{ paddingTop: spacing.lg }}>
+            {place && <PlaceMap place={place} />}
+            <Byline item={event} details={formatRelativeTime(event.createdAt)} />
+          </Column>
+        }
+      />
+    </Screen>
+  );
+}
+
+export function EventDetailScreen() {
+  const { eventId } = useLocalSearchParams<{ eventId: string }>();
+  const event = useStory((view) => view.tables.event.get(eventId));
+  return event ? <EventDetail event={event} /> : <ItemRemovedScreen />;
+}

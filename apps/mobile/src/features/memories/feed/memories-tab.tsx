@@ -1,0 +1,104 @@
+import { selectFeed } from '@storytelling/client';
+import { canAddContent, type Memory, type MemoryType } from '@storytelling/domain';
+import { useRef, useState } from 'react';
+import { View } from 'react-native';
+import { sharedMessages, useMessages } from '../../../i18n';
+import { useStory } from '../../../shell';
+import {
+  Button,
+  Column,
+  EmptyState,
+  getContentColumnStyle,
+  List,
+  MIN_TARGET_SIZE,
+  Row,
+  Text,
+  type ListRef,
+} from '../../../ui';
+import { MemoryCard } from '../cards/memory-card';
+import { EmptyTab } from '../empty-tab';
+import { messages } from '../messages';
+import { MemoryChecklist } from '../selection/memory-checklist';
+import { SelectButton, SelectionBar } from '../selection/selection-bar';
+import { useBulkSelection } from '../selection/use-selection';
+import { AuthorChips, TypeChips } from './filter-chips';
+
+const getMemoryId = (memory: Memory) => memory.id;
+const getMemoryType = (memory: Memory) => memory.type;
+const renderCard = ({ item }: { item: Memory }) => <MemoryCard memory={item} />;
+
+function EmptyFeed() {
+  const t = useMessages(messages);
+  const name = useStory((view) => view.story.subjectName);
+  const canAdd = useStory((view) => canAddContent(view.actor));
+  return (
+    <EmptyTab
+      illustration="photos"
+      title={t('emptyTitle')}
+      message={t(canAdd ? 'emptyMessage' : 'emptyViewerMessage', { name })}
+    />
+  );
+}
+
+export function MemoriesTab() {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const listRef = useRef<ListRef>(null);
+  const [type, setType] = useState<MemoryType | null>(null);
+  const [authorKey, setAuthorKey] = useState<string | null>(null);
+  const memories = useStory((view) => selectFeed(view, { type, authorKey }));
+  const isStoryEmpty = useStory((view) => view.tables.memory.size === 0);
+  const selection = useBulkSelection(memories);
+  const countText = tShared('memoryCount', { count: memories.length });
+  if (isStoryEmpty) return <EmptyFeed />;
+  if (selection.isActive) {
+    return (
+      <>
+        <SelectionBar selection={selection} />
+        <MemoryChecklist memories={memories} selection={selection} isGrid={type === 'photo'} />
+      </>
+    );
+  }
+
+  const clearFilters = () => {
+    setType(null);
+    setAuthorKey(null);
+  };
+  return (
+    <>
+      <View style={getContentColumnStyle()}>
+        <TypeChips
+          value={type}
+          onChange={(nextType) => {
+            setType(nextType);
+            void listRef.current?.scrollToOffset({ offset: 0, animated: false });
+          }}
+        />
+      </View>
+      <List
+        ref={listRef}
+        data={memories}
+        keyExtractor={getMemoryId}
+        getItemType={getMemoryType}
+        renderItem={renderCard}
+        estimatedItemSize={280}
+        ListHeaderComponent={
+          <Column gap="none">
+            <AuthorChips value={authorKey} onChange={setAuthorKey} />
+            <Row justify="space-between" style={{ minHeight: MIN_TARGET_SIZE }}>
+              <Text variant="caption" color="textMuted" role="status">
+                {countText}
+              </Text>
+              <SelectButton selection={selection} />
+            </Row>
+          </Column>
+        }
+        ListEmptyComponent={
+          <EmptyState illustration="search" title={t('noMatchTitle')}>
+            <Button label={t('clearFilters')} variant="secondary" onPress={clearFilters} />
+          </EmptyState>
+        }
+      />
+    </>
+  );
+}

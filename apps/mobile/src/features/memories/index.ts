@@ -1,0 +1,14 @@
+export { Byline, StatusBadges } from './cards/byline';
+export { groupIntoBlocks, MemoryBlockView, type MemoryBlock } from './cards/memory-block';
+export { MemoryPlayer } from './cards/memory-player';
+export { hasImage, MemoryThumbnail } from './cards/memory-thumbnail';
+export { EditActions } from './detail/edit-actions';
+export { MemoryDetailScreen } from './detail/memory-detail-screen';
+export { EmptyTab } from './empty-tab';
+export { MemoriesTab } from './feed/memories-tab';
+export { buildAlbumChange, buildLinkMutations } from './memory-changes';
+export { getExcerpt, joinDetails, quoteText, useMemoryText } from './memory-text';
+export { MemoryPicker } from './selection/memory-picker';
+export { PhotoGrid } from './selection/photo-grid';
+export { SelectButton, SelectionBar } from './selection/selection-bar';
+export { useBulkSelection } from './selection/use-selection';

@@ -1,0 +1,36 @@
+import type { Memory } from '@storytelling/domain';
+import { useFormat, useMessages } from '../../i18n';
+import { messages } from './messages';
+
+const TITLE_EXCERPT_LENGTH = 80;
+const CARD_EXCERPT_LENGTH = 400;
+const ENCLOSING_QUOTES_PATTERN = /^["“„«]([^"“”„«»]*)["“”»]$/;
+
+/** The start of `text` on one line, so that no list lays out 20,000 characters to show 100. */
+export function getExcerpt(text: string, maxLength = CARD_EXCERPT_LENGTH): string {
+  // A code point takes at most two UTF-16 units.
+  const excerpt = [...text.slice(0, maxLength * 2)].slice(0, maxLength).join('');
+  return excerpt.replace(/\s+/g, ' ').trimEnd() + (excerpt.length < text.length ? '…' : '');
+}
+
+/** Encloses `text` in one pair of quotation marks, whether or not the user typed a pair. */
+export function quoteText(text: string): string {
+  return `“${text.replace(ENCLOSING_QUOTES_PATTERN, '$1')}”`;
+}
+
+export function useMemoryText() {
+  const t = useMessages(messages);
+  const { formatDate } = useFormat();
+  return {
+    /** A short name, also for a memory without a title. */
+    getTitle: ({ title, body, question, type }: Memory) =>
+      getExcerpt(title ?? body ?? question ?? t(`name.${type}`), TITLE_EXCERPT_LENGTH),
+    getDateText: ({ date, datePrecision }: Memory) =>
+      date === null || datePrecision === null ? null : formatDate({ date, datePrecision }),
+  };
+}
+
+/** Joins the parts that are present: "Letter · 3 pages". */
+export function joinDetails(...parts: (string | null | undefined | false)[]): string {
+  return parts.filter(Boolean).join(' · ');
+}

@@ -1,0 +1,60 @@
+import { getYear, type Memory } from '@storytelling/domain';
+import ChevronDown from 'lucide-react-native/icons/chevron-down';
+import ChevronUp from 'lucide-react-native/icons/chevron-up';
+import { StyleSheet } from 'react-native';
+import { sharedMessages, useMessages } from '../../i18n';
+import { Column, Icon, MIN_TARGET_SIZE, radii, spacing, Text, Touchable, useTheme } from '../../ui';
+import { capitalizeText } from '../events';
+import { MemoryThumbnail, useMemoryText } from '../memories';
+
+/** The period that `memories` span. They are in date order and within one decade. */
+function usePeriodText(memories: readonly Memory[]): string {
+  const { getDateText } = useMemoryText();
+  const [first, last] = [memories[0], memories[memories.length - 1]];
+  if (!first?.date || !last?.date) return '';
+  const isUniform =
+    first.date === last.date &&
+    memories.every((memory) => memory.datePrecision === first.datePrecision);
+  const spanningMemory = isUniform
+    ? first
+    : memories.find((memory) => memory.datePrecision === 'decade');
+  if (spanningMemory) return capitalizeText(getDateText(spanningMemory) ?? '');
+  return [...new Set([first.date, last.date].map((date) => getYear({ date })))].join('–');
+}
+
+interface MemoryGroupProps {
+  memories: readonly Memory[];
+  isExpanded: boolean;
+  onToggle: () => void;
+}
+
+export function MemoryGroup({ memories, isExpanded, onToggle }: MemoryGroupProps) {
+  const tShared = useMessages(sharedMessages);
+  const { isWide, textScale } = useTheme();
+  const thumbnailCount = Math.floor((isWide ? 6 : 2.5) / textScale);
+  return (
+    <Touchable label={null} aria-expanded={isExpanded} onPress={onToggle} style={styles.group}>
+      {memories.slice(0, thumbnailCount).map((memory) => (
+        <MemoryThumbnail key={memory.id} memory={memory} size={MIN_TARGET_SIZE} />
+      ))}
+      <Column gap="none" isFlexible style={styles.texts}>
+        <Text variant="captionStrong">{usePeriodText(memories)}</Text>
+        <Text variant="caption" color="textMuted">
+          {tShared('memoryCount', { count: memories.length })}
+        </Text>
+      </Column>
+      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={20} />
+    </Touchable>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.sm,
+    paddingRight: spacing.md,
+    borderRadius: radii.image,
+  },
+  texts: { paddingLeft: spacing.xs },
+});

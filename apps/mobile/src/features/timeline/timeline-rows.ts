@@ -1,0 +1,50 @@
+import type { TimelineItem } from '@storytelling/client';
+import { groupIntoBlocks, type MemoryBlock } from '../memories';
+
+const UNDATED_PREVIEW_COUNT = 30;
+
+export type TimelineRow =
+  | TimelineItem
+  /** `dot` marks a memory that stands on the rail by itself. */
+  | { kind: 'block'; key: string; block: MemoryBlock; rail: 'dot' | 'line' | 'none' }
+  | { kind: 'more'; key: string; groupKey: string; hiddenCount: number };
+
+function buildRows(item: TimelineItem, isExpanded: boolean): TimelineRow[] {
+  if (item.kind === 'decade' || item.kind === 'event') return [item];
+  const { key: groupKey, memories } = item;
+  const buildBlockRows = (rail: 'dot' | 'line' | 'none', count = memories.length) =>
+    groupIntoBlocks(memories.slice(0, count)).map((block): TimelineRow => ({
+      kind: 'block',
+      key: block.key,
+      block,
+      rail,
+    }));
+  if (item.kind === 'group') {
+    if (memories.length === 1) return buildBlockRows('dot');
+    return isExpanded ? [item, ...buildBlockRows('line')] : [item];
+  }
+  const hiddenCount = memories.length - UNDATED_PREVIEW_COUNT;
+  if (isExpanded || hiddenCount <= 0) return [item, ...buildBlockRows('none')];
+  return [
+    item,
+    ...buildBlockRows('none', UNDATED_PREVIEW_COUNT),
+    { kind: 'more', key: `more:${groupKey}`, groupKey, hiddenCount },
+  ];
+}
+
+const rowCache = new WeakMap<TimelineItem, { isExpanded: boolean; rows: TimelineRow[] }>();
+
+/** Flattens `items` for the list. The rows of an unchanged item keep their identity. */
+export function listTimelineRows(
+  items: readonly TimelineItem[],
+  expandedKeys: readonly string[],
+): TimelineRow[] {
+  return items.flatMap((item) => {
+    const isExpanded = expandedKeys.includes(item.key);
+    const cached = rowCache.get(item);
+    if (cached?.isExpanded === isExpanded) return cached.rows;
+    const rows = buildRows(item, isExpanded);
+    rowCache.set(item, { isExpanded, rows });
+    return rows;
+  });
+}

@@ -1,0 +1,3 @@
+export { useFileActions } from './use-file-actions';
+export { useOpenViewer } from './use-open-viewer';
+export { ViewerScreen } from './viewer-screen';

@@ -1,0 +1,5 @@
+import type { ViewerControls } from './viewer-controls';
+
+export function useDesktopInput(_controls: ViewerControls): void {
+  // A phone has no wheel and no arrow keys.
+}

@@ -1,0 +1,158 @@
+import { expect, test } from './support';
+
+let owner;
+let contributor;
+let storyId;
+let memoryId;
+
+test.beforeEach(async ({ server }) => {
+  owner = await server.createUser('Elena');
+  storyId = await owner.createStory();
+  contributor = await server.createMember(owner, storyId, 'contributor', 'Marco');
+  memoryId = await owner.createRow(storyId, 'memory', {
+    type: 'written',
+    title: 'Sunday soup',
+    body: 'It began on Saturday.',
+    question: 'What did she cook?',
+    narratorName: 'Tía Luz',
+  });
+});
+
+const createQuote = (body) => contributor.createRow(storyId, 'memory', { type: 'quote', body });
+
+test("acceptance 5: a contributor cannot edit or delete someone else's memory", async ({
+  server,
+  openApp,
+}) => {
+  const ownMemoryId = await createQuote('Eat first.');
+  const page = await openApp(contributor, `/stories/${storyId}/memories`);
+  const editButtons = page.getByRole('button', { name: /^(Edit|Delete)$/ });
+  await page.getByRole('button', { name: 'Eat first.' }).click();
+  await expect(editButtons).toHaveCount(2);
+  await page.goBack();
+  await page.getByRole('button', { name: 'Sunday soup' }).click();
+  await expect(page.getByRole('heading', { name: 'Sunday soup' })).toBeVisible();
+  await expect(editButtons).toHaveCount(0);
+
+  const statement = { text: "UPDATE memory SET title = 'Changed' WHERE id = $1 RETURNING id" };
+  const updateTitle = (id) =>
+    server.database.runAsUser(contributor.id, ({ execute }) => execute(statement, [id]));
+  await expect(updateTitle(memoryId)).rejects.toMatchObject({ code: '42501' });
+  await expect(updateTitle(ownMemoryId)).resolves.toHaveLength(1);
+  expect(await owner.pullRow(storyId, memoryId)).toMatchObject({ title: 'Sunday soup' });
+});
+
+test('the feed filters by type and author, and follows live changes', async ({ openApp }) => {
+  const page = await openApp(owner, `/stories/${storyId}/memories`);
+  const writtenCard = page.getByRole('button', { name: 'What did she cook? Sunday soup' });
+  await expect(page.getByText('Told by Tía Luz')).toBeVisible();
+  await page.reload();
+  await expect(writtenCard).toBeVisible();
+  const entityId = await createQuote('Eat first.');
+  await expect(page.getByText('New', { exact: true })).toBeVisible();
+
+  await page.getByRole('button', { name: 'Marco' }).click();
+  await expect(writtenCard).toBeHidden();
+  await page.getByRole('button', { name: 'Written' }).click();
+  await page.getByRole('button', { name: 'Show all memories' }).click();
+  await expect(writtenCard).toBeVisible();
+
+  await page.getByRole('button', { name: 'Eat first.' }).click();
+  await contributor.push(storyId, { entity: 'memory', entityId, operation: 'delete' });
+  await expect(page.getByText('This item was removed')).toBeVisible();
+});
+
+test('a deletion names the memory and can be undone', async ({ openApp }) => {
+  const page = await openApp(owner, `/stories/${storyId}/memories/${memoryId}`);
+  await page.getByRole('button', { name: 'Delete' }).click();
+  await page
+    .getByRole('dialog', { name: 'Delete “Sunday soup”?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect.poll(() => owner.pullRow(storyId, memoryId)).toBeNull();
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect(page.getByRole('button', { name: 'Sunday soup' })).toBeVisible();
+  await expect.poll(() => owner.pullRow(storyId, memoryId)).not.toBeNull();
+});
+
+test("a contributor's bulk edits change only their own memories", async ({ openApp }) => {
+  const quoteId = await createQuote('Eat first.');
+  await createQuote('Then talk.');
+  await owner.createRow(storyId, 'event', {
+    title: 'Move',
+    category: 'move',
+    date: '1974-01-01',
+    datePrecision: 'year',
+  });
+  const page = await openApp(contributor, `/stories/${storyId}/memories`);
+  const applyToAll = async (name) => {
+    await page.getByRole('button', { name: 'Select', exact: true }).click();
+    await page.getByRole('button', { name: 'Select all' }).click();
+    await expect(page.getByRole('checkbox', { name: 'Sunday soup' })).toBeDisabled();
+    await page.getByRole('button', { name }).click();
+  };
+
+  await applyToAll('Set date');
+  await page.getByRole('textbox', { name: 'Date' }).fill('1970s');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await expect
+    .poll(() => owner.pullRow(storyId, quoteId))
+    .toMatchObject({ date: '1970-01-01', datePrecision: 'decade' });
+  await page.getByRole('button', { name: 'Undo' }).click();
+  await expect.poll(() => owner.pullRow(storyId, quoteId)).toMatchObject({ date: null });
+
+  await applyToAll('Attach to event');
+  await page.getByRole('button', { name: 'Move 1974' }).click();
+  const listLinks = async () =>
+    (await owner.pull(storyId)).changes.filter(({ entity }) => entity === 'eventMemory');
+  await expect.poll(listLinks).toHaveLength(2);
+
+  await applyToAll('Delete');
+  await page
+    .getByRole('dialog', { name: 'Delete 2 memories?' })
+    .getByRole('button', { name: 'Delete' })
+    .click();
+  await expect.poll(() => owner.pullRow(storyId, quoteId)).toBeNull();
+  expect(await owner.pullRow(storyId, memoryId)).toMatchObject({ date: null });
+});
+
+test('a comment keeps its draft, posts offline, and is edited only by its author', async ({
+  openApp,
+}) => {
+  const path = `/stories/${storyId}/memories/${memoryId}`;
+  const [page, ownerPage] = await Promise.all([openApp(contributor, path), openApp(owner, path)]);
+  const openCommentMenu = (target) =>
+    target.getByRole('button', { name: 'Options for the comment by Marco' }).click();
+  const commentField = page.getByRole('textbox', { name: 'Add a comment' });
+  await commentField.fill('It was Friday.');
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Sunday soup' }).click();
+  await expect(commentField).toHaveValue('It was Friday.');
+
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Post comment' }).click();
+  await expect(commentField).toHaveValue('');
+  await openCommentMenu(page);
+  await page.getByRole('menuitem', { name: 'Edit' }).click();
+  await page.getByRole('textbox', { name: 'Your comment' }).fill('It was Thursday.');
+  await page.getByRole('button', { name: 'Save' }).click();
+  await page.context().setOffline(false);
+  await expect(ownerPage.getByText('It was Thursday.')).toBeVisible();
+
+  await openCommentMenu(ownerPage);
+  await expect(ownerPage.getByRole('menuitem')).toHaveText(['Delete']);
+  await ownerPage.getByRole('menuitem').click();
+  await ownerPage.getByRole('dialog').getByRole('button', { name: 'Delete' }).click();
+  await expect(page.getByText('It was Thursday.')).toBeHidden();
+});
+
+test('a viewer reads comments, and cannot comment or select', async ({ server, openApp }) => {
+  await owner.createRow(storyId, 'comment', { memoryId, body: 'With lime.' });
+  const viewer = await server.createMember(owner, storyId, 'viewer');
+  const page = await openApp(viewer, `/stories/${storyId}/memories`);
+  await expect(page.getByText('1 comment')).toBeVisible();
+  await expect(page.getByRole('button', { name: 'Select' })).toBeHidden();
+  await page.getByRole('button', { name: 'Sunday soup' }).click();
+  await expect(page.getByText('With lime.')).toBeVisible();
+  await expect(page.getByRole('textbox')).toBeHidden();
+});
