@@ -50,7 +50,7 @@ export async function startTestServer(options: TestServerOptions = {}) {
 
   return {
     ...environment,
-    ...createTestCaller(url),
+    ...createApiCaller(url),
     url,
     clock,
     services,
