@@ -3,8 +3,9 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
-import { SyncBadge, useAccount, useMemberName, useRequireWriteAccess, useStory } from '../../shell';
+import { SyncBadge, useAccount, useRequireWriteAccess, useStory } from '../../shell';
 import { Avatar, Card, Column, Menu, Row, Text } from '../../ui';
+import { useAuthorName } from '../authors';
 import { useDeleteItems } from '../undo';
 import { CommentForm, getCommentDraftKey } from './comment-form';
 import { messages } from './messages';
@@ -15,7 +16,7 @@ export function CommentItem({ comment }: { comment: MemoryComment }) {
   const { formatRelativeTime } = useFormat();
   const { drafts } = useAccount();
   const actor = useStory((view) => view.actor);
-  const name = useMemberName(comment.authorId, comment.creditName);
+  const name = useAuthorName(comment);
   const requireWriteAccess = useRequireWriteAccess();
   const deleteItems = useDeleteItems();
   const [isEditing, setIsEditing] = useState(() =>

@@ -15,6 +15,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { EarlierVersions } from '../history';
 import { Byline, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';
 import { PlaceMap } from '../places';
 import { useOpenViewer } from '../viewer';
@@ -109,6 +110,7 @@ function EventDetail({ event }: { event: StoryEvent }) {
           <Column gap="xl" style={{ paddingTop: spacing.lg }}>
             {place && <PlaceMap place={place} />}
             <Byline item={event} details={formatRelativeTime(event.createdAt)} />
+            <EarlierVersions item={event} />
           </Column>
         }
       />

@@ -10,6 +10,7 @@ import { useFormat, useMessages } from '../../../i18n';
 import { ItemRemovedScreen, routes, useStory } from '../../../shell';
 import { Button, Column, Row, Screen, spacing } from '../../../ui';
 import { CommentSection } from '../../comments';
+import { EarlierVersions } from '../../history';
 import { PlaceMap } from '../../places';
 import { useFileActions } from '../../viewer';
 import { Byline } from '../cards/byline';
@@ -72,6 +73,7 @@ function MemoryDetail({ memory }: { memory: Memory }) {
         {place && <PlaceMap place={place} />}
         <LinksSection memory={memory} />
         <CommentSection memoryId={memory.id} />
+        <EarlierVersions item={memory} />
       </Column>
     </Screen>
   );

@@ -1,0 +1,1 @@
+export { useAuthorName } from './use-author-name';
