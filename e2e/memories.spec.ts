@@ -42,14 +42,18 @@ test("acceptance 5: a contributor cannot edit or delete someone else's memory", 
   expect(await owner.pullRow(storyId, memoryId)).toMatchObject({ title: 'Sunday soup' });
 });
 
-test('the feed filters by type and author, and follows live changes', async ({ openApp }) => {
+test('the feed marks what is new, filters by type and author, and follows a removal', async ({
+  openApp,
+}) => {
   const page = await openApp(owner, `/stories/${storyId}/memories`);
   const writtenCard = page.getByRole('button', { name: 'What did she cook? Sunday soup' });
   await expect(page.getByText('Told by Tía Luz')).toBeVisible();
-  await page.reload();
-  await expect(writtenCard).toBeVisible();
+  await page.getByRole('button', { name: /^(Back|All stories)$/ }).click();
+  await expect(page.getByRole('heading', { name: 'Stories' })).toBeVisible();
   const entityId = await createQuote('Eat first.');
-  await expect(page.getByText('New', { exact: true })).toBeVisible();
+  await page.getByRole('button', { name: '1 new' }).click();
+  await page.getByRole('tab', { name: 'Memories' }).click();
+  await expect(page.getByRole('tabpanel').getByText('New', { exact: true })).toBeVisible();
 
   await page.getByRole('button', { name: 'Marco' }).click();
   await expect(writtenCard).toBeHidden();
