@@ -5,6 +5,7 @@ import { sharedMessages, useMessages } from '../../i18n';
 import { useStory } from '../../shell';
 import {
   Button,
+  Column,
   EmptyState,
   ErrorState,
   FieldError,
@@ -27,8 +28,8 @@ export function RecentlyDeletedScreen() {
   const isOnline = useIsOnline();
   const header = { title: t('deletedTitle'), subtitle: useStory((view) => view.story.subjectName) };
   const isLimitedToOwnItems = useStory((view) => !canEditAllContent(view.actor));
-  const { query, restore, purge } = useDeletedItems();
   const [selectedIds, setSelectedIds] = useState<ReadonlySet<string>>(new Set());
+  const { query, restore, purge } = useDeletedItems(() => setSelectedIds(new Set()));
   const retention = t('retention', { count: DELETED_ITEM_RETENTION_DAYS });
   const explanation = isLimitedToOwnItems ? `${retention} ${t('ownItemsOnly')}` : retention;
 
@@ -102,9 +103,11 @@ export function RecentlyDeletedScreen() {
         gap={spacing.sm}
         keyExtractor={({ id }) => id}
         ListHeaderComponent={
-          <Text variant="caption" color="textMuted" style={{ paddingBottom: spacing.lg }}>
-            {explanation}
-          </Text>
+          <Column style={{ paddingBottom: spacing.lg }}>
+            <Text variant="caption" color="textMuted">
+              {explanation}
+            </Text>
+          </Column>
         }
         renderItem={({ item }) => (
           <DeletedItemRow

@@ -44,7 +44,7 @@ function selectRowCounts({ tables, syncStates }: StoryView): string {
   return [...Object.values(tables), syncStates].map(({ size }) => size).join();
 }
 
-export function useDeletedItems() {
+export function useDeletedItems(onApplied: () => void) {
   const t = useMessages(messages);
   const account = useAccount();
   const storyId = useStoryId();
@@ -58,6 +58,7 @@ export function useDeletedItems() {
     const refusedCount = await pushOperation(account, storyId, operation, items);
     await account.synchronize();
     await query.refetch();
+    onApplied();
     showToast({
       message:
         refusedCount > 0

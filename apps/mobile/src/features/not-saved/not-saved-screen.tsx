@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import { useAccount, useRequireWriteAccess } from '../../shell';
-import { Button, EmptyState, List, Screen, spacing, Text } from '../../ui';
+import { Button, Column, EmptyState, List, Screen, spacing, Text } from '../../ui';
 import { messages } from './messages';
 import { SaveToStoryDialog } from './save-to-story-dialog';
 import { UnsavedItemCard } from './unsaved-item-card';
@@ -33,9 +33,11 @@ export function NotSavedScreen() {
           data={items}
           keyExtractor={({ id }) => id}
           ListHeaderComponent={
-            <Text variant="caption" color="textMuted" style={{ paddingBottom: spacing.lg }}>
-              {t('explanation')}
-            </Text>
+            <Column style={{ paddingBottom: spacing.lg }}>
+              <Text variant="caption" color="textMuted">
+                {t('explanation')}
+              </Text>
+            </Column>
           }
           renderItem={({ item }) => (
             <UnsavedItemCard item={item} onSave={() => openSaveDialog([item])} />

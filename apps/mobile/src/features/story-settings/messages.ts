@@ -9,7 +9,7 @@ export const messages = defineMessages('storySettings', {
     memberCount_one: '{{count}} person',
     memberCount_other: '{{count}} people',
     export: 'Export',
-    exportHint: 'Download a copy of everything to keep.',
+    exportHint: 'Download a copy of everything.',
     deleted: 'Recently deleted',
     deletedHint: 'Bring back what was deleted in the last {{count}} days.',
     ownerOnly: 'Only the owner, {{name}}, can edit or delete this story.',
