@@ -2,6 +2,7 @@ import type { Feature } from '../feature';
 import { accountFeature } from './account';
 import { appLinksFeature } from './app-links';
 import { authFeature } from './auth';
+import { crashReportsFeature } from './crash-reports';
 import { erasureFeature } from './erasure';
 import { feedbackFeature } from './feedback';
 import { healthFeature } from './health';
@@ -17,6 +18,7 @@ export const features: readonly Feature[] = [
   accountFeature,
   appLinksFeature,
   authFeature,
+  crashReportsFeature,
   erasureFeature,
   feedbackFeature,
   healthFeature,
