@@ -16,6 +16,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { DraftBanner } from '../drafts';
+import { NotSavedBanner } from '../not-saved';
 import { AddButton } from './add-button';
 import { messages } from './messages';
 import { StoryHeader } from './story-header';
@@ -63,6 +64,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
         <View style={styles.fill}>
           <StoryHeader />
           <ScreenBanner />
+          <NotSavedBanner />
           <UploadProgress />
           <DraftBanner storyId={storyId} style={styles.draftBanner} />
           <View style={styles.fill}>
