@@ -14,7 +14,7 @@ import { useCodeRequest } from './use-code-request';
 
 const CODE_PATTERN = new RegExp(`^\\d{${SIGN_IN_CODE_LENGTH}}$`);
 
-function isCompleteCode(text: string): boolean {
+export function isCompleteCode(text: string): boolean {
   return CODE_PATTERN.test(removeCodeSeparators(text));
 }
 

@@ -1,0 +1,56 @@
+import { canManageStory, toTimestamp } from '@storytelling/domain';
+import Info from 'lucide-react-native/icons/info';
+import { useStore } from 'zustand';
+import { useMessages } from '../../../i18n';
+import { useAccount, useUser } from '../../../shell';
+import { Banner, Column, LoadingState, Screen, Text } from '../../../ui';
+import { OnlineButton } from '../../connection';
+import { ContributionsField } from './contributions-field';
+import { messages } from './messages';
+import { OwnedStoryField } from './owned-story-field';
+import { useAccountDeletion } from './use-account-deletion';
+
+export function DeleteAccountScreen() {
+  const t = useMessages(messages);
+  const account = useAccount();
+  const { entitlementActiveUntil } = useUser();
+  const { isLoaded, summaries } = useStore(account.storyList);
+  const deletion = useAccountDeletion();
+  const isSubscribed = (entitlementActiveUntil ?? '') > toTimestamp(account.getEffectiveTime());
+
+  return (
+    <Screen title={t('title')}>
+      <Text>{t('introduction')}</Text>
+      {isSubscribed && <Banner icon={Info} message={t('subscription')} />}
+      {!isLoaded && <LoadingState cardCount={1} />}
+      <Column gap="xl">
+        {deletion.ownedSummaries.map(({ story }) => (
+          <OwnedStoryField
+            key={story.id}
+            story={story}
+            choice={deletion.choiceByStoryId[story.id] ?? null}
+            onChange={(choice) => deletion.setChoice(story.id, choice)}
+          />
+        ))}
+        {summaries.length > 0 && (
+          <ContributionsField
+            joinedStories={summaries.flatMap((summary) =>
+              canManageStory(summary) ? [] : summary.story,
+            )}
+            keepContributions={deletion.keepContributions}
+            onChange={deletion.setKeepContributions}
+          />
+        )}
+        {/* Not pinned, so that every question is seen before it. */}
+        <OnlineButton
+          label={t('submit')}
+          variant="danger"
+          isDisabled={!isLoaded}
+          isBusy={deletion.submit.isPending}
+          error={deletion.errorMessage}
+          onPress={deletion.submit.run}
+        />
+      </Column>
+    </Screen>
+  );
+}

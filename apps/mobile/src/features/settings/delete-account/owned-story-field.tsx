@@ -1,0 +1,81 @@
+import { selectActiveMembers } from '@storytelling/client';
+import { canManageStory, type Story } from '@storytelling/domain';
+import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
+import { useEffect } from 'react';
+import { useStore } from 'zustand';
+import { sharedMessages, useMessages } from '../../../i18n';
+import { routes, useAccount } from '../../../shell';
+import { Button, ChoiceGroup, Column, Skeleton, Text } from '../../../ui';
+import { messages } from './messages';
+
+/** The choice that deletes a story. Any other choice is the user id of its new owner. */
+export const DELETE_STORY = 'delete';
+
+/** Null until the whole story is on the device, so that no member is missing from the choice. */
+function useOtherMembers(storyId: string) {
+  const account = useAccount();
+  useEffect(() => account.retainStory(storyId), [account, storyId]);
+  const state = useStore(account.getStoryStore(storyId));
+  if (state.status !== 'ready' || !state.isComplete) return null;
+  return selectActiveMembers(state.view).filter((member) => !canManageStory(member));
+}
+
+interface OwnedStoryFieldProps {
+  story: Story;
+  choice: string | null;
+  onChange: (choice: string) => void;
+}
+
+export function OwnedStoryField({
+  story: { id, subjectName },
+  choice,
+  onChange,
+}: OwnedStoryFieldProps) {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const transferOptions = useOtherMembers(id)?.map(({ userId, displayName, role }) => ({
+    value: userId,
+    label: t('transfer', { name: displayName ?? tShared('unnamedMember') }),
+    description: tShared(`role.${role}`),
+  }));
+  return (
+    <Column gap="sm">
+      <Text variant="heading" headingLevel={2}>
+        {subjectName}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {t('ownedStory')}
+      </Text>
+      {transferOptions ? (
+        <ChoiceGroup
+          label={subjectName}
+          isLabelHidden
+          layout="rows"
+          options={[
+            ...transferOptions,
+            { value: DELETE_STORY, label: t('deleteStory'), description: t('deleteStoryHint') },
+          ]}
+          value={choice}
+          onChange={onChange}
+        />
+      ) : (
+        <Skeleton height={136} />
+      )}
+      {transferOptions?.length === 0 && (
+        <Text variant="caption" color="textMuted">
+          {t('noOtherMembers')}
+        </Text>
+      )}
+      <Button
+        label={t('exportStory')}
+        accessibilityLabel={t('exportStoryLabel', { subjectName })}
+        icon={Download}
+        variant="tonal"
+        isCompact
+        style={{ alignSelf: 'flex-start' }}
+        onPress={() => router.push(routes.export(id))}
+      />
+    </Column>
+  );
+}
