@@ -12,8 +12,8 @@ export const convertImage = createProcessClient<ImageInput, ImageVariants | Reje
     callTimeoutMs: 10 * MINUTE_MS,
     environment: {
       UV_THREADPOOL_SIZE: String(Math.max(4, availableParallelism())),
-      // By default glibc raises this threshold, and then keeps each thread's freed bitmaps.
-      MALLOC_MMAP_THRESHOLD_: String(1024 * 1024),
+      // With an arena per thread, glibc keeps every thread's freed bitmaps.
+      MALLOC_ARENA_MAX: '1',
     },
   },
 );

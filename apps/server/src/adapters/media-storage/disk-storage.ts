@@ -30,6 +30,7 @@ const createDirectory = (directory: string) => mkdir(directory, { recursive: tru
 export function createDiskStorage(rootDirectory: string): MediaStorage {
   // No key starts with a dot, and the rename stays on one file system.
   const incomingDirectory = path.join(rootDirectory, '.incoming');
+  const pendingCreations = new Set<Promise<unknown>>();
   const getPath = (key: string) => path.join(rootDirectory, validateKey(key));
 
   /** Lists the directories above `key` and below the root, innermost first. */
@@ -49,27 +50,34 @@ export function createDiskStorage(rootDirectory: string): MediaStorage {
       .filter(({ key }) => key.startsWith(prefix));
   }
 
-  async function moveFile(temporaryPath: string, filePath: string): Promise<void> {
-    // The directory is new, or a concurrent deleteObjects has removed it while it was empty.
+  async function createParentDirectories(key: string): Promise<void> {
+    await createDirectory(path.dirname(getPath(key)));
+    await Promise.all([...listParentDirectories(key).slice(1), rootDirectory].map(syncDirectory));
+  }
+
+  async function moveFile(temporaryPath: string, key: string): Promise<void> {
     for (let attemptCount = 1; ; attemptCount += 1) {
       try {
-        return await rename(temporaryPath, filePath);
+        return await rename(temporaryPath, getPath(key));
       } catch (error) {
         if (!hasErrorCode(error, 'ENOENT') || attemptCount === MAX_RENAME_ATTEMPTS) throw error;
-        await createDirectory(path.dirname(filePath)).catch(ignoreMissingFile);
+        // The directory is new, or a concurrent deleteObjects has removed it while it was empty.
+        const creation = createParentDirectories(key).catch(ignoreMissingFile);
+        pendingCreations.add(creation);
+        await creation.finally(() => pendingCreations.delete(creation));
       }
     }
   }
 
   async function writeAtomically(key: string, createFile: (filePath: string) => Promise<void>) {
-    const filePath = getPath(key);
+    const directory = path.dirname(getPath(key));
     const temporaryPath = path.join(incomingDirectory, randomUUID());
     try {
       await createDirectory(incomingDirectory);
       await createFile(temporaryPath);
-      await moveFile(temporaryPath, filePath);
-      // A concurrent write may have created any of these directories without syncing it yet.
-      await Promise.all([...listParentDirectories(key), rootDirectory].map(syncDirectory));
+      await moveFile(temporaryPath, key);
+      // A concurrent write may have created a parent directory without syncing it yet.
+      await Promise.all([syncDirectory(directory), ...pendingCreations]);
     } catch (error) {
       throw hasErrorCode(error, 'ENOSPC', 'EDQUOT') ? new StorageFullError(error) : error;
     } finally {

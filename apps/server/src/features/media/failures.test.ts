@@ -1,10 +1,13 @@
+import { subscribe } from 'node:diagnostics_channel';
 import { readdir, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { afterEach, expect, test, vi } from 'vitest';
+import { passthroughAudioConverter } from '../../../dev/passthrough-audio-converter';
 import {
   createPhotoMemory,
   createVoiceMemory,
   declareFile,
+  downloadFile,
   listStoredKeys,
   readFixture,
   startPartialUpload,
@@ -16,6 +19,9 @@ import { startServerForFile } from '../../../test/server-for-file';
 import { StorageFullError } from '../../adapters/media-storage';
 import { withTemporaryDirectory } from '../../temporary-directory';
 import { getStoryPrefix } from '.';
+
+const childProcesses = [];
+subscribe('child_process', (message) => childProcesses.push(message.process));
 
 const server = await startServerForFile({ settings: { LOG_LEVEL: 'silent' } });
 const { database, mediaStorage, config } = server.services;
@@ -149,4 +155,29 @@ test.each([
     await retry();
     await waitUntilReady(owner, storyId, mediaId);
   });
+});
+
+test('a photo is converted again when the image process is killed', async () => {
+  const { storyId, memoryId } = await createMemory();
+  await createPhotoMemory(owner, storyId);
+  const imageProcess = childProcesses.findLast(({ connected }) => connected);
+  vi.spyOn(imageProcess, 'send').mockImplementation(() => imageProcess.kill('SIGKILL'));
+  const mediaId = await uploadFile(owner, storyId, memoryId, photo, 'image/jpeg');
+  const { message, retry } = await waitForFailedJob(database);
+  expect(message).toContain('SIGKILL');
+  await retry();
+  await waitUntilReady(owner, storyId, mediaId);
+});
+
+test('the stand-in for a missing ffmpeg serves a recording as uploaded', async () => {
+  vi.spyOn(server.services.audioConverter, 'convertAudio').mockImplementation(
+    passthroughAudioConverter.convertAudio,
+  );
+  const { storyId, memoryId } = await createMemory('voice');
+  const content = readFixture('audio/browser-recording.webm');
+  const mediaId = await uploadFile(owner, storyId, memoryId, content, 'audio/webm', {
+    durationSec: 3,
+  });
+  expect(await waitUntilReady(owner, storyId, mediaId)).toMatchObject({ durationSec: 3 });
+  expect(await downloadFile(owner, storyId, mediaId)).toEqual(content);
 });
