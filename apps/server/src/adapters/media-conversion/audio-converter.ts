@@ -1,4 +1,4 @@
-import { text } from 'node:stream/consumers';
+import { buffer, text } from 'node:stream/consumers';
 import { MAX_AUDIO_DURATION_SEC } from '@storytelling/domain';
 import { probeAudioTrack, type AudioTrack } from './audio-track';
 import { getInputArguments, InvalidInputError, streamProgramOutput } from './ffmpeg';
@@ -47,11 +47,26 @@ async function decodeTrack({ filePath, mime, signal }: AudioRequest, track: Audi
   return { hasErrors, durationSec: meter.getDurationSec(), waveformPeaks: meter.getPeaks() };
 }
 
+/** Confirms a header's duration with one seek, in place of decoding hours of audio. */
+async function hasAudioPastLimit({ filePath, mime, signal }: AudioRequest, track: AudioTrack) {
+  if (track.headerDurationSec <= MAX_AUDIO_DURATION_SEC) return false;
+  const ffmpegArguments = [
+    ...['-ss', String(MAX_AUDIO_DURATION_SEC), ...getInputArguments(filePath, mime)],
+    ...`-map 0:a:0 -t 1 -ac 1 -ar ${WAVEFORM_SAMPLE_RATE} -f s16le -`.split(' '),
+  ];
+  // After a failed seek, the full decode decides.
+  const samples = await buffer(streamProgramOutput('ffmpeg', ffmpegArguments, { signal })).catch(
+    () => [],
+  );
+  return samples.length > 0;
+}
+
 /** Only reads, so that no failure to write can pass for a corrupt file. */
 async function inspectAudio(request: AudioRequest) {
   try {
     const track = await probeAudioTrack(request.filePath, request.mime, request.signal);
     if (!track) return 'unsupported';
+    if (await hasAudioPastLimit(request, track)) return 'too_long';
     const decoded = await decodeTrack(request, track);
     if (decoded.durationSec === 0) return 'corrupt';
     return decoded.durationSec > MAX_AUDIO_DURATION_SEC ? 'too_long' : { track, ...decoded };

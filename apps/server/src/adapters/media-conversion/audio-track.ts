@@ -18,6 +18,8 @@ const probeSchema = z.object({ streams: z.array(streamSchema).default([]) });
 export interface AudioTrack {
   channelCount: number;
   sampleRate: number;
+  /** Can be an estimate, or 0. */
+  headerDurationSec: number;
   isPlayableAac: boolean;
   /** The ffmpeg output options that select the track and keep all of it that can be decoded. */
   decodeArguments: string[];
@@ -49,6 +51,7 @@ export async function probeAudioTrack(
   return {
     channelCount: channels,
     sampleRate: stream.sample_rate,
+    headerDurationSec: stream.duration,
     isPlayableAac: codec === 'aac' && channels <= 2 && PLAYABLE_AAC_PROFILES.includes(profile),
     decodeArguments: [
       ...'-map 0:a:0 -max_error_rate 1'.split(' '),

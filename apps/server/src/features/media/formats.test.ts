@@ -167,6 +167,13 @@ describe('recordings', () => {
     },
   );
 
+  test('a header that overstates the duration does not reject a recording', async () => {
+    const flac = await generateAudio(TONE, 'flac');
+    const SAMPLE_COUNT_OFFSET = 22;
+    flac.writeUInt32BE(2 * MAX_AUDIO_DURATION_SEC * 44_100, SAMPLE_COUNT_OFFSET);
+    expect(await convertRecording(flac)).toMatchObject({ status: 'ready', durationSec: 2 });
+  });
+
   test('AAC keeps its frames, with the index moved to the front', async () => {
     const original = readFixture('audio/voice-memo.m4a');
     const { full } = await convertRecording(original);
