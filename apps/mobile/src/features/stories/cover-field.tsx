@@ -1,6 +1,5 @@
 import type { MediaFile } from '@storytelling/domain';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import {
   LocalImage,
@@ -11,7 +10,7 @@ import {
   type EditorDraft,
 } from '../../shell';
 import { Button, Column, FieldError, radii, Row, Text } from '../../ui';
-import { PermissionNotice, usePermission } from '../capture';
+import { ImportStatus, PermissionNotice, useImageImport, usePermission } from '../capture';
 import { messages } from './messages';
 import { COVER_ASPECT_RATIO } from './story-cover';
 import type { StoryForm } from './story-form';
@@ -23,38 +22,29 @@ const PREVIEW_STYLE = {
   borderRadius: radii.card,
 } as const;
 
+export function useCoverImport(draft: EditorDraft<StoryForm>) {
+  return useImageImport({
+    draftStore: useAccount(),
+    getRemainingCount: () => 1,
+    onImport: ({ file, width, height }) =>
+      draft.update({ coverMediaId: null, pickedCover: { file, width, height } }),
+  });
+}
+
 interface CoverFieldProps {
   draft: EditorDraft<StoryForm>;
   savedCover: MediaFile | null;
-  /** Reports a photo that is still being prepared, which a save would leave out. */
-  onPreparingChange: (isPreparing: boolean) => void;
+  coverImport: ReturnType<typeof useCoverImport>;
 }
 
-export function CoverField({ draft, savedCover, onPreparingChange }: CoverFieldProps) {
+export function CoverField({ draft, savedCover, coverImport }: CoverFieldProps) {
   const t = useMessages(messages);
-  const account = useAccount();
   const { photos } = useServices();
   const permission = usePermission('photos');
-  const [problem, setProblem] = useState<'coverUnreadable' | 'coverTooLarge' | null>(null);
   const { pickedCover, coverMediaId } = draft.value;
   const hasCover = pickedCover !== null || coverMediaId !== null;
-
   const pickCover = useAction(async () => {
-    setProblem(null);
-    if (!(await permission.requestAccess())) return;
-    const [pickedFile] = await photos.pickPhotos(1);
-    if (!pickedFile) return;
-    onPreparingChange(true);
-    try {
-      const result = await photos.preparePhoto(pickedFile);
-      if (!result.ok)
-        return setProblem(result.reason === 'tooLarge' ? 'coverTooLarge' : 'coverUnreadable');
-      const { source, mime, width, height } = result.photo;
-      const file = await account.importFile(source, mime);
-      draft.update({ coverMediaId: null, pickedCover: { file, width, height } });
-    } finally {
-      onPreparingChange(false);
-    }
+    if (await permission.requestAccess()) coverImport.importFiles(await photos.pickPhotos(1));
   });
 
   return (
@@ -85,7 +75,8 @@ export function CoverField({ draft, savedCover, onPreparingChange }: CoverFieldP
         )}
       </Row>
       <PermissionNotice permission={permission} />
-      <FieldError message={problem ? t(problem) : pickCover.errorMessage} />
+      <ImportStatus progress={coverImport.progress} failures={coverImport.failures} />
+      <FieldError message={pickCover.errorMessage} />
     </Column>
   );
 }

@@ -36,8 +36,6 @@ export const messages = defineMessages('stories', {
     chooseCover: 'Choose a photo',
     changeCover: 'Change photo',
     removeCover: 'Remove photo',
-    coverUnreadable: "We couldn't open that photo. Please choose another one.",
-    coverTooLarge: 'That photo is too large. Please choose a smaller one.',
 
     joinMessage: 'Enter the code from your invite, or paste the whole link.',
     inviteCode: 'Invite code',
@@ -79,8 +77,6 @@ export const messages = defineMessages('stories', {
     chooseCover: 'Elegir una foto',
     changeCover: 'Cambiar foto',
     removeCover: 'Quitar foto',
-    coverUnreadable: 'No pudimos abrir esa foto. Elige otra.',
-    coverTooLarge: 'Esa foto es demasiado grande. Elige una más pequeña.',
 
     joinMessage: 'Escribe el código de tu invitación o pega el enlace completo.',
     inviteCode: 'Código de invitación',

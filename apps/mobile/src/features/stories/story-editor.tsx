@@ -1,6 +1,5 @@
 import { createId } from '@storytelling/client';
 import { canManageStory, MAX_NAME_LENGTH, type MediaFile, type Story } from '@storytelling/domain';
-import { useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
 import {
   ForbiddenScreen,
@@ -13,7 +12,7 @@ import {
   useStory,
 } from '../../shell';
 import { DateField, Disclosure, EditorScreen, Text, TextField } from '../../ui';
-import { CoverField } from './cover-field';
+import { CoverField, useCoverImport } from './cover-field';
 import { messages } from './messages';
 import { useCoverFile } from './story-cover';
 import {
@@ -34,7 +33,6 @@ function StoryEditor({ story, savedCover }: StoryEditorProps) {
   const { locale } = useLocale();
   const account = useAccount();
   const requireWriteAccess = useRequireWriteAccess();
-  const [isPreparingCover, setIsPreparingCover] = useState(false);
   const draft = useDraft(
     `story:${story?.id ?? 'new'}`,
     storyFormSchema,
@@ -43,6 +41,8 @@ function StoryEditor({ story, savedCover }: StoryEditorProps) {
       getFilePaths: ({ pickedCover }) => (pickedCover ? [pickedCover.file.path] : []),
     },
   );
+  const coverImport = useCoverImport(draft);
+  const isPreparingCover = coverImport.progress !== null;
   const leaveEditor = useLeaveGuard(draft);
   const { isNameValid, areDetailsValid } = validateStoryForm(draft.value, locale);
 
@@ -90,7 +90,7 @@ function StoryEditor({ story, savedCover }: StoryEditorProps) {
           onChange={(birthDate) => draft.update({ birthDate })}
           isSubmitted={save.isSubmitted}
         />
-        <CoverField draft={draft} savedCover={savedCover} onPreparingChange={setIsPreparingCover} />
+        <CoverField draft={draft} savedCover={savedCover} coverImport={coverImport} />
       </Disclosure>
     </EditorScreen>
   );
