@@ -1,0 +1,2 @@
+export { renderApp, routeContext } from './render-app';
+export { SAMPLE_IDS } from './sample-story';

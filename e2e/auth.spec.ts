@@ -1,0 +1,70 @@
+import { DAY_MS, membersApi, SESSION_IDLE_TTL_DAYS } from '@storytelling/domain';
+import { expect, signIn, test } from './support';
+
+test('an invite link survives a restart and the first sign-in', async ({ server, openApp }) => {
+  const owner = await server.createUser();
+  const storyId = await owner.createStory();
+  const { url } = await owner.call(membersApi.createInvite, {
+    params: { storyId },
+    body: { role: 'contributor' },
+  });
+  const page = await openApp(null, url);
+  const greeting = page.getByRole('heading', { name: "You're invited to a family story" });
+  await expect(greeting).toBeVisible();
+  await page.goto('/');
+  await expect(greeting).toBeVisible();
+
+  await signIn(page, server, 'marco@example.test');
+  await page.reload();
+  await page.getByLabel('Your name').fill('Marco');
+  await page.getByRole('button', { name: 'Continue' }).click();
+
+  await expect(page.getByRole('heading', { name: 'Rosa Alvarez', level: 1 })).toBeVisible();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await expect(page.getByRole('button', { name: /^Rosa Alvarez/ })).toContainText('Contributor');
+});
+
+test('sign-in recovers from an unreachable server, a wrong code and a reload', async ({
+  server,
+  openApp,
+}) => {
+  const { email } = await server.createUser();
+  const page = await openApp(null);
+  await page.getByLabel('E-mail address').fill(` ${email.toUpperCase()} `);
+  await page.context().setOffline(true);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('alert')).toHaveText("Can't sign in right now");
+  await page.context().setOffline(false);
+  await page.getByRole('button', { name: 'Try again' }).click();
+
+  const codeField = page.getByLabel('6-digit code');
+  await expect(codeField).toBeFocused();
+  const code = server.getSignInCode(email);
+  await codeField.fill(code === '000000' ? '111111' : '000000');
+  await expect(page.getByRole('alert')).toContainText("That code isn't right");
+  await page.reload();
+  await codeField.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
+  await expect(page.getByRole('heading', { name: 'Stories' })).toBeVisible();
+});
+
+test('an expired session keeps a story readable, and sign-in returns to it', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.createUser();
+  const storyId = await owner.createStory();
+  const page = await openApp(owner, `/stories/${storyId}`);
+  const storyHeading = page.getByRole('heading', { name: 'Rosa Alvarez', level: 1 });
+  await expect(storyHeading).toBeVisible();
+
+  server.clock.offsetMs = (SESSION_IDLE_TTL_DAYS + 1) * DAY_MS;
+  await page.reload();
+  const banner = page.getByText('Sign in again to keep sharing');
+  await expect(banner).toBeVisible();
+  await expect(storyHeading).toBeVisible();
+
+  await page.getByRole('button', { name: 'Sign in' }).click();
+  await signIn(page, server, owner.email);
+  await expect(storyHeading).toBeVisible();
+  await expect(banner).toBeHidden();
+});
