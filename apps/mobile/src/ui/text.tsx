@@ -31,7 +31,7 @@ export function Text({
       {...textProps}
       style={[
         getTextStyle(variant, Math.min(textScale, maxScale)),
-        { color: colors[color], textAlign: align, flexShrink: 1, maxWidth: '100%' },
+        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         align === 'center' && BALANCED_STYLE,
         style,
       ]}

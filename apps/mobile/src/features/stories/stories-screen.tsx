@@ -24,10 +24,11 @@ import {
   IconButton,
   ListRow,
   LoadingState,
+  MAX_PINNED_TEXT_SCALE,
   Row,
   Screen,
   spacing,
-  useIsWide,
+  useTheme,
 } from '../../ui';
 import { DraftBanner } from '../drafts';
 import { messages } from './messages';
@@ -75,7 +76,9 @@ function FirstLoadState() {
 export function StoriesScreen() {
   const t = useMessages(messages);
   const styles = useStyles();
-  const isWide = useIsWide();
+  const { isWide, textScale } = useTheme();
+  // Two pinned buttons with large text would cover a third of a phone's screen.
+  const canPinButtons = textScale <= MAX_PINNED_TEXT_SCALE;
   const openEditor = useOpenEditor();
   const { isLoaded, summaries } = useStore(useAccount().storyList);
   const isEmpty = isLoaded && summaries.length === 0;
@@ -105,7 +108,7 @@ export function StoriesScreen() {
           />
         </Row>
       }
-      footer={!isWide && buttons}
+      footer={!isWide && canPinButtons && buttons}
     >
       <UpdateBanner />
       <NotSavedEntry />
@@ -126,6 +129,7 @@ export function StoriesScreen() {
       ) : (
         !isLoaded && <FirstLoadState />
       )}
+      {!isWide && !canPinButtons && buttons}
     </Screen>
   );
 }
