@@ -1,4 +1,5 @@
 import type { FastifyInstance } from 'fastify';
+import type { Dataset } from './datasets';
 import type { Job } from './jobs';
 import type { ServerServices } from './services';
 
@@ -15,6 +16,8 @@ export interface Feature {
   registerRoutes?: (api: FastifyInstance, services: ServerServices) => void | Promise<void>;
   /** Adds public routes outside API_PREFIX. */
   registerPages?: (app: FastifyInstance, services: ServerServices) => void | Promise<void>;
+  /** The API starts listening only once these are installed. */
+  datasets?: readonly Dataset[];
   jobs?: readonly Job[];
   commands?: readonly AdminCommand[];
 }

@@ -2,6 +2,7 @@ import type { FastifyInstance } from 'fastify';
 import { OperatorError } from './config';
 import { createServer } from './create-server';
 import { migrateDatabase } from './database';
+import { loadDatasets } from './datasets';
 import { features } from './features';
 import { startWorker } from './jobs';
 import type { ServerServices } from './services';
@@ -30,6 +31,8 @@ export async function startServer(
     );
   });
   await migrateDatabase(services.database);
+  if (PROCESS_ROLE !== 'worker')
+    await loadDatasets(services, features.flatMap(({ datasets }) => datasets ?? []));
 
   const app = PROCESS_ROLE === 'worker' ? null : createServer(services);
   if (app) configureApp?.(app);

@@ -1,4 +1,5 @@
 export * from '../dev/api-caller';
+export { getGazetteerTemplate } from './gazetteer-template';
 export * from './server-process';
 export * from './test-environment';
 export * from './test-media';

@@ -23,6 +23,7 @@ export async function createTestEnvironment(templateName = process.env.TEST_TEMP
       MAIL_FROM: 'stories@example.test',
       SIGNING_SECRET: randomBytes(32).toString('hex'),
       MEDIA_DIRECTORY: mediaDirectory,
+      MAP_STYLE_URL: 'bundled',
       DATABASE_POOL_SIZE: '5',
       LOG_LEVEL: process.env.LOG_LEVEL ?? 'error',
     },

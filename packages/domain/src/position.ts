@@ -34,3 +34,10 @@ export function projectPosition({ latitude, longitude }: Position): { x: number;
     y: 0.5 - Math.asinh(Math.tan(degrees * RADIANS_PER_DEGREE)) / (2 * Math.PI),
   };
 }
+
+export function unprojectPosition({ x, y }: { x: number; y: number }): Position {
+  return {
+    latitude: Math.atan(Math.sinh(Math.PI * (1 - 2 * y))) / RADIANS_PER_DEGREE,
+    longitude: (x - 0.5) * 360,
+  };
+}

@@ -4,6 +4,7 @@ export { buildPlaceChange } from './place-change';
 export { PlaceField } from './place-field';
 export {
   createPlaceInput,
+  getAddressDetail,
   getPlaceLabel,
   getPosition,
   placeInputSchema,

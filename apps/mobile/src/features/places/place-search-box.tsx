@@ -33,6 +33,7 @@ interface Suggestion {
   icon: IconComponent;
   /** The map's zoom for a place that is larger or smaller than a town. */
   zoom?: number;
+  isRegion?: boolean;
 }
 
 const selectPlaces = (view: StoryView) => view.tables.place;
@@ -49,6 +50,7 @@ function useSuggestions(text: string) {
     value: createResultInput(result),
     icon: MapPin,
     zoom: ZOOM_BY_KIND[result.kind],
+    isRegion: result.kind === 'region' && !result.isApproximate,
   }));
   const isInStory = ({ label, address }: PlaceInput) =>
     storyPlaces.some((place) => place.label === label && place.address === address);
@@ -117,11 +119,11 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
       {suggestions.length > 0 && (
         <View role="group" aria-label={t('suggestions')}>
           <ListGroup>
-            {suggestions.map(({ value, icon, zoom }) => (
+            {suggestions.map(({ value, icon, zoom, isRegion }) => (
               <ListRow
-                key={`${value.label} ${value.address} ${value.lat} ${value.lng}`}
+                key={`${value.label} ${value.address} ${value.lat} ${zoom}`}
                 title={getPlaceLabel(value)}
-                description={getAddressDetail(value)}
+                description={[isRegion && t('region'), getAddressDetail(value)].filter(Boolean).join(' · ') || undefined}
                 icon={icon}
                 trailing={null}
                 onPress={() => onSelect({ value, icon, zoom })}

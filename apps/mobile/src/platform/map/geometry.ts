@@ -1,4 +1,4 @@
-import { projectPosition, type Position } from '@storytelling/domain';
+import { projectPosition, unprojectPosition, type Position } from '@storytelling/domain';
 import type { MapCamera } from './types';
 
 export const MAX_MAP_ZOOM = 18;
@@ -36,7 +36,7 @@ export function fitCamera(
   const minY = yValues.reduce((left, right) => Math.min(left, right));
   const maxY = yValues.reduce((left, right) => Math.max(left, right));
   const worldSize = Math.min(size.width / (span / 360), size.height / (maxY - minY));
-  const latitude = (Math.atan(Math.sinh(Math.PI * (1 - minY - maxY))) * 180) / Math.PI;
+  const { latitude } = unprojectPosition({ x: 0, y: (minY + maxY) / 2 });
   return {
     center: toPosition([west + span / 2, latitude]),
     zoom: Math.min(maxZoom, Math.log2(Math.max(1, worldSize / WORLD_SIZE))),

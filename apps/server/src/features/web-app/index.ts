@@ -2,6 +2,7 @@ import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
 import type { Feature } from '../../feature';
 import { ProblemError } from '../../http';
+import { listMapOrigins } from '../map';
 
 const CONTENT_HASH_PATTERN = /[.-][0-9a-f]{32}[.@]/;
 
@@ -15,9 +16,9 @@ export const webAppFeature: Feature = {
           scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
           // react-native-web creates its style sheet at run time.
           styleSrc: ["'self'", "'unsafe-inline'"],
-          imgSrc: ["'self'", 'blob:', 'data:'],
+          imgSrc: ["'self'", 'blob:', 'data:', ...listMapOrigins(config)],
           mediaSrc: ["'self'", 'blob:'],
-          connectSrc: ["'self'", 'blob:'],
+          connectSrc: ["'self'", 'blob:', ...listMapOrigins(config)],
           objectSrc: ["'none'"],
           baseUri: ["'none'"],
           formAction: ["'self'"],

@@ -1,0 +1,3 @@
+export * from './install-dataset';
+export * from './load-datasets';
+export * from './package-files';

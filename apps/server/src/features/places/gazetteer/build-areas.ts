@@ -1,0 +1,98 @@
+import { getDistanceKm, type Position } from '@storytelling/domain';
+import { createNameKey } from '../name-keys';
+import { removeAreaType, type NamedEntry } from './entry-names';
+import { readAreaNames, readRegionTranslations, type SourceTown } from './sources';
+
+/** Ranks an area below a town of the same name, such as São Paulo or Cork. */
+const IMPORTANCE_OFFSETS = { country: 0, region: -1.6, county: -2.1 };
+const MIN_COUNTRY_IMPORTANCE = 6;
+/** Also stands in for the population that GeoNames records as 0 when it is unknown. */
+const MIN_POPULATION = 300;
+const COUNTRY_NAME_LANGUAGES = ['de', 'fr', 'it', 'pt'];
+
+export function getImportance(population: number): number {
+  return Math.log10(Math.max(MIN_POPULATION, population));
+}
+
+/** The position of the town nearest to the mean of `towns`, which unlike the mean is on land. */
+function findCenter(towns: readonly SourceTown[]): Position {
+  const getMean = (getValue: (town: SourceTown) => number) =>
+    towns.reduce((sum, town) => sum + getValue(town), 0) / towns.length;
+  const getAngle = ({ longitude }: Position) => (longitude * Math.PI) / 180;
+  const meanAngle = Math.atan2(
+    getMean((town) => Math.sin(getAngle(town))),
+    getMean((town) => Math.cos(getAngle(town))),
+  );
+  const mean = { latitude: getMean((town) => town.latitude), longitude: (meanAngle * 180) / Math.PI };
+  const { latitude, longitude } = towns.reduce((nearest, town) =>
+    getDistanceKm(town, mean) < getDistanceKm(nearest, mean) ? town : nearest,
+  );
+  return { latitude, longitude };
+}
+
+function getCountryNames(countryCode: string) {
+  const getName = (language: string) =>
+    new Intl.DisplayNames([language, 'en'], { type: 'region' }).of(countryCode) ?? countryCode;
+  const localLanguage = new Intl.Locale(`und-${countryCode}`).maximize().language;
+  return {
+    en: getName('en'),
+    es: getName('es'),
+    alternateNames: [localLanguage, ...COUNTRY_NAME_LANGUAGES].filter(Boolean).map(getName).join(),
+    isoCode: countryCode,
+  };
+}
+
+/** Builds the countries, regions and counties that contain any of `towns`, by GeoNames code. */
+export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<string, NamedEntry>> {
+  const areaNames = await readAreaNames();
+  const translations = await readRegionTranslations();
+
+  function getAreaNames(code: string, { isRegionRenumbered }: SourceTown) {
+    const en = areaNames.get(code);
+    if (en === undefined) return undefined;
+    const translation = isRegionRenumbered ? undefined : translations.get(code);
+    const es = translation?.es || en;
+    return {
+      en,
+      es: createNameKey(removeAreaType(es)) === createNameKey(en) ? removeAreaType(es) : es,
+      alternateNames: [es, ...(translation?.otherNames ?? [])].join(),
+      isoCode: translation?.isoCode,
+    };
+  }
+
+  const areas = new Map<string, NamedEntry>();
+  for (const kind of ['country', 'region', 'county'] as const) {
+    const townsByCode = new Map<string, [SourceTown, ...SourceTown[]]>();
+    for (const town of towns) {
+      const members = townsByCode.get(town[`${kind}Code`]);
+      if (members) members.push(town);
+      else townsByCode.set(town[`${kind}Code`], [town]);
+    }
+    for (const [code, members] of townsByCode) {
+      const [largestTown] = members;
+      const names = kind === 'country' ? getCountryNames(code) : getAreaNames(code, largestTown);
+      if (!names) continue;
+      const population = members.reduce((sum, town) => sum + town.population, 0);
+      const importance = getImportance(population) + IMPORTANCE_OFFSETS[kind];
+      areas.set(code, {
+        ...names,
+        ...findCenter(members),
+        id: areas.size,
+        kind,
+        countryCode: largestTown.countryCode,
+        areaIds: listAreaIds(areas, largestTown),
+        importance: kind === 'country' ? Math.max(MIN_COUNTRY_IMPORTANCE, importance) : importance,
+        radiusKm: 0,
+        commonNames: [],
+      });
+    }
+  }
+  return areas;
+}
+
+export function listAreaIds(
+  areas: ReadonlyMap<string, NamedEntry>,
+  { countyCode, regionCode, countryCode }: Pick<SourceTown, 'countyCode' | 'regionCode' | 'countryCode'>,
+): number[] {
+  return [countyCode, regionCode, countryCode].flatMap((code) => areas.get(code)?.id ?? []);
+}

@@ -1,0 +1,68 @@
+/** Letters that Unicode does not decompose into a base letter and a mark. */
+const LETTER_REPLACEMENTS: Record<string, string> = {
+  ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ı: 'i', ħ: 'h', ς: 'σ', '&': 'and',
+};
+
+const ABBREVIATIONS = new Map(
+  Object.entries({
+    st: 'saint', ste: 'sainte', sta: 'santa', sto: 'santo', ft: 'fort', mt: 'mount', cd: 'ciudad', pto: 'puerto', gral: 'general',
+  }),
+);
+const DIRECTIONS = new Map(Object.entries({ n: 'north', s: 'south', e: 'east', w: 'west' }));
+
+export const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`´]*|&/gu;
+
+/** Lowercases `word` and removes its accents and apostrophes. */
+export function foldWord(word: string): string {
+  if (/^\w+$/.test(word)) return word.toLowerCase();
+  return word
+    .normalize('NFKD')
+    .toLowerCase()
+    .replace(/[ßłøđðþæœıħς&]/g, (letter) => LETTER_REPLACEMENTS[letter] ?? letter)
+    .replace(/[^\p{L}\p{N}]|[ʹʻʼ]/gu, '');
+}
+
+/** Joins folded `words` without spaces, so that "La Crosse" and "Lacrosse" share a key. */
+export function joinWords(words: readonly string[]): string {
+  return words
+    .map((word, index) => {
+      // Only a word before a longer one is an abbreviation: not the last "st", nor "n y".
+      if ((words[index + 1]?.length ?? 0) < 2) return word;
+      return ABBREVIATIONS.get(word) ?? (index === 0 ? DIRECTIONS.get(word) : word) ?? word;
+    })
+    .join('');
+}
+
+export function createNameKey(name: string): string {
+  return joinWords((name.match(WORD_PATTERN) ?? []).map(foldWord));
+}
+
+/** Merges doubled letters, vowels, and consonants that English and Spanish spellers confuse. */
+export function createPhoneticKey(key: string): string | null {
+  if (!/^[a-z]{6,}$/.test(key)) return null;
+  return key
+    .replace(/ph/g, 'f')
+    .replace(/h/g, '')
+    .replace(/c(?=[eiy])|z/g, 's')
+    .replace(/[cq]/g, 'k')
+    .replace(/[vw]/g, 'b')
+    .replace(/[eiouy]/g, 'a')
+    .replace(/(.)\1+/g, '$1');
+}
+
+/** Lists the keys that differ from `key` by one inserted, deleted, replaced or transposed letter. */
+export function listSingleEdits(key: string): string[] {
+  const edits = new Set<string>();
+  for (let index = 0; index <= key.length; index++) {
+    const head = key.slice(0, index);
+    const tail = key.slice(index);
+    edits.add(head + tail.slice(1));
+    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+    for (const letter of 'abcdefghijklmnopqrstuvwxyz') {
+      edits.add(head + letter + tail);
+      edits.add(head + letter + tail.slice(1));
+    }
+  }
+  edits.delete(key);
+  return [...edits];
+}
