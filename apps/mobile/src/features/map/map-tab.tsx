@@ -5,21 +5,19 @@ import ListIcon from 'lucide-react-native/icons/list';
 import MapIcon from 'lucide-react-native/icons/map';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import { useMemo, useState } from 'react';
-import { ScrollView, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
-import { routes, useIsStoryComplete, useOpenEditor, useStory, useSyncStatus } from '../../shell';
+import { routes, useOpenEditor, useStory, useSyncStatus } from '../../shell';
 import {
   Button,
   Chip,
   Column,
-  EmptyState,
-  FLOATING_BUTTON_CLEARANCE,
   getContentColumnStyle,
-  LoadingState,
   Row,
   spacing,
   Text,
 } from '../../ui';
+import { EmptyTab } from '../memories';
 import { LocationList } from './location-list';
 import { groupByLocation } from './locations';
 import { messages } from './messages';
@@ -33,12 +31,9 @@ function EmptyMap() {
   const t = useMessages(messages);
   const story = useStory(selectStory);
   const canAdd = useStory(selectCanAdd);
-  const isComplete = useIsStoryComplete();
   const openEditor = useOpenEditor();
   return (
-    <ScrollView contentContainerStyle={[getContentColumnStyle(), styles.empty]}>
-      {isComplete ? (
-        <EmptyState
+<EmptyTab
           illustration="map"
           title={t('emptyTitle')}
           message={canAdd ? t('emptyMessage', { name: story.subjectName }) : t('emptyViewerMessage')}
@@ -50,11 +45,7 @@ function EmptyMap() {
               onPress={() => openEditor(routes.newMemory(story.id, { type: 'place' }))}
             />
           )}
-        </EmptyState>
-      ) : (
-        <LoadingState />
-      )}
-    </ScrollView>
+        </EmptyTab>
   );
 }
 
@@ -112,5 +103,4 @@ export function MapTab() {
 
 const styles = StyleSheet.create({
   toolbar: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
-  empty: { flexGrow: 1, paddingBottom: FLOATING_BUTTON_CLEARANCE },
 });

@@ -1,15 +1,16 @@
 import { memo } from 'react';
 import { View } from 'react-native';
 import { useLocale } from '../../i18n';
-import { createStyles, Icon, MIN_TARGET_SIZE, radii, spacing, Text } from '../../ui';
+import { createStyles, Icon, MIN_TARGET_SIZE, radii, spacing, Text, TYPE_ICONS } from '../../ui';
 import { Pin } from '../places';
 import { getItemIcon } from './item-row';
 import type { MapLocation } from './locations';
 
 export const LocationPin = memo(function LocationPin(props: { location: MapLocation; isSelected: boolean }) {
+  const icon = getItemIcon(props.location.items[0]);
   return (
     <Pin isSelected={props.isSelected}>
-      <Icon icon={getItemIcon(props.location.items[0])} color="onAccent" size={20} />
+      {icon !== TYPE_ICONS.place && <Icon icon={icon} color="onAccent" size={20} />}
     </Pin>
   );
 });
