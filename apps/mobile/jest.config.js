@@ -6,8 +6,10 @@ const TRANSFORMED_PACKAGES = [
   '@maplibre',
   '@noble',
   'image-dimensions',
+  'kdbush',
   'lucide-react-native',
   'standard-navigation',
+  'supercluster',
   'uuid',
 ];
 

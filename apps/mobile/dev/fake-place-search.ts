@@ -1,5 +1,5 @@
 import { getDistanceKm, type PlaceResult } from '@storytelling/domain';
-import type { PlaceSearch } from '../src/platform/map/place-search';
+import type { PlaceSearch } from '../src/platform';
 
 const MAX_TOWN_DISTANCE_KM = 50;
 

@@ -4,5 +4,9 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from '../src/platform';
 import { createApp } from '../src/shell/create-app';
+import { createFakePlaceSearch } from './fake-place-search';
 
-registerRootComponent(createApp(createPlatformServices()));
+registerRootComponent(createApp({
+...createPlatformServices(),
+...(process.env.EXPO_PUBLIC_PLACE_SEARCH === 'fake' && { createPlaceSearch: createFakePlaceSearch }),
+}));

@@ -2,8 +2,7 @@ import { MAX_PLACE_QUERY_LENGTH, MINUTE_MS, type Position } from '@storytelling/
 import { keepPreviousData, useQuery } from '@tanstack/react-query';
 import { useCallback, useEffect, useMemo, useState } from 'react';
 import { useLocale } from '../../i18n';
-import { createServerPlaceSearch } from '../../platform/map/place-search';
-import { useAccount } from '../../shell';
+import { useAccount, useServices } from '../../shell';
 import { createPinInput, type PlaceInput } from './place-input';
 
 const DEBOUNCE_MS = 150;
@@ -11,7 +10,8 @@ const MIN_QUERY_LENGTH = 2;
 
 function usePlaceSearch() {
   const { api } = useAccount();
-  return useMemo(() => createServerPlaceSearch(api), [api]);
+  const { createPlaceSearch } = useServices();
+  return useMemo(() => createPlaceSearch(api), [createPlaceSearch, api]);
 }
 
 /** Searches as `text` changes. The previous results stay while the status is `searching`. */
