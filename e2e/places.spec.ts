@@ -3,9 +3,15 @@ import { createServer } from 'node:http';
 import { getGazetteerTemplate } from '@storytelling/server/test';
 import { expect, test } from './support';
 
-const CHICAGO = { label: 'First apartment', address: 'Chicago, Illinois, United States', lat: 41.85, lng: -87.65 };
+const CHICAGO = {
+  label: 'First apartment',
+  address: 'Chicago, Illinois, United States',
+  lat: 41.85,
+  lng: -87.65,
+};
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' });
+const getButton = (page, name) =>
+  page.getByRole('button', { name, exact: typeof name === 'string' });
 const getMap = (page) => page.getByRole('region', { name: /^Map/ });
 
 async function createStory(server, places = []) {
@@ -16,7 +22,9 @@ async function createStory(server, places = []) {
     await user.createRow(storyId, 'memory', { type: 'place', title: place.label, placeId });
   }
   const pullPlaces = async () =>
-    (await user.pull(storyId)).changes.filter(({ entity }) => entity === 'place').map(({ row }) => row);
+    (await user.pull(storyId)).changes
+      .filter(({ entity }) => entity === 'place')
+      .map(({ row }) => row);
   return { user, storyId, path: `/stories/${storyId}`, pullPlaces };
 }
 
@@ -26,50 +34,73 @@ test.describe('with the real gazetteer', () => {
       use({ ...serverOptions, templateName: await getGazetteerTemplate() }),
   });
 
-  gazetteerTest('acceptance 9: a searched address becomes a pin that opens the memory', async ({ server, openApp }) => {
-    const { user, path, pullPlaces } = await createStory(server);
-    const page = await openApp(user, `${path}/map`);
-    await getButton(page, 'Add the first place').click();
-    await page.getByRole('textbox', { name: 'Search for a place' }).fill('12 Elm St, Springfield, IL');
-    await getButton(page, /12 Elm St.*Springfield, Illinois/).click();
-    await expect(page.getByText('This pin is approximate')).toBeVisible();
-    await page.getByRole('textbox', { name: 'Name of this place' }).fill('Our first house');
-    await getButton(page, 'Save').click();
+  gazetteerTest(
+    'acceptance 9: a searched address becomes a pin that opens the memory',
+    async ({ server, openApp }) => {
+      const { user, path, pullPlaces } = await createStory(server);
+      const page = await openApp(user, `${path}/map`);
+      await getButton(page, 'Add the first place').click();
+      await page
+        .getByRole('textbox', { name: 'Search for a place' })
+        .fill('12 Elm St, Springfield, IL');
+      await getButton(page, /12 Elm St.*Springfield, Illinois/).click();
+      await expect(page.getByText('This pin is approximate')).toBeVisible();
+      await page.getByRole('textbox', { name: 'Name of this place' }).fill('Our first house');
+      await getButton(page, 'Save').click();
 
-    await getButton(page, 'Our first house').click();
-    await getButton(page.getByRole('region', { name: 'Our first house' }), /Place/).click();
-    await expect(page).toHaveURL(/\/memories\/[\da-f-]{36}$/);
-    await expect(page.getByRole('img', { name: 'Pin at Our first house' })).toBeVisible();
-    await expect.poll(pullPlaces).toMatchObject([
-      {
-        address: '12 Elm St, Springfield, Illinois, United States',
-        lat: expect.closeTo(39.8, 1),
-        lng: expect.closeTo(-89.64, 1),
-      },
-    ]);
-  });
+      await getButton(page, 'Our first house').click();
+      await getButton(page.getByRole('region', { name: 'Our first house' }), /Place/).click();
+      await expect(page).toHaveURL(/\/memories\/[\da-f-]{36}$/);
+      await expect(page.getByRole('img', { name: 'Pin at Our first house' })).toBeVisible();
+      await expect.poll(pullPlaces).toMatchObject([
+        {
+          address: '12 Elm St, Springfield, Illinois, United States',
+          lat: expect.closeTo(39.8, 1),
+          lng: expect.closeTo(-89.64, 1),
+        },
+      ]);
+    },
+  );
 
-  gazetteerTest('a denied location is explained, and a granted one is named and can be moved', async ({ server, openApp }) => {
-    const { user, path } = await createStory(server);
-    const page = await openApp(user, `${path}/memories/new?type=place`, {
-      geolocation: { latitude: 39.78, longitude: -89.65 },
-    });
-    await getButton(page, 'Use my location').click();
-    await expect(page.getByText("allow location in your browser's settings")).toBeVisible();
+  gazetteerTest(
+    'a denied location is explained, and a granted one is named and can be moved',
+    async ({ server, openApp }) => {
+      const { user, path } = await createStory(server);
+      const page = await openApp(user, `${path}/memories/new?type=place`, {
+        geolocation: { latitude: 39.78, longitude: -89.65 },
+      });
+      await getButton(page, 'Use my location').click();
+      await expect(page.getByText("allow location in your browser's settings")).toBeVisible();
 
-    await page.context().grantPermissions(['geolocation']);
-    await getButton(page, 'Use my location').click();
-    const labelField = page.getByRole('textbox', { name: 'Name of this place' });
-    await expect(labelField).toHaveValue('Springfield');
-    await page.getByRole('img', { name: 'Pin at Springfield' }).dragTo(getMap(page), { targetPosition: { x: 30, y: 60 }, steps: 3 });
-    await expect(labelField).toHaveValue(/^(?!Springfield)\w/);
-  });
+      await page.context().grantPermissions(['geolocation']);
+      await getButton(page, 'Use my location').click();
+      const labelField = page.getByRole('textbox', { name: 'Name of this place' });
+      await expect(labelField).toHaveValue('Springfield');
+      await page
+        .getByRole('img', { name: 'Pin at Springfield' })
+        .dragTo(getMap(page), { targetPosition: { x: 30, y: 60 }, steps: 3 });
+      await expect(labelField).toHaveValue(/^(?!Springfield)\w/);
+    },
+  );
 });
 
 test('a cluster opens by keyboard, and the list leads to an event', async ({ server, openApp }) => {
-  const { user, storyId, path } = await createStory(server, [CHICAGO, { label: 'Home town', lat: 20.67, lng: -103.39 }]);
-  const placeId = await user.createRow(storyId, 'place', { label: "St. Mary's", lat: 41.9, lng: -87.7 });
-  const eventId = await user.createRow(storyId, 'event', { title: 'Wedding', category: 'wedding', date: '1968-01-01', datePrecision: 'year', placeId });
+  const { user, storyId, path } = await createStory(server, [
+    CHICAGO,
+    { label: 'Home town', lat: 20.67, lng: -103.39 },
+  ]);
+  const placeId = await user.createRow(storyId, 'place', {
+    label: "St. Mary's",
+    lat: 41.9,
+    lng: -87.7,
+  });
+  const eventId = await user.createRow(storyId, 'event', {
+    title: 'Wedding',
+    category: 'wedding',
+    date: '1968-01-01',
+    datePrecision: 'year',
+    placeId,
+  });
   const page = await openApp(user, `${path}/map`);
 
   await getButton(page, /and 1 more place/).press('Enter');
@@ -80,7 +111,10 @@ test('a cluster opens by keyboard, and the list leads to an event', async ({ ser
   await expect(page).toHaveURL(`${path}/events/${eventId}`);
 });
 
-test('offline the map becomes a list, and a pin can still be dropped', async ({ server, openApp }) => {
+test('offline the map becomes a list, and a pin can still be dropped', async ({
+  server,
+  openApp,
+}) => {
   const { user, path, pullPlaces } = await createStory(server, [CHICAGO]);
   const page = await openApp(user, `${path}/map`);
   await expect(getButton(page, CHICAGO.label)).toBeVisible();
@@ -102,7 +136,9 @@ test('offline the map becomes a list, and a pin can still be dropped', async ({ 
 
   await page.context().setOffline(false);
   await expect(getMap(page)).toBeVisible();
-  await expect.poll(pullPlaces).toMatchObject([CHICAGO, { label: 'The bakery', lat: expect.closeTo(CHICAGO.lat, -1) }]);
+  await expect
+    .poll(pullPlaces)
+    .toMatchObject([CHICAGO, { label: 'The bakery', lat: expect.closeTo(CHICAGO.lat, -1) }]);
 });
 
 const streetMapTest = test.extend({
@@ -112,7 +148,11 @@ const streetMapTest = test.extend({
     const httpServer = createServer((request, response) => {
       response.setHeader('access-control-allow-origin', '*');
       if (request.url !== '/style.json') return response.writeHead(provider.tileStatus).end();
-      const streets = { type: 'vector', tiles: [`${provider.origin}/{z}/{x}/{y}`], attribution: 'Street map credit' };
+      const streets = {
+        type: 'vector',
+        tiles: [`${provider.origin}/{z}/{x}/{y}`],
+        attribution: 'Street map credit',
+      };
       const layers = [{ id: 'roads', type: 'line', source: 'streets', 'source-layer': 'roads' }];
       response.end(JSON.stringify({ version: 8, sources: { streets }, layers }));
     }).listen(0, '127.0.0.1');
@@ -121,16 +161,20 @@ const streetMapTest = test.extend({
     await use(provider);
     httpServer.close().closeAllConnections();
   },
-  serverOptions: ({ provider }, use) => use({ settings: { MAP_STYLE_URL: `${provider.origin}/style.json` } }),
+  serverOptions: ({ provider }, use) =>
+    use({ settings: { MAP_STYLE_URL: `${provider.origin}/style.json` } }),
 });
 
-streetMapTest('the bundled basemap replaces a street map whose tiles fail', async ({ server, openApp, provider }) => {
-  const { user, path } = await createStory(server, [CHICAGO]);
-  const page = await openApp(user, `${path}/map`);
-  await expect(page.getByText('Street map credit')).toBeVisible();
+streetMapTest(
+  'the bundled basemap replaces a street map whose tiles fail',
+  async ({ server, openApp, provider }) => {
+    const { user, path } = await createStory(server, [CHICAGO]);
+    const page = await openApp(user, `${path}/map`);
+    await expect(page.getByText('Street map credit')).toBeVisible();
 
-  provider.tileStatus = 503;
-  await getButton(page, 'Zoom in').click();
-  await expect(page.getByRole('link', { name: 'Natural Earth' })).toBeVisible();
-  await expect(getButton(page, CHICAGO.label)).toBeVisible();
-});
+    provider.tileStatus = 503;
+    await getButton(page, 'Zoom in').click();
+    await expect(page.getByRole('link', { name: 'Natural Earth' })).toBeVisible();
+    await expect(getButton(page, CHICAGO.label)).toBeVisible();
+  },
+);

@@ -3,8 +3,21 @@ import type { PlaceSearch } from '../src/platform';
 
 const MAX_TOWN_DISTANCE_KM = 50;
 
-function createRecord(kind: PlaceResult['kind'], label: string, area: string, latitude: number, longitude: number): PlaceResult {
-  return { formattedAddress: `${label}, ${area}`, latitude, longitude, label, kind, isApproximate: false };
+function createRecord(
+  kind: PlaceResult['kind'],
+  label: string,
+  area: string,
+  latitude: number,
+  longitude: number,
+): PlaceResult {
+  return {
+    formattedAddress: `${label}, ${area}`,
+    latitude,
+    longitude,
+    label,
+    kind,
+    isApproximate: false,
+  };
 }
 
 const RECORDS = [

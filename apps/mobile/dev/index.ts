@@ -6,7 +6,11 @@ import { createPlatformServices } from '../src/platform';
 import { createApp } from '../src/shell/create-app';
 import { createFakePlaceSearch } from './fake-place-search';
 
-registerRootComponent(createApp({
-...createPlatformServices(),
-...(process.env.EXPO_PUBLIC_PLACE_SEARCH === 'fake' && { createPlaceSearch: createFakePlaceSearch }),
-}));
+registerRootComponent(
+  createApp({
+    ...createPlatformServices(),
+    ...(process.env.EXPO_PUBLIC_PLACE_SEARCH === 'fake' && {
+      createPlaceSearch: createFakePlaceSearch,
+    }),
+  }),
+);

@@ -16,7 +16,9 @@ const regionSchema = z.object({
 });
 const sourceSchema = z.record(z.string(), z.object({ regions: z.array(regionSchema) }));
 
-const sourcePath = z.string({ error: 'Expected the path of iso3166-2.json' }).parse(process.argv[2]);
+const sourcePath = z
+  .string({ error: 'Expected the path of iso3166-2.json' })
+  .parse(process.argv[2]);
 const countries = sourceSchema.parse(JSON.parse(await readFile(sourcePath, 'utf8')));
 const lines = Object.entries(countries).flatMap(([countryCode, { regions }]) =>
   regions.map(({ admin, iso, names: { es, en, geonames, de, fr, it } }) => {

@@ -32,7 +32,10 @@ export async function startServer(
   });
   await migrateDatabase(services.database);
   if (PROCESS_ROLE !== 'worker')
-    await loadDatasets(services, features.flatMap(({ datasets }) => datasets ?? []));
+    await loadDatasets(
+      services,
+      features.flatMap(({ datasets }) => datasets ?? []),
+    );
 
   const app = PROCESS_ROLE === 'worker' ? null : createServer(services);
   if (app) configureApp?.(app);

@@ -26,7 +26,9 @@ export async function getGazetteerTemplate() {
     const { rowCount } = await client.query('SELECT FROM pg_database WHERE datname = $1', [name]);
     if (rowCount === 0) {
       await client.query(`CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`);
-      await Promise.all(DATASETS.map((dataset) => runDatasetProcess(getSiblingDatabaseUrl(name), dataset)));
+      await Promise.all(
+        DATASETS.map((dataset) => runDatasetProcess(getSiblingDatabaseUrl(name), dataset)),
+      );
     }
   } finally {
     await client.end();

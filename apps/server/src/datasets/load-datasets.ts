@@ -21,7 +21,11 @@ export async function loadDatasets(
 
 export async function runDatasetProcess(databaseUrl: string, dataset: Dataset): Promise<void> {
   const { modulePath, execArgv } = resolveProcessEntry(dataset.processName);
-  await promisify(execFile)(process.execPath, [...execArgv, `--max-old-space-size=${MAX_HEAP_MIB}`, modulePath], {
-    env: { ...process.env, DATABASE_URL: databaseUrl },
-  });
+  await promisify(execFile)(
+    process.execPath,
+    [...execArgv, `--max-old-space-size=${MAX_HEAP_MIB}`, modulePath],
+    {
+      env: { ...process.env, DATABASE_URL: databaseUrl },
+    },
+  );
 }

@@ -15,7 +15,13 @@ import { LocationHeading } from './location-heading';
 import type { MapLocation } from './locations';
 
 /** The items of the selected pin, over the map. */
-export function LocationCard({ location, onClose }: { location: MapLocation; onClose: () => void }) {
+export function LocationCard({
+  location,
+  onClose,
+}: {
+  location: MapLocation;
+  onClose: () => void;
+}) {
   const t = useMessages(sharedMessages);
   const { place, items } = location;
   const liveRegionProps = useLiveRegion(place.label);

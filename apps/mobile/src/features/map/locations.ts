@@ -1,9 +1,13 @@
 import type { StoryView } from '@storytelling/client';
-import { compareTimelineItems, type Memory, type Place, type StoryEvent } from '@storytelling/domain';
+import {
+  compareTimelineItems,
+  type Memory,
+  type Place,
+  type StoryEvent,
+} from '@storytelling/domain';
 
 export type MapItem = { place: Place } & (
-  | { entity: 'memory'; row: Memory }
-  | { entity: 'event'; row: StoryEvent }
+  { entity: 'memory'; row: Memory } | { entity: 'event'; row: StoryEvent }
 );
 
 /** The items that share a pin. */

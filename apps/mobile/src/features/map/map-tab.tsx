@@ -8,15 +8,7 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
 import { routes, useOpenEditor, useStory, useSyncStatus } from '../../shell';
-import {
-  Button,
-  Chip,
-  Column,
-  getContentColumnStyle,
-  Row,
-  spacing,
-  Text,
-} from '../../ui';
+import { Button, Chip, Column, getContentColumnStyle, Row, spacing, Text } from '../../ui';
 import { EmptyTab } from '../memories';
 import { LocationList } from './location-list';
 import { groupByLocation } from './locations';
@@ -33,19 +25,19 @@ function EmptyMap() {
   const canAdd = useStory(selectCanAdd);
   const openEditor = useOpenEditor();
   return (
-<EmptyTab
-          illustration="map"
-          title={t('emptyTitle')}
-          message={canAdd ? t('emptyMessage', { name: story.subjectName }) : t('emptyViewerMessage')}
-        >
-          {canAdd && (
-            <Button
-              label={t('addPlace')}
-              icon={MapPin}
-              onPress={() => openEditor(routes.newMemory(story.id, { type: 'place' }))}
-            />
-          )}
-        </EmptyTab>
+    <EmptyTab
+      illustration="map"
+      title={t('emptyTitle')}
+      message={canAdd ? t('emptyMessage', { name: story.subjectName }) : t('emptyViewerMessage')}
+    >
+      {canAdd && (
+        <Button
+          label={t('addPlace')}
+          icon={MapPin}
+          onPress={() => openEditor(routes.newMemory(story.id, { type: 'place' }))}
+        />
+      )}
+    </EmptyTab>
   );
 }
 
@@ -70,7 +62,11 @@ export function MapTab() {
   const isList = isListChosen || isUnavailable || !isOnline;
   return (
     <Column gap="sm" isFlexible>
-      <Row isWrapping justify="space-between" style={[styles.toolbar, isList && getContentColumnStyle()]}>
+      <Row
+        isWrapping
+        justify="space-between"
+        style={[styles.toolbar, isList && getContentColumnStyle()]}
+      >
         <Text variant="label">{t('placeCount', { count: locations.length })}</Text>
         {isOnline && (
           <Row role="group" aria-label={t('view')}>
@@ -83,7 +79,12 @@ export function MapTab() {
                 setIsUnavailable(false);
               }}
             />
-            <Chip label={t('list')} icon={ListIcon} isSelected={isList} onPress={() => setIsListChosen(true)} />
+            <Chip
+              label={t('list')}
+              icon={ListIcon}
+              isSelected={isList}
+              onPress={() => setIsListChosen(true)}
+            />
           </Row>
         )}
         {(isUnavailable || !isOnline) && (

@@ -6,7 +6,10 @@ import { Pin } from '../places';
 import { getItemIcon } from './item-row';
 import type { MapLocation } from './locations';
 
-export const LocationPin = memo(function LocationPin(props: { location: MapLocation; isSelected: boolean }) {
+export const LocationPin = memo(function LocationPin(props: {
+  location: MapLocation;
+  isSelected: boolean;
+}) {
   const icon = getItemIcon(props.location.items[0]);
   return (
     <Pin isSelected={props.isSelected}>

@@ -42,7 +42,10 @@ export function StoryMap({ locations, onUnavailable }: StoryMapProps) {
       id: key,
       position: getPosition(place),
       anchor: 'bottom',
-      label: items.length > 1 ? `${place.label}, ${t('itemCount', { count: items.length })}` : place.label,
+      label:
+        items.length > 1
+          ? `${place.label}, ${t('itemCount', { count: items.length })}`
+          : place.label,
       content: <LocationPin location={group.location} isSelected={key === selectedKey} />,
       onPress: () => {
         setSelectedKey(key);
@@ -66,7 +69,11 @@ export function StoryMap({ locations, onUnavailable }: StoryMapProps) {
         />
       )}
       {selectedLocation && (
-        <LocationCard key={selectedKey} location={selectedLocation} onClose={() => setSelectedKey(undefined)} />
+        <LocationCard
+          key={selectedKey}
+          location={selectedLocation}
+          onClose={() => setSelectedKey(undefined)}
+        />
       )}
     </View>
   );

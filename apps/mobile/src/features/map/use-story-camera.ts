@@ -23,7 +23,13 @@ export function useStoryCamera(locations: readonly MapLocation[]) {
   const fitKey = `${isComplete} ${ownLocationCount}`;
   if (size && fitKey !== fittedKey) {
     setFittedKey(fitKey);
-    setCamera(fitCamera(locations.map(({ place }) => getPosition(place)), size, TOWN_ZOOM));
+    setCamera(
+      fitCamera(
+        locations.map(({ place }) => getPosition(place)),
+        size,
+        TOWN_ZOOM,
+      ),
+    );
   }
 
   return {

@@ -14,7 +14,10 @@ const place = {
 const initialValue = createPlaceInput(place);
 
 function createView({ userId = 'marco', itemCount = 1 } = {}) {
-  const memories = Array.from({ length: itemCount }, (_value, index) => [index, { placeId: place.id }]);
+  const memories = Array.from({ length: itemCount }, (_value, index) => [
+    index,
+    { placeId: place.id },
+  ]);
   return {
     actor: { userId, role: 'contributor' },
     tables: { place: new Map([[place.id, place]]), memory: new Map(memories), event: new Map() },
@@ -33,7 +36,12 @@ describe('buildPlaceChange', () => {
 
   test("updates only the changed fields of the user's own place", () => {
     expect(buildPlaceChange(createView(), initialValue, movedValue).mutations).toEqual([
-      { entity: 'place', entityId: place.id, operation: 'update', fields: { lat: 20.63, lng: -103.23 } },
+      {
+        entity: 'place',
+        entityId: place.id,
+        operation: 'update',
+        fields: { lat: 20.63, lng: -103.23 },
+      },
     ]);
   });
 
@@ -43,12 +51,16 @@ describe('buildPlaceChange', () => {
   ])('creates a new place if %s', (_reason, options) => {
     const { placeId, mutations } = buildPlaceChange(createView(options), initialValue, movedValue);
     expect(placeId).not.toBe(place.id);
-    expect(mutations).toMatchObject([{ entityId: placeId, operation: 'create', fields: { label: place.label, lat: 20.63 } }]);
+    expect(mutations).toMatchObject([
+      { entityId: placeId, operation: 'create', fields: { label: place.label, lat: 20.63 } },
+    ]);
   });
 
   test('labels a bare pin with its coordinates, and refuses a label over the limit', () => {
     const pin = createPinInput({ latitude: 1.5, longitude: -2 });
-    expect(buildPlaceChange(createView(), null, pin).mutations[0].fields.label).toBe('1.5000, -2.0000');
+    expect(buildPlaceChange(createView(), null, pin).mutations[0].fields.label).toBe(
+      '1.5000, -2.0000',
+    );
     expect(buildPlaceChange(createView(), null, { ...pin, label: 'a'.repeat(201) })).toBeNull();
   });
 });

@@ -123,7 +123,10 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
               <ListRow
                 key={`${value.label} ${value.address} ${value.lat} ${zoom}`}
                 title={getPlaceLabel(value)}
-                description={[isRegion && t('region'), getAddressDetail(value)].filter(Boolean).join(' · ') || undefined}
+                description={
+                  [isRegion && t('region'), getAddressDetail(value)].filter(Boolean).join(' · ') ||
+                  undefined
+                }
                 icon={icon}
                 trailing={null}
                 onPress={() => onSelect({ value, icon, zoom })}

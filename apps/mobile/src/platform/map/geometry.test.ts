@@ -11,7 +11,10 @@ test('a single position is centered at the maximum zoom', () => {
 
 test('positions on both sides of the antimeridian are fitted across it', () => {
   const positions = [160, -155].map((longitude) => ({ latitude: 0, longitude }));
-  expect(fitCamera(positions, SIZE, 9)).toEqual({ center: { latitude: 0, longitude: -177.5 }, zoom: 2 });
+  expect(fitCamera(positions, SIZE, 9)).toEqual({
+    center: { latitude: 0, longitude: -177.5 },
+    zoom: 2,
+  });
 });
 
 test('a press on a repeated copy of the world has a valid longitude', () => {

@@ -30,19 +30,28 @@ export function registerBasemapRoutes(api: FastifyInstance, { database }: Server
       summary: `Get a vector tile with the ${name} of the bundled basemap`,
       params: createTileParamsSchema(maxZoom),
     };
-    api.get<{ Params: TileAddress }>(`${path}/:zoom/:x/:y`, { ...options, schema }, async ({ params }, reply) => {
-      const tile = await TILE_READERS[name](database, params);
-      return reply.headers(TILE_HEADERS).send(tile);
-    });
+    api.get<{ Params: TileAddress }>(
+      `${path}/:zoom/:x/:y`,
+      { ...options, schema },
+      async ({ params }, reply) => {
+        const tile = await TILE_READERS[name](database, params);
+        return reply.headers(TILE_HEADERS).send(tile);
+      },
+    );
   }
 
   const glyphParamsSchema = z.object({
     fontstack: z.string(),
-    range: z.enum(Array.from({ length: 256 }, (_value, index) => `${index * 256}-${index * 256 + 255}`)),
+    range: z.enum(
+      Array.from({ length: 256 }, (_value, index) => `${index * 256}-${index * 256 + 255}`),
+    ),
   });
   api.get<{ Params: z.infer<typeof glyphParamsSchema> }>(
     `${BASEMAP_GLYPH_PATH}/:fontstack/:range`,
-    { ...options, schema: { summary: 'Get 256 glyphs of the bundled basemap', params: glyphParamsSchema } },
+    {
+      ...options,
+      schema: { summary: 'Get 256 glyphs of the bundled basemap', params: glyphParamsSchema },
+    },
     ({ params }) => notoGlyphFallback(params.fontstack, params.range),
   );
 }

@@ -17,7 +17,9 @@ function unwrapLine(line: Position[]): Position[] {
   const isCrossing = line.some(
     ([longitude = 0], index) => Math.abs(longitude - (line[index - 1]?.[0] ?? longitude)) > 180,
   );
-  return isCrossing ? line.map(([longitude = 0, latitude = 0]) => [(longitude + 360) % 360, latitude]) : line;
+  return isCrossing
+    ? line.map(([longitude = 0, latitude = 0]) => [(longitude + 360) % 360, latitude])
+    : line;
 }
 
 function readPolygons<Name extends string>(atlas: Atlas<Name>, name: Name): MultiPolygon {

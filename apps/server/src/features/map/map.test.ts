@@ -31,7 +31,9 @@ test('the default origin is OpenFreeMap, and the bundled map needs none', () => 
 });
 
 test('the basemap has borders, glyphs, and more town names at a higher zoom', async () => {
-  expect(await readMapFile(`shapes/${CHICAGO_TILE}`)).toMatch(/land.*lakes.*countryBorders.*regionBorders/s);
+  expect(await readMapFile(`shapes/${CHICAGO_TILE}`)).toMatch(
+    /land.*lakes.*countryBorders.*regionBorders/s,
+  );
   expect((await readMapFile('glyphs/Noto%20Sans%20Regular/0-255')).length).toBeGreaterThan(10_000);
   const labels = await readMapFile(`labels/${CHICAGO_TILE}`);
   expect(labels).toContain('Chicago');
@@ -39,9 +41,12 @@ test('the basemap has borders, glyphs, and more town names at a higher zoom', as
   expect(await readMapFile('labels/10/262/380')).toContain('Oak Park');
 });
 
-test.each(['shapes/6/0/0', 'labels/2/4/0', 'labels/2/-1/0', 'glyphs/Noto/1-2'])('%s is not found', async (path) => {
-  expect((await fetchMapFile(path)).status).toBe(404);
-});
+test.each(['shapes/6/0/0', 'labels/2/4/0', 'labels/2/-1/0', 'glyphs/Noto/1-2'])(
+  '%s is not found',
+  async (path) => {
+    expect((await fetchMapFile(path)).status).toBe(404);
+  },
+);
 
 test('instances that start together replace an outdated dataset', async () => {
   await server.database.pool.query(`TRUNCATE basemap.shape_tile; COMMENT ON SCHEMA basemap IS '0'`);

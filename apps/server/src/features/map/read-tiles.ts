@@ -7,12 +7,18 @@ const readShapeTileStatement = defineStatement<{ content: Buffer }>(
   'SELECT content FROM basemap.shape_tile WHERE (zoom, x, y) = ($1, $2, $3)',
 );
 
-export async function readShapeTile(database: Database, { zoom, x, y }: TileAddress): Promise<Buffer> {
+export async function readShapeTile(
+  database: Database,
+  { zoom, x, y }: TileAddress,
+): Promise<Buffer> {
   const [tile] = await database.execute(readShapeTileStatement, [zoom, x, y]);
   return tile?.content ?? encodeTile({});
 }
 
-export async function readLabelTile(database: Database, { zoom, x, y }: TileAddress): Promise<Buffer> {
+export async function readLabelTile(
+  database: Database,
+  { zoom, x, y }: TileAddress,
+): Promise<Buffer> {
   const tileCount = 2 ** zoom;
   const getCorner = (offset: number) =>
     unprojectPosition({ x: (x + offset) / tileCount, y: (y + offset) / tileCount });

@@ -18,7 +18,9 @@ interface AddressOptions {
 export function joinAddressParts(parts: readonly (string | null | undefined)[]): string {
   const texts = parts.flatMap((part) => part || []);
   return texts
-    .filter((text, index) => index === 0 || createNameKey(text) !== createNameKey(texts[index - 1] ?? ''))
+    .filter(
+      (text, index) => index === 0 || createNameKey(text) !== createNameKey(texts[index - 1] ?? ''),
+    )
     .join(', ');
 }
 
@@ -35,7 +37,9 @@ export async function createAddressFormatter(
     const getAreaName = (kind: GazetteerEntry['kind']) =>
       areas.find((area) => area.kind === kind && entry.areaIds.includes(area.id))?.[language];
     const region = getAreaName('region') ?? '';
-    const isRegionRedundant = [entry[language], `${entry[language]} City`].includes(removeAreaType(region));
+    const isRegionRedundant = [entry[language], `${entry[language]} City`].includes(
+      removeAreaType(region),
+    );
     return joinAddressParts([
       entry[language],
       hasCounty ? getAreaName('county') : null,

@@ -1,11 +1,30 @@
 /** Letters that Unicode does not decompose into a base letter and a mark. */
 const LETTER_REPLACEMENTS: Record<string, string> = {
-  ß: 'ss', ł: 'l', ø: 'o', đ: 'd', ð: 'd', þ: 'th', æ: 'ae', œ: 'oe', ı: 'i', ħ: 'h', ς: 'σ', '&': 'and',
+  ß: 'ss',
+  ł: 'l',
+  ø: 'o',
+  đ: 'd',
+  ð: 'd',
+  þ: 'th',
+  æ: 'ae',
+  œ: 'oe',
+  ı: 'i',
+  ħ: 'h',
+  ς: 'σ',
+  '&': 'and',
 };
 
 const ABBREVIATIONS = new Map(
   Object.entries({
-    st: 'saint', ste: 'sainte', sta: 'santa', sto: 'santo', ft: 'fort', mt: 'mount', cd: 'ciudad', pto: 'puerto', gral: 'general',
+    st: 'saint',
+    ste: 'sainte',
+    sta: 'santa',
+    sto: 'santo',
+    ft: 'fort',
+    mt: 'mount',
+    cd: 'ciudad',
+    pto: 'puerto',
+    gral: 'general',
   }),
 );
 const DIRECTIONS = new Map(Object.entries({ n: 'north', s: 'south', e: 'east', w: 'west' }));

@@ -1,4 +1,9 @@
-import { getDistanceKm, type Language, type PlaceResult, type Position } from '@storytelling/domain';
+import {
+  getDistanceKm,
+  type Language,
+  type PlaceResult,
+  type Position,
+} from '@storytelling/domain';
 import { defineStatement, type Connection } from '../../database';
 import { createAddressFormatter } from './format-address';
 import { ENTRY_COLUMNS, type GazetteerEntry } from './gazetteer/dataset';
@@ -20,13 +25,20 @@ export async function findNearestTown(
   position: Position,
   language: Language,
 ): Promise<PlaceResult | null> {
-  const towns = await connection.execute(findTownsStatement, [position.longitude, position.latitude]);
+  const towns = await connection.execute(findTownsStatement, [
+    position.longitude,
+    position.latitude,
+  ]);
   // A town's extent is taken to grow with the cube root of its population.
   const getRelativeDistance = (town: GazetteerEntry) =>
     getDistanceKm(town, position) / Math.cbrt(10 ** town.importance);
   const nearestKm = Math.min(...towns.map((town) => getDistanceKm(town, position)));
   const [town] = towns
-    .filter((entry) => getDistanceKm(entry, position) <= Math.min(MAX_DISTANCE_KM, nearestKm + MAX_EXTRA_DISTANCE_KM))
+    .filter(
+      (entry) =>
+        getDistanceKm(entry, position) <=
+        Math.min(MAX_DISTANCE_KM, nearestKm + MAX_EXTRA_DISTANCE_KM),
+    )
     .sort((left, right) => getRelativeDistance(left) - getRelativeDistance(right));
   if (!town) return null;
   const formatAddress = await createAddressFormatter(connection, [town], language);

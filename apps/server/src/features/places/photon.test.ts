@@ -9,7 +9,15 @@ import { startServerForFile } from '../../../test/server-for-file';
 const HOUSE_FEATURE = {
   type: 'Feature',
   geometry: { type: 'Point', coordinates: [-89.6612, 39.8123] },
-  properties: { type: 'house', housenumber: '12', street: 'Elm Street', city: 'Springfield', state: 'Illinois', country: 'United States', countrycode: 'US' },
+  properties: {
+    type: 'house',
+    housenumber: '12',
+    street: 'Elm Street',
+    city: 'Springfield',
+    state: 'Illinois',
+    country: 'United States',
+    countrycode: 'US',
+  },
 };
 
 const handleRequest = vi.fn();
@@ -25,7 +33,8 @@ const server = await startServerForFile({
 });
 const user = await server.createUser();
 const searchPlaces = (query) => user.call(placesApi.searchPlaces, { query: { query } });
-const sendHouse = (_request, response) => response.end(JSON.stringify({ features: [HOUSE_FEATURE] }));
+const sendHouse = (_request, response) =>
+  response.end(JSON.stringify({ features: [HOUSE_FEATURE] }));
 
 test("Photon's exact address comes before the approximate one", async () => {
   handleRequest.mockImplementation(sendHouse);

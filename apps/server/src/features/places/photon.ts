@@ -37,7 +37,9 @@ const responseSchema = z.object({ features: z.array(featureSchema) });
 
 function toPlaceResult({ geometry, properties }: z.infer<typeof featureSchema>): PlaceResult {
   const { type, name, housenumber, street, city, state, country, countrycode = '' } = properties;
-  const streetParts = NUMBER_FIRST_COUNTRY_CODES.has(countrycode) ? [housenumber, street] : [street, housenumber];
+  const streetParts = NUMBER_FIRST_COUNTRY_CODES.has(countrycode)
+    ? [housenumber, street]
+    : [street, housenumber];
   const streetLine = streetParts.join(' ').trim();
   const [longitude, latitude] = geometry.coordinates;
   return {
@@ -73,6 +75,8 @@ export async function searchPhoton(
     .map(toPlaceResult)
     .filter(
       ({ label, formattedAddress }) =>
-        label !== '' && label.length <= MAX_PLACE_LABEL_LENGTH && formattedAddress.length <= MAX_ADDRESS_LENGTH,
+        label !== '' &&
+        label.length <= MAX_PLACE_LABEL_LENGTH &&
+        formattedAddress.length <= MAX_ADDRESS_LENGTH,
     );
 }

@@ -35,6 +35,7 @@ const FIRST_RESULTS = {
   'countries and regions': {
     Ireland: 'Ireland',
     Alemania: 'Germany',
+    Wyoming: 'Wyoming, United States',
     Sicily: 'Sicily, Italy',
     Baviera: 'Bavaria, Germany',
     'Estado de México': 'México, Mexico',
@@ -45,6 +46,8 @@ const FIRST_RESULTS = {
     Paris: 'Paris, Île-de-France, France',
     'paris tx': 'Paris, Texas, United States',
     'Columbus IN': 'Columbus, Indiana, United States',
+    'State College PA': 'State College, Pennsylvania, United States',
+    'Bristol, VA': 'Bristol, Virginia, United States',
     'Hartford CT': 'Hartford, Connecticut, United States',
     'Kansas City, Kansas': 'Kansas City, Kansas, United States',
     'Newark, New York': 'Newark, New York, United States',
@@ -89,14 +92,19 @@ test("a street has its town's coordinates and is approximate", async () => {
 });
 
 test('the label keeps the name that the query used', async () => {
-  expect((await searchPlaces('breslau'))[0]).toMatchObject({ label: 'Breslau', isApproximate: false });
+  expect((await searchPlaces('breslau'))[0]).toMatchObject({
+    label: 'Breslau',
+    isApproximate: false,
+  });
 });
 
 test('results follow the language and favor the country of the caller', async () => {
   const [munich] = await searchPlaces('Munich', { language: 'es' });
   expect(munich.formattedAddress).toBe('Múnich, Baviera, Alemania');
   expect((await searchPlaces('Valencia'))[0].formattedAddress).toContain('Venezuela');
-  expect((await searchPlaces('Valencia', { countryCode: 'ES' }))[0].formattedAddress).toContain('Spain');
+  expect((await searchPlaces('Valencia', { countryCode: 'ES' }))[0].formattedAddress).toContain(
+    'Spain',
+  );
 });
 
 test.each(['', ' , ', 'xqzzzt', '12 Elm St', "Grandma's house", '%_\\', '\0', '🏠'])(

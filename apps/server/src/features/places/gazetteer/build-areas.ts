@@ -1,17 +1,42 @@
 import { getDistanceKm, type Position } from '@storytelling/domain';
 import { createNameKey } from '../name-keys';
-import { removeAreaType, type NamedEntry } from './entry-names';
+import { ALTERNATE_NAME_PENALTY, removeAreaType, type NamedEntry } from './entry-names';
 import { readAreaNames, readRegionTranslations, type SourceTown } from './sources';
 
-/** Ranks an area below a town of the same name, such as São Paulo or Cork. */
-const IMPORTANCE_OFFSETS = { country: 0, region: -1.6, county: -2.1 };
+/** An area is searched for less often than a town of the same population. */
+const IMPORTANCE_OFFSETS = { region: -0.7, county: -2 };
 const MIN_COUNTRY_IMPORTANCE = 6;
 /** Also stands in for the population that GeoNames records as 0 when it is unknown. */
 const MIN_POPULATION = 300;
+const NAMESAKE_CANDIDATE_COUNT = 5;
 const COUNTRY_NAME_LANGUAGES = ['de', 'fr', 'it', 'pt'];
 
 export function getImportance(population: number): number {
   return Math.log10(Math.max(MIN_POPULATION, population));
+}
+
+function getAreaImportance(
+  kind: 'country' | 'region' | 'county',
+  names: readonly string[],
+  towns: readonly SourceTown[],
+): number {
+  const importance = getImportance(towns.reduce((sum, town) => sum + town.population, 0));
+  if (kind === 'country') return Math.max(MIN_COUNTRY_IMPORTANCE, importance);
+  // An area ranks below the town that it is named after. With Iowa City it is the other way round.
+  const keys = names.map((name) => createNameKey(removeAreaType(name)));
+  const namesake = towns
+    .slice(0, NAMESAKE_CANDIDATE_COUNT)
+    .find(
+      ({ name, alternateNames, countryCode }) =>
+        countryCode !== 'US' &&
+        [name, ...alternateNames.split(',')].some((townName) =>
+          keys.includes(createNameKey(townName)),
+        ),
+    );
+  const maxImportance = namesake
+    ? getImportance(namesake.population) - ALTERNATE_NAME_PENALTY - 0.1
+    : Infinity;
+  return Math.min(maxImportance, importance + IMPORTANCE_OFFSETS[kind]);
 }
 
 /** The position of the town nearest to the mean of `towns`, which unlike the mean is on land. */
@@ -23,7 +48,10 @@ function findCenter(towns: readonly SourceTown[]): Position {
     getMean((town) => Math.sin(getAngle(town))),
     getMean((town) => Math.cos(getAngle(town))),
   );
-  const mean = { latitude: getMean((town) => town.latitude), longitude: (meanAngle * 180) / Math.PI };
+  const mean = {
+    latitude: getMean((town) => town.latitude),
+    longitude: (meanAngle * 180) / Math.PI,
+  };
   const { latitude, longitude } = towns.reduce((nearest, town) =>
     getDistanceKm(town, mean) < getDistanceKm(nearest, mean) ? town : nearest,
   );
@@ -72,8 +100,6 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
       const [largestTown] = members;
       const names = kind === 'country' ? getCountryNames(code) : getAreaNames(code, largestTown);
       if (!names) continue;
-      const population = members.reduce((sum, town) => sum + town.population, 0);
-      const importance = getImportance(population) + IMPORTANCE_OFFSETS[kind];
       areas.set(code, {
         ...names,
         ...findCenter(members),
@@ -81,7 +107,7 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
         kind,
         countryCode: largestTown.countryCode,
         areaIds: listAreaIds(areas, largestTown),
-        importance: kind === 'country' ? Math.max(MIN_COUNTRY_IMPORTANCE, importance) : importance,
+        importance: getAreaImportance(kind, [names.en, names.es], members),
         radiusKm: 0,
         commonNames: [],
       });
@@ -92,7 +118,11 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
 
 export function listAreaIds(
   areas: ReadonlyMap<string, NamedEntry>,
-  { countyCode, regionCode, countryCode }: Pick<SourceTown, 'countyCode' | 'regionCode' | 'countryCode'>,
+  {
+    countyCode,
+    regionCode,
+    countryCode,
+  }: Pick<SourceTown, 'countyCode' | 'regionCode' | 'countryCode'>,
 ): number[] {
   return [countyCode, regionCode, countryCode].flatMap((code) => areas.get(code)?.id ?? []);
 }

@@ -2,12 +2,12 @@ import type { DatasetRow } from '../../../datasets';
 import { createNameKey, createPhoneticKey } from '../name-keys';
 import type { GazetteerEntry } from './dataset';
 
-const ALTERNATE_NAME_PENALTY = 1.5;
+export const ALTERNATE_NAME_PENALTY = 1.5;
 const CODE_PENALTY = 3.5;
 
 const ABBREVIATION_PATTERN = /^[A-Z\d]{1,5}$|\.$/;
 const AREA_TYPE_PATTERN =
-  /^(county|(state|province|department|region|city|borough|canton|republic|community|estado|provincia|departamento|región|comunidad|cantón|condado|óblast|voivodato|prefectura|principado) (of|de|del|di)) | (county|parish|province|state|region|department|district|oblast|voivodeship|prefecture|governorate|municipality|\(.*\))$/gi;
+  /^(county|(state|province|department|region|city|borough|canton|republic|community|estado|provincia|departamento|región|comunidad|cantón|condado|óblast|voivodato|prefectura|principado) (of|de|del|di)) | (county|parish|province|state|region|department|district|oblast|voivodeship|prefecture|governorate|municipality|division|\(.*\))$/gi;
 
 export interface NamedEntry extends GazetteerEntry {
   /** Names that rank like `en` and `es`. */
@@ -26,7 +26,9 @@ function listNameGroups(entry: NamedEntry): [names: string[], penalty: number][]
   const { kind, en, es, commonNames, isoCode = '' } = entry;
   if (kind === 'postalCode') return [[commonNames, 0]];
   // GeoNames lists airport codes among a town's alternate names.
-  const alternateNames = entry.alternateNames.split(',').filter((name) => !/^[A-Z]{2,4}$|^\d+$/.test(name));
+  const alternateNames = entry.alternateNames
+    .split(',')
+    .filter((name) => !/^[A-Z]{2,4}$|^\d+$/.test(name));
   const addShortForms = (names: string[]) =>
     kind === 'town' ? names : [...names, ...names.map(removeAreaType)];
   return [
@@ -42,11 +44,7 @@ export function listNameRows(entry: NamedEntry): DatasetRow[] {
   for (const [names, penalty] of listNameGroups(entry)) {
     for (const spelling of names) {
       const key = createNameKey(spelling);
-      const previous = namesByKey.get(key);
-      // GeoNames lists "Munchen" before "München".
-      const isAccentedForm =
-        previous?.penalty === ALTERNATE_NAME_PENALTY && /^\p{Lu}.*[à-ž]/u.test(spelling);
-      if (key && (!previous || isAccentedForm)) namesByKey.set(key, { spelling, penalty });
+      if (key && !namesByKey.has(key)) namesByKey.set(key, { spelling, penalty });
     }
   }
   return [...namesByKey].map(([key, { spelling, penalty }]) => [

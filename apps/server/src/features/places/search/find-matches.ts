@@ -60,7 +60,10 @@ export async function findMatches(
       index,
       key,
       ...(isPrefix && { prefix: key }),
-      ...(fuzzySpans.includes(span) && { phonetic: createPhoneticKey(key), edits: listSingleEdits(key) }),
+      ...(fuzzySpans.includes(span) && {
+        phonetic: createPhoneticKey(key),
+        edits: listSingleEdits(key),
+      }),
     };
   });
   const rows = await connection.execute(findMatchesStatement, [JSON.stringify(lookups)]);

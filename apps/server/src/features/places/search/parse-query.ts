@@ -62,7 +62,13 @@ export function parseQuery(text: string): ParsedQuery {
     const texts: string[] = [];
     for (const { text: wordText, endsSegment } of words.slice(start, start + MAX_NAME_WORD_COUNT)) {
       texts.push(wordText);
-      spans.push({ start, end: start + texts.length, key: joinWords(texts), startsSegment, endsSegment });
+      spans.push({
+        start,
+        end: start + texts.length,
+        key: joinWords(texts),
+        startsSegment,
+        endsSegment,
+      });
       if (endsSegment) break;
     }
   }

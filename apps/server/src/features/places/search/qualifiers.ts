@@ -15,7 +15,10 @@ const STALE_QUALIFIER = { minPenalty: 2.5, maxPenalty: 7.5, kmPerPoint: 600 };
 const MAX_TOWN_QUALIFIERS_PER_SPAN = 4;
 
 /** Returns the matches that can qualify another, by the index of their first word. */
-export function groupQualifiers(words: readonly Word[], matches: readonly NameMatch[]): NameMatch[][] {
+export function groupQualifiers(
+  words: readonly Word[],
+  matches: readonly NameMatch[],
+): NameMatch[][] {
   const regions = matches.filter(({ type, entry }) => type === 'exact' && entry.kind === 'region');
   const townCounts = new Map<NameMatch['span'], number>();
   const qualifiers = matches.filter(({ span, type, rank, entry }) => {
@@ -57,10 +60,12 @@ export function scoreQualifiers(
     // The halves of "SW1A 2AA" and "62704-1234" count as one number.
     const isOptional = word?.isOptional || (word?.hasDigit && words[index - 1]?.hasDigit);
     const unmatchedPenalty = word?.hasDigit ? UNMATCHED_NUMBER_PENALTY : UNMATCHED_WORD_PENALTY;
-    let penalty = (isOptional ? OPTIONAL_WORD_PENALTY : unmatchedPenalty) + (penaltiesFrom[index + 1] ?? 0);
+    let penalty =
+      (isOptional ? OPTIONAL_WORD_PENALTY : unmatchedPenalty) + (penaltiesFrom[index + 1] ?? 0);
     for (const qualifier of qualifiers[index] ?? []) {
       const remainder = penaltiesFrom[qualifier.span.end] ?? Infinity;
-      if (remainder < penalty) penalty = Math.min(penalty, remainder + getQualifierPenalty(qualifier, entry));
+      if (remainder < penalty)
+        penalty = Math.min(penalty, remainder + getQualifierPenalty(qualifier, entry));
     }
     penaltiesFrom[index] = penalty;
   }

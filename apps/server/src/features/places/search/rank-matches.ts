@@ -35,7 +35,9 @@ function scoreLeadingWords(
   const areaPenalty = scoreQualifiers(query.words, containingAreas, entry, 0, span.start);
   if (areaPenalty < UNMATCHED_WORD_PENALTY) return { score: rank - areaPenalty, detail: null };
 
-  const bestExactMatch = qualifiers[span.start]?.find((other) => other.span === span && other.type === 'exact');
+  const bestExactMatch = qualifiers[span.start]?.find(
+    (other) => other.span === span && other.type === 'exact',
+  );
   const namesArea = bestExactMatch !== undefined && bestExactMatch.entry.kind !== 'town';
   const detailEnd = query.words
     .slice(0, span.start)
@@ -62,9 +64,13 @@ function createCandidate(
   const score = leading.score - MATCH_PENALTIES[type] - trailingPenalty;
 
   // Nothing marks "Harbor" in "Pearl Harbor" as a name of its own.
-  const isUnmarked = leading.detail !== null && !hasStartMarker(words, span) && (span.end === words.length || trailingPenalty > 1);
+  const isUnmarked =
+    leading.detail !== null &&
+    !hasStartMarker(words, span) &&
+    (span.end === words.length || trailingPenalty > 1);
   if (isUnmarked && entry.kind === 'town' && rank < MIN_CITY_RANK) return null;
-  if (span.endsSegment || trailingPenalty < UNMATCHED_WORD_PENALTY) return { ...match, ...leading, score };
+  if (span.endsSegment || trailingPenalty < UNMATCHED_WORD_PENALTY)
+    return { ...match, ...leading, score };
 
   // Unknown words continue the name. They are a landmark if it is a city: "Chicago Union Station".
   if (type !== 'exact' || rank < MIN_CITY_RANK) return null;
@@ -81,10 +87,18 @@ export function rankMatches(
   const { words } = query;
   const qualifiers = groupQualifiers(words, matches);
 
-  const exactSpans = [...new Set(matches.filter(({ type, rank }) => type === 'exact' && rank >= MIN_ENCLOSING_RANK).map(({ span }) => span))];
+  const exactSpans = [
+    ...new Set(
+      matches
+        .filter(({ type, rank }) => type === 'exact' && rank >= MIN_ENCLOSING_RANK)
+        .map(({ span }) => span),
+    ),
+  ];
 
   function getScoreAdjustment({ span, entry }: NameMatch): number {
-    const isPartialName = exactSpans.some((other) => other !== span && other.start <= span.start && other.end >= span.end);
+    const isPartialName = exactSpans.some(
+      (other) => other !== span && other.start <= span.start && other.end >= span.end,
+    );
     const isInHomeCountry = homeCountryCode && entry.countryCode === homeCountryCode;
     return (isInHomeCountry ? HOME_COUNTRY_BONUS : 0) - (isPartialName ? PARTIAL_NAME_PENALTY : 0);
   }
@@ -99,6 +113,8 @@ export function rankMatches(
   // Of the best candidate's qualifiers, only an area that does not contain it is an alternative.
   return candidates.filter(
     ({ score, span, entry }) =>
-      score >= best.score - MAX_SCORE_GAP && (span.start < best.span.end || (entry.kind !== 'town' && !best.entry.areaIds.includes(entry.id))),
+      score >= best.score - MAX_SCORE_GAP &&
+      (span.start < best.span.end ||
+        (entry.kind !== 'town' && !best.entry.areaIds.includes(entry.id))),
   );
 }

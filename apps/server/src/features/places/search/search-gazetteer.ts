@@ -9,7 +9,7 @@ import type { Connection } from '../../../database';
 import { createAddressFormatter, joinAddressParts } from '../format-address';
 import { createNameKey } from '../name-keys';
 import { findMatches } from './find-matches';
-import { parseQuery } from './parse-query';
+import { getTypedText, parseQuery, type ParsedQuery } from './parse-query';
 import { rankMatches, type Candidate } from './rank-matches';
 
 export const MAX_RESULT_COUNT = 6;
@@ -35,11 +35,18 @@ function selectDistinct(candidates: readonly Candidate[]): Candidate[] {
   return selected;
 }
 
-function getLabel({ detail, type, spelling, entry }: Candidate, language: Language): string {
+/** A former or foreign name stays the label, as typed unless that is all in one case. */
+function getLabel(
+  query: ParsedQuery,
+  { detail, type, span, spelling, entry }: Candidate,
+  language: Language,
+): string {
   if (detail !== null) return detail;
-  const isOtherName =
-    spelling !== null && !/^\p{Ll}/u.test(spelling) && type !== 'typo' && createNameKey(spelling) !== createNameKey(entry[language]);
-  return isOtherName ? spelling : entry[language];
+  const name = entry[language];
+  if (spelling === null || createNameKey(spelling) === createNameKey(name)) return name;
+  const typedText = getTypedText(query, query.words.slice(span.start, span.end));
+  if (type === 'exact' && /^\p{Lu}.*\p{Ll}/u.test(typedText)) return typedText;
+  return type === 'typo' || /^\p{Ll}/u.test(spelling) ? name : spelling;
 }
 
 export async function searchGazetteer(
@@ -63,7 +70,7 @@ export async function searchGazetteer(
       formattedAddress: joinAddressParts([detail, address]),
       latitude: entry.latitude,
       longitude: entry.longitude,
-      label: getLabel(candidate, language),
+      label: getLabel(parsedQuery, candidate, language),
       kind: entry.kind === 'informalArea' ? 'region' : entry.kind,
       isApproximate: detail !== null,
     };
@@ -73,7 +80,8 @@ export async function searchGazetteer(
 
 /** A region stays beside its capital of the same name, such as Oaxaca. */
 export function removeRepeatedAddresses(results: readonly PlaceResult[]): PlaceResult[] {
-  const getKey = ({ kind, formattedAddress }: PlaceResult) => `${kind === 'region'} ${createNameKey(formattedAddress)}`;
+  const getKey = ({ kind, formattedAddress }: PlaceResult) =>
+    `${kind === 'region'} ${createNameKey(formattedAddress)}`;
   const keys = results.map(getKey);
   return results.filter((result, index) => keys.indexOf(getKey(result)) === index);
 }
