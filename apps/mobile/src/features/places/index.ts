@@ -3,6 +3,7 @@ export { Pin } from './pin';
 export { buildPlaceChange } from './place-change';
 export { PlaceField } from './place-field';
 export {
+  createPinInput,
   createPlaceInput,
   getAddressDetail,
   getPlaceLabel,
