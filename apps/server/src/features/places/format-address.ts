@@ -40,11 +40,12 @@ export async function createAddressFormatter(
     const isRegionRedundant = [entry[language], `${entry[language]} City`].includes(
       removeAreaType(region),
     );
-    return joinAddressParts([
+    const localAddress = joinAddressParts([
       entry[language],
       hasCounty ? getAreaName('county') : null,
       [isRegionRedundant ? '' : region, postalCode].join(' ').trim(),
-      getAreaName('country'),
     ]);
+    const country = getAreaName('country');
+    return country && country !== localAddress ? `${localAddress}, ${country}` : localAddress;
   };
 }

@@ -11,21 +11,34 @@ const MIN_POPULATION = 300;
 const NAMESAKE_CANDIDATE_COUNT = 5;
 const COUNTRY_NAME_LANGUAGES = ['de', 'fr', 'it', 'pt'];
 
+type AreaKind = 'country' | 'region' | 'county';
+
+function groupTowns(towns: readonly SourceTown[], kind: AreaKind) {
+  const townsByCode = new Map<string, [SourceTown, ...SourceTown[]]>();
+  for (const town of towns) {
+    const members = townsByCode.get(town[`${kind}Code`]);
+    if (members) members.push(town);
+    else townsByCode.set(town[`${kind}Code`], [town]);
+  }
+  return townsByCode;
+}
+
 export function getImportance(population: number): number {
   return Math.log10(Math.max(MIN_POPULATION, population));
 }
 
 function getAreaImportance(
-  kind: 'country' | 'region' | 'county',
+  kind: AreaKind,
   names: readonly string[],
   towns: readonly SourceTown[],
+  countryTowns: readonly SourceTown[] = [],
 ): number {
   const importance = getImportance(towns.reduce((sum, town) => sum + town.population, 0));
   if (kind === 'country') return Math.max(MIN_COUNTRY_IMPORTANCE, importance);
   // An area ranks below the town that it is named after. With Iowa City it is the other way round.
   const keys = names.map((name) => createNameKey(removeAreaType(name)));
-  const namesake = towns
-    .slice(0, NAMESAKE_CANDIDATE_COUNT)
+  const namesake = [towns, countryTowns]
+    .flatMap((candidates) => candidates.slice(0, NAMESAKE_CANDIDATE_COUNT))
     .find(
       ({ name, alternateNames, countryCode }) =>
         countryCode !== 'US' &&
@@ -88,15 +101,10 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
     };
   }
 
+  const townsByCountry = groupTowns(towns, 'country');
   const areas = new Map<string, NamedEntry>();
   for (const kind of ['country', 'region', 'county'] as const) {
-    const townsByCode = new Map<string, [SourceTown, ...SourceTown[]]>();
-    for (const town of towns) {
-      const members = townsByCode.get(town[`${kind}Code`]);
-      if (members) members.push(town);
-      else townsByCode.set(town[`${kind}Code`], [town]);
-    }
-    for (const [code, members] of townsByCode) {
+    for (const [code, members] of groupTowns(towns, kind)) {
       const [largestTown] = members;
       const names = kind === 'country' ? getCountryNames(code) : getAreaNames(code, largestTown);
       if (!names) continue;
@@ -107,7 +115,7 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
         kind,
         countryCode: largestTown.countryCode,
         areaIds: listAreaIds(areas, largestTown),
-        importance: getAreaImportance(kind, [names.en, names.es], members),
+        importance: getAreaImportance(kind, [names.en, names.es], members, townsByCountry.get(largestTown.countryCode)),
         radiusKm: 0,
         commonNames: [],
       });

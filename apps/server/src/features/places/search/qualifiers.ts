@@ -11,7 +11,7 @@ export const UNMATCHED_WORD_PENALTY = 8;
 /** A qualifier that only lies nearby is weaker than an area that contains the entry. */
 const PROXIMITY_PENALTY = 0.7;
 /** Borders have moved, so an area that does not contain the entry costs more with its distance. */
-const STALE_QUALIFIER = { minPenalty: 2.5, maxPenalty: 7.5, kmPerPoint: 600 };
+const STALE_QUALIFIER = { minPenalty: 3.3, maxPenalty: 7.5, kmPerPoint: 600 };
 const MAX_TOWN_QUALIFIERS_PER_SPAN = 4;
 
 /** Returns the matches that can qualify another, by the index of their first word. */
