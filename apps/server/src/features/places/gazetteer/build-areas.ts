@@ -115,7 +115,12 @@ export async function buildAreas(towns: readonly SourceTown[]): Promise<Map<stri
         kind,
         countryCode: largestTown.countryCode,
         areaIds: listAreaIds(areas, largestTown),
-        importance: getAreaImportance(kind, [names.en, names.es], members, townsByCountry.get(largestTown.countryCode)),
+        importance: getAreaImportance(
+          kind,
+          [names.en, names.es],
+          members,
+          townsByCountry.get(largestTown.countryCode),
+        ),
         radiusKm: 0,
         commonNames: [],
       });
