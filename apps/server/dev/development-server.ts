@@ -38,6 +38,7 @@ export async function startDevelopmentServer(settings: Environment, webUrl: stri
     SIGNING_SECRET: loadSigningSecret(),
     MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
     LOG_LEVEL: 'warn',
+    MAP_STYLE_URL: 'bundled',
     ...process.env,
     DATABASE_URL: getDatabaseUrl(),
     SMTP_URL: inbox.url,

@@ -40,6 +40,11 @@ const configSchema = z.object({
   METRICS_PORT: portSchema.optional(),
   LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('info'),
   WEB_DIRECTORY: directorySchema.prefault(resolvePackagePath('../mobile/dist')),
+  GEOCODER_URL: httpUrlSchema.optional(),
+  MAP_STYLE_URL: z
+    .union([z.literal('bundled'), httpUrlSchema], 'Expected a URL or "bundled"')
+    .optional(),
+  MAP_DARK_STYLE_URL: httpUrlSchema.optional(),
   APP_IDENTIFIER: z.string().optional(),
   APPLE_TEAM_ID: z.string().length(10).optional(),
   ANDROID_CERTIFICATE_FINGERPRINTS: z

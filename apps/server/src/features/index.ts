@@ -7,8 +7,10 @@ import { erasureFeature } from './erasure';
 import { feedbackFeature } from './feedback';
 import { healthFeature } from './health';
 import { historyFeature } from './history';
+import { mapFeature } from './map';
 import { mediaFeature } from './media';
 import { membersFeature } from './members';
+import { placesFeature } from './places';
 import { realtimeFeature } from './realtime';
 import { syncFeature } from './sync';
 import { transcriptsFeature } from './transcripts';
@@ -23,8 +25,10 @@ export const features: readonly Feature[] = [
   feedbackFeature,
   healthFeature,
   historyFeature,
+  mapFeature,
   mediaFeature,
   membersFeature,
+  placesFeature,
   realtimeFeature,
   syncFeature,
   transcriptsFeature,

@@ -31,7 +31,9 @@ function scoreLeadingWords(
 ): Pick<Candidate, 'score' | 'detail'> {
   const containingAreas = qualifiers
     .slice(0, span.start)
-    .map((group) => group.filter(({ type, entry: area }) => type === 'exact' && entry.areaIds.includes(area.id)));
+    .map((group) =>
+      group.filter(({ type, entry: area }) => type === 'exact' && entry.areaIds.includes(area.id)),
+    );
   const areaPenalty = scoreQualifiers(query.words, containingAreas, entry, 0, span.start);
   if (areaPenalty < UNMATCHED_WORD_PENALTY) return { score: rank - areaPenalty, detail: null };
 
