@@ -1,10 +1,6 @@
-import { readFileSync } from 'node:fs';
 import { DAY_MS, toTimestamp, TRIAL_DAYS } from '@storytelling/domain';
-import type { TestServer } from '@storytelling/server/test';
+import { readFixture, type TestServer } from '@storytelling/server/test';
 import { buildMediaFileCommit, createId, mergeCommits, type AccountClient } from '../src';
-
-export const readFixture = (path: string) =>
-  readFileSync(new URL(`../../../test-fixtures/${path}`, import.meta.url));
 
 const JPEG_CONTENT = readFixture('photos/orientation-1.jpg');
 

@@ -2,7 +2,7 @@ import { createStore, type StoreApi } from 'zustand/vanilla';
 import { listSummaries, type AccountContext } from '../replica';
 import type { SyncEngine } from '../sync';
 import type { StoryListState, SyncStatus, UnsavedItem } from '../types';
-import { summarizePendingWork } from './pending-work';
+import { createPendingWork } from './pending-work';
 import { createStoryStores, reuseIfEqual } from './story-stores';
 
 function publishState<T>(store: StoreApi<T>, state: T): void {
@@ -13,13 +13,13 @@ function publishState<T>(store: StoreApi<T>, state: T): void {
 export function createAccountStores(context: AccountContext, engine: SyncEngine) {
   const { scope, connection, database, tables, replica } = context;
   const { publishStories, ...storyStores } = createStoryStores(context, engine, requestPublish);
-  let pendingWork = summarizePendingWork(tables, engine);
+  const pendingWork = createPendingWork(tables, engine, requestPublish);
   /** The size of `uploadedFiles` when the upload queue was last empty. */
   let initialUploadedCount = tables.uploadedFiles.records.size;
   let isPublishRequested = false;
 
   function getSyncStatus(previous?: SyncStatus): SyncStatus {
-    const { itemCounts, queuedUploadCount, storageProblem } = pendingWork;
+    const { uploadCount: queuedUploadCount, ...itemCounts } = pendingWork.counts;
     if (queuedUploadCount === 0) initialUploadedCount = tables.uploadedFiles.records.size;
     const uploadedCount = Math.max(0, tables.uploadedFiles.records.size - initialUploadedCount);
     const progress = { uploadedCount, totalCount: uploadedCount + queuedUploadCount };
@@ -28,7 +28,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
       isOnline: connection.state.getState().isOnline,
       uploadProgress:
         queuedUploadCount > 0 ? reuseIfEqual(previous?.uploadProgress, progress) : null,
-      storageProblem: database.isFull.getState() ? 'deviceFull' : storageProblem,
+      storageProblem: database.isFull.getState() ? 'deviceFull' : pendingWork.getStorageProblem(),
     };
   }
 
@@ -47,8 +47,8 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
   function publishChanges(): void {
     if (!isPublishRequested) return;
     isPublishRequested = false;
-    pendingWork = summarizePendingWork(tables, engine);
-    publishStories(pendingWork.statesByStoryId);
+    pendingWork.updateItems();
+    publishStories(pendingWork.getSyncStates);
     publishState(user, context.getAccount().user);
     publishState(storyList, getStoryList(storyList.getState()));
     publishState(syncStatus, getSyncStatus(syncStatus.getState()));
@@ -62,16 +62,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
   }
 
   database.subscribeToTransactionEnd(publishChanges);
-  const { accounts, stories, uploads } = tables;
-  const sources = [
-    accounts,
-    stories,
-    uploads,
-    replica,
-    connection.state,
-    database.isFull,
-    engine.uploadQueue,
-  ];
+  const sources = [tables.accounts, tables.stories, replica, connection.state, database.isFull];
   for (const source of sources) source.subscribe(requestPublish);
   tables.unsavedItems.subscribe(() => publishState(unsavedItems, listUnsavedItems()));
 

@@ -60,6 +60,7 @@ async function createContext(
     connection: createConnection(services, scope, readToken),
     replica: createReplica({ database, tables, userId, getServerTime }),
     rejections: createEmitter(),
+    cancelledCommits: new Map(),
     files: createFileDirectory({
       fileStore,
       database,

@@ -1,6 +1,6 @@
-import { MINUTE_MS } from '@storytelling/domain';
+import { MAX_BODY_LENGTH, MINUTE_MS } from '@storytelling/domain';
 import { expect, test } from 'vitest';
-import { PULL_ROUTE } from '../../test';
+import { dropRequest, PULL_ROUTE } from '../../test';
 import { observeStatements } from '../../test/observed-driver';
 import { startFixtureServer } from '../../test/story-fixture';
 import { buildCreate, buildUpdate, EVENT_FIELDS } from '../../test/test-content';
@@ -89,6 +89,22 @@ test('the story list opens without reading rows, and a cached story without a re
   expect(network.listRequests()).toEqual([]);
   expect(await device.account.markStoryVisited(storyId)).not.toBeNull();
   expect(device.account.storyList.getState().summaries[0].newMemoryCount).toBe(0);
+});
+
+test('an interrupted first pull shows its pages, and resumes after them', async () => {
+  const { device, network, user } = await createStoryFixture();
+  const storyId = await user.createStory();
+  const fields = { type: 'written', body: 'a'.repeat(MAX_BODY_LENGTH) };
+  await user.push(storyId, ...Array.from({ length: 60 }, () => buildCreate('memory', fields)));
+  network.intercept(PULL_ROUTE, dropRequest, 1);
+  network.intercept(PULL_ROUTE, ({ forward }) => forward(), 1);
+  expect(await device.openStory(storyId)).toMatchObject({ status: 'ready', isComplete: false });
+
+  network.clearRequests();
+  await device.restart();
+  expect(await device.openStory(storyId)).toMatchObject({ isComplete: true });
+  expect(device.getView(storyId).tables.memory.size).toBe(60);
+  expect(network.listRequests(PULL_ROUTE)).toHaveLength(1);
 });
 
 test('a retained story stays in memory while others are synchronized', async () => {

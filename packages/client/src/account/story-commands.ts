@@ -41,7 +41,7 @@ function createStoryNotFoundError(storyId: string): ApiError {
 
 /** The writes that the user makes to a story. */
 export function createStoryCommands(context: AccountContext, engine: SyncEngine) {
-  const { scope, database, tables, files, replica } = context;
+  const { scope, database, tables, files, replica, cancelledCommits } = context;
   // In memory only: Undo is offered for seconds, and deleted content must not stay on disk.
   const deletionSnapshots: DeletionSnapshots = new Map();
 
@@ -55,6 +55,12 @@ export function createStoryCommands(context: AccountContext, engine: SyncEngine)
     const { transaction, storyId } = story;
     if (!story.getRecord() && input.mutations.some(isStoryCreate)) {
       tables.stories.put(transaction, storyId, createStoryRecord(storyId, 'owner'));
+    }
+    for (const { operation, entityId } of input.mutations) {
+      const cancelledCommit = operation === 'restore' && cancelledCommits.get(entityId);
+      if (!cancelledCommit) continue;
+      enqueueMutations(story, cancelledCommit);
+      transaction.afterCommit(() => cancelledCommits.delete(entityId));
     }
     enqueueMutations(story, input, getImpliedRows);
     for (const [id, rows] of createDeletionSnapshots(story.initialView, input.mutations)) {

@@ -4,7 +4,7 @@ import { toStoryTables, type AccountContext } from '../replica';
 import type { SyncEngine } from '../sync';
 import type { StoryState, SyncState } from '../types';
 
-type StatesByStoryId = ReadonlyMap<string, ReadonlyMap<string, SyncState>>;
+type SyncStates = ReadonlyMap<string, SyncState>;
 
 /** Returns `previous` when it is shallowly equal to `next`, so that subscribers see no change. */
 export function reuseIfEqual<T>(previous: T | undefined, next: T): T {
@@ -19,6 +19,8 @@ export function createStoryStores(
   const stores = new Map<string, StoreApi<StoryState>>();
   /** Stories whose absence from the device means that the user is no member. */
   const resolvedStoryIds = new Set<string>();
+  /** Stories whose lookup failed. It is repeated after the next successful account fetch. */
+  const undiscoveredStoryIds = new Set<string>();
 
   function getStoryStore(storyId: string): StoreApi<StoryState> {
     const store = stores.get(storyId) ?? createStore<StoryState>(() => ({ status: 'loading' }));
@@ -29,7 +31,7 @@ export function createStoryStores(
   function getStoryState(
     storyId: string,
     previous: StoryState,
-    states: StatesByStoryId,
+    syncStates: SyncStates,
   ): StoryState {
     const record = tables.stories.records.get(storyId);
     if (record) resolvedStoryIds.add(storyId);
@@ -46,10 +48,7 @@ export function createStoryStores(
       story: toStoryTables(rowMaps).story.get(storyId) ?? record.summary.story,
       actor: reuseIfEqual(previousView?.actor, { userId, role: record.summary.role }),
       tables: toStoryTables(rowMaps),
-      syncStates: reuseIfEqual(
-        previousView?.syncStates,
-        states.get(storyId) ?? new Map<string, SyncState>(),
-      ),
+      syncStates,
     });
     // A story that was created on this device is whole before its first pull.
     const isComplete = record.isComplete || record.checkpoint === null;
@@ -61,15 +60,13 @@ export function createStoryStores(
     resolvedStoryIds.delete(storyId);
     requestPublish();
     if (await engine.discoverStory(storyId)) resolvedStoryIds.add(storyId);
+    else undiscoveredStoryIds.add(storyId);
     requestPublish();
   }
 
-  // An account fetch that succeeds after a failed one settles the stories that were unavailable.
-  connection.state.subscribe(({ isOnline, isExpired }) => {
-    if (!isOnline || isExpired) return;
-    for (const [storyId, store] of stores) {
-      if (store.getState().status === 'unavailable') scope.runInBackground(loadStory(storyId));
-    }
+  tables.accounts.subscribe(() => {
+    for (const storyId of undiscoveredStoryIds) scope.runInBackground(loadStory(storyId));
+    undiscoveredStoryIds.clear();
   });
 
   return {
@@ -79,10 +76,11 @@ export function createStoryStores(
       scope.runInBackground(loadStory(storyId));
       return replica.retainStory(storyId);
     },
-    publishStories: (states: StatesByStoryId): void => {
+    publishStories: (getSyncStates: (storyId: string) => SyncStates): void => {
       for (const [storyId, store] of stores) {
         const previous = store.getState();
-        store.setState(reuseIfEqual(previous, getStoryState(storyId, previous, states)), true);
+        const next = getStoryState(storyId, previous, getSyncStates(storyId));
+        store.setState(reuseIfEqual(previous, next), true);
       }
     },
   };

@@ -8,7 +8,6 @@ import {
 } from '@storytelling/domain';
 import { createId } from '../create-id';
 import {
-  listEntries,
   OUTBOX_FORMAT_VERSION,
   type EntityRow,
   type RowKey,
@@ -70,13 +69,12 @@ export function enqueueMutations(
   const { view } = story.getRows();
   const mutations = input.mutations.map((mutation) => createMutation(story, mutation));
   const resolveItem = createItemResolver(storyId, view, mutations);
-  const firstPosition = (listEntries(tables, storyId).pop()?.position ?? 0) + 1;
 
-  mutations.forEach((mutation, index) => {
+  for (const mutation of mutations) {
     const item = resolveItem(mutation);
     story.putEntry({
       formatVersion: OUTBOX_FORMAT_VERSION,
-      position: firstPosition + index,
+      position: tables.takeOutboxPosition(),
       storyId,
       mutation,
       item,
@@ -86,7 +84,7 @@ export function enqueueMutations(
     if (mutation.entity === 'mediaFile' && mutation.operation === 'create') {
       enqueueUpload(story, mutation, item, input.filePaths?.[mutation.entityId]);
     }
-  });
+  }
 
   for (const mutation of mutations) {
     const row = story.getRows().view[mutation.entity].get(mutation.entityId);

@@ -2,7 +2,7 @@ import type { Connection } from '../api';
 import type { ClientServices } from '../services';
 import type { Database, FileDirectory } from '../storage';
 import type { Emitter, TaskScope } from '../tasks';
-import type { UnsavedReason } from '../types';
+import type { CommitInput, UnsavedReason } from '../types';
 import type { AccountRecord, AccountTables } from './records';
 import type { Replica } from './replica';
 
@@ -17,6 +17,8 @@ export interface AccountContext {
   files: FileDirectory;
   replica: Replica;
   rejections: Emitter<UnsavedReason>;
+  /** By row id: the held work that the row's deletion cancelled, in case the user undoes it. */
+  cancelledCommits: Map<string, CommitInput>;
   getAccount: () => AccountRecord;
   /** The device time, corrected by its offset from the server. */
   getServerTime: () => number;

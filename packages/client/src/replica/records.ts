@@ -1,5 +1,13 @@
-import type { AnyRow, EntityName, Feedback, Mutation, Role, User } from '@storytelling/domain';
-import { listDraftPaths, loadRecordTable, type Database, type RecordTable } from '../storage';
+import {
+  getMediaKind,
+  type AnyRow,
+  type EntityName,
+  type Feedback,
+  type Mutation,
+  type Role,
+  type User,
+} from '@storytelling/domain';
+import { createRecordIndex, listDraftPaths, loadRecordTable, type Database } from '../storage';
 import type { Draft, LocalFile, StorySummary, UnsavedItem } from '../types';
 
 export const OUTBOX_FORMAT_VERSION = 1;
@@ -37,7 +45,7 @@ export interface StoryRecord {
 
 export interface OutboxEntry {
   formatVersion: number;
-  /** Orders the entries of one story. */
+  /** Increases in commit order. */
   position: number;
   storyId: string;
   mutation: Mutation;
@@ -67,11 +75,18 @@ export interface UnsavedRecord extends UnsavedItem {
   rowId: string;
 }
 
+export function listAffectedRows({ mutation, impliedRows = [] }: OutboxEntry): RowKey[] {
+  return [{ entity: mutation.entity, id: mutation.entityId }, ...impliedRows];
+}
+
 export type AccountTables = Awaited<ReturnType<typeof loadAccountTables>>;
 
 export async function loadAccountTables(database: Database) {
   const outbox = await loadRecordTable<OutboxEntry>(database, 'outbox');
-  for (const { formatVersion } of outbox.records.values()) {
+  const uploads = await loadRecordTable<OwnFile>(database, 'upload');
+  let lastPosition = 0;
+  for (const { formatVersion, position } of outbox.records.values()) {
+    lastPosition = Math.max(lastPosition, position);
     if (formatVersion !== OUTBOX_FORMAT_VERSION) {
       throw new RangeError(`Outbox formatVersion ${formatVersion} is not supported`);
     }
@@ -81,32 +96,38 @@ export async function loadAccountTables(database: Database) {
     accounts: await loadRecordTable<AccountRecord>(database, 'account'),
     stories: await loadRecordTable<StoryRecord>(database, 'story'),
     /** Files that the server does not have. */
-    uploads: await loadRecordTable<OwnFile>(database, 'upload'),
+    uploads,
     uploadedFiles: await loadRecordTable<OwnFile>(database, 'uploaded_file'),
     unsavedItems: await loadRecordTable<UnsavedRecord>(database, 'unsaved_item'),
     feedback: await loadRecordTable<Feedback>(database, 'feedback'),
     drafts: await loadRecordTable<Draft>(database, 'draft'),
+    takeOutboxPosition: () => (lastPosition += 1),
+    findStoryEntries: createRecordIndex(outbox, ({ storyId }) => [storyId]),
+    findHeldEntries: createRecordIndex(outbox, ({ storyId, isHeld }) => (isHeld ? [storyId] : [])),
+    findItemEntries: createRecordIndex(outbox, ({ item }) => [item.id]),
+    findRowEntries: createRecordIndex(outbox, (entry) =>
+      listAffectedRows(entry).map(({ id }) => id),
+    ),
+    /** By the id of the file or of its item. */
+    findRowUploads: createRecordIndex(uploads, ({ mediaId, item }) => [mediaId, item.id]),
+    /** By media kind. */
+    findQueuedUploads: createRecordIndex(uploads, ({ file, retainedSinceMs }) =>
+      retainedSinceMs === null ? [getMediaKind(file.mime)] : [],
+    ),
   };
 }
 
-export function listStoryRecords<T extends { storyId: string }>(
-  table: RecordTable<T>,
-  storyId: string,
-): T[] {
-  return [...table.records.values()].filter((record) => record.storyId === storyId);
+export function sortEntries(entries: Iterable<OutboxEntry>): OutboxEntry[] {
+  return [...entries].sort((left, right) => left.position - right.position);
 }
 
 /** Lists the outbox entries of `storyId` in commit order. */
-export function listEntries({ outbox }: AccountTables, storyId: string): OutboxEntry[] {
-  return listStoryRecords(outbox, storyId).sort((left, right) => left.position - right.position);
+export function listEntries(tables: AccountTables, storyId: string): OutboxEntry[] {
+  return sortEntries(tables.findStoryEntries(storyId));
 }
 
 export function listUnacknowledgedEntries(tables: AccountTables, storyId: string): OutboxEntry[] {
   return listEntries(tables, storyId).filter((entry) => !entry.acknowledgement);
-}
-
-export function listQueuedUploads({ uploads }: AccountTables): OwnFile[] {
-  return [...uploads.records.values()].filter((upload) => upload.retainedSinceMs === null);
 }
 
 export function findOwnFile(tables: AccountTables, mediaId: string): OwnFile | undefined {

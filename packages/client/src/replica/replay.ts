@@ -7,10 +7,6 @@ interface ReplayedRow extends Change {
   lastLiveRow: AnyRow | null;
 }
 
-export function listAffectedRows({ mutation, impliedRows = [] }: OutboxEntry): RowKey[] {
-  return [{ entity: mutation.entity, id: mutation.entityId }, ...impliedRows];
-}
-
 /** Computes the rows at `keys` by replaying `entries` over `confirmed`. */
 export function replayEntries(
   confirmed: RowMaps,

@@ -1,8 +1,8 @@
 import type { Database, Transaction } from '../storage';
 import { createEmitter } from '../tasks';
 import { readConfirmedRows } from './confirmed-rows';
-import { listEntries, type AccountTables } from './records';
-import { listAffectedRows, replayEntries } from './replay';
+import { listAffectedRows, listEntries, type AccountTables } from './records';
+import { replayEntries } from './replay';
 import { applyRowChanges, toStoryTables } from './row-maps';
 import { summarizeStory } from './story-summary';
 import { createStoryTransaction, type StoryRows, type StoryTransaction } from './story-transaction';

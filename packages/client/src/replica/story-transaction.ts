@@ -2,13 +2,14 @@ import type { Change, Role } from '@storytelling/domain';
 import type { Transaction } from '../storage';
 import { writeConfirmedRows } from './confirmed-rows';
 import {
-  listEntries,
+  listAffectedRows,
+  sortEntries,
   type AccountTables,
   type OutboxEntry,
   type RowKey,
   type StoryRecord,
 } from './records';
-import { listAffectedRows, replayEntries } from './replay';
+import { replayEntries } from './replay';
 import { applyRowChanges, type RowMaps } from './row-maps';
 
 export interface StoryRows {
@@ -45,14 +46,20 @@ export function createStoryTransaction(options: StoryTransactionOptions, initial
   const { transaction, tables, storyId, userId } = options;
   let { confirmed, view } = initialRows;
   let dirtyKeys: RowKey[] = [];
+  const affectedIds = new Set<string>();
 
   function markDirty(keys: readonly RowKey[]): void {
-    for (const key of keys) dirtyKeys.push(key);
+    for (const key of keys) {
+      dirtyKeys.push(key);
+      affectedIds.add(key.id);
+    }
   }
 
   function getRows(): StoryRows {
     if (dirtyKeys.length > 0) {
-      const entries = listEntries(tables, storyId);
+      const entries = sortEntries(
+        new Set(dirtyKeys.flatMap(({ id }) => [...tables.findRowEntries(id)])),
+      );
       view = applyRowChanges(view, replayEntries(confirmed, entries, dirtyKeys, userId));
       dirtyKeys = [];
     }
@@ -65,6 +72,8 @@ export function createStoryTransaction(options: StoryTransactionOptions, initial
     ...options,
     /** The view as the user saw it before this transaction. */
     initialView: initialRows.view,
+    /** The rows that this transaction may have changed. */
+    affectedIds,
     getRows,
     getRecord,
     updateRecord: (fields: Partial<StoryRecord>): void => {

@@ -3,4 +3,5 @@ export * from './draft-store';
 export * from './file-directory';
 export * from './migrations';
 export * from './preference-store';
+export * from './record-index';
 export * from './record-table';

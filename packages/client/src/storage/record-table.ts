@@ -1,6 +1,12 @@
 import { createEmitter } from '../tasks';
 import type { Database, Transaction } from './database';
 
+export interface RecordWrite<T> {
+  key: string;
+  previous?: T;
+  next?: T;
+}
+
 /** A table of JSON values by key, mirrored in memory. */
 export interface RecordTable<T> {
   /** Includes the writes of the running transaction. A rollback reverts them. */
@@ -9,6 +15,8 @@ export interface RecordTable<T> {
   delete: (transaction: Transaction, key: string) => void;
   /** Calls `listener` after each commit that wrote to the table. */
   subscribe: (listener: () => void) => () => void;
+  /** Calls `listener` at each change of `records`, those of a rollback included. */
+  subscribeToWrites: (listener: (write: RecordWrite<T>) => void) => () => void;
 }
 
 export async function loadRecordTable<T>(
@@ -23,12 +31,15 @@ export async function loadRecordTable<T>(
   );
   const records = new Map(JSON.parse(`[${result?.pairs ?? ''}]`) as [string, T][]);
   const commits = createEmitter<undefined>();
+  const writes = createEmitter<RecordWrite<T>>();
   /** The committed value of each key that the running transaction wrote. */
   const undoLog = new Map<string, T | undefined>();
 
   function setRecord(key: string, value: T | undefined): void {
+    const previous = records.get(key);
     if (value === undefined) records.delete(key);
     else records.set(key, value);
+    writes.emit({ key, previous, next: value });
   }
 
   async function flushWrites({ run }: Transaction): Promise<void> {
@@ -67,5 +78,11 @@ export async function loadRecordTable<T>(
     setRecord(key, value);
   }
 
-  return { records, put: writeRecord, delete: writeRecord, subscribe: commits.subscribe };
+  return {
+    records,
+    put: writeRecord,
+    delete: writeRecord,
+    subscribe: commits.subscribe,
+    subscribeToWrites: writes.subscribe,
+  };
 }

@@ -40,7 +40,8 @@ export async function fetchAccount(context: AccountContext) {
       await replica.updateStory(id, (story) => revokeAcknowledgements(story, epoch));
     }
     if (entries.some(({ isHeld }) => isHeld) && hasWriteAccess(user, lastServerTimeMs)) {
-      await replica.updateStory(id, releaseHeldEntries);
+      const commits = await replica.updateStory(id, releaseHeldEntries);
+      commits.forEach((commit, rowId) => context.cancelledCommits.set(rowId, commit));
     }
   }
   return account;

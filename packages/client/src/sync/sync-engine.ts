@@ -37,6 +37,11 @@ export function createSyncEngine(context: AccountContext) {
   });
   let failureCount = 0;
 
+  function scheduleProbe(): void {
+    failureCount += 1;
+    probeTimer.start();
+  }
+
   /** Resolves to true when `step` succeeded. A failure schedules another sync of the account. */
   async function runSyncStep(step: () => Promise<unknown>): Promise<boolean> {
     if (connection.state.getState().isExpired || scope.isClosed()) return false;
@@ -46,8 +51,7 @@ export function createSyncEngine(context: AccountContext) {
     } catch (error) {
       const isExpected = EXPECTED_ERRORS.some((errorClass) => error instanceof errorClass);
       if (!isExpected && !scope.isClosed()) services.reportError(error);
-      failureCount += 1;
-      probeTimer.start();
+      scheduleProbe();
       return false;
     }
   }
@@ -79,22 +83,29 @@ export function createSyncEngine(context: AccountContext) {
     if (failureCount === initialFailureCount) probeTimer.reset();
   }
 
-  function synchronize(): Promise<void> {
+  function restartRetries(): void {
     itemRetries.resetAll();
     uploadQueue.resetRetries();
     realtime.connect();
+  }
+
+  function synchronize(): Promise<void> {
+    restartRetries();
     return syncAccount();
   }
 
+  /** While the device is offline, the probe does this instead. */
   function startPush(storyId: string): void {
-    scope.runInBackground(syncStory(storyId));
+    if (connection.state.getState().isOnline) scope.runInBackground(syncStory(storyId));
   }
 
   itemRetries.subscribeToDueKeys(() => [...tables.stories.records.keys()].forEach(startPush));
   connection.state.subscribe(({ isOnline, isExpired }, previous) => {
     if (isExpired) realtime.disconnect();
-    else if (!isOnline) probeTimer.start();
-    else if (!previous.isOnline || previous.isExpired) scope.runInBackground(synchronize());
+    else if (previous.isExpired) scope.runInBackground(synchronize());
+    else if (!isOnline) scheduleProbe();
+    // The probe runs the sync. Starting one here would loop while a single route is unreachable.
+    else if (!previous.isOnline) restartRetries();
   });
 
   return {

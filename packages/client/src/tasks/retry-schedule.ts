@@ -16,18 +16,20 @@ export type RetrySchedule = ReturnType<typeof createRetrySchedule>;
 export function createRetrySchedule(scope: TaskScope) {
   const states = new Map<string, RetryState>();
   const dueKeys = createEmitter<string>();
+  const changedKeys = createEmitter<string>();
   const getFailureCount = (key: string) => states.get(key)?.failureCount ?? 0;
 
   function reset(key: string): void {
     states.get(key)?.cancelTimer?.();
-    states.delete(key);
+    if (states.delete(key)) changedKeys.emit(key);
   }
 
   function recordFailure(key: string): void {
     const delayMs = RETRY_DELAYS_MS[getFailureCount(key)];
     const state: RetryState = { failureCount: getFailureCount(key) + 1, isDue: false };
-    reset(key);
+    states.get(key)?.cancelTimer?.();
     states.set(key, state);
+    changedKeys.emit(key);
     if (delayMs === undefined) return;
     state.cancelTimer = scope.schedule(() => {
       state.isDue = true;
@@ -40,6 +42,7 @@ export function createRetrySchedule(scope: TaskScope) {
     reset,
     resetAll: () => [...states.keys()].forEach(reset),
     subscribeToDueKeys: dueKeys.subscribe,
+    subscribeToChangedKeys: changedKeys.subscribe,
     hasFailures: (key: string) => states.has(key),
     isDue: (key: string) => states.get(key)?.isDue ?? true,
     isExhausted: (key: string) => getFailureCount(key) > RETRY_DELAYS_MS.length,

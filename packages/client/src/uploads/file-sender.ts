@@ -12,15 +12,14 @@ const URL_BATCH_SIZE = 50;
  */
 export function createFileSender(
   { services, scope, connection }: AccountContext,
-  listNextUploads: () => readonly OwnFile[],
+  listNextUploads: (maxCount: number) => readonly OwnFile[],
 ) {
   const urlMutex = new Mutex();
   const unusedUrls = new Map<string, string>();
 
   async function requestUrls({ storyId, mediaId }: OwnFile): Promise<void> {
-    const nextIds = listNextUploads()
+    const nextIds = listNextUploads(URL_BATCH_SIZE)
       .filter((upload) => upload.storyId === storyId)
-      .slice(0, URL_BATCH_SIZE - 1)
       .map((upload) => upload.mediaId);
     const { urls } = await connection.api.call(mediaApi.createUploadUrls, {
       params: { storyId },

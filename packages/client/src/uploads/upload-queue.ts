@@ -1,7 +1,7 @@
-import { getMediaKind, type ProblemCode } from '@storytelling/domain';
+import type { MediaKind, ProblemCode } from '@storytelling/domain';
 import { hasProblemCode } from '../api';
 import { ApiError, StorageFullError } from '../errors';
-import { listQueuedUploads, type AccountContext, type OwnFile } from '../replica';
+import type { AccountContext, OwnFile } from '../replica';
 import { createEmitter, createRetrySchedule } from '../tasks';
 import type { SyncState, SyncStatus, UnsavedReason } from '../types';
 import { createFileSender } from './file-sender';
@@ -15,11 +15,11 @@ const STORAGE_PROBLEMS: Partial<Record<ProblemCode, SyncStatus['storageProblem']
 
 export type UploadQueue = ReturnType<typeof createUploadQueue>;
 
-/** `synchronize` finds out after a failure whether the server is reachable and the row exists. */
+/** After a failure, `synchronize` shows whether the server is reachable and the row exists. */
 export function createUploadQueue(context: AccountContext, synchronize: () => Promise<void>) {
   const { services, scope, connection, database, tables, replica } = context;
   const retries = createRetrySchedule(scope);
-  const changes = createEmitter<undefined>();
+  const changedIds = createEmitter<string>();
   const activeIds = new Set<string>();
   const storageProblems = new Map<string, SyncStatus['storageProblem']>();
   const sendFile = createFileSender(context, listReadyUploads);
@@ -31,18 +31,24 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
     return !isOnline || isExpired || scope.isClosed();
   }
 
-  /** Lists the due uploads whose rows are live on the server, voice first. */
-  function listReadyUploads(): OwnFile[] {
-    const unsettledIds = new Set<string>();
-    for (const { mutation, acknowledgement } of tables.outbox.records.values()) {
-      if (!acknowledgement && mutation.operation !== 'update') unsettledIds.add(mutation.entityId);
-    }
-    const uploads = listQueuedUploads(tables).filter(
-      ({ mediaId, item }) =>
-        retries.isDue(mediaId) && !unsettledIds.has(mediaId) && !unsettledIds.has(item.id),
+  function isOnServer(rowId: string): boolean {
+    return [...tables.findRowEntries(rowId)].every(
+      ({ mutation, acknowledgement }) => acknowledgement ?? mutation.operation === 'update',
     );
-    const isAudio = ({ file }: OwnFile) => getMediaKind(file.mime) === 'audio';
-    return [...uploads.filter(isAudio), ...uploads.filter((upload) => !isAudio(upload))];
+  }
+
+  /** Lists the first due uploads whose rows are live on the server, voice first. */
+  function listReadyUploads(maxCount: number): OwnFile[] {
+    const uploads: OwnFile[] = [];
+    for (const kind of ['audio', 'image'] satisfies MediaKind[]) {
+      for (const upload of tables.findQueuedUploads(kind)) {
+        if (uploads.length === maxCount) break;
+        const { mediaId, item } = upload;
+        if (retries.isDue(mediaId) && isOnServer(mediaId) && isOnServer(item.id))
+          uploads.push(upload);
+      }
+    }
+    return uploads;
   }
 
   async function findPermanentFailure(
@@ -68,7 +74,7 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
         return true;
       });
       if (isRejected) context.rejections.emit(reason);
-      return;
+      return synchronize();
     }
     const storageProblem = error instanceof ApiError && STORAGE_PROBLEMS[error.code];
     if (storageProblem) storageProblems.set(mediaId, storageProblem);
@@ -83,6 +89,7 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
         markUploaded({ transaction, tables, serverTimeMs: context.getServerTime() }, mediaId),
       );
     activeIds.add(mediaId);
+    changedIds.emit(mediaId);
     try {
       await sendFile(upload).then(recordSuccess, (error) => handleFailure(upload, error));
     } catch (error) {
@@ -90,6 +97,7 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
       if (!(error instanceof StorageFullError)) throw error;
     } finally {
       activeIds.delete(mediaId);
+      changedIds.emit(mediaId);
       if (!isQueued(mediaId)) {
         retries.reset(mediaId);
         storageProblems.delete(mediaId);
@@ -99,24 +107,20 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
   }
 
   function startUploads(): void {
-    if (!isPaused() && activeIds.size < MAX_PARALLEL_UPLOADS && tables.uploads.records.size > 0) {
-      for (const upload of listReadyUploads()) {
-        if (activeIds.size === MAX_PARALLEL_UPLOADS) break;
-        if (!activeIds.has(upload.mediaId)) scope.runInBackground(runUpload(upload));
-      }
+    if (isPaused() || activeIds.size === MAX_PARALLEL_UPLOADS) return;
+    for (const upload of listReadyUploads(MAX_PARALLEL_UPLOADS)) {
+      if (activeIds.size === MAX_PARALLEL_UPLOADS) break;
+      if (!activeIds.has(upload.mediaId)) scope.runInBackground(runUpload(upload));
     }
-    changes.emit(undefined);
   }
 
   retries.subscribeToDueKeys(startUploads);
+  retries.subscribeToChangedKeys(changedIds.emit);
 
   return {
     startUploads,
-    resetRetries: (): void => {
-      retries.resetAll();
-      changes.emit(undefined);
-    },
-    subscribe: changes.subscribe,
+    resetRetries: retries.resetAll,
+    subscribe: changedIds.subscribe,
     getStorageProblem: (mediaId: string) => storageProblems.get(mediaId) ?? null,
     getSyncState: (mediaId: string): SyncState => {
       if (activeIds.has(mediaId)) return 'uploading';

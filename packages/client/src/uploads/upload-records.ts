@@ -1,11 +1,6 @@
 import { DAY_MS, DELETED_ITEM_RETENTION_DAYS, type MutationInput } from '@storytelling/domain';
 import { enqueueMutations } from '../outbox';
-import {
-  listStoryRecords,
-  type AccountContext,
-  type OwnFile,
-  type StoryTransaction,
-} from '../replica';
+import type { AccountContext, OwnFile, StoryTransaction } from '../replica';
 import type { UnsavedReason } from '../types';
 import { recordUnsavedItems } from '../unsaved';
 
@@ -28,10 +23,10 @@ export function markUploaded(
  * resumes when a restore brings the row back. Returns the uploads that this call suspended.
  */
 export function reconcileUploads(story: StoryTransaction): OwnFile[] {
-  const { transaction, tables, storyId, serverTimeMs } = story;
+  const { transaction, tables, affectedIds, serverTimeMs } = story;
   const { view } = story.getRows();
   const suspendedUploads: OwnFile[] = [];
-  for (const upload of listStoryRecords(tables.uploads, storyId)) {
+  for (const upload of new Set([...affectedIds].flatMap((id) => [...tables.findRowUploads(id)]))) {
     const { mediaId, item, retainedSinceMs } = upload;
     const isVisible = view.mediaFile.has(mediaId) && view[item.entity].has(item.id);
     if (isVisible === (retainedSinceMs === null)) continue;
