@@ -11,8 +11,7 @@ import {
 import { File } from 'expo-file-system';
 import { Platform } from 'react-native';
 import { reportError } from '../report-error';
-import { getStoredFile } from '../storage/phone-files';
-import { hasSpaceFor } from '../storage/storage-full';
+import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
 import type { RecordingStopReason } from '../types';
 import { measureAdtsDuration } from './adts';
 import { RECORDING_BITS_PER_SECOND, type AudioCapture } from './audio-drivers';
@@ -45,8 +44,8 @@ async function requestBackgroundRecording(): Promise<boolean> {
   return (await requestNotificationPermissionsAsync()).granted;
 }
 
-async function getEndReason(outputFile: File): Promise<RecordingStopReason> {
-  if (!(await hasSpaceFor(0))) return 'storageFull';
+function getEndReason(outputFile: File): RecordingStopReason {
+  if (!hasSpaceFor(0)) return 'storageFull';
   return outputFile.size >= FULL_RECORDING_BYTES ? 'durationLimit' : 'interrupted';
 }
 
@@ -70,7 +69,7 @@ async function startRecorder(recorder: AudioRecorder, path: string): Promise<Fil
 }
 
 const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
-  if (!(await hasSpaceFor(0))) throw new StorageFullError(`No space to record to path ${path}`);
+  if (!hasSpaceFor(0)) throw new StorageFullError(`No space to record to path ${path}`);
   const isBackgroundAllowed = await requestBackgroundRecording();
   await setAudioMode(isBackgroundAllowed ? 'backgroundRecording' : 'foregroundRecording');
   // `useAudioRecorder` would release the recorder when its component unmounts. Unlike that hook,
@@ -79,7 +78,7 @@ const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
   const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
   const outputFile = await startRecorder(recorder, path);
   const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
-    if (isFinished) getEndReason(outputFile).then(onEnd, () => onEnd('interrupted'));
+    if (isFinished) onEnd(getEndReason(outputFile));
   });
   return {
     getStatus() {

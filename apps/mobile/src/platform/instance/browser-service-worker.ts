@@ -1,5 +1,7 @@
+import { HOUR_MS } from '@storytelling/domain';
+
 const SERVICE_WORKER_URL = '/service-worker.js';
-const UPDATE_CHECK_INTERVAL_MS = 60 * 60 * 1_000;
+const UPDATE_CHECK_INTERVAL_MS = HOUR_MS;
 const ACTIVATION_TIMEOUT_MS = 3_000;
 
 // Expo's development server serves no service worker, and some private windows allow none.

@@ -5,6 +5,12 @@ import { Directory, File, Paths } from 'expo-file-system';
 const STORE_DIRECTORY = 'files';
 const TEMPORARY_DIRECTORY = 'temporary';
 
+const MIN_AVAILABLE_BYTES = 1024 * 1024;
+
+export function hasSpaceFor(byteCount: number): boolean {
+  return Paths.availableDiskSpace >= byteCount + MIN_AVAILABLE_BYTES;
+}
+
 export function getStoredFile(path: string): File {
   return new File(Paths.document, STORE_DIRECTORY, path);
 }

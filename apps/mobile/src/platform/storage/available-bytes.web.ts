@@ -1,4 +1,0 @@
-export async function getAvailableBytes(): Promise<number> {
-  const { quota = Infinity, usage = 0 } = await navigator.storage.estimate();
-  return quota - usage;
-}
