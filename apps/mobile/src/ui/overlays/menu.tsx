@@ -10,7 +10,7 @@ import { Backdrop, Dialog } from './dialog';
 
 const POPOVER_WIDTH = 320;
 
-export interface MenuItem {
+interface MenuItem {
   label: string;
   icon?: IconComponent;
   onPress: () => void;
