@@ -3,9 +3,8 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
-import { SyncBadge, useAccount, useRequireWriteAccess, useStory } from '../../shell';
+import { SyncBadge, useAccount, useRequireWriteAccess, useStory, useMemberName } from '../../shell';
 import { Avatar, Card, Column, Menu, Row, Text } from '../../ui';
-import { useAuthorName } from '../authors';
 import { useDeleteItems } from '../undo';
 import { CommentForm, getCommentDraftKey } from './comment-form';
 import { messages } from './messages';
@@ -16,7 +15,7 @@ export function CommentItem({ comment }: { comment: MemoryComment }) {
   const { formatRelativeTime } = useFormat();
   const { drafts } = useAccount();
   const actor = useStory((view) => view.actor);
-  const name = useAuthorName(comment);
+  const name = useMemberName(comment.authorId, comment.creditName);
   const requireWriteAccess = useRequireWriteAccess();
   const deleteItems = useDeleteItems();
   const [isEditing, setIsEditing] = useState(() =>

@@ -16,11 +16,11 @@ import {
   Text,
 } from '../../ui';
 import { EarlierVersions } from '../history';
-import { Byline, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';
+import { Byline, capitalizeText, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';
 import { PlaceMap } from '../places';
 import { useOpenViewer } from '../viewer';
 import { EventFooter } from './event-footer';
-import { capitalizeText, useEventFacts } from './event-text';
+import { useEventFacts } from './event-text';
 import { messages } from './messages';
 
 function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: number }) {

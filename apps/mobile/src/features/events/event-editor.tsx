@@ -1,3 +1,4 @@
+import { createId } from '@storytelling/client';
 import {
   countCodePoints,
   EVENT_CATEGORIES,
@@ -56,21 +57,24 @@ export function EventEditor({ draftKey, event }: EventEditorProps) {
   const form = draft.value;
   const isRemoved = event.id !== undefined && !view.tables.event.has(event.id);
 
-  const [isSaved, setIsSaved] = useState(false);
+  const [savedEventId, setSavedEventId] = useState<string | null>(null);
+  const isSaved = savedEventId !== null;
   useLeaveGuard({ isDirty: draft.isDirty && !isSaved, discard: draft.discard });
   useEffect(() => {
-    if (isSaved) router.dismissTo(routes.timeline(storyId));
-  }, [isSaved, storyId]);
+    if (savedEventId !== null) router.dismissTo(routes.timeline(storyId, { savedEventId }));
+  }, [savedEventId, storyId]);
 
+  const [newEventId] = useState(createId);
+  const eventId = event.id === undefined || isRemoved ? newEventId : event.id;
   const buildMutations = () =>
-    event.id === undefined || isRemoved
-      ? buildCreateMutations(view, form, locale)
-      : buildUpdateMutations(view, event.id, draft, locale);
+    eventId === newEventId
+      ? buildCreateMutations(view, eventId, form, locale)
+      : buildUpdateMutations(view, eventId, draft, locale);
   const save = useAction(async () => {
     const mutations = buildMutations();
     if (isSaved || !mutations || !requireWriteAccess()) return;
     await commit({ mutations, draftKey });
-    setIsSaved(true);
+    setSavedEventId(eventId);
   });
   const isInvalid = save.isSubmitted && buildMutations() === null;
 

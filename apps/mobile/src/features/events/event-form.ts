@@ -1,4 +1,4 @@
-import { createId, selectEventMemories, selectPlace, type StoryView } from '@storytelling/client';
+import { selectEventMemories, selectPlace, type StoryView } from '@storytelling/client';
 import {
   entities,
   EVENT_CATEGORIES,
@@ -46,14 +46,13 @@ function parseFields(form: EventForm, placeId: string | null, locale: string) {
 /** Returns null while `form` is invalid. */
 export function buildCreateMutations(
   view: StoryView,
+  entityId: string,
   form: EventForm,
   locale: string,
 ): MutationInput[] | null {
-  // The place row of a removed event went with it, so a copy needs its own.
-  const placeChange = buildPlaceChange(view, null, form.place && { ...form.place, placeId: null });
+  const placeChange = buildPlaceChange(view, null, form.place);
   const fields = placeChange && parseFields(form, placeChange.placeId, locale);
   if (!fields) return null;
-  const entityId = createId();
   return [
     ...placeChange.mutations,
     { entity: 'event', entityId, operation: 'create', fields },

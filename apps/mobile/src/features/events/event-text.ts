@@ -5,11 +5,6 @@ import { useStory } from '../../shell';
 import { joinDetails } from '../memories';
 import { messages } from './messages';
 
-/** For a date that starts a heading: Spanish writes months and "década" in lower case. */
-export function capitalizeText(text: string): string {
-  return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
 export function getBirthDate(story: Story): PartialDate | null {
   const { subjectBirthDate: date, subjectBirthDatePrecision: datePrecision } = story;
   return date === null || datePrecision === null ? null : { date, datePrecision };

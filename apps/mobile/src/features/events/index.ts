@@ -1,3 +1,3 @@
 export { EventDetailScreen } from './event-detail-screen';
 export { EditEventScreen, NewEventScreen } from './event-editor-screens';
-export { capitalizeText, getBirthDate, useEventFacts } from './event-text';
+export { getBirthDate, useEventFacts } from './event-text';

@@ -18,6 +18,11 @@ export function quoteText(text: string): string {
   return `“${text.replace(ENCLOSING_QUOTES_PATTERN, '$1')}”`;
 }
 
+/** For a date that starts a line: Spanish writes months and "década" in lower case. */
+export function capitalizeText(text: string): string {
+  return text.charAt(0).toUpperCase() + text.slice(1);
+}
+
 export function useMemoryText() {
   const t = useMessages(messages);
   const { formatDate } = useFormat();
@@ -26,7 +31,9 @@ export function useMemoryText() {
     getTitle: ({ title, body, question, type }: Memory) =>
       getExcerpt(title ?? body ?? question ?? t(`name.${type}`), TITLE_EXCERPT_LENGTH),
     getDateText: ({ date, datePrecision }: Memory) =>
-      date === null || datePrecision === null ? null : formatDate({ date, datePrecision }),
+      date === null || datePrecision === null
+        ? null
+        : capitalizeText(formatDate({ date, datePrecision })),
   };
 }
 

@@ -17,8 +17,9 @@ import {
   TYPE_ICONS,
   useIsWide,
 } from '../../ui';
-import { capitalizeText, useEventFacts } from '../events';
+import { useEventFacts } from '../events';
 import {
+  capitalizeText,
   getExcerpt,
   hasImage,
   joinDetails,
@@ -36,20 +37,21 @@ const MAX_LISTED_MEMORIES = 2;
 function ThumbnailRow({ memories }: { memories: readonly Memory[] }) {
   const styles = useStyles();
   const { formatNumber } = useLocale();
-  const cellCount = useIsWide() ? 4 : 3;
+  const maxCellCount = useIsWide() ? 4 : 3;
+  // Fewer images grow to fill the row. On a wide screen a single one takes half of it.
+  const cellCount = Math.min(maxCellCount, Math.max(maxCellCount - 2, memories.length));
   return (
     <Row style={styles.thumbnails}>
       {Array.from({ length: cellCount }, (_value, index) => {
         const memory = memories[index];
         return (
           <View key={memory?.id ?? index} style={styles.cell}>
-            {memory && <MemoryThumbnail memory={memory} />}
+            {memory && <MemoryThumbnail memory={memory} isLarge={memories.length === 1} />}
             {index === cellCount - 1 && memories.length > cellCount && (
               <View style={[StyleSheet.absoluteFill, styles.overflow]}>
-                <Text
-                  variant="label"
-                  color="onMedia"
-                >{`+${formatNumber(memories.length - index)}`}</Text>
+                <Text variant="label" color="onMedia">
+                  +{formatNumber(memories.length - index)}
+                </Text>
               </View>
             )}
           </View>

@@ -4,7 +4,6 @@ import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { Column, Icon, MIN_TARGET_SIZE, radii, spacing, Text, Touchable, useTheme } from '../../ui';
-import { capitalizeText } from '../events';
 import { MemoryThumbnail, useMemoryText } from '../memories';
 
 /** The period that `memories` span. They are in date order and within one decade. */
@@ -18,7 +17,7 @@ function usePeriodText(memories: readonly Memory[]): string {
   const spanningMemory = isUniform
     ? first
     : memories.find((memory) => memory.datePrecision === 'decade');
-  if (spanningMemory) return capitalizeText(getDateText(spanningMemory) ?? '');
+  if (spanningMemory) return getDateText(spanningMemory) ?? '';
   return [...new Set([first.date, last.date].map((date) => getYear({ date })))].join('–');
 }
 

@@ -4,14 +4,14 @@ import { StyleSheet, View } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { useStory } from '../../shell';
 import { Button, CATEGORY_ICONS, List, Row, spacing, Text } from '../../ui';
-import { capitalizeText } from '../events';
-import { MemoryBlockView } from '../memories';
+import { capitalizeText, MemoryBlockView, useScrollAnchor } from '../memories';
 import { EventCard } from './event-card';
 import { EmptyTimeline, FirstMilestoneCard } from './first-milestone';
 import { MemoryGroup } from './memory-group';
 import { messages } from './messages';
 import { RailRow } from './rail';
 import { listTimelineRows, type TimelineRow } from './timeline-rows';
+import { useScrollToSavedEvent } from './use-scroll-to-saved-event';
 
 const getRowKey = (row: TimelineRow) => row.key;
 const getRowType = (row: TimelineRow) => (row.kind === 'block' ? row.block.kind : row.kind);
@@ -93,6 +93,8 @@ export function TimelineTab() {
   const items = useStory(selectTimeline);
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
   const rows = useMemo(() => listTimelineRows(items, expandedKeys), [items, expandedKeys]);
+  const scrollAnchorProps = useScrollAnchor();
+  const listRef = useScrollToSavedEvent(rows);
   if (rows.length === 0) return <EmptyTimeline />;
 
   const toggleGroup = (groupKey: string) =>
@@ -101,6 +103,8 @@ export function TimelineTab() {
     );
   return (
     <List
+      {...scrollAnchorProps}
+      ref={listRef}
       data={rows}
       extraData={expandedKeys}
       keyExtractor={getRowKey}

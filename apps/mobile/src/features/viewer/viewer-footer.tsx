@@ -13,6 +13,7 @@ import {
   Row,
   spacing,
   Text,
+  useTheme,
 } from '../../ui';
 import { messages } from './messages';
 import { ZOOM_STEP, type ViewerControls } from './viewer-controls';
@@ -23,12 +24,13 @@ interface ViewerFooterProps extends Omit<ViewerControls, 'close'> {
   slideCount: number;
 }
 
-const BUTTON_PROPS = { variant: 'onMedia', size: 56 } as const;
 const TEXT_PROPS = { color: 'onMedia', align: 'center', maxScale: MAX_PINNED_TEXT_SCALE } as const;
 
 export function ViewerFooter({ memory, index, slideCount, moveBy, zoomBy }: ViewerFooterProps) {
   const t = useMessages(messages);
   const { formatDate } = useFormat();
+  const style = { borderWidth: 1, borderColor: useTheme().colors.controlBorder };
+  const buttonProps = { variant: 'onMedia', size: 56, style } as const;
   const { title, date, datePrecision } = memory;
   return (
     <Column gap="sm" style={[getContentColumnStyle(), styles.footer]}>
@@ -47,7 +49,7 @@ export function ViewerFooter({ memory, index, slideCount, moveBy, zoomBy }: View
       <Row gap="lg" justify="center">
         {slideCount > 1 && (
           <IconButton
-            {...BUTTON_PROPS}
+            {...buttonProps}
             icon={ChevronLeft}
             label={t('previous')}
             isDisabled={index === 0}
@@ -55,20 +57,20 @@ export function ViewerFooter({ memory, index, slideCount, moveBy, zoomBy }: View
           />
         )}
         <IconButton
-          {...BUTTON_PROPS}
+          {...buttonProps}
           icon={ZoomOut}
           label={t('zoomOut')}
           onPress={() => zoomBy(1 / ZOOM_STEP)}
         />
         <IconButton
-          {...BUTTON_PROPS}
+          {...buttonProps}
           icon={ZoomIn}
           label={t('zoomIn')}
           onPress={() => zoomBy(ZOOM_STEP)}
         />
         {slideCount > 1 && (
           <IconButton
-            {...BUTTON_PROPS}
+            {...buttonProps}
             icon={ChevronRight}
             label={t('next')}
             isDisabled={index === slideCount - 1}

@@ -1,8 +1,7 @@
 import type { Memory, StoryEvent } from '@storytelling/domain';
 import { sharedMessages, useMessages } from '../../../i18n';
-import { SyncBadge, useIsNew } from '../../../shell';
+import { SyncBadge, useIsNew, useMemberName } from '../../../shell';
 import { Avatar, Badge, Column, Row, Text } from '../../../ui';
-import { useAuthorName } from '../../authors';
 import { joinDetails } from '../memory-text';
 import { messages } from '../messages';
 
@@ -19,7 +18,7 @@ export function StatusBadges({ item }: { item: Memory | StoryEvent }) {
 /** Who told and who added `item`, then `details`, and its badges. It can hold a button. */
 export function Byline({ item, details }: { item: Memory | StoryEvent; details: string }) {
   const t = useMessages(messages);
-  const authorName = useAuthorName(item);
+  const authorName = useMemberName(item.authorId, item.creditName);
   const narratorName = 'narratorName' in item ? item.narratorName : null;
   const authorText = t('addedBy', { name: authorName });
   const secondLine = joinDetails(narratorName !== null && authorText, details);

@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '../../../i18n';
 import { getAspectRatio, MediaImage, useStory } from '../../../shell';
 import { Card, Column, spacing, Text, Touchable, useTheme } from '../../../ui';
-import { joinDetails, useMemoryText } from '../memory-text';
+import { useMemoryText } from '../memory-text';
 import { messages } from '../messages';
 import { useOpenMemory } from '../use-open-memory';
 import { Byline } from './byline';
@@ -47,13 +47,19 @@ export const MemoryCard = memo(function MemoryCard({ memory }: { memory: Memory 
   const openMemory = useOpenMemory();
   const question = useQuestion(memory);
   const commentCount = useStory((view) => selectComments(view, memory.id).length);
-  const hasSummary = memory.type !== 'photo' || memory.title !== null || question !== null;
+  const dateText = getDateText(memory);
+  const hasSummary = memory.type !== 'photo' || (memory.title ?? question ?? dateText) !== null;
   return (
     <Card isPadded={false}>
       <Touchable label={null} onPress={() => openMemory(memory.id)} style={styles.link}>
         {memory.type === 'photo' && <CardPhoto memory={memory} />}
         {hasSummary && (
           <Column gap="sm" style={styles.summary}>
+            {dateText !== null && (
+              <Text variant="captionStrong" color="textMuted">
+                {dateText}
+              </Text>
+            )}
             {question !== null && (
               <Text variant="captionStrong" color="accent">
                 {question}
@@ -67,10 +73,7 @@ export const MemoryCard = memo(function MemoryCard({ memory }: { memory: Memory 
         {memory.type === 'voice' && <MemoryPlayer memory={memory} />}
         <Byline
           item={memory}
-          details={joinDetails(
-            getDateText(memory),
-            commentCount > 0 && t('commentCount', { count: commentCount }),
-          )}
+          details={commentCount > 0 ? t('commentCount', { count: commentCount }) : ''}
         />
       </Column>
     </Card>

@@ -2,12 +2,10 @@ import { selectMemoryAlbum, selectMemoryEvents } from '@storytelling/client';
 import type { Memory } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Images from 'lucide-react-native/icons/images';
-import { useState } from 'react';
 import { useFormat, useMessages } from '../../../i18n';
 import { routes, useStory, useStoryId } from '../../../shell';
 import {
   Badge,
-  Button,
   Card,
   CATEGORY_ICONS,
   Column,
@@ -17,11 +15,9 @@ import {
   Row,
   Text,
 } from '../../../ui';
+import { ExpandableText } from '../../history';
 import { useQuestion } from '../cards/use-question';
-import { getExcerpt } from '../memory-text';
 import { messages } from '../messages';
-
-const MAX_EXPANDED_TRANSCRIPT_LENGTH = 1_500;
 
 export function QuestionSection({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
@@ -39,10 +35,8 @@ export function QuestionSection({ memory }: { memory: Memory }) {
 
 export function TranscriptSection({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
-  const [isExpanded, setIsExpanded] = useState(false);
   const { transcript, transcriptSource } = memory;
   if (transcript === null) return null;
-  const isCollapsed = !isExpanded && transcript.length > MAX_EXPANDED_TRANSCRIPT_LENGTH;
   return (
     <Column gap="sm">
       <Row isWrapping justify="space-between">
@@ -53,17 +47,7 @@ export function TranscriptSection({ memory }: { memory: Memory }) {
           <Badge label={t('automaticTranscript')} tone="neutral" />
         )}
       </Row>
-      <Text variant="story" selectable>
-        {isCollapsed ? getExcerpt(transcript) : transcript}
-      </Text>
-      {isCollapsed && (
-        <Button
-          label={t('expandTranscript')}
-          variant="tonal"
-          isCompact
-          onPress={() => setIsExpanded(true)}
-        />
-      )}
+      <ExpandableText text={transcript} />
     </Column>
   );
 }

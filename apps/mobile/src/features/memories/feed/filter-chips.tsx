@@ -2,9 +2,8 @@ import { selectFeedAuthors, type FeedAuthor } from '@storytelling/client';
 import { MEMORY_TYPES, type MemoryType } from '@storytelling/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
 import { useMessages } from '../../../i18n';
-import { useStory } from '../../../shell';
+import { useStory, useMemberName } from '../../../shell';
 import { Chip, ChipRow } from '../../../ui';
-import { useAuthorName } from '../../authors';
 import { messages } from '../messages';
 
 interface FilterProps<Value> {
@@ -33,7 +32,7 @@ function AuthorChip({ author, value, onChange }: FilterProps<string> & { author:
   const isSelected = value === author.key;
   return (
     <Chip
-      label={useAuthorName(author)}
+      label={useMemberName(author.authorId, author.creditName)}
       icon={UserRound}
       isSelected={isSelected}
       onPress={() => onChange(isSelected ? null : author.key)}

@@ -1,6 +1,6 @@
 import { selectFeed } from '@storytelling/client';
 import { canAddContent, type Memory, type MemoryType } from '@storytelling/domain';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
@@ -13,7 +13,6 @@ import {
   MIN_TARGET_SIZE,
   Row,
   Text,
-  type ListRef,
 } from '../../../ui';
 import { MemoryCard } from '../cards/memory-card';
 import { EmptyTab } from '../empty-tab';
@@ -21,6 +20,7 @@ import { messages } from '../messages';
 import { MemoryChecklist } from '../selection/memory-checklist';
 import { SelectButton, SelectionBar } from '../selection/selection-bar';
 import { useBulkSelection } from '../selection/use-selection';
+import { useScrollAnchor } from '../use-scroll-anchor';
 import { AuthorChips, TypeChips } from './filter-chips';
 
 const getMemoryId = (memory: Memory) => memory.id;
@@ -43,12 +43,12 @@ function EmptyFeed() {
 export function MemoriesTab() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const listRef = useRef<ListRef>(null);
   const [type, setType] = useState<MemoryType | null>(null);
   const [authorKey, setAuthorKey] = useState<string | null>(null);
   const memories = useStory((view) => selectFeed(view, { type, authorKey }));
   const isStoryEmpty = useStory((view) => view.tables.memory.size === 0);
   const selection = useBulkSelection(memories);
+  const scrollAnchorProps = useScrollAnchor();
   const countText = tShared('memoryCount', { count: memories.length });
   if (isStoryEmpty) return <EmptyFeed />;
   if (selection.isActive) {
@@ -67,16 +67,11 @@ export function MemoriesTab() {
   return (
     <>
       <View style={getContentColumnStyle()}>
-        <TypeChips
-          value={type}
-          onChange={(nextType) => {
-            setType(nextType);
-            void listRef.current?.scrollToOffset({ offset: 0, animated: false });
-          }}
-        />
+        <TypeChips value={type} onChange={setType} />
       </View>
       <List
-        ref={listRef}
+        key={type}
+        {...scrollAnchorProps}
         data={memories}
         keyExtractor={getMemoryId}
         getItemType={getMemoryType}

@@ -1,8 +1,8 @@
 import type { Memory } from '@storytelling/domain';
 import { memo } from 'react';
 import { useMessages } from '../../../i18n';
+import { useMemberName } from '../../../shell';
 import { Card, List, ListRow, SelectionMark, spacing } from '../../../ui';
-import { useAuthorName } from '../../authors';
 import { MemoryThumbnail } from '../cards/memory-thumbnail';
 import type { MemoryOptionProps } from '../cards/photo-tile';
 import { joinDetails, useMemoryText } from '../memory-text';
@@ -20,7 +20,7 @@ const MemoryCheckbox = memo(function MemoryCheckbox({
 }: MemoryOptionProps) {
   const t = useMessages(messages);
   const { getTitle, getDateText } = useMemoryText();
-  const authorName = useAuthorName(memory);
+  const authorName = useMemberName(memory.authorId, memory.creditName);
   return (
     <Card isPadded={false}>
       <ListRow

@@ -30,6 +30,7 @@ export function SelectButton({ selection }: { selection: BulkSelection }) {
       icon={ListChecks}
       variant="text"
       isCompact
+      style={styles.selectButton}
       onPress={selection.startSelecting}
     />
   );
@@ -78,6 +79,7 @@ export function SelectionBar({ selection, isInAlbum = false, width }: SelectionB
 }
 
 const styles = StyleSheet.create({
+  selectButton: { marginRight: -spacing.sm, paddingHorizontal: spacing.md },
   toggleAll: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '45%',

@@ -1,1 +1,0 @@
-export { useAuthorName } from './use-author-name';
