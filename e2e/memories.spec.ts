@@ -1,3 +1,4 @@
+import { randomUUID } from 'node:crypto';
 import { expect, test } from './support';
 
 let owner;
@@ -64,6 +65,37 @@ test('the feed marks what is new, filters by type and author, and follows a remo
   await page.getByRole('button', { name: 'Eat first.' }).click();
   await contributor.push(storyId, { entity: 'memory', entityId, operation: 'delete' });
   await expect(page.getByText('This item was removed')).toBeVisible();
+});
+
+test('a long feed keeps its position when it changes behind another screen', async ({
+  openApp,
+}) => {
+  const ids = Array.from({ length: 100 }, () => randomUUID()).sort();
+  const writeQuotes = (operation, getFields) =>
+    owner.push(
+      storyId,
+      ...ids.map((entityId, index) => ({
+        entity: 'memory',
+        entityId,
+        operation,
+        fields: getFields(index),
+      })),
+    );
+  await writeQuotes('create', (index) => ({ type: 'quote', body: `Saying ${index}.` }));
+  const page = await openApp(owner, `/stories/${storyId}/memories`);
+  const cards = page.getByRole('button', { name: 'Saying' });
+  await cards.first().hover();
+  await page.mouse.wheel(0, 1200);
+  const card = cards.filter({ hasText: 'Saying 89' });
+  await card.hover();
+  const expectedBox = await card.boundingBox();
+  await card.click();
+
+  await writeQuotes('update', (index) => ({ body: `Saying ${index}!` }));
+  await expect(page.getByText('Saying 89!').filter({ visible: true })).toBeVisible();
+  await page.goBack();
+  await expect.poll(() => card.boundingBox()).toEqual(expectedBox);
+  expect(await cards.count()).toBeLessThan(30);
 });
 
 test('a deletion names the memory and can be undone', async ({ openApp }) => {

@@ -33,13 +33,17 @@ import { messages } from './messages';
 
 const MAX_LISTED_MEMORIES = 2;
 
+/** Fewer images are drawn larger. */
+function getCellCount(imageCount: number, isWide: boolean): number {
+  if (!isWide) return Math.min(imageCount, 3);
+  return imageCount < 3 ? imageCount + 1 : Math.min(imageCount, 4);
+}
+
 /** When there are more images than cells, the last cell counts those that cannot be seen. */
 function ThumbnailRow({ memories }: { memories: readonly Memory[] }) {
   const styles = useStyles();
   const { formatNumber } = useLocale();
-  const maxCellCount = useIsWide() ? 4 : 3;
-  // Fewer images grow to fill the row. On a wide screen a single one takes half of it.
-  const cellCount = Math.min(maxCellCount, Math.max(maxCellCount - 2, memories.length));
+  const cellCount = getCellCount(memories.length, useIsWide());
   return (
     <Row style={styles.thumbnails}>
       {Array.from({ length: cellCount }, (_value, index) => {

@@ -22,8 +22,7 @@ export function PhotoGrid({ photos, getTileProps, width = 'text' }: PhotoGridPro
   return (
     <View
       style={{ flex: 1 }}
-      // A screen that another one covers measures 0 in a browser, and must keep its scroll offset.
-      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width || availableWidth)}
+      onLayout={({ nativeEvent }) => setAvailableWidth(nativeEvent.layout.width)}
     >
       {availableWidth > 0 && (
         <List
