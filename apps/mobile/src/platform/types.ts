@@ -59,7 +59,7 @@ export interface Recorder {
   recoverRecording: (path: string) => Promise<Recording | null>;
 }
 
-export interface AudioTrack {
+interface AudioTrack {
   /** Identifies the track in `PlayerState`, such as a media file's id or a path. */
   id: string;
   uri: string;
@@ -207,7 +207,7 @@ export interface SpeechService {
   stopSpeaking: () => void;
 }
 
-export type LifecycleEvent = 'reconnect' | 'disconnect' | 'foreground' | 'background';
+type LifecycleEvent = 'reconnect' | 'disconnect' | 'foreground' | 'background';
 
 export interface LifecycleService {
   /** Network events are reasons to try a request, never proof that one would fail. */
