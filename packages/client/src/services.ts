@@ -2,7 +2,10 @@ import type { Clock } from '@storytelling/domain';
 
 export type SqlValue = string | number | null;
 
-/** One SQLite connection. The client serializes all calls and manages transactions itself. */
+/**
+ * One SQLite connection. The client serializes all calls and manages transactions itself. A write
+ * rejects with `StorageFullError` on a full disk.
+ */
 export interface SqlConnection {
   execute: (statements: string) => Promise<void>;
   run: (statement: string, parameters: readonly SqlValue[]) => Promise<void>;

@@ -7,7 +7,6 @@ import type { ReadonlyStore } from '../types';
 
 // Large pages make loading a story a short sequential read. FULL syncs the log at every commit.
 const PRAGMAS = 'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
-const DISK_FULL_PATTERN = /SQLITE_FULL|disk is full|QuotaExceeded/i;
 
 export interface Transaction extends Pick<SqlConnection, 'run' | 'selectAll'> {
   beforeCommit: (callback: () => Promise<void>) => void;
@@ -78,14 +77,12 @@ export async function openDatabase(
       });
       for (const flush of flushCallbacks) await flush();
       if (hasBegun) await connection.execute('COMMIT');
-    } catch (cause) {
+    } catch (error) {
       for (const callback of rollbackCallbacks) callback();
       // ROLLBACK fails when SQLite has rolled back by itself, as it can after SQLITE_FULL.
       if (hasBegun) await connection.execute('ROLLBACK').catch(() => undefined);
-      if (!(cause instanceof StorageFullError || DISK_FULL_PATTERN.test(String(cause))))
-        throw cause;
-      isFull.setState(true);
-      throw new StorageFullError(`No space is left for database ${name}`, { cause });
+      if (error instanceof StorageFullError) isFull.setState(true);
+      throw error;
     }
     for (const callback of commitCallbacks) callback();
     if (hasBegun) isFull.setState(false);

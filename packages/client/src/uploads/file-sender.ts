@@ -1,10 +1,11 @@
-import { mediaApi } from '@storytelling/domain';
+import { mediaApi, SECOND_MS } from '@storytelling/domain';
 import { Mutex } from 'async-mutex';
 import { getTransferTimeoutMs, hasProblemCode, parseErrorResponse } from '../api';
 import { ApiError, NetworkError } from '../errors';
 import type { AccountContext, OwnFile } from '../replica';
 
 const URL_BATCH_SIZE = 50;
+const STALL_TIMEOUT_MS = 30 * SECOND_MS;
 
 /**
  * Returns a function that makes one attempt to upload a file, and rejects with `ApiError` or
@@ -28,8 +29,30 @@ export function createFileSender(
     for (const [id, url] of Object.entries(urls)) unusedUrls.set(id, url);
   }
 
+  /** A connection from before an outage can hang silently, so it must then show progress. */
+  function transferFile({ mediaId, file }: OwnFile, url: string) {
+    const controller = new AbortController();
+    let cancelStallTimer: (() => void) | undefined;
+    const resetStallTimer = () => cancelStallTimer?.();
+    const unsubscribe = connection.state.subscribe(({ isOnline }) => {
+      resetStallTimer();
+      if (isOnline) cancelStallTimer = scope.schedule(() => controller.abort(), STALL_TIMEOUT_MS);
+    });
+    const sendContent = (signal: AbortSignal) =>
+      services.fileStore
+        .uploadFile(file.path, url, { mime: file.mime, signal, onProgress: resetStallTimer })
+        .catch((cause: unknown) => {
+          throw new NetworkError(`Upload of mediaId ${mediaId} received no response`, { cause });
+        });
+    const timeoutMs = getTransferTimeoutMs(file.bytes);
+    return scope.runRequest(sendContent, { timeoutMs, signal: controller.signal }).finally(() => {
+      unsubscribe();
+      resetStallTimer();
+    });
+  }
+
   async function putFile(upload: OwnFile, { needsNewUrl }: { needsNewUrl: boolean }) {
-    const { mediaId, file } = upload;
+    const { mediaId } = upload;
     await urlMutex.runExclusive(async () => {
       if (needsNewUrl) unusedUrls.delete(mediaId);
       if (!unusedUrls.has(mediaId)) await requestUrls(upload);
@@ -38,15 +61,7 @@ export function createFileSender(
     if (url === undefined) {
       throw new ApiError(410, 'item_removed', `No upload URL was issued for mediaId ${mediaId}`);
     }
-    const { status, body } = await scope.runRequest(
-      (signal) =>
-        services.fileStore
-          .uploadFile(file.path, url, { mime: file.mime, signal, onProgress: () => undefined })
-          .catch((cause: unknown) => {
-            throw new NetworkError(`Upload of mediaId ${mediaId} received no response`, { cause });
-          }),
-      { timeoutMs: getTransferTimeoutMs(file.bytes) },
-    );
+    const { status, body } = await transferFile(upload, url);
     if (status !== 204) throw parseErrorResponse(status, body);
   }
 

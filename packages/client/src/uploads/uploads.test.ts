@@ -150,6 +150,18 @@ test("an upload's timeout grows with its size", async () => {
   expect([smallUpload.init.signal.aborted, largeUpload.init.signal.aborted]).toEqual([true, false]);
 });
 
+test('an upload that hangs after an outage is repeated within a minute', async () => {
+  const { device, network, saveFiles, getStatus } = await createStoryFixture();
+  network.intercept(UPLOAD_ROUTE, leavePending, 1);
+  await saveFiles({ contents: [Buffer.concat([createJpeg(), Buffer.alloc(1_000_000)])] });
+  await network.waitUntilIdle();
+  const reconnect = network.disconnect();
+  await device.synchronize();
+  reconnect();
+  await device.advanceTime(45 * SECOND_MS);
+  expect(getStatus().pendingItemCount).toBe(0);
+});
+
 test('an expired URL is refreshed at once, and only once', async () => {
   const { device, endFault, countUploads, getStatus } = await createQueuedUploadFixture(
     ({ forward }) => {

@@ -1,7 +1,16 @@
 import { mkdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import Sqlite from 'better-sqlite3';
-import type { DatabaseDriver, SqlValue } from '../../src';
+import { StorageFullError, type DatabaseDriver, type SqlValue } from '../../src';
+
+async function runWrite(write: () => unknown): Promise<void> {
+  try {
+    write();
+  } catch (error) {
+    const isFull = (error as { code?: string }).code === 'SQLITE_FULL';
+    throw isFull ? new StorageFullError(String(error)) : error;
+  }
+}
 
 export function createNodeDatabaseDriver(directory: string): DatabaseDriver {
   return {
@@ -9,8 +18,9 @@ export function createNodeDatabaseDriver(directory: string): DatabaseDriver {
       mkdirSync(directory, { recursive: true });
       const database = new Sqlite(join(directory, name));
       return {
-        execute: async (statements) => void database.exec(statements),
-        run: async (statement, parameters) => void database.prepare(statement).run(...parameters),
+        execute: (statements) => runWrite(() => database.exec(statements)),
+        run: (statement, parameters) =>
+          runWrite(() => database.prepare(statement).run(...parameters)),
         selectAll: async <T>(statement: string, parameters: readonly SqlValue[]) =>
           database.prepare(statement).all(...parameters) as T[],
         close: async () => void database.close(),
