@@ -28,7 +28,7 @@ interface InviteDialogProps {
 function RoleChoices({ onCreate }: Pick<InviteDialogProps, 'onCreate'>) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { colors } = useTheme();
+  const { colors, textScale } = useTheme();
   const account = useAccount();
   const storyId = useStoryId();
   const isStoryPending = useStory((view) => view.syncStates.has(storyId));
@@ -47,7 +47,7 @@ function RoleChoices({ onCreate }: Pick<InviteDialogProps, 'onCreate'>) {
       {ROLE_CHOICES.map(({ role, icon, isRecommended }) => (
         <Card key={role} label={null} onPress={() => create.run(role)}>
           <Row gap="md">
-            <IconCircle icon={icon} size={44} />
+            {textScale === 1 && <IconCircle icon={icon} size={44} />}
             <Column gap="none" isFlexible>
               <Text variant="heading">{tShared(`role.${role}`)}</Text>
               <Text variant="caption" color="textMuted">
@@ -77,7 +77,7 @@ export function InviteDialog({ invite, onCreate, onClose }: InviteDialogProps) {
   const tShared = useMessages(sharedMessages);
   const title = invite ? t('inviteTitle', { role: tShared(`role.${invite.role}`) }) : t('invite');
   return (
-    <Dialog isOpen title={title} onClose={onClose}>
+    <Dialog isOpen title={title} contentKey={invite?.id} onClose={onClose}>
       {invite ? (
         <InviteDetails invite={invite} onRevoke={onClose} />
       ) : (

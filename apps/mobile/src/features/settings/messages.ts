@@ -12,7 +12,7 @@ export const messages = defineMessages('settings', {
     deleteAccount: 'Delete account',
 
     language: 'Language',
-    deviceLanguage: 'Automatic',
+    deviceLanguage: 'Same as this device',
     textSize: 'Text size',
     'textSize.standard': 'Standard',
     'textSize.large': 'Large',
@@ -91,7 +91,7 @@ export const messages = defineMessages('settings', {
     deleteAccount: 'Eliminar cuenta',
 
     language: 'Idioma',
-    deviceLanguage: 'Automático',
+    deviceLanguage: 'El de este dispositivo',
     textSize: 'Tamaño del texto',
     'textSize.standard': 'Normal',
     'textSize.large': 'Grande',

@@ -10,10 +10,11 @@ import { useLocale, useMessages } from '../../i18n';
 import { APP_VERSION, routes, useAccount, useUser } from '../../shell';
 import { Badge, Column, ListGroup, ListRow, Screen } from '../../ui';
 import { authMessages } from '../auth';
+import { LanguageRow } from './language-row';
 import { messages } from './messages';
 import { NameRow } from './name-row';
-import { ReadingSection } from './reading-section';
 import { SignOutRow } from './sign-out-row';
+import { TextSizeRow } from './text-size-row';
 
 function openPage(page: string) {
   router.push(routes.settingsPage(page));
@@ -42,7 +43,10 @@ export function SettingsScreen() {
             onPress={() => openPage('devices')}
           />
         </ListGroup>
-        <ReadingSection />
+        <ListGroup title={t('reading')}>
+          <LanguageRow />
+          <TextSizeRow />
+        </ListGroup>
         <ListGroup title={t('help')}>
           <ListRow
             icon={MessageCircleHeart}

@@ -39,6 +39,8 @@ interface DialogProps {
   footer?: ReactNode;
   /** False for a `List`: the dialog then takes its full height. */
   isScrollable?: boolean;
+  /** Identifies a step. A new value shows the content from its top. */
+  contentKey?: string;
   children?: ReactNode;
 }
 
@@ -50,6 +52,7 @@ export function Dialog({
   onDismiss,
   footer,
   isScrollable = true,
+  contentKey,
   children,
 }: DialogProps) {
   const t = useMessages(sharedMessages);
@@ -83,7 +86,11 @@ export function Dialog({
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
           {isScrollable ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+            <ScrollView
+              key={contentKey}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
               {children}
             </ScrollView>
           ) : (

@@ -1,11 +1,11 @@
 import { accountApi, LANGUAGES, type Language } from '@storytelling/domain';
-import { useEffect, useRef } from 'react';
+import Languages from 'lucide-react-native/icons/languages';
+import { useEffect, useRef, useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
 import { useAccount, useEndpointMutation, useLanguagePreference } from '../../shell';
-import { Card, ChoiceGroup, Column, spacing, Text } from '../../ui';
+import { ChoiceGroup, Dialog, ListRow } from '../../ui';
 import { useIsOnline } from '../connection';
 import { messages } from './messages';
-import { TextSizeField } from './text-size-field';
 
 /** Each in its own language, so that it can be found from the other. */
 const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
@@ -27,30 +27,36 @@ function useAccountLanguageSync(): void {
   }, [isOnline, language, updateAccount, user]);
 }
 
-export function ReadingSection() {
+export function LanguageRow() {
   const t = useMessages(messages);
-  const [language, setLanguage] = useLanguagePreference();
+  const { language } = useLocale();
+  const [preferredLanguage, setPreferredLanguage] = useLanguagePreference();
+  const [isOpen, setIsOpen] = useState(false);
   useAccountLanguageSync();
   return (
-    <Column gap="sm">
-      <Text variant="heading" headingLevel={2}>
-        {t('reading')}
-      </Text>
-      <Card style={{ gap: spacing.lg }}>
+    <>
+      <ListRow
+        icon={Languages}
+        title={t('language')}
+        description={LANGUAGE_NAMES[language]}
+        onPress={() => setIsOpen(true)}
+      />
+      <Dialog isOpen={isOpen} title={t('language')} onClose={() => setIsOpen(false)}>
         <ChoiceGroup
           label={t('language')}
+          isLabelHidden
+          layout="rows"
           options={[
             { value: null, label: t('deviceLanguage') },
             ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
           ]}
-          value={language}
-          onChange={setLanguage}
+          value={preferredLanguage}
+          onChange={(value) => {
+            setPreferredLanguage(value);
+            setIsOpen(false);
+          }}
         />
-        <TextSizeField />
-        <Text variant="quote" color="textMuted">
-          {t('textSample')}
-        </Text>
-      </Card>
-    </Column>
+      </Dialog>
+    </>
   );
 }
