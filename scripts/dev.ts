@@ -51,17 +51,13 @@ await runEntryPoint(async () => {
     { PORT, HOST: lan ? '0.0.0.0' : 'localhost', PUBLIC_URL: serverUrl },
     webUrl,
   );
-  const expo = execa(
-    'expo',
-    ['start', '--dev-client', '--port', WEB_PORT, '--host', lan ? 'lan' : 'localhost'],
-    {
-      cwd: path.join(MOBILE_DIRECTORY, 'dev'),
-      env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
-      preferLocal: true,
-      stdio: ['ignore', 'inherit', 'inherit'],
-      reject: false,
-    },
-  );
+  const expo = execa('expo', ['start', '--port', WEB_PORT, '--host', lan ? 'lan' : 'localhost'], {
+    cwd: path.join(MOBILE_DIRECTORY, 'dev'),
+    env: { ...EXPO_ENVIRONMENT, EXPO_PUBLIC_SERVER_URL: serverUrl },
+    preferLocal: true,
+    stdio: ['ignore', 'inherit', 'inherit'],
+    reject: false,
+  });
   void waitUntilPortOpen(WEB_PORT).then(() =>
     console.log(`\nOpen ${webUrl}\nSign-in codes appear here. Ctrl-C stops everything.\n`),
   );

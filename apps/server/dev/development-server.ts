@@ -5,6 +5,7 @@ import cors from '@fastify/cors';
 import { API_PREFIX } from '@storytelling/domain';
 import { isFfmpegAvailable } from '../src/adapters/ffmpeg-availability';
 import { parseConfig, type Environment } from '../src/config';
+import { resolvePackagePath } from '../src/package-paths';
 import { createServices } from '../src/services';
 import { startServer } from '../src/start-server';
 import { DATA_DIRECTORY, getMailPath, INBOX_DIRECTORY } from './data-directory';
@@ -39,6 +40,7 @@ export async function startDevelopmentServer(settings: Environment, webUrl: stri
     MEDIA_DIRECTORY: path.join(DATA_DIRECTORY, 'media'),
     LOG_LEVEL: 'warn',
     MAP_STYLE_URL: 'bundled',
+    WEB_DIRECTORY: resolvePackagePath('../mobile/public'),
     ...process.env,
     DATABASE_URL: getDatabaseUrl(),
     SMTP_URL: inbox.url,
