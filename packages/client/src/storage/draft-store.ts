@@ -1,7 +1,7 @@
 import { toTimestamp, type Clock } from '@storytelling/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Draft, DraftStore } from '../types';
-import type { Database } from './database';
+import type { Database, Transaction } from './database';
 import type { FileDirectory } from './file-directory';
 import type { RecordTable } from './record-table';
 
@@ -18,8 +18,30 @@ export function listDraftPaths(table: RecordTable<Draft>): string[] {
 
 export function createDraftStore({ database, table, files, clock }: DraftStoreOptions): DraftStore {
   const drafts = createStore<ReadonlyMap<string, Draft>>(() => new Map(table.records));
-  table.subscribe(() => drafts.setState(new Map(table.records), true));
-  const latestDrafts = new Map<string, Draft>();
+  /** The latest write to each key that is not yet durable. Null is a deletion. */
+  const pendingWrites = new Map<string, Draft | null>();
+
+  function publishDrafts(): void {
+    const visibleDrafts = new Map(table.records);
+    for (const [key, draft] of pendingWrites) {
+      if (draft) visibleDrafts.set(key, draft);
+      else visibleDrafts.delete(key);
+    }
+    drafts.setState(visibleDrafts, true);
+  }
+
+  /** Shows `draft` at once, for an editor that opens again while the database is busy. */
+  function writeDraft<T>(key: string, draft: Draft | null, work: (transaction: Transaction) => T) {
+    pendingWrites.set(key, draft);
+    publishDrafts();
+    return database.transact(work).finally(() => {
+      if (pendingWrites.get(key) !== draft) return;
+      pendingWrites.delete(key);
+      publishDrafts();
+    });
+  }
+
+  table.subscribe(publishDrafts);
 
   return {
     drafts,
@@ -28,15 +50,12 @@ export function createDraftStore({ database, table, files, clock }: DraftStoreOp
     // Each queued transaction stores the latest value, so all but the first write nothing.
     saveDraft(input) {
       const draft = { ...input, updatedAt: toTimestamp(clock.now()) };
-      latestDrafts.set(draft.key, draft);
-      return database.transact((transaction) => {
-        const latestDraft = latestDrafts.get(draft.key) ?? draft;
-        if (latestDraft === draft) latestDrafts.delete(draft.key);
-        table.put(transaction, draft.key, latestDraft);
-      });
+      return writeDraft(draft.key, draft, (transaction) =>
+        table.put(transaction, draft.key, pendingWrites.get(draft.key) ?? draft),
+      );
     },
     async deleteDraft(key) {
-      const paths = await database.transact((transaction) => {
+      const paths = await writeDraft(key, null, (transaction) => {
         const filePaths = table.records.get(key)?.filePaths ?? [];
         table.delete(transaction, key);
         return filePaths;

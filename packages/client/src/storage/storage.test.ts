@@ -32,6 +32,16 @@ test('keystrokes are coalesced, and the last draft survives a restart exactly', 
   expect(device.account.drafts.getState().get('editor').value).toBe(text);
 });
 
+test('a saved or deleted draft shows as such before the write is durable', async () => {
+  const { account } = (await createStoryFixture()).device;
+  const save = account.saveDraft(createDraft('Typed'));
+  expect(account.drafts.getState().get('editor').value).toBe('Typed');
+  await save;
+  const deletion = account.deleteDraft('editor');
+  expect(account.drafts.getState().size).toBe(0);
+  await deletion;
+});
+
 test('a commit deletes its draft, also one still being written, and only the unused files', async () => {
   const { device, storyId } = await createStoryFixture();
   const { commit, files } = await buildFileMemory(device.account);

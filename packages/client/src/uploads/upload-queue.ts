@@ -13,8 +13,6 @@ const STORAGE_PROBLEMS: Partial<Record<ProblemCode, SyncStatus['storageProblem']
   storage_limit_exceeded: 'storyFull',
 };
 
-export type UploadQueue = ReturnType<typeof createUploadQueue>;
-
 /** After a failure, `synchronize` shows whether the server is reachable and the row exists. */
 export function createUploadQueue(context: AccountContext, synchronize: () => Promise<void>) {
   const { services, scope, connection, database, tables, replica } = context;
