@@ -1,9 +1,11 @@
-import { spawn } from 'node:child_process';
+import { spawn, type ChildProcess } from 'node:child_process';
 import { once } from 'node:events';
 import { constants, setPriority } from 'node:os';
-import { HOUR_MS } from '@storytelling/domain';
+import { HOUR_MS, SECOND_MS } from '@storytelling/domain';
 import { isSystemErrorMessage } from './rejection';
 
+/** A voice memo converts within this time, and so never waits behind a batch of photos. */
+const NORMAL_PRIORITY_DURATION_MS = 15 * SECOND_MS;
 const MAX_STDERR_LENGTH = 2_000;
 /** The exit codes after a signal, and of a program that could not be loaded. */
 const INTERRUPTED_EXIT_CODES = [123, 126, 127, 255];
@@ -35,7 +37,16 @@ export class InvalidInputError extends Error {
   override name = 'InvalidInputError';
 }
 
-/** Runs `program` below the API's CPU priority and yields its standard output. */
+function lowerPriority({ pid, exitCode, signalCode }: ChildProcess): void {
+  if (pid === undefined || exitCode !== null || signalCode !== null) return;
+  try {
+    setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
+  } catch {
+    // The process has just exited, or its priority is lower already.
+  }
+}
+
+/** Yields the standard output of `program`. A long run drops below the API's CPU priority. */
 export async function* streamProgramOutput(
   program: 'ffmpeg' | 'ffprobe',
   programArguments: string[],
@@ -55,11 +66,12 @@ export async function* streamProgramOutput(
   const closed = once(child, 'close');
   // The rejection is awaited after the output, and must not count as unhandled until then.
   closed.catch(() => undefined);
+  const priorityTimer = setTimeout(lowerPriority, NORMAL_PRIORITY_DURATION_MS, child);
   try {
-    if (child.pid) setPriority(child.pid, constants.priority.PRIORITY_BELOW_NORMAL);
     yield* child.stdout;
     await closed;
   } finally {
+    clearTimeout(priorityTimer);
     child.kill('SIGKILL');
   }
   const { exitCode, signalCode } = child;
