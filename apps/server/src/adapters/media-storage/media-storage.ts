@@ -6,7 +6,7 @@ export interface ByteRange {
   end: number;
 }
 
-export interface StoredObject {
+interface StoredObject {
   key: string;
   bytes: number;
 }
