@@ -1,9 +1,11 @@
 import type { Feature } from '../feature';
 import { accountFeature } from './account';
 import { appLinksFeature } from './app-links';
+import { archiveFeature } from './archive';
 import { authFeature } from './auth';
 import { crashReportsFeature } from './crash-reports';
 import { erasureFeature } from './erasure';
+import { exportsFeature } from './exports';
 import { feedbackFeature } from './feedback';
 import { healthFeature } from './health';
 import { historyFeature } from './history';
@@ -19,9 +21,11 @@ import { webAppFeature } from './web-app';
 export const features: readonly Feature[] = [
   accountFeature,
   appLinksFeature,
+  archiveFeature,
   authFeature,
   crashReportsFeature,
   erasureFeature,
+  exportsFeature,
   feedbackFeature,
   healthFeature,
   historyFeature,

@@ -1,0 +1,2 @@
+export { loadStoryContent } from './load-story-content';
+export type * from './story-content';
