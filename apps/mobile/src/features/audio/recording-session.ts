@@ -27,6 +27,7 @@ export interface RecordingSessionOptions {
 /** Keeps a draft's `audio` in step with the recorder, so that no recorded byte is unreferenced. */
 export function createRecordingSession({ recorder, draftStore, draft }: RecordingSessionOptions) {
   const state = createStore<RecordingSessionState>(() => ({ notice: null, error: null }));
+  let isAttached = false;
   let livePeaks: number[] = [];
   /** Put back when the recording that replaces it holds no audio. */
   let replacedAudio: AudioInput | null = null;
@@ -65,6 +66,8 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
 
   /** Resolves to false when the microphone cannot be opened. */
   async function startRecording(): Promise<boolean> {
+    // The screen can close while the permission prompt is open.
+    if (!isAttached) return true;
     const path = draftStore.createFilePath(recorder.mime);
     replacedAudio = draft.getValue().audio;
     livePeaks = [];
@@ -74,7 +77,7 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
     try {
       await draft.flush();
       isPathDurable = true;
-      await recorder.startRecording(path);
+      if (isAttached) await recorder.startRecording(path);
       return true;
     } catch (error) {
       draft.update({ audio: replacedAudio });
@@ -85,6 +88,7 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
 
   /** Follows the recorder until the returned function is called, which also stops it. */
   function attachRecorder(): () => void {
+    isAttached = true;
     const unsubscribeFromState = recorder.state.subscribe(({ status, level }) => {
       if (status === 'recording') livePeaks.push(convertLevelToPeak(level));
     });
@@ -94,6 +98,7 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
     });
     void recoverRecording();
     return () => {
+      isAttached = false;
       unsubscribeFromState();
       unsubscribeFromResults();
       if (isPendingPath(recorder.state.getState().path)) void recorder.stopRecording('interrupted');

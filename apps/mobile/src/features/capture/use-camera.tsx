@@ -15,6 +15,7 @@ export function useCamera(mode: 'photo' | 'document', onCapture: (files: PickedF
   const [viewfinder, setViewfinder] = useState<{ maxCaptureCount: number } | null>(null);
 
   return {
+    isDenied: permission.status === 'denied',
     openCamera: async (maxCaptureCount: number): Promise<void> => {
       if (!(await permission.requestAccess())) return;
       if (camera.kind === 'preview') return setViewfinder({ maxCaptureCount });

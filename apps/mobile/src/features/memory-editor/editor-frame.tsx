@@ -2,6 +2,7 @@ import type { ReactNode } from 'react';
 import { errorMessages, useMessages } from '../../i18n';
 import { Card, EditorScreen, Text, useLiveRegion } from '../../ui';
 import { usePromptText } from '../prompts';
+import { DraftIndicator } from './draft-indicator';
 import { messages } from './messages';
 import type { EditorProps } from './use-memory-editor';
 
@@ -59,6 +60,7 @@ export function EditorFrame({
       isSaving={editor.isSaving}
       isSaveDisabled={isImporting}
       error={editor.errorMessage}
+      actions={<DraftIndicator editor={editor} />}
       footer={footer}
     >
       {editor.isRemoved && <RemovedNotice />}

@@ -1,25 +1,13 @@
 import { router } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
-import {
-  routes,
-  useAction,
-  useCommit,
-  useDraft,
-  useLeaveGuard,
-  useServices,
-  useStory,
-} from '../../shell';
+import { routes, useAction, useCommit, useLeaveGuard, useServices, useStory } from '../../shell';
 import { useToast } from '../../ui';
 import { messages } from './messages';
 import { buildCreateCommit, buildUpdateCommit } from './model/build-memory-commit';
-import {
-  detachRemovedFiles,
-  listFilePaths,
-  memoryFormSchema,
-  type MemoryForm,
-} from './model/memory-form';
+import { detachRemovedFiles, type MemoryForm } from './model/memory-form';
 import { hasRequiredContent, isMemoryFormValid } from './model/validate-memory-form';
+import { useMemoryDraft } from './use-memory-draft';
 
 export interface MemoryEditorOptions {
   draftKey: string;
@@ -38,23 +26,24 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
   const { recorder } = useServices();
   const commit = useCommit();
   const showToast = useToast();
+  // The toast of the previous save would cover this editor's controls.
+  useEffect(() => showToast(null), [showToast]);
   const view = useStory((storyView) => storyView);
-  const draft = useDraft(draftKey, memoryFormSchema, initialForm, { getFilePaths: listFilePaths });
+  const draft = useMemoryDraft(draftKey, initialForm);
   const leaveEditor = useLeaveGuard({
     isDirty: draft.isDirty,
     discard: async () => {
       await recorder.stopRecording();
-      await draft.discard();
+      await draft.closeDraft(draft.discard);
     },
   });
   const [rejectedForm, setRejectedForm] = useState<MemoryForm | null>(null);
-  const [isClosing, setIsClosing] = useState(false);
   const memory = (memoryId !== null && view.tables.memory.get(memoryId)) || null;
   const isRemoved = memoryId !== null && memory === null;
 
   // Write access is not checked here: without it the outbox holds the work until a purchase.
   const save = useAction(async (continueEditing?: () => void) => {
-    if (isClosing) return;
+    if (draft.isClosed()) return;
     if (isRemoved) draft.update(detachRemovedFiles);
     const form = draft.getValue();
     const context = { view, locale };
@@ -62,9 +51,10 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
       ? buildUpdateCommit(context, memory.id, draft.initialValue, form)
       : buildCreateCommit(context, form);
     if (!input || !isMemoryFormValid(form, locale)) return setRejectedForm(form);
-    await commit({ ...input, draftKey });
+    await draft.closeDraft(() => commit({ ...input, draftKey }));
     if (continueEditing) {
       showToast({ message: t('saved') });
+      draft.reopenDraft();
       return continueEditing();
     }
     const [createdId, ...otherIds] = input.mutations
@@ -79,7 +69,6 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
       action:
         path && !isRemoved ? { label: t('view'), onPress: () => router.navigate(path) } : undefined,
     });
-    setIsClosing(true);
     leaveEditor(isRemoved ? path : undefined);
   });
 

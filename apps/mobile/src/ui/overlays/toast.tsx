@@ -16,7 +16,7 @@ interface Toast {
   action?: { label: string; onPress: () => void };
 }
 
-const ToastContext = createContext<((toast: Toast) => void) | null>(null);
+const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const styles = useStyles();
@@ -64,8 +64,11 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   );
 }
 
-/** Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen. */
-export function useToast(): (toast: Toast) => void {
+/**
+ * Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen.
+ * Null dismisses it.
+ */
+export function useToast(): (toast: Toast | null) => void {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
   return showToast;

@@ -1,9 +1,8 @@
 import Camera from 'lucide-react-native/icons/camera';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
-import { sharedMessages, useMessages } from '../../../i18n';
+import { useMessages } from '../../../i18n';
 import { useAction, useServices } from '../../../shell';
 import {
-  Banner,
   Button,
   Column,
   createStyles,
@@ -14,7 +13,6 @@ import {
   useIsWide,
 } from '../../../ui';
 import {
-  ImportStatus,
   PermissionNotice,
   renderPdfPages,
   useCamera,
@@ -42,30 +40,6 @@ const APPEARANCE_BY_TYPE = {
   },
 } as const;
 
-/** The progress and the failures of the imports, and the undo of a removal. */
-export function ImageNotices({ imageList }: { imageList: ImageList }) {
-  const t = useMessages(messages);
-  const tShared = useMessages(sharedMessages);
-  const { type, maxCount, progress, failures, excessCount, undoRemoval } = imageList;
-  return (
-    <>
-      <ImportStatus progress={progress} failures={failures} />
-      {excessCount > 0 && (
-        <Banner
-          message={`${t(`excess.${type}`, { limit: maxCount })} ${t('excessCount', { count: excessCount })}`}
-        />
-      )}
-      {undoRemoval && (
-        <Banner
-          tone="neutral"
-          message={t('imageRemoved')}
-          action={{ label: tShared('undo'), onPress: undoRemoval }}
-        />
-      )}
-    </>
-  );
-}
-
 /** Adds photos or pages from the library, the camera or a drop. */
 export function ImageSources({ editor, imageList }: EditorProps & { imageList: ImageList }) {
   const t = useMessages(messages);
@@ -78,6 +52,8 @@ export function ImageSources({ editor, imageList }: EditorProps & { imageList: I
   const { isDragging, isDropSupported } = useFileDrop(importFiles);
   const hasDropHint = useIsWide() && isDropSupported;
   const isEmpty = images.length === 0;
+  // Under the permission notice, the illustration would push the buttons out of view.
+  const hasIllustration = isEmpty && !camera.isDenied;
 
   const pickImages = useAction(async () => {
     if (!(await photosPermission.requestAccess())) return;
@@ -116,7 +92,7 @@ export function ImageSources({ editor, imageList }: EditorProps & { imageList: I
     <>
       {camera.element}
       <PermissionNotice permission={photosPermission} />
-      {isEmpty && (
+      {hasIllustration && (
         <Column
           style={[styles.dropZone, hasDropHint && styles.outlined, isDragging && styles.dragging]}
         >
@@ -129,7 +105,7 @@ export function ImageSources({ editor, imageList }: EditorProps & { imageList: I
           </EmptyState>
         </Column>
       )}
-      {!isEmpty && remainingCount > 0 && <Row isWrapping>{buttons}</Row>}
+      {!hasIllustration && remainingCount > 0 && <Row isWrapping>{buttons}</Row>}
       <FieldError
         message={
           pickImages.errorMessage ??

@@ -28,12 +28,7 @@ export function PageGrid({ imageList }: { imageList: ImageList }) {
                   onPress={() => removeImage(page)}
                 />
               </Row>
-              <ImagePreview
-                image={page}
-                label={t('pageNumber', { number })}
-                fit="contain"
-                style={styles.page}
-              />
+              <ImagePreview image={page} label={null} fit="contain" style={styles.page} />
               <Row justify="space-between" gap="none">
                 <IconButton
                   icon={ChevronLeft}

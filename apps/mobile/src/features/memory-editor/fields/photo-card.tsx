@@ -49,7 +49,7 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
         >
           {!isOpen && <ImagePreview image={photo} label={null} style={styles.thumbnail} />}
           <Column gap="xs" isFlexible style={{ paddingLeft: spacing.xs }}>
-            <Text variant="heading" numberOfLines={2}>
+            <Text variant="label" numberOfLines={2}>
               {(!isOpen && photo.caption) || t('photoNumber', { number })}
             </Text>
             {!isOpen && (
@@ -87,6 +87,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.card,
     outlineOffset: -2,
   },
-  thumbnail: { width: 80, height: 80, borderRadius: radii.image },
+  thumbnail: { width: 68, height: 68, borderRadius: radii.image },
   fields: { padding: spacing.md, paddingTop: 0 },
 });

@@ -2,9 +2,17 @@ import { MAX_CAPTION_LENGTH } from '@storytelling/domain';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import { View } from 'react-native';
 import { useMessages } from '../../../i18n';
-import { useAction } from '../../../shell';
-import { Button, Checkbox, createStyles, DateField, radii, spacing, TextField } from '../../../ui';
-import { getPlaceLabel, useDescribePosition } from '../../places';
+import {
+  Banner,
+  Button,
+  Checkbox,
+  createStyles,
+  DateField,
+  radii,
+  spacing,
+  TextField,
+} from '../../../ui';
+import { createPinInput, getPlaceLabel, useDescribePosition } from '../../places';
 import { messages } from '../messages';
 import type { ImageInput } from '../model/memory-form';
 import { ImagePreview } from './image-preview';
@@ -43,14 +51,24 @@ export function PhotoFields({
   const t = useMessages(messages);
   const describePosition = useDescribePosition();
   const { position, place } = photo;
-  const togglePlace = useAction(async (isAccepted: boolean) => {
-    imageList.updateImage(photo, {
-      place: isAccepted && position ? await describePosition(position) : null,
-    });
-  });
+  function togglePlace(isAccepted: boolean) {
+    if (!isAccepted || !position) return imageList.updateImage(photo, { place: null });
+    // The bare pin is stored at once, so that a save does not wait for the name of its town.
+    const pin = createPinInput(position);
+    imageList.updateImage(photo, { place: pin });
+    void describePosition(position).then((namedPlace) =>
+      imageList.updateImages((images) =>
+        images.map((image) => (image.place === pin ? { ...image, place: namedPlace } : image)),
+      ),
+    );
+  }
   return (
     <>
-      <RotatablePhoto photo={photo} imageList={imageList} />
+      {photo.upload?.width === null ? (
+        <Banner tone="neutral" message={t('previewLater')} />
+      ) : (
+        <RotatablePhoto photo={photo} imageList={imageList} />
+      )}
       <TextField
         label={t('caption')}
         variant="story"
@@ -71,7 +89,7 @@ export function PhotoFields({
           label={t('usePosition')}
           description={place ? getPlaceLabel(place) : t('positionHint')}
           value={place !== null}
-          onChange={togglePlace.run}
+          onChange={togglePlace}
         />
       )}
     </>

@@ -3,7 +3,8 @@ import { sharedMessages, useMessages } from '../../../i18n';
 import { ChoiceGroup } from '../../../ui';
 import { EditorFrame, Question } from '../editor-frame';
 import { DetailsFields } from '../fields/details-fields';
-import { ImageNotices, ImageSources } from '../fields/image-sources';
+import { ImageActivity, ImageFailures } from '../fields/image-notices';
+import { ImageSources } from '../fields/image-sources';
 import { MemoryTextField } from '../fields/memory-text-field';
 import { PageGrid } from '../fields/page-grid';
 import { useImageList } from '../fields/use-image-list';
@@ -19,10 +20,11 @@ export function DocumentForm({ editor }: EditorProps) {
     <EditorFrame
       editor={editor}
       hasSaveButton={hasPages || !editor.isNew}
+      footer={<ImageActivity imageList={imageList} />}
       isImporting={imageList.isImporting}
     >
       <Question editor={editor} />
-      <ImageNotices imageList={imageList} />
+      <ImageFailures imageList={imageList} />
       {hasPages && <PageGrid imageList={imageList} />}
       <ImageSources editor={editor} imageList={imageList} />
       <MemoryTextField editor={editor} name="title" label={t('title')} variant="story" />

@@ -3,7 +3,8 @@ import { useStory } from '../../../shell';
 import { Banner, Column } from '../../../ui';
 import { EditorFrame, Question } from '../editor-frame';
 import { DetailsFields } from '../fields/details-fields';
-import { ImageNotices, ImageSources } from '../fields/image-sources';
+import { ImageActivity, ImageFailures } from '../fields/image-notices';
+import { ImageSources } from '../fields/image-sources';
 import { MemoryTextField } from '../fields/memory-text-field';
 import { PhotoCard } from '../fields/photo-card';
 import { RotatablePhoto } from '../fields/photo-fields';
@@ -31,10 +32,11 @@ function PhotoBatchForm({ editor }: EditorProps) {
       editor={editor}
       hasSaveButton={hasPhotos}
       saveLabel={images.length > 1 ? t('savePhotos', { count: images.length }) : undefined}
+      footer={<ImageActivity imageList={imageList} />}
       isImporting={isImporting}
     >
       <Question editor={editor} />
-      <ImageNotices imageList={imageList} />
+      <ImageFailures imageList={imageList} />
       {duplicates.length > 0 && images.length > 1 && (
         <Banner
           message={t('duplicates', { count: duplicates.length })}
