@@ -5,7 +5,7 @@ import type { ServerServices } from '../services';
 import { isDatasetInstalled, type Dataset } from './install-dataset';
 
 /** Makes the process collect garbage early. Without a limit it grows to about 600 MiB. */
-const MAX_HEAP_MIB = 320;
+const MAX_HEAP_MIB = 384;
 
 /** Installs each missing or outdated dataset in a child process, whose memory is then released. */
 export async function loadDatasets(

@@ -11,7 +11,7 @@ const FITTED_RATIO = 0.7;
 /** The card of a selected pin covers the map below this share of its height. */
 const UNCOVERED_RATIO = 0.35;
 
-/** Fits all pins at first, and again when the user's own change: never for a relative's change. */
+/** Fits all pins at first, and again when the user adds or removes one, but not when a relative does. */
 export function useStoryCamera(locations: readonly MapLocation[]) {
   const { id: userId } = useUser();
   const isComplete = useIsStoryComplete();

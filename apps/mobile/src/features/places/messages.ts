@@ -15,7 +15,7 @@ export const messages = defineMessages('places', {
     attribution: 'Place names: {{attribution}}',
     region: 'State or region',
     dropPin: 'Drop a pin',
-    centerPin: 'Move pin to center',
+    centerPin: 'Center pin',
     useLocation: 'Use my location',
     locationDenied:
       'To put the pin where you are, allow location for this app in Settings. You can still search or drop a pin.',
@@ -52,7 +52,7 @@ export const messages = defineMessages('places', {
     attribution: 'Nombres de lugares: {{attribution}}',
     region: 'Estado o región',
     dropPin: 'Poner un marcador',
-    centerPin: 'Mover al centro',
+    centerPin: 'Centrar marcador',
     useLocation: 'Usar mi ubicación',
     locationDenied:
       'Para poner el marcador donde estás, permite la ubicación de esta app en Ajustes. Aún puedes buscar o poner un marcador.',

@@ -24,7 +24,7 @@ function useReachableStyleUrl(): string | undefined {
 export function useMapStyle() {
   const { serverUrl } = useServices();
   const { language } = useLocale();
-  const { colors, textScale } = useTheme();
+  const { colors, isDark, textScale } = useTheme();
   const styleUrl = useReachableStyleUrl();
   const [failedStyleUrl, setFailedStyleUrl] = useState<string>();
 
@@ -35,14 +35,14 @@ export function useMapStyle() {
         language,
         textScale: Math.min(textScale, MAX_PINNED_TEXT_SCALE),
         colors: {
-          land: colors.background,
-          water: colors.successSurface,
+          land: isDark ? colors.surfaceMuted : colors.background,
+          water: isDark ? colors.mediaBackground : colors.successSurface,
           border: colors.controlBorder,
           townName: colors.text,
           areaName: colors.textMuted,
         },
       }),
-    [serverUrl, language, textScale, colors],
+    [serverUrl, language, textScale, colors, isDark],
   );
 
   return {

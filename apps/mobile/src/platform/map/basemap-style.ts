@@ -65,7 +65,11 @@ export function createBasemapStyle({ serverUrl, language, textScale, colors }: B
       filter: ['==', ['get', 'kind'], kind],
       layout: {
         'symbol-z-order': 'source',
-        'text-field': ['get', language],
+        // A town has a dot at its position, above its name.
+        'text-field': ['concat', kind === 'town' ? '•\n' : '', ['get', language]],
+        'text-anchor': 'top',
+        'text-offset': [0, -0.5],
+        'text-line-height': kind === 'town' ? 0.95 : 1.2,
         'text-font': ['Noto Sans Regular'],
         'text-size': size * textScale,
         'text-max-width': 7,

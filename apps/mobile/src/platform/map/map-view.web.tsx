@@ -5,6 +5,12 @@ import { BrowserMarker } from './browser-marker';
 import { toLngLat, toPosition } from './geometry';
 import type { MapViewProps } from './types';
 
+/** The default is translucent white, which lacks contrast over labels and in the dark scheme. */
+const ATTRIBUTION_CSS = `
+  .maplibregl-map .maplibregl-ctrl-attrib { background: Canvas; border-top-right-radius: 8px; padding: 0 8px 0 12px }
+  .maplibregl-map .maplibregl-ctrl-attrib * { color: CanvasText }
+`;
+
 /** Fills its parent. MapLibre loads when the first map mounts. */
 export function MapView(props: MapViewProps) {
   const { mapStyle, camera, markers } = props;
@@ -54,6 +60,7 @@ export function MapView(props: MapViewProps) {
 
   return (
     <>
+      <style>{ATTRIBUTION_CSS}</style>
       <div ref={setContainer} style={{ position: 'absolute', inset: 0 }} />
       {browserMap &&
         markers.map((marker) => (

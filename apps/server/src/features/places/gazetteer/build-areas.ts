@@ -8,7 +8,7 @@ const IMPORTANCE_OFFSETS = { region: -0.7, county: -2 };
 const MIN_COUNTRY_IMPORTANCE = 6;
 /** Also stands in for the population that GeoNames records as 0 when it is unknown. */
 const MIN_POPULATION = 300;
-const NAMESAKE_CANDIDATE_COUNT = 5;
+const NAMESAKE_CANDIDATE_COUNT = 3;
 const COUNTRY_NAME_LANGUAGES = ['de', 'fr', 'it', 'pt'];
 
 type AreaKind = 'country' | 'region' | 'county';
@@ -27,6 +27,16 @@ export function getImportance(population: number): number {
   return Math.log10(Math.max(MIN_POPULATION, population));
 }
 
+const keysByTown = new WeakMap<SourceTown, Set<string>>();
+
+function getTownKeys(town: SourceTown): Set<string> {
+  const keys =
+    keysByTown.get(town) ??
+    new Set([town.name, ...town.alternateNames.split(',')].map(createNameKey));
+  keysByTown.set(town, keys);
+  return keys;
+}
+
 function getAreaImportance(
   kind: AreaKind,
   names: readonly string[],
@@ -35,17 +45,13 @@ function getAreaImportance(
 ): number {
   const importance = getImportance(towns.reduce((sum, town) => sum + town.population, 0));
   if (kind === 'country') return Math.max(MIN_COUNTRY_IMPORTANCE, importance);
-  // An area ranks below the town that it is named after. With Iowa City it is the other way round.
+  if (kind === 'county' || towns[0]?.countryCode === 'US')
+    return importance + IMPORTANCE_OFFSETS[kind];
+  // A region ranks below the town that it is named after. A US state is named after none.
   const keys = names.map((name) => createNameKey(removeAreaType(name)));
   const namesake = [towns, countryTowns]
     .flatMap((candidates) => candidates.slice(0, NAMESAKE_CANDIDATE_COUNT))
-    .find(
-      ({ name, alternateNames, countryCode }) =>
-        countryCode !== 'US' &&
-        [name, ...alternateNames.split(',')].some((townName) =>
-          keys.includes(createNameKey(townName)),
-        ),
-    );
+    .find((town) => keys.some((key) => getTownKeys(town).has(key)));
   const maxImportance = namesake
     ? getImportance(namesake.population) - ALTERNATE_NAME_PENALTY - 0.1
     : Infinity;
