@@ -62,11 +62,7 @@ export function MapTab() {
   const isList = isListChosen || isUnavailable || !isOnline;
   return (
     <Column gap="sm" isFlexible>
-      <Row
-        isWrapping
-        justify="space-between"
-        style={[styles.toolbar, isList && getContentColumnStyle()]}
-      >
+      <Row isWrapping justify="space-between" style={[styles.toolbar, getContentColumnStyle()]}>
         <Text variant="label">{t('placeCount', { count: locations.length })}</Text>
         {isOnline && (
           <Row role="group" aria-label={t('view')}>
@@ -103,5 +99,5 @@ export function MapTab() {
 }
 
 const styles = StyleSheet.create({
-  toolbar: { paddingTop: spacing.xs, paddingHorizontal: spacing.lg },
+  toolbar: { paddingTop: spacing.xs },
 });

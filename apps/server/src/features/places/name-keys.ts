@@ -29,11 +29,13 @@ const ABBREVIATIONS = new Map(
 );
 const DIRECTIONS = new Map(Object.entries({ n: 'north', s: 'south', e: 'east', w: 'west' }));
 
+/** Most names match this and need no Unicode processing. */
+const ASCII_WORD_PATTERN = /^[a-z\d]*$/i;
 export const WORD_PATTERN = /[\p{L}\p{N}][\p{L}\p{N}\p{M}'’`´]*|&/gu;
 
 /** Lowercases `word` and removes its accents and apostrophes. */
 export function foldWord(word: string): string {
-  if (/^\w+$/.test(word)) return word.toLowerCase();
+  if (ASCII_WORD_PATTERN.test(word)) return word.toLowerCase();
   return word
     .normalize('NFKD')
     .toLowerCase()
@@ -53,6 +55,7 @@ export function joinWords(words: readonly string[]): string {
 }
 
 export function createNameKey(name: string): string {
+  if (ASCII_WORD_PATTERN.test(name)) return name.toLowerCase();
   return joinWords((name.match(WORD_PATTERN) ?? []).map(foldWord));
 }
 

@@ -71,9 +71,9 @@ function findCenter(towns: readonly SourceTown[]): Position {
     latitude: getMean((town) => town.latitude),
     longitude: (meanAngle * 180) / Math.PI,
   };
-  const { latitude, longitude } = towns.reduce((nearest, town) =>
-    getDistanceKm(town, mean) < getDistanceKm(nearest, mean) ? town : nearest,
-  );
+  const { latitude, longitude } = towns
+    .map((town) => ({ town, distanceKm: getDistanceKm(town, mean) }))
+    .reduce((nearest, other) => (other.distanceKm < nearest.distanceKm ? other : nearest)).town;
   return { latitude, longitude };
 }
 

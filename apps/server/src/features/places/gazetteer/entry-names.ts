@@ -32,7 +32,7 @@ function listNameGroups(entry: NamedEntry): [names: string[], penalty: number][]
   const addShortForms = (names: string[]) =>
     kind === 'town' ? names : [...names, ...names.map(removeAreaType)];
   return [
-    [[...addShortForms([en, es]), ...commonNames], 0],
+    [[...addShortForms(en === es ? [en] : [en, es]), ...commonNames], 0],
     [addShortForms(alternateNames), ALTERNATE_NAME_PENALTY],
     [/^[A-Z]{2,3}$/.test(isoCode) ? [isoCode] : [], CODE_PENALTY],
   ];
