@@ -9,7 +9,6 @@ export {
   getPlaceLabel,
   getPosition,
   placeInputSchema,
-  type PlaceInput,
 } from './place-input';
 export { PlaceMap } from './place-map';
 export { useDescribePosition } from './use-place-search';
