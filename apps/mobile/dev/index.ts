@@ -4,11 +4,15 @@ import '@expo/metro-runtime';
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from '../src/platform';
 import { createApp } from '../src/shell/create-app';
+import { createFakeEntitlementService } from './fake-entitlement-service';
 import { createFakePlaceSearch } from './fake-place-search';
+
+const platformServices = createPlatformServices();
 
 registerRootComponent(
   createApp({
-    ...createPlatformServices(),
+    ...platformServices,
+    entitlements: createFakeEntitlementService(platformServices),
     ...(process.env.EXPO_PUBLIC_PLACE_SEARCH === 'fake' && {
       createPlaceSearch: createFakePlaceSearch,
     }),

@@ -9,6 +9,7 @@ import { resolvePackagePath } from '../src/package-paths';
 import { createServices } from '../src/services';
 import { startServer } from '../src/start-server';
 import { DATA_DIRECTORY, getMailPath, INBOX_DIRECTORY } from './data-directory';
+import { installFakeStore } from './fake-store';
 import { findSignInCode, startInbox, type ReceivedMail } from './inbox';
 import { passthroughAudioConverter } from './passthrough-audio-converter';
 import { createDatabaseIfMissing, getDatabaseUrl } from './postgres';
@@ -58,6 +59,7 @@ export async function startDevelopmentServer(settings: Environment, webUrl: stri
       methods: ['GET', 'POST', 'PUT', 'PATCH', 'DELETE'],
       maxAge: 600,
     });
+    installFakeStore(app, services);
     // Invite links point to PUBLIC_URL, but Expo serves the pages.
     app.addHook('onRequest', (request, reply, done) => {
       const isPage = !request.url.startsWith(API_PREFIX) && (request.is404 || request.url === '/');

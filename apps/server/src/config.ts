@@ -1,5 +1,6 @@
 import path from 'node:path';
 import { z } from 'zod';
+import { listStoreSettingProblems, storeSettingsShape } from './adapters/stores/settings';
 import { resolvePackagePath } from './package-paths';
 
 const directorySchema = z.string().transform((directory) => path.resolve(directory));
@@ -59,6 +60,7 @@ const configSchema = z.object({
       z.array(z.string().regex(/^[\dA-F]{2}(:[\dA-F]{2}){31}$/, 'Expected a SHA-256 fingerprint')),
     )
     .optional(),
+  ...storeSettingsShape,
 });
 
 /** Without its companion, each of these settings would be ignored silently. */
@@ -94,6 +96,7 @@ export function parseConfig(
     ...COMPANION_SETTINGS.filter(([name, companion]) => settings[name] && !settings[companion]).map(
       ([name, companion]) => `${companion}: Required with ${name}`,
     ),
+    ...listStoreSettingProblems(settings),
     ...otherProblems,
   ];
   if (result.success && problems.length === 0) return result.data;

@@ -3,6 +3,7 @@ import type { Logger } from 'pino';
 import { createMailer, type Mailer } from './adapters/mailer';
 import { ffmpegAudioConverter, type AudioConverter } from './adapters/media-conversion';
 import { createMediaStorage, type MediaStorage } from './adapters/media-storage';
+import { createStoreLoaders, type StoreLoaders } from './adapters/stores';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
 import { createLogger } from './logger';
@@ -15,6 +16,7 @@ export interface ServerServices {
   mailer: Mailer;
   mediaStorage: MediaStorage;
   audioConverter: AudioConverter;
+  storeLoaders: StoreLoaders;
 }
 
 /** Creates the real services. Tests and the development entry point pass `overrides`. */
@@ -35,6 +37,7 @@ export function createServices(
     mailer: createMailer(config),
     mediaStorage: createMediaStorage(config),
     audioConverter: ffmpegAudioConverter,
+    storeLoaders: createStoreLoaders(config),
     ...overrides,
   };
 }

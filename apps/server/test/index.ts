@@ -1,4 +1,5 @@
 export * from '../dev/api-caller';
+export { installFakeStore } from '../dev/fake-store';
 export { getGazetteerTemplate } from './gazetteer-template';
 export * from './server-process';
 export * from './test-environment';

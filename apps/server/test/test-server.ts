@@ -17,7 +17,7 @@ export interface TestServerOptions {
   /** The database to copy, instead of the run's migrated template. */
   templateName?: string;
   /** Runs before the routes are registered. */
-  configureApp?: (app: FastifyInstance) => void;
+  configureApp?: (app: FastifyInstance, services: ServerServices) => void;
 }
 
 /** The system clock plus an offset that tests set. */
@@ -34,7 +34,9 @@ export async function startTestServer(options: TestServerOptions = {}) {
     clock,
     ...options.services,
   });
-  const { app, stop } = await startServer(services, options.configureApp);
+  const { app, stop } = await startServer(services, (instance) =>
+    options.configureApp?.(instance, services),
+  );
   const url = app.listeningOrigin;
   // The port is known only now, so routes read PUBLIC_URL per request.
   services.config.PUBLIC_URL = options.settings?.PUBLIC_URL ?? url;

@@ -1,1 +1,11 @@
-export { RootLayout as default } from '../shell';
+import { PurchaseObserver } from '../features/subscription';
+import { RootLayout } from '../shell';
+
+export default function AppLayout() {
+  return (
+    <>
+      <RootLayout />
+      <PurchaseObserver />
+    </>
+  );
+}

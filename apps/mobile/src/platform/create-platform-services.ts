@@ -16,6 +16,8 @@ import { startInstance } from './instance/start-instance';
 import { createServerPlaceSearch } from './map/place-search';
 import { camera } from './photos/camera';
 import { photos } from './photos/photo-service';
+import { createEntitlementService } from './purchases';
+import { storeClient } from './purchases/store-client';
 import { reportError } from './report-error';
 import { createDatabaseDriver } from './storage/database-driver';
 import { createFileStore } from './storage/file-store';
@@ -25,6 +27,7 @@ import type { PlatformServices } from './types';
 /** Call once, outside React: the recorder must outlive every screen. */
 export function createPlatformServices(): PlatformServices {
   const serverUrl = getServerUrl();
+  const lifecycle = createLifecycle(serverUrl);
   const fileStore = createFileStore();
   const player = createPlayer(openPlayback);
   const recorder = createRecorder(createAudioCapture(), fileStore);
@@ -59,8 +62,9 @@ export function createPlatformServices(): PlatformServices {
     sharing,
     clipboard,
     speech,
-    lifecycle: createLifecycle(serverUrl),
+    lifecycle,
     instance,
+    entitlements: createEntitlementService(storeClient, { lifecycle, reportError }),
     createPlaceSearch: createServerPlaceSearch,
   };
 }

@@ -9,6 +9,7 @@ import type { PhotoMetadata } from '@storytelling/domain';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { PlaceSearch } from './map/place-search';
+import type { EntitlementService } from './purchases/types';
 
 export type { PlaceSearch };
 
@@ -237,6 +238,7 @@ export interface PlatformServices extends ClientServices {
   speech: SpeechService;
   lifecycle: LifecycleService;
   instance: AppInstance;
+  entitlements: EntitlementService;
   /** Called with the signed-in account's API client. */
   createPlaceSearch: (api: ApiClient) => PlaceSearch;
 }

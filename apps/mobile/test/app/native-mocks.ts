@@ -9,6 +9,7 @@ jest.mock('@react-native-community/netinfo', () =>
   jest.requireActual('@react-native-community/netinfo/jest/netinfo-mock'),
 );
 jest.mock('expo-audio', () => jest.requireActual('../device/fake-audio'));
+jest.mock('expo-iap', () => jest.requireActual('../device/fake-iap'));
 jest.mock('expo-sqlite', () => ({}));
 jest.mock('react-native-compressor', () => ({}));
 jest.mock('react-native-document-scanner-plugin', () => ({}));

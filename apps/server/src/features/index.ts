@@ -4,6 +4,7 @@ import { appLinksFeature } from './app-links';
 import { archiveFeature } from './archive';
 import { authFeature } from './auth';
 import { crashReportsFeature } from './crash-reports';
+import { entitlementsFeature } from './entitlements';
 import { erasureFeature } from './erasure';
 import { exportsFeature } from './exports';
 import { feedbackFeature } from './feedback';
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   archiveFeature,
   authFeature,
   crashReportsFeature,
+  entitlementsFeature,
   erasureFeature,
   exportsFeature,
   feedbackFeature,

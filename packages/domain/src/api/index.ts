@@ -3,6 +3,7 @@ export * from './auth';
 export * from './book-options';
 export * from './crash-reports';
 export * from './endpoint';
+export * from './entitlements';
 export * from './erasure';
 export * from './exports';
 export * from './feedback';

@@ -10,6 +10,7 @@ import { useLocale, useMessages } from '../../i18n';
 import { APP_VERSION, routes, useAccount, useUser } from '../../shell';
 import { Badge, Column, ListGroup, ListRow, Screen } from '../../ui';
 import { authMessages } from '../auth';
+import { SubscriptionSection } from '../subscription';
 import { LanguageRow } from './language-row';
 import { messages } from './messages';
 import { NameRow } from './name-row';
@@ -43,6 +44,7 @@ export function SettingsScreen() {
             onPress={() => openPage('devices')}
           />
         </ListGroup>
+        <SubscriptionSection />
         <ListGroup title={t('reading')}>
           <LanguageRow />
           <TextSizeRow />

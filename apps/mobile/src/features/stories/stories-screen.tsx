@@ -31,6 +31,7 @@ import {
   useTheme,
 } from '../../ui';
 import { DraftBanner } from '../drafts';
+import { TrialNotice } from '../subscription';
 import { messages } from './messages';
 import { StoryCard } from './story-card';
 
@@ -113,6 +114,7 @@ export function StoriesScreen() {
       <UpdateBanner />
       <NotSavedEntry />
       <DraftBanner />
+      <TrialNotice />
       {isEmpty && (
         <EmptyState illustration="album" title={t('emptyTitle')} message={t('emptyMessage')}>
           {isWide && buttons}

@@ -1,0 +1,90 @@
+import { useNavigation } from 'expo-router';
+import Smartphone from 'lucide-react-native/icons/smartphone';
+import { useState } from 'react';
+import { sharedMessages, useMessages } from '../../i18n';
+import { useServices, useUser } from '../../shell';
+import {
+  Banner,
+  Button,
+  Card,
+  EditorScreen,
+  EmptyState,
+  Icon,
+  Row,
+  Text,
+  useGoBack,
+} from '../../ui';
+import { useIsOnline } from '../connection';
+import { messages } from './messages';
+import { PaywallIntroduction } from './paywall-introduction';
+import { PlanPicker } from './plan-picker';
+import { RestoreButton } from './restore-button';
+import { useAccessStatus } from './use-access-status';
+import { usePlans } from './use-plans';
+import { useStoreAction } from './use-store-action';
+
+function PhoneOnlyNote() {
+  const t = useMessages(messages);
+  const { email } = useUser();
+  return (
+    <Card tone="accent">
+      <Row gap="md">
+        <Icon icon={Smartphone} color="accent" size={28} />
+        <Text>{t('phoneOnly', { email })}</Text>
+      </Row>
+    </Card>
+  );
+}
+
+export function PaywallScreen() {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const { store } = useServices().entitlements;
+  const status = useAccessStatus();
+  const isOnline = useIsOnline();
+  const navigation = useNavigation();
+  const goBack = useGoBack();
+  const action = useStoreAction(() => {
+    // The user may have closed the paywall during the request.
+    if (navigation.isFocused()) goBack();
+  });
+  const plansQuery = usePlans();
+  const [planId, setPlanId] = useState<string>();
+  const plans = plansQuery.offer?.plans ?? [];
+  const plan = plans.find(({ id }) => id === planId) ?? plans[0];
+
+  // A subscriber is never offered a second subscription.
+  if (status.kind === 'active') {
+    return (
+      <EditorScreen title={t('title')} saveLabel={tShared('continue')} onSave={goBack}>
+        <EmptyState illustration="album" title={t('thanksHeadline')} message={t('status.active')} />
+      </EditorScreen>
+    );
+  }
+  return (
+    <EditorScreen
+      title={t('title')}
+      footer={
+        <>
+          {action.notice !== undefined && <Banner message={action.notice} />}
+          {plan && (
+            <Button
+              label={t('subscribe')}
+              isBusy={action.pendingKind === 'purchase'}
+              isDisabled={!isOnline}
+              onPress={() => action.run({ kind: 'purchase', plan })}
+            />
+          )}
+          <RestoreButton action={action} variant={store ? 'text' : 'secondary'} />
+        </>
+      }
+    >
+      <PaywallIntroduction />
+      {store ? (
+        <PlanPicker {...plansQuery} store={store} selectedPlan={plan} onSelect={setPlanId} />
+      ) : (
+        <PhoneOnlyNote />
+      )}
+    </EditorScreen>
+  );
+}

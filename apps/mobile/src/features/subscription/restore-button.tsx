@@ -1,0 +1,23 @@
+import { useMessages } from '../../i18n';
+import { Button } from '../../ui';
+import { useIsOnline } from '../connection';
+import { messages } from './messages';
+import type { StoreAction } from './use-store-action';
+
+interface RestoreButtonProps {
+  action: StoreAction;
+  variant?: 'text' | 'secondary';
+}
+
+export function RestoreButton({ action, variant = 'text' }: RestoreButtonProps) {
+  const t = useMessages(messages);
+  return (
+    <Button
+      label={t('restore')}
+      variant={variant}
+      isBusy={action.pendingKind === 'restore'}
+      isDisabled={!useIsOnline()}
+      onPress={() => action.run({ kind: 'restore' })}
+    />
+  );
+}

@@ -1,0 +1,4 @@
+import type { StoreClient } from './types';
+
+/** A browser has no store. */
+export const storeClient: StoreClient | null = null;
