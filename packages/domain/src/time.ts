@@ -14,3 +14,12 @@ export const systemClock: Clock = { now: () => Date.now() };
 export function toTimestamp(epochMs: number): string {
   return new Date(epochMs).toISOString();
 }
+
+/** Formats `durationSec` as `4:12` or `1:04:12`. */
+export function formatDuration(durationSec: number): string {
+  const totalSeconds = Math.max(0, Math.floor(durationSec));
+  const hours = Math.floor(totalSeconds / 3600);
+  const minutes = String(Math.floor(totalSeconds / 60) % 60);
+  const seconds = String(totalSeconds % 60).padStart(2, '0');
+  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
+}

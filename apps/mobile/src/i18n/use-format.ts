@@ -42,15 +42,6 @@ const messages = defineMessages('format', {
   },
 });
 
-/** Formats `durationSec` as `4:12` or `1:04:12`. */
-export function formatDuration(durationSec: number): string {
-  const totalSeconds = Math.max(0, Math.floor(durationSec));
-  const hours = Math.floor(totalSeconds / 3600);
-  const minutes = String(Math.floor(totalSeconds / 60) % 60);
-  const seconds = String(totalSeconds % 60).padStart(2, '0');
-  return hours > 0 ? `${hours}:${minutes.padStart(2, '0')}:${seconds}` : `${minutes}:${seconds}`;
-}
-
 function createFormatters(t: Translate<typeof messages>, locale: string) {
   const formatTimestamp = (timestamp: string) =>
     new Date(timestamp).toLocaleDateString(locale, {

@@ -2,3 +2,4 @@ export * from './problem';
 export * from './rate-limit';
 export * from './register-endpoint';
 export * from './request-log';
+export * from './streaming-body';

@@ -1,4 +1,5 @@
 export * from './account';
+export * from './archive-imports';
 export * from './auth';
 export * from './book-options';
 export * from './crash-reports';

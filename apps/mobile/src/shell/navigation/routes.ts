@@ -30,6 +30,7 @@ export const routes = {
   notSaved: '/not-saved',
   answer: (token: string) => `/answer/${token}`,
   newStory: '/stories/new',
+  importArchive: '/import-archive',
 
   timeline: defineStoryPath(''),
   memories: defineStoryPath('/memories'),

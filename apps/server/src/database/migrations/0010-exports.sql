@@ -82,6 +82,7 @@ CREATE TABLE archive_import (
     'not_an_archive', 'damaged', 'too_large', 'newer_version', 'storage_full', 'internal_error'
   )),
   failure_detail text,
+  failure_path text,
   created_at timestamptz NOT NULL,
   expires_at timestamptz NOT NULL
 );

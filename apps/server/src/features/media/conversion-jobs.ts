@@ -2,7 +2,7 @@ import { createReadStream } from 'node:fs';
 import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
-import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
+import { getMediaKind, MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import { convertImage } from '../../adapters/media-conversion';
 import { defineJob, type Job } from '../../jobs';
 import type { ServerServices } from '../../services';
@@ -47,42 +47,50 @@ const writeAudioVariant: VariantWriter = ({ audioConverter, mediaStorage }, file
     return result;
   });
 
-function createConversionRunner(writeVariants: VariantWriter): Job<MediaPayload>['run'] {
-  return async (services, payload, context) => {
-    const file = await findMediaFile(services.database, payload);
-    // An earlier attempt may have written variants after the row was purged.
-    if (!file) return deleteMediaObjectsJob.run(services, payload, context);
-    if (file.status !== 'uploaded') return;
-
-    const result = await services.mediaStorage.withLocalFile(
-      getUploadKey(file),
-      async (filePath): Promise<MediaFileResult> => {
-        const headBytes = await buffer(
-          createReadStream(filePath, { end: MEDIA_TYPE_HEAD_BYTES - 1 }),
-        );
-        const mime = detectContentMime(headBytes, file.mime);
-        if (!mime) return { rejectionReason: 'unsupported' };
-        return writeVariants(services, file, { filePath, mime, signal: context.signal });
-      },
-    );
-    const status = result.rejectionReason ? 'rejected' : 'ready';
-    await services.database.runAsSystem((transaction) =>
-      advanceStatus(transaction, file, { from: 'uploaded', to: status, ...result }),
-    );
-  };
+/** Stores the variants of a file whose upload is stored, and resolves to its measurements. */
+export function writeVariants(
+  services: ServerServices,
+  file: StoredMediaFile,
+  signal: AbortSignal,
+) {
+  const write = getMediaKind(file.mime) === 'image' ? writeImageVariants : writeAudioVariant;
+  return services.mediaStorage.withLocalFile(
+    getUploadKey(file),
+    async (filePath): Promise<MediaFileResult> => {
+      const headBytes = await buffer(
+        createReadStream(filePath, { end: MEDIA_TYPE_HEAD_BYTES - 1 }),
+      );
+      const mime = detectContentMime(headBytes, file.mime);
+      if (!mime) return { rejectionReason: 'unsupported' };
+      return write(services, file, { filePath, mime, signal });
+    },
+  );
 }
+
+const runConversion: Job<MediaPayload>['run'] = async (services, payload, context) => {
+  const file = await findMediaFile(services.database, payload);
+  // An earlier attempt may have written variants after the row was purged.
+  if (!file) return deleteMediaObjectsJob.run(services, payload, context);
+  if (file.status !== 'uploaded') return;
+
+  const result = await writeVariants(services, file, context.signal);
+  const status = result.rejectionReason ? 'rejected' : 'ready';
+  await services.database.runAsSystem((transaction) =>
+    advanceStatus(transaction, file, { from: 'uploaded', to: status, ...result }),
+  );
+};
 
 export const convertImageJob = defineJob({
   name: 'convert_image',
   payloadSchema: mediaPayloadSchema,
   // The jobs beyond the core count keep the decoder busy while others wait for the store.
   maxConcurrency: availableParallelism() + 2,
-  run: createConversionRunner(writeImageVariants),
+  run: runConversion,
 });
 
 export const convertAudioJob = defineJob({
   name: 'convert_audio',
   payloadSchema: mediaPayloadSchema,
   maxConcurrency: Math.max(2, Math.floor(availableParallelism() / 2)),
-  run: createConversionRunner(writeAudioVariant),
+  run: runConversion,
 });

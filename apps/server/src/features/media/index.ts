@@ -8,11 +8,13 @@ import {
 import { registerDownloadRoutes } from './download-routes';
 import { registerUploadRoutes } from './upload-routes';
 
+export { writeVariants } from './conversion-jobs';
 export { sendStoredObject } from './send-stored-object';
 export { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
 export { getStoryPrefix, getUploadKey, getVariantKey, hasVariant } from './storage-keys';
 export { storeUpload } from './store-upload';
 export { createUploadUrls } from './upload-routes';
+export { createLengthMismatchError, verifyContent } from './verify-content';
 
 export const mediaFeature: Feature = {
   registerRoutes(api, services) {

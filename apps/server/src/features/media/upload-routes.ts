@@ -11,7 +11,7 @@ import {
 import type { FastifyInstance } from 'fastify';
 import { z } from 'zod';
 import { defineStatement } from '../../database';
-import { ProblemError, registerEndpoint } from '../../http';
+import { ProblemError, readBody, registerEndpoint, registerStreamingRoutes } from '../../http';
 import type { ServerServices } from '../../services';
 import { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
 import { storeUpload, type DeclaredMediaFile } from './store-upload';
@@ -70,29 +70,12 @@ function checkContentLength({ headers }: IncomingMessage, { mime, bytes }: Decla
   if (contentLength !== bytes) throw createLengthMismatchError(bytes);
 }
 
-async function* readBody(request: IncomingMessage): AsyncGenerator<Uint8Array> {
-  try {
-    // The connection outlives a refused body, so that the client receives the problem.
-    yield* request.iterator({ destroyOnReturn: false });
-  } catch {
-    throw new ProblemError('malformed_request', 'The connection closed before the body ended');
-  } finally {
-    request.resume();
-  }
-}
-
 export function registerUploadRoutes(api: FastifyInstance, services: ServerServices): void {
   registerEndpoint(api, mediaApi.createUploadUrls, async ({ actor, params, body }) => ({
     urls: await createUploadUrls(services, { ...params, ...body, authorId: actor.userId }),
   }));
 
-  api.register((scope, _options, done) => {
-    // The handler streams the body, and its type comes from the content alone.
-    scope.addContentTypeParser('*', (_request, _body, next) => next(null));
-    scope.addHook('onRequest', (request, _reply, next) => {
-      request.raw.headers['content-type'] = 'application/octet-stream';
-      next();
-    });
+  registerStreamingRoutes(api, (scope) => {
     registerEndpoint(scope, uploadEndpoint, async ({ params, query, request }) => {
       const authorId = verifySignedUrl(services, uploadEndpoint, { params, query });
       const uploadRequest = { storyId: params.storyId, authorId, mediaIds: [params.mediaId] };
@@ -107,6 +90,5 @@ export function registerUploadRoutes(api: FastifyInstance, services: ServerServi
       }
       await storeUpload(services, file, readBodyWhileAllowed());
     });
-    done();
   });
 }

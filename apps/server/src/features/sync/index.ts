@@ -10,6 +10,7 @@ import { executeBatch } from './execute-batch';
 import { readChanges } from './read-changes';
 
 export { getRowJsonSql, toSnakeCase } from './entity-sql';
+export { MEDIA_KIND_BY_MEMORY_TYPE } from './media-file-rules';
 export { executeBatch };
 
 export const syncFeature: Feature = {

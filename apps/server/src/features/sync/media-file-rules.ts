@@ -9,7 +9,7 @@ import {
 } from '@storytelling/domain';
 import type { StoryRows } from './story-rows';
 
-const MEDIA_KIND_BY_MEMORY_TYPE: Partial<Record<MemoryType, MediaKind>> = {
+export const MEDIA_KIND_BY_MEMORY_TYPE: Partial<Record<MemoryType, MediaKind>> = {
   photo: 'image',
   document: 'image',
   voice: 'audio',
