@@ -11,7 +11,13 @@ import { registerUploadRoutes } from './upload-routes';
 export { writeVariants } from './conversion-jobs';
 export { sendStoredObject } from './send-stored-object';
 export { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
-export { getStoryPrefix, getUploadKey, getVariantKey, hasVariant } from './storage-keys';
+export {
+  getStoryPrefix,
+  getUploadKey,
+  getVariantKey,
+  getVariantMime,
+  hasVariant,
+} from './storage-keys';
 export { storeUpload } from './store-upload';
 export { createUploadUrls } from './upload-routes';
 export { createLengthMismatchError, verifyContent } from './verify-content';
