@@ -138,10 +138,11 @@ export function listOwnFiles({ uploads, uploadedFiles }: AccountTables): OwnFile
   return [...uploads.records.values(), ...uploadedFiles.records.values()];
 }
 
+export function listUnsavedPaths({ unsavedItems }: AccountTables): string[] {
+  return [...unsavedItems.records.values()].flatMap(({ files }) => files.map(({ path }) => path));
+}
+
 export function listRetainedPaths(tables: AccountTables): string[] {
-  const files = [
-    ...listOwnFiles(tables).map(({ file }) => file),
-    ...[...tables.unsavedItems.records.values()].flatMap((item) => item.files),
-  ];
-  return [...files.map(({ path }) => path), ...listDraftPaths(tables.drafts)];
+  const ownPaths = listOwnFiles(tables).map(({ file }) => file.path);
+  return [...ownPaths, ...listUnsavedPaths(tables), ...listDraftPaths(tables.drafts)];
 }

@@ -1,5 +1,11 @@
 import { ENTITY_NAMES } from '@storytelling/domain';
-import { deleteConfirmedRows, listEntries, listOwnFiles, type StoryTransaction } from '../replica';
+import {
+  deleteConfirmedRows,
+  listEntries,
+  listOwnFiles,
+  listUnsavedPaths,
+  type StoryTransaction,
+} from '../replica';
 import { recordUnsavedItems } from '../unsaved';
 import { recordMissingRows } from './epoch-change';
 
@@ -11,12 +17,15 @@ export async function removeStory(
   const { transaction, tables, storyId, initialView } = story;
   const entries = listEntries(tables, storyId);
   const ownFiles = listOwnFiles(tables).filter((ownFile) => ownFile.storyId === storyId);
+  const listedPaths = new Set(listUnsavedPaths(tables));
   const failures = [
     ...entries
       .filter((entry) => !entry.acknowledgement)
       .map((entry) => ({ item: entry.item, reason, entry })),
     ...ownFiles
-      .filter(({ retainedSinceMs }) => retainedSinceMs === null)
+      .filter(
+        ({ mediaId, file }) => tables.uploads.records.has(mediaId) && !listedPaths.has(file.path),
+      )
       .map(({ item }) => ({ item, reason })),
   ];
   recordUnsavedItems(story, failures);

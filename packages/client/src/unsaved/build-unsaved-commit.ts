@@ -6,11 +6,12 @@ import {
   MAX_MEMORY_TITLE_LENGTH,
   type EntityName,
   type Fields,
+  type MemoryType,
   type MutationInput,
 } from '@storytelling/domain';
 import { createId } from '../create-id';
 import { buildMediaFileCommit, mergeCommits } from '../mutation-builders';
-import type { CommitInput, UnsavedItem } from '../types';
+import type { CommitInput, LocalFile, UnsavedItem } from '../types';
 
 const FILE_MEMORY_TYPES: unknown[] = ['photo', 'voice', 'document'];
 
@@ -24,11 +25,16 @@ function findText(values: unknown[], maxLength: number): unknown {
   return values.find((value) => typeof value === 'string' && countCodePoints(value) <= maxLength);
 }
 
+export function inferMemoryType(file: LocalFile | undefined): MemoryType {
+  if (!file) return 'written';
+  return getMediaKind(file.mime) === 'image' ? 'photo' : 'voice';
+}
+
 /** Text without the files or the parent that it belonged to becomes a written memory. */
 function toMemoryFields({ entity, fields, files: [file] }: UnsavedItem): Fields {
   const needsFiles = FILE_MEMORY_TYPES.includes(fields.type);
   if (entity === 'memory' && needsFiles === (file !== undefined)) return fields;
-  if (file) return { ...fields, type: getMediaKind(file.mime) === 'image' ? 'photo' : 'voice' };
+  if (file) return { ...fields, type: inferMemoryType(file) };
   const title = findText([fields.title, fields.subjectName], MAX_MEMORY_TITLE_LENGTH);
   const longCaption = title === undefined ? fields.title : null;
   const bodies = [

@@ -10,6 +10,7 @@ import {
   type UnsavedRecord,
 } from '../replica';
 import type { UnsavedReason } from '../types';
+import { inferMemoryType } from './build-unsaved-commit';
 
 export interface ItemFailure {
   item: RowKey;
@@ -28,13 +29,8 @@ function groupByItemId<T extends { item: RowKey }>(values: readonly T[]) {
   return groups;
 }
 
-/** False when the failures hold no content, or when the user has deleted the item since. */
+/** An item that the user has deleted since is kept too: they expect to be able to restore it. */
 function hasContentToKeep(failures: readonly ItemFailure[]): boolean {
-  const lastFailure = failures
-    .filter(({ item, entry }) => entry?.mutation.entityId === item.id)
-    .pop();
-  const lastOperation = lastFailure?.entry?.mutation.operation;
-  if (lastOperation === 'delete' || lastOperation === 'purge') return false;
   return failures.some(({ entry }) => !entry || hasUserContent(entry.mutation));
 }
 
@@ -63,6 +59,10 @@ function createUnsavedRecord(
   // A file that is absent from a visible item is a page that was deleted on purpose.
   const isDeletedPage = ({ mediaId }: OwnFile) =>
     initialView[item.entity].has(item.id) && !initialView.mediaFile.has(mediaId);
+  const files = ownFiles
+    .filter((ownFile) => !isDeletedPage(ownFile))
+    .sort((left, right) => getPageIndex(left) - getPageIndex(right))
+    .map(({ file }) => file);
   return {
     id: createId(),
     rowId: item.id,
@@ -70,13 +70,10 @@ function createUnsavedRecord(
     subjectName: story.getRecord()?.summary?.story.subjectName ?? null,
     reason,
     entity: item.entity,
-    fields: item.entity === 'memory' ? { type: 'written', ...fields } : fields,
+    fields: item.entity === 'memory' ? { type: inferMemoryType(files[0]), ...fields } : fields,
     place:
       applyEdits(initialView.place.get(String(fields.placeId)), fields.placeId, entries) ?? null,
-    files: ownFiles
-      .filter((ownFile) => !isDeletedPage(ownFile))
-      .sort((left, right) => getPageIndex(left) - getPageIndex(right))
-      .map(({ file }) => file),
+    files,
     failedAt: toTimestamp(story.serverTimeMs),
   };
 }

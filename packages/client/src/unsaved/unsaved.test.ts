@@ -1,5 +1,5 @@
 import { expect, test } from 'vitest';
-import { createProblemResponse, PUSH_ROUTE } from '../../test';
+import { createProblemResponse, PUSH_ROUTE, UPLOAD_ROUTE } from '../../test';
 import { startFixtureServer } from '../../test/story-fixture';
 import {
   buildCreate,
@@ -111,6 +111,25 @@ test('a refused deletion is rolled back and lists nothing', async () => {
   expect(device.rejections).toEqual(['forbidden']);
   expect(listUnsavedItems()).toEqual([]);
 });
+
+test.each([
+  ['its creation is refused', PUSH_ROUTE, ({ setRole }) => setRole('viewer')],
+  ['its story is gone before the upload', UPLOAD_ROUTE, ({ removeMember }) => removeMember()],
+])(
+  'a deleted photo that cannot be restored because %s is kept',
+  async (_name, route, revokeAccess) => {
+    const fixture = await createStoryFixture();
+    const { device, network, commit, saveFiles, listUnsavedItems } = fixture;
+    const endFault = network.intercept(route, () => createProblemResponse('internal_error'));
+    const { memoryId, files } = await saveFiles();
+    await commit(buildDelete('memory', memoryId));
+    await network.waitUntilIdle();
+    await revokeAccess(fixture);
+    endFault();
+    await device.synchronize();
+    expect(listUnsavedItems()).toMatchObject([{ fields: { type: 'photo' }, files }]);
+  },
+);
 
 test('a memory is saved without its album when the album is refused', async () => {
   const { device, commit, setRole, pullRow, listUnsavedItems } = await createStoryFixture();
