@@ -84,6 +84,7 @@ function AlbumDetail({ album }: { album: Album }) {
             <SelectionBar selection={selection} isInAlbum width="grid" />
           ) : (
             <Row
+              isWrapping
               justify="space-between"
               style={[getContentColumnStyle('grid'), { minHeight: MIN_TARGET_SIZE }]}
             >

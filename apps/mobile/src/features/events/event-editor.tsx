@@ -83,6 +83,7 @@ export function EventEditor({ draftKey, event }: EventEditorProps) {
       title={t(event.id === undefined ? 'newTitle' : 'editTitle')}
       saveLabel={isRemoved ? t('saveAsNew') : undefined}
       onSave={save.run}
+      isSaving={save.isPending}
       error={isInvalid ? t('invalid') : save.errorMessage}
     >
       {isRemoved && <Banner message={tErrors('removed')} />}

@@ -1,9 +1,18 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, getCircleStyle, IconCircle, spacing, type IconComponent } from '../../ui';
+import {
+  createStyles,
+  getCircleStyle,
+  IconCircle,
+  spacing,
+  useTheme,
+  type IconComponent,
+} from '../../ui';
 
 const RAIL_WIDTH = 40;
 const DOT_SIZE = 12;
+/** Larger text needs the whole width of a phone. */
+const MAX_RAIL_TEXT_SCALE = 1.5;
 
 interface RailRowProps {
   /** An event's icon, a dot for memories without an event, or only the line. */
@@ -14,6 +23,10 @@ interface RailRowProps {
 /** One row of the timeline, with its segment of the vertical line. */
 export function RailRow({ marker, children }: RailRowProps) {
   const styles = useStyles();
+  const { isWide, textScale } = useTheme();
+  if (!isWide && textScale > MAX_RAIL_TEXT_SCALE) {
+    return <View style={styles.fullWidthContent}>{children}</View>;
+  }
   return (
     <View style={styles.row}>
       <View style={styles.rail}>
@@ -41,5 +54,6 @@ const useStyles = createStyles(({ colors, isWide }) => ({
   },
   icon: { marginTop: spacing.md, paddingVertical: spacing.xs, backgroundColor: colors.background },
   content: { flex: 1, paddingVertical: spacing.md / 2 },
+  fullWidthContent: { paddingVertical: spacing.xs },
   groupedContent: { paddingVertical: spacing.xs },
 }));

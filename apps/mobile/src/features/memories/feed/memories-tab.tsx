@@ -80,7 +80,7 @@ export function MemoriesTab() {
         ListHeaderComponent={
           <Column gap="none">
             <AuthorChips value={authorKey} onChange={setAuthorKey} />
-            <Row justify="space-between" style={{ minHeight: MIN_TARGET_SIZE }}>
+            <Row isWrapping justify="space-between" style={{ minHeight: MIN_TARGET_SIZE }}>
               <Text variant="caption" color="textMuted" role="status">
                 {countText}
               </Text>

@@ -4,10 +4,10 @@ import ImageMinus from 'lucide-react-native/icons/image-minus';
 import Images from 'lucide-react-native/icons/images';
 import Trash from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { useAction, useRequireWriteAccess, useStory } from '../../../shell';
 import {
+  createStyles,
   Icon,
   MAX_PINNED_TEXT_SCALE,
   radii,
@@ -37,6 +37,7 @@ interface ActionButtonProps {
 }
 
 function ActionButton({ label, icon, color, targets, onPress }: ActionButtonProps) {
+  const styles = useStyles();
   return (
     <Touchable
       label={label}
@@ -140,13 +141,13 @@ export function BulkActions({ memories, isInAlbum, onDone }: BulkActionsProps) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ textScale }) => ({
   action: {
     flexGrow: 1,
-    flexBasis: 66,
+    flexBasis: 66 * Math.min(textScale, MAX_PINNED_TEXT_SCALE),
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
     borderRadius: radii.control,
   },
-});
+}));
