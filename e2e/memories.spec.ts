@@ -44,6 +44,7 @@ test("acceptance 5: a contributor cannot edit or delete someone else's memory", 
 });
 
 test('the feed marks what is new, filters by type and author, and follows a removal', async ({
+  server,
   openApp,
 }) => {
   const page = await openApp(owner, `/stories/${storyId}/memories`);
@@ -51,6 +52,8 @@ test('the feed marks what is new, filters by type and author, and follows a remo
   await expect(page.getByText('Told by Tía Luz')).toBeVisible();
   await page.getByRole('button', { name: /^(Back|All stories)$/ }).click();
   await expect(page.getByRole('heading', { name: 'Stories' })).toBeVisible();
+  // The device only estimates the server time of its visit, so the quote is added clearly later.
+  server.clock.offsetMs = 60_000;
   const entityId = await createQuote('Eat first.');
   await page.getByRole('button', { name: '1 new' }).click();
   await page.getByRole('tab', { name: 'Memories' }).click();
