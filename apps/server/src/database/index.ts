@@ -1,3 +1,4 @@
+export * from './backup-snapshot';
 export * from './database';
 export * from './errors';
 export * from './migrate';

@@ -25,10 +25,16 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   );
 }
 
+/** A role belongs to the cluster, so neither a migration nor a dump can be relied on to create it. */
+export async function createApplicationRole({ pool }: Database): Promise<void> {
+  await pool.query(await readFile(resolvePackagePath('src/database/application-role.sql'), 'utf8'));
+}
+
 /** Applies the pending migrations. An advisory lock serializes instances that start together. */
 export async function migrateDatabase(database: Database): Promise<void> {
   await database.runAsSystem(async ({ db }) => {
     await sql`SELECT pg_advisory_xact_lock(hashtextextended('migrateDatabase', 0))`.execute(db);
+    await createApplicationRole(database);
     await runMigrations({ pgPool: database.pool, logger: new Logger(() => () => undefined) });
     const { error } = await new Migrator({
       db: database.db,

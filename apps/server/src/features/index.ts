@@ -3,6 +3,7 @@ import { accountFeature } from './account';
 import { appLinksFeature } from './app-links';
 import { archiveFeature } from './archive';
 import { authFeature } from './auth';
+import { backupFeature } from './backup';
 import { crashReportsFeature } from './crash-reports';
 import { entitlementsFeature } from './entitlements';
 import { erasureFeature } from './erasure';
@@ -24,6 +25,7 @@ export const features: readonly Feature[] = [
   appLinksFeature,
   archiveFeature,
   authFeature,
+  backupFeature,
   crashReportsFeature,
   entitlementsFeature,
   erasureFeature,

@@ -10,6 +10,8 @@ export {
   type MediaStorage,
 } from './media-storage';
 
+export { createDiskStorage };
+
 export function createMediaStorage(config: Config): MediaStorage {
   return config.S3_BUCKET
     ? createS3Storage(config, config.S3_BUCKET)

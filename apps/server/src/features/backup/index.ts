@@ -1,0 +1,4 @@
+import type { Feature } from '../../feature';
+import { backupCommands } from './commands';
+
+export const backupFeature: Feature = { commands: backupCommands };
