@@ -1,5 +1,11 @@
 import { setTimeout } from 'node:timers/promises';
-import { exportsApi, type EndpointInput } from '@storytelling/domain';
+import {
+  archiveImportsApi,
+  countArchiveParts,
+  exportsApi,
+  getArchivePartRange,
+  type EndpointInput,
+} from '@storytelling/domain';
 import type { TestUser } from './test-user';
 
 const POLL_INTERVAL_MS = 50;
@@ -29,4 +35,31 @@ export async function exportStory(
   if (!storyExport.url) throw new Error(`Export failed: ${storyExport.failureReason}`);
   const response = await fetch(storyExport.url);
   return { storyExport, content: Buffer.from(await response.arrayBuffer()) };
+}
+
+/** Uploads every part of `archive`, starts its import and resolves to the import's id. */
+export async function uploadArchive(user: TestUser, archive: Buffer) {
+  const { id, uploadUrl } = await user.call(archiveImportsApi.createImport, {
+    body: { bytes: archive.length },
+  });
+  for (let partIndex = 0; partIndex < countArchiveParts(archive.length); partIndex += 1) {
+    const { start, end } = getArchivePartRange(archive.length, partIndex);
+    await fetch(`${uploadUrl}&partIndex=${partIndex}`, {
+      method: 'PUT',
+      body: archive.subarray(start, end),
+    });
+  }
+  await user.call(archiveImportsApi.completeUpload, { params: { importId: id } });
+  return id;
+}
+
+/** Resolves to the import once it is ready or has failed. */
+export function waitForImport(user: TestUser, importId: string) {
+  return waitUntilSettled(async () =>
+    (await user.call(archiveImportsApi.listImports, {})).imports.find(({ id }) => id === importId),
+  );
+}
+
+export async function importArchive(user: TestUser, archive: Buffer) {
+  return waitForImport(user, await uploadArchive(user, archive));
 }

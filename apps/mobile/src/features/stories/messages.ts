@@ -6,6 +6,7 @@ export const messages = defineMessages('stories', {
     settings: 'Settings',
     newStory: 'New story',
     joinWithCode: 'Join with code',
+    importArchive: 'Import an archive',
     emptyTitle: 'Whose story will you tell?',
     emptyMessage:
       'Start a story about someone you love, or enter the invite code that a relative sent you.',
@@ -47,6 +48,7 @@ export const messages = defineMessages('stories', {
     settings: 'Ajustes',
     newStory: 'Nueva historia',
     joinWithCode: 'Unirse con código',
+    importArchive: 'Importar una copia',
     emptyTitle: '¿De quién contarás la historia?',
     emptyMessage:
       'Empieza la historia de un ser querido o escribe el código de invitación que te envió un familiar.',

@@ -1,5 +1,6 @@
 import { NetworkError } from '@storytelling/client';
 import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
@@ -132,11 +133,22 @@ export function StoriesScreen() {
         !isLoaded && <FirstLoadState />
       )}
       {!isWide && !canPinButtons && buttons}
+      {isLoaded && (
+        <Button
+          label={t('importArchive')}
+          icon={Archive}
+          variant="text"
+          isCompact
+          style={styles.importButton}
+          onPress={() => openEditor(routes.importArchive)}
+        />
+      )}
     </Screen>
   );
 }
 
 const useStyles = createStyles(({ isWide }) => ({
+  importButton: { alignSelf: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
   cell: { width: isWide ? '33.33%' : '100%', padding: spacing.sm },
 }));

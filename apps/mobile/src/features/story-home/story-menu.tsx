@@ -1,4 +1,5 @@
 import { router } from 'expo-router';
+import Download from 'lucide-react-native/icons/download';
 import Settings from 'lucide-react-native/icons/settings';
 import Users from 'lucide-react-native/icons/users';
 import { useMessages } from '../../i18n';
@@ -14,6 +15,7 @@ export function StoryMenu() {
       label={t('menu')}
       items={[
         { label: t('members'), icon: Users, onPress: () => router.push(routes.members(storyId)) },
+        { label: t('export'), icon: Download, onPress: () => router.push(routes.export(storyId)) },
         {
           label: t('storySettings'),
           icon: Settings,

@@ -57,5 +57,6 @@ export const routes = {
   deleted: defineStoryPath('/deleted'),
   import: defineStoryPath('/import'),
   export: defineStoryPath('/export'),
+  book: defineStoryPath('/book'),
   ask: defineStoryPath<{ promptId?: string; memoryId?: string }>('/ask'),
 } as const;

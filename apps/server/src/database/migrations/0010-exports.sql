@@ -21,8 +21,7 @@ CREATE INDEX ON story_export (user_id);
 ALTER TABLE story_export ENABLE ROW LEVEL SECURITY;
 CREATE POLICY requester_access ON story_export
 USING (user_id = get_user_id() AND story_id IN (SELECT unnest(get_story_ids('viewer'))));
-GRANT SELECT, DELETE, INSERT (story_id, user_id, format, language, book_options, created_at, expires_at)
-ON story_export TO storytelling_app;
+GRANT SELECT ON story_export TO storytelling_app;
 
 CREATE FUNCTION enqueue_export_jobs() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
@@ -89,8 +88,7 @@ CREATE TABLE archive_import (
 CREATE INDEX ON archive_import (user_id);
 ALTER TABLE archive_import ENABLE ROW LEVEL SECURITY;
 CREATE POLICY own_rows ON archive_import USING (user_id = get_user_id());
-GRANT SELECT, DELETE, INSERT (user_id, bytes, created_at, expires_at)
-ON archive_import TO storytelling_app;
+GRANT SELECT ON archive_import TO storytelling_app;
 
 CREATE FUNCTION delete_import_objects() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$

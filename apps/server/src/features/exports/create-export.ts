@@ -7,8 +7,8 @@ import {
   type ExportFormat,
   type Language,
 } from '@storytelling/domain';
-import { defineStatement } from '../../database';
-import { enforceRateLimit, type RateLimit } from '../../http';
+import { lockStory } from '../../database';
+import { createStoryNotFoundError, enforceRateLimit, type RateLimit } from '../../http';
 import type { ServerServices } from '../../services';
 import { getExpiryTimestamp } from './export-job';
 
@@ -17,8 +17,6 @@ const EXPORT_LIMIT: RateLimit = {
   maxCount: MAX_EXPORTS_PER_DAY,
   windowMs: DAY_MS,
 };
-
-const lockStoryStatement = defineStatement(`SELECT lock_story_as($1, 'viewer')`);
 
 interface ExportRequest {
   storyId: string;
@@ -35,12 +33,13 @@ export async function createExport(
   const { clock, database } = services;
   await enforceRateLimit(services, EXPORT_LIMIT, userId);
   const bookOptions = JSON.stringify((format === 'pdf' && book) || {});
-  return database.runAsUser(userId, async ({ db, execute }) => {
-    await execute(lockStoryStatement, [storyId]);
+  return database.runAsSystem(async (transaction) => {
+    const { db } = transaction;
+    if (!(await lockStory(transaction, storyId))) throw createStoryNotFoundError();
     const earlierExports = db
       .selectFrom('storyExport')
       .select('id')
-      .where((where) => where.and({ storyId, format }));
+      .where((where) => where.and({ storyId, userId, format }));
     const duplicate = await earlierExports
       .where((where) => where.and({ status: 'pending', language, bookOptions }))
       .executeTakeFirst();

@@ -19,6 +19,7 @@ import type { ServerServices } from '../../services';
 import { loadStoryContent, type StoryContent } from '../story-content';
 import { getExportKey } from './deletion-jobs';
 import { runAttempt, type AttemptContext } from './run-attempt';
+import { waitForConversions } from './wait-for-conversions';
 
 /** Writes the export's file with `mediaStorage.putObject(outputKey, ...)`. */
 export type ExportWriter = (
@@ -62,6 +63,7 @@ export function defineExportJob(format: ExportFormat, writeFile: ExportWriter) {
         updateExport({ status: 'failed', failureReason, fileId: null });
 
       async function exportStory(context: AttemptContext, row: NonNullable<typeof request>) {
+        await waitForConversions(database, row.storyId, context.signal);
         const language = languageSchema.parse(row.language);
         const content = await loadStoryContent(database, { ...row, language });
         if (!content) {

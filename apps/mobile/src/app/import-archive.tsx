@@ -1,0 +1,1 @@
+export { ImportArchiveScreen as default } from '../features/exports';
