@@ -1,7 +1,10 @@
+import { writeFile } from 'node:fs/promises';
+import path from 'node:path';
 import { chromium, expect } from '@playwright/test';
 import { startTestServer } from '@storytelling/server/test';
 import sharp from 'sharp';
 import { createSampleStory } from '../../apps/server/dev/seed/sample-story';
+import { synthesizeMelody } from '../../apps/server/dev/seed/synthesize-melody';
 import createTemplateDatabase from '../../apps/server/test/global-setup';
 import { chromiumLaunchOptions } from '../../scripts/chromium';
 import { signIn } from '../support/sign-in';
@@ -14,7 +17,12 @@ const GAP_PX = 28;
 
 const dropTemplate = await createTemplateDatabase();
 const server = await startTestServer();
-const browser = await chromium.launch(chromiumLaunchOptions);
+const microphonePath = path.join(server.settings.MEDIA_DIRECTORY, 'microphone.wav');
+await writeFile(microphonePath, synthesizeMelody(20));
+const browser = await chromium.launch({
+  ...chromiumLaunchOptions,
+  args: [...chromiumLaunchOptions.args, `--use-file-for-fake-audio-capture=${microphonePath}`],
+});
 try {
   const { owner } = await createSampleStory(server.createUser);
   const page = await browser.newPage({
