@@ -2,6 +2,7 @@ export * from '../dev/api-caller';
 export { installFakeStore } from '../dev/fake-store';
 export { getGazetteerTemplate } from './gazetteer-template';
 export * from './restored-server';
+export { readPdf } from './read-pdf';
 export * from './server-process';
 export * from './test-environment';
 export * from './test-exports';

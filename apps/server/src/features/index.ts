@@ -4,6 +4,7 @@ import { appLinksFeature } from './app-links';
 import { archiveFeature } from './archive';
 import { authFeature } from './auth';
 import { backupFeature } from './backup';
+import { bookFeature } from './book';
 import { crashReportsFeature } from './crash-reports';
 import { entitlementsFeature } from './entitlements';
 import { erasureFeature } from './erasure';
@@ -26,6 +27,7 @@ export const features: readonly Feature[] = [
   archiveFeature,
   authFeature,
   backupFeature,
+  bookFeature,
   crashReportsFeature,
   entitlementsFeature,
   erasureFeature,

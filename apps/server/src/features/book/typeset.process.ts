@@ -1,0 +1,4 @@
+import { serveRequests } from '../../child-process';
+import { typesetBook } from './typeset-book';
+
+serveRequests(typesetBook);
