@@ -9,3 +9,4 @@ export * from './test-exports';
 export * from './test-media';
 export * from './test-server';
 export * from './test-user';
+export { readZip } from './zip-tools';
