@@ -1,5 +1,6 @@
 import { once } from 'node:events';
-import { createServer } from 'node:net';
+import { createServer, type AddressInfo } from 'node:net';
+import type { Writable } from 'node:stream';
 import { setTimeout as sleep } from 'node:timers/promises';
 import { execa } from 'execa';
 import { createApiCaller } from '../dev/api-caller';
@@ -11,25 +12,26 @@ const POLL_INTERVAL_MS = 25;
 export async function findFreePort(): Promise<string> {
   const server = createServer().listen(0, '127.0.0.1');
   await once(server, 'listening');
-  const { port } = server.address();
+  const { port } = server.address() as AddressInfo;
   await once(server.close(), 'close');
   return String(port);
 }
 
 /** Starts the built server (`npm run build`) as a process. Awaiting it gives its exit and output. */
-export function spawnServer(settings: Environment) {
+export function spawnServer(settings: Environment, logStream?: Writable) {
   return execa(process.execPath, [resolvePackagePath('dist/main.js')], {
     env: settings,
+    stdout: logStream ?? 'pipe',
     all: true,
     reject: false,
   });
 }
 
 /** Starts the built server, on `settings.PORT` or a free port, and waits until it is healthy. */
-export async function startServerProcess(settings: Environment) {
+export async function startServerProcess(settings: Environment, logStream?: Writable) {
   const PORT = Number(settings.PORT) ? settings.PORT : await findFreePort();
   const url = `http://127.0.0.1:${PORT}`;
-  const subprocess = spawnServer({ ...settings, PORT, PUBLIC_URL: url });
+  const subprocess = spawnServer({ ...settings, PORT, PUBLIC_URL: url }, logStream);
   const caller = createApiCaller(url);
   while ((await caller.request('GET', '/health').catch(() => null))?.status !== 200) {
     if (subprocess.exitCode !== null)

@@ -46,7 +46,7 @@ export async function declareFile(
     params: { storyId },
     body: { mediaIds: [mediaId] },
   });
-  return { mediaId, url: urls[mediaId] };
+  return { mediaId, url: urls[mediaId] ?? '' };
 }
 
 /** Declares and uploads `content`, and resolves to the media id without waiting for its conversion. */
@@ -59,7 +59,7 @@ export async function uploadFile(
   fields?: FileFields,
 ) {
   const { mediaId, url } = await declareFile(user, storyId, memoryId, content, mime, fields);
-  const response = await fetch(url, { method: 'PUT', body: content });
+  const response = await fetch(url, { method: 'PUT', body: content as Uint8Array<ArrayBuffer> });
   if (!response.ok) throw new Error(`Upload answered ${response.status}: ${await response.text()}`);
   return mediaId;
 }
@@ -108,7 +108,7 @@ export async function getDownloadUrl(
 }
 
 export async function downloadFile(...request: Parameters<typeof getDownloadUrl>) {
-  const response = await fetch(await getDownloadUrl(...request));
+  const response = await fetch((await getDownloadUrl(...request)) ?? '');
   if (!response.ok) throw new Error(`Download answered ${response.status}`);
   return Buffer.from(await response.arrayBuffer());
 }
