@@ -124,7 +124,7 @@ export interface StoryListState {
 export interface SyncStatus {
   /** False after a request found the server unreachable, until one succeeds. */
   isOnline: boolean;
-  /** Memories, events and other top-level items that are not yet whole on the server. */
+  /** Memories, events, feedback and other top-level items that are not yet whole on the server. */
   pendingItemCount: number;
   failedItemCount: number;
   /** Items that a 402 holds until the user has write access. */

@@ -25,6 +25,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
     const progress = { uploadedCount, totalCount: uploadedCount + queuedUploadCount };
     return {
       ...itemCounts,
+      pendingItemCount: itemCounts.pendingItemCount + tables.feedback.records.size,
       isOnline: connection.state.getState().isOnline,
       uploadProgress:
         queuedUploadCount > 0 ? reuseIfEqual(previous?.uploadProgress, progress) : null,
@@ -62,7 +63,14 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
   }
 
   database.subscribeToTransactionEnd(publishChanges);
-  const sources = [tables.accounts, tables.stories, replica, connection.state, database.isFull];
+  const sources = [
+    tables.accounts,
+    tables.stories,
+    tables.feedback,
+    replica,
+    connection.state,
+    database.isFull,
+  ];
   for (const source of sources) source.subscribe(requestPublish);
   tables.unsavedItems.subscribe(() => publishState(unsavedItems, listUnsavedItems()));
 

@@ -16,6 +16,7 @@ const ERASING_KEY = 'erasing';
 
 /** Restores the session that the device's `database` names, and manages sign-in and sign-out. */
 export async function loadSession(services: ClientServices, scope: TaskScope, database: Database) {
+  /** Also holds, by id, each user whose database is kept while another is signed in. */
   const users = await loadRecordTable<User>(database, 'session');
   const storageIds = await loadRecordTable<string>(database, 'storage_id');
   const tokens = createTokenStorage(services.secureStorage);
@@ -56,6 +57,28 @@ export async function loadSession(services: ClientServices, scope: TaskScope, da
     });
   }
 
+  /**
+   * An address has a new user id when a restored backup predates its account. The new account takes
+   * over the earlier one's database, which nobody could open again otherwise.
+   */
+  async function inheritStorage({ id, email }: User): Promise<void> {
+    const [, user] =
+      [...users.records].find(([key, kept]) => key === kept.id && kept.email === email) ?? [];
+    const storageId = user && storageIds.records.get(user.id);
+    if (!storageId || storageIds.records.has(id)) return;
+    const account = await openAccount(services, {
+      user,
+      storageId,
+      readToken: () => Promise.resolve(null),
+    });
+    await account.removeStories().finally(account.close);
+    await database.transact((transaction) => {
+      users.delete(transaction, user.id);
+      storageIds.delete(transaction, user.id);
+      storageIds.put(transaction, id, storageId);
+    });
+  }
+
   const signIn: Client['signIn'] = async (credentials) => {
     const { token, user } = await sendRequest({ services, scope }, authApi.createSession, {
       body: { ...credentials, deviceName: services.deviceName },
@@ -63,18 +86,17 @@ export async function loadSession(services: ClientServices, scope: TaskScope, da
     await mutex.runExclusive(async () => {
       await completeErasure();
       const previousUser = activeAccount?.client.user.getState();
-      // The same address has a new id when a restored backup predates the account. The new account
-      // takes over the database, which nobody could open again otherwise.
-      const isSuccessor = previousUser?.email === user.email && previousUser.id !== user.id;
-      if (isSuccessor) await activeAccount?.removeStories();
-      if (previousUser?.id !== user.id) await deactivateAccount();
+      if (previousUser && previousUser.id !== user.id) {
+        await database.transact((transaction) =>
+          users.put(transaction, previousUser.id, previousUser),
+        );
+        await deactivateAccount();
+      }
+      await inheritStorage(user);
       await tokens.writeToken(user.id, token);
       await database.transact((transaction) => {
+        users.delete(transaction, user.id);
         users.put(transaction, SIGNED_IN_KEY, user);
-        const inheritedId = isSuccessor && storageIds.records.get(previousUser.id);
-        if (!inheritedId) return;
-        storageIds.delete(transaction, previousUser.id);
-        storageIds.put(transaction, user.id, inheritedId);
       });
       if (!activeAccount) return activateAccount(user);
       activeAccount.connectionState.setState({ isOnline: true, isExpired: false });

@@ -126,6 +126,7 @@ test('feedback is queued across a restart and stored once', async () => {
   const feedback = { category: 'idea', message: 'Please add recipes', appVersion: '1.0.0' };
   const reconnect = network.disconnect();
   expect(await device.account.sendFeedback(feedback)).toBe('queued');
+  expect(device.account.syncStatus.getState().pendingItemCount).toBe(1);
   reconnect();
   network.intercept(/feedback$/, dropResponse, 1);
   await device.restart();

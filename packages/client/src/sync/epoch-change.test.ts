@@ -103,17 +103,27 @@ test('the memories of a story that the backup predates move to "Not saved"', asy
   ]);
 });
 
-test('a user whose account the backup predates finds their memories after signing in again', async () => {
-  await createBackup();
-  const { device, user, saveFiles, listUnsavedItems } = await createStoryFixture();
-  const { files } = await saveFiles();
-  await device.synchronize();
-  await restoreBackup();
-  await device.synchronize();
-  await device.signInAs(await server.createUser('Marco', user.email));
-  await device.restart();
+test.each([
+  ['at once', false],
+  ['after another user', true],
+])(
+  'a user whose account the backup predates finds their memories on signing in %s',
+  async (_name, hasOtherUser) => {
+    await createBackup();
+    const { device, user, saveFiles, listUnsavedItems } = await createStoryFixture();
+    const { files } = await saveFiles();
+    await device.synchronize();
+    await restoreBackup();
+    await device.synchronize();
+    if (hasOtherUser) {
+      await device.signInAs(await server.createUser('Stranger'));
+      expect(listUnsavedItems()).toEqual([]);
+    }
+    await device.signInAs(await server.createUser('Marco', user.email));
+    await device.restart();
 
-  expect(device.account.user.getState().id).not.toBe(user.id);
-  expect(listUnsavedItems()).toMatchObject([{ reason: 'missingAfterRestore', files }]);
-  expect(await device.services.fileStore.getUri(files[0].path)).not.toBeNull();
-});
+    expect(device.account.user.getState().id).not.toBe(user.id);
+    expect(listUnsavedItems()).toMatchObject([{ reason: 'missingAfterRestore', files }]);
+    expect(await device.services.fileStore.getUri(files[0].path)).not.toBeNull();
+  },
+);
