@@ -10,6 +10,7 @@ export * from './media/local-image';
 export * from './media/media-image';
 export { useMediaUnavailableReason } from './media/media-notice';
 export * from './media/use-media-uri';
+export * from './navigation/lazy-screen';
 export * from './navigation/not-found-screen';
 export * from './navigation/root-layout';
 export * from './navigation/routes';

@@ -1,5 +1,11 @@
 import { getYear, type Memory, type StoryEvent } from '@storytelling/domain';
-import { selectAuthorName, selectComments, selectMemoriesByDate, selectPlace, selectEvents } from '../selectors';
+import {
+  selectAuthorName,
+  selectComments,
+  selectMemoriesByDate,
+  selectPlace,
+  selectEvents,
+} from '../selectors';
 import { diffTables } from '../selectors/table-index';
 import type { StoryView } from '../types';
 

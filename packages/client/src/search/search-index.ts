@@ -78,12 +78,19 @@ export function createSearchIndex(
     if (word.length < MIN_LENGTH_FOR_ONE_TYPO || /\d/.test(word)) return [];
     const keys = fullIndex.listSimilarKeys(word, 1);
     const allowsTwoTypos = keys.length === 0 && word.length >= MIN_LENGTH_FOR_TWO_TYPOS;
-    return [...listTranspositions(word), ...(allowsTwoTypos ? fullIndex.listSimilarKeys(word, 2) : keys)];
+    return [
+      ...listTranspositions(word),
+      ...(allowsTwoTypos ? fullIndex.listSimilarKeys(word, 2) : keys),
+    ];
   }
 
   function collectResults(queryTerms: readonly QueryTerm[], limit: number) {
     const results = new Map<string, SearchResult>();
-    const createPage = (hasMore: boolean) => ({ results: [...results.values()], hasMore, queryTerms });
+    const createPage = (hasMore: boolean) => ({
+      results: [...results.values()],
+      hasMore,
+      queryTerms,
+    });
     for (const termIndex of [titleIndex, fullIndex]) {
       for (const id of termIndex.iterateMatches(queryTerms)) {
         const result = results.has(id) ? undefined : findResult(id);
@@ -102,7 +109,10 @@ export function createSearchIndex(
         const words = listQueryWords(query).slice(0, MAX_QUERY_WORDS);
         const page = collectResults(words.map(createQueryTerm), limit);
         if (page.results.length > 0 || !isComplete) return { ...page, isCorrected: false };
-        const queryTerms = words.map((word) => [...createQueryTerm(word), ...listCorrections(word)]);
+        const queryTerms = words.map((word) => [
+          ...createQueryTerm(word),
+          ...listCorrections(word),
+        ]);
         return { ...collectResults(queryTerms, limit), isCorrected: true };
       },
     };

@@ -6,7 +6,11 @@ const STORY_ROWS = [
   ['membership', 'member', { userId: 'elena', displayName: 'Elena Ruiz' }],
   ['place', 'town', { label: 'Łódź', address: 'Łódź, Poland' }],
   ['event', 'wedding', { title: 'Wedding', date: '1968-06-15', placeId: 'town' }],
-  ['event', 'move', { title: 'Move', description: 'By train from Guadalajara', date: '1960-01-01' }],
+  [
+    'event',
+    'move',
+    { title: 'Move', description: 'By train from Guadalajara', date: '1960-01-01' },
+  ],
   ['memory', 'cake', { title: 'The cake', body: "Baked for the wedding at O'Brien's" }],
   ['memory', 'photo', { title: 'Großmutter Käthe', authorId: 'elena' }],
   ['memory', 'quote', { body: 'No doubts', quoteSpeaker: 'Tío José', quoteContext: 'At dinner' }],
@@ -29,7 +33,11 @@ function createFixture(rows = STORY_ROWS) {
   const applyChanges = (changes) => {
     const rowChanges = changes.map(([entity, id, fields]) => {
       const defaults = { id, createdAt: id, authorId: null, date: null, placeId: null };
-      return { entity, id, row: fields && { ...defaults, ...(entity === 'memory' && { type: 'written' }), ...fields } };
+      return {
+        entity,
+        id,
+        row: fields && { ...defaults, ...(entity === 'memory' && { type: 'written' }), ...fields },
+      };
     });
     view = { ...view, tables: applyRowChanges(view.tables, rowChanges) };
     index.setView(view);
@@ -94,7 +102,12 @@ test('follows edits and deletions of items, comments, places and member names', 
   ]);
   expect(['baked', 'train', 'lodz', 'favourite'].flatMap((query) => findIds(query))).toEqual([]);
   applyChanges([['membership', 'member', { userId: 'elena', displayName: 'Elena Soto' }]]);
-  expect(['pie', 'krakow', 'soto', 'ruiz'].map((query) => findIds(query))).toEqual([['cake'], ['wedding'], ['photo'], []]);
+  expect(['pie', 'krakow', 'soto', 'ruiz'].map((query) => findIds(query))).toEqual([
+    ['cake'],
+    ['wedding'],
+    ['photo'],
+    [],
+  ]);
 });
 
 test('indexes a large story in slices, one change at once, and pages in a stable order', () => {

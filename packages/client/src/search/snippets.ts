@@ -30,7 +30,8 @@ function findMatchOffset(text: string, prefixes: QueryTerm): number | undefined 
 /** Returns one line of `text` around `matchOffset`, starting at a word where there are spaces. */
 function sliceExcerpt(text: string, matchOffset: number): string {
   const contextStart = Math.max(0, matchOffset - LEADING_CONTEXT_LENGTH);
-  const start = contextStart && contextStart + text.slice(contextStart, matchOffset).search(/\s/) + 1;
+  const start =
+    contextStart && contextStart + text.slice(contextStart, matchOffset).search(/\s/) + 1;
   const end = start + SNIPPET_LENGTH;
   const excerpt = text
     .slice(start, end)
@@ -78,7 +79,10 @@ export function describeMatch(
     if (name === 'title' || name === 'year') continue;
     const matchOffset = findMatchOffset(text, remainingPrefixes);
     if (matchOffset === undefined) continue;
-    return { title, snippet: { fieldName: name, segments: createSegments(text, matchOffset, prefixes) } };
+    return {
+      title,
+      snippet: { fieldName: name, segments: createSegments(text, matchOffset, prefixes) },
+    };
   }
   const text = fields.find(({ name }) => name === 'text')?.text;
   return {

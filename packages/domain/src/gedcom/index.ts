@@ -1,4 +1,5 @@
 export type { TreeEventKind } from './event-kinds';
 export * from './list-tree-events';
+export { listSearchTerms } from './names';
 export * from './parse-family-tree';
 export * from './rank-individuals';

@@ -30,5 +30,5 @@ test('a failed file is named and uses none of the limit, and the others keep the
     { name: 'truncated', reason: 'corrupt' },
     { name: 'oversized', reason: 'storageFull' },
   ]);
-  expect(options.onExcess.mock.calls).toEqual([[2]]);
+  expect(options.onExcess.mock.calls).toEqual([[2, files.slice(-2)]]);
 });

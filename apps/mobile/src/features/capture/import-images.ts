@@ -24,13 +24,13 @@ export interface ImageImportOptions extends Pick<PlatformServices, 'photos' | 'r
   getRemainingCount: () => number;
   onImport: (image: ImportedImage) => void;
   onFailure: (failure: ImportFailure) => void;
-  /** Reports images that were not read because none more was accepted. */
-  onExcess: (count: number) => void;
+  /** Reports images that were not read because none more was accepted. A PDF's pages have no `files`. */
+  onExcess: (count: number, files: readonly PickedFile[]) => void;
   onProgress: (finishedCount: number, totalCount: number) => void;
 }
 
-async function importImage(
-  { photos, draftStore }: ImageImportOptions,
+export async function importImage(
+  { photos, draftStore }: Pick<ImageImportOptions, 'photos' | 'draftStore'>,
   pickedFile: PickedFile,
 ): Promise<ImportResult<{ image: ImportedImage }>> {
   const result = await photos.preparePhoto(pickedFile);
@@ -57,7 +57,7 @@ async function expandPdfFiles(options: ImageImportOptions, files: readonly Picke
     if (result.ok) {
       imageFiles.push(...result.pages);
       const excessCount = result.pageCount - result.pages.length;
-      if (excessCount > 0) options.onExcess(excessCount);
+      if (excessCount > 0) options.onExcess(excessCount, []);
     } else {
       options.onFailure({ name: file.name, reason: result.reason });
     }
@@ -72,7 +72,7 @@ export async function importImages(options: ImageImportOptions, files: readonly 
   const totalCount = pendingFiles.length;
   while (pendingFiles.length > 0) {
     const batchSize = Math.min(CONCURRENT_IMPORT_COUNT, options.getRemainingCount());
-    if (batchSize <= 0) return options.onExcess(pendingFiles.length);
+    if (batchSize <= 0) return options.onExcess(pendingFiles.length, pendingFiles);
     const results = await Promise.all(
       pendingFiles.splice(0, batchSize).map(async (file) => ({
         name: file.name,

@@ -1,6 +1,6 @@
 export { importAudioFile } from './import-audio-file';
-export { importImages, type ImportedImage } from './import-images';
-export type { ImportFailure } from './import-result';
+export { importImage, type ImportedImage } from './import-images';
+export { createFailureResult, type ImportFailure } from './import-result';
 export { ImportStatus } from './import-status';
 export { renderPdfPages } from './pdf/pdf-renderer';
 export { PermissionNotice } from './permission-notice';

@@ -6,6 +6,8 @@ import { importImages, type ImageImportOptions } from './import-images';
 import type { ImportFailure } from './import-result';
 import type { ImportProgress } from './import-status';
 
+const NO_EXCESS = { excessCount: 0, excessFiles: [] as readonly PickedFile[] };
+
 /** Runs one `importImages` at a time, and stops when the component unmounts. */
 export function useImageImport({
   draftStore,
@@ -17,7 +19,8 @@ export function useImageImport({
   const [mutex] = useState(() => new Mutex());
   const [progress, setProgress] = useState<ImportProgress | null>(null);
   const [failures, setFailures] = useState<readonly ImportFailure[]>([]);
-  const [excessCount, setExcessCount] = useState(0);
+  const [excess, setExcess] = useState(NO_EXCESS);
+  const clearExcess = () => setExcess(NO_EXCESS);
   const isMountedRef = useRef(true);
   useEffect(() => {
     isMountedRef.current = true;
@@ -30,7 +33,7 @@ export function useImageImport({
     if (files.length === 0) return;
     if (!mutex.isLocked()) {
       setFailures([]);
-      setExcessCount(0);
+      clearExcess();
     }
     const options: ImageImportOptions = {
       photos,
@@ -42,7 +45,11 @@ export function useImageImport({
         if (isMountedRef.current) onImport(image);
       },
       onFailure: (failure) => setFailures((previous) => [...previous, failure]),
-      onExcess: (count) => setExcessCount((previous) => previous + count),
+      onExcess: (count, omittedFiles) =>
+        setExcess(({ excessCount, excessFiles }) => ({
+          excessCount: excessCount + count,
+          excessFiles: excessFiles.concat(omittedFiles),
+        })),
       onProgress: (finishedCount, totalCount) => setProgress({ finishedCount, totalCount }),
     };
     mutex
@@ -50,5 +57,5 @@ export function useImageImport({
       .catch(reportError);
   }
 
-  return { importFiles, progress, failures, excessCount };
+  return { importFiles, progress, failures, ...excess, clearExcess };
 }

@@ -1,2 +1,1 @@
 export { EditMemoryScreen, NewMemoryScreen } from './memory-editor-screen';
-export { buildPhotoCommit, collectPhotoChecksums } from './model/photo-commit';

@@ -1,3 +1,3 @@
 export { PromptPicker } from './prompt-picker';
 export { PromptsTab } from './prompts-tab';
-export { usePromptText } from './use-prompt-catalogue';
+export { usePromptCatalogue, usePromptText } from './use-prompt-catalogue';

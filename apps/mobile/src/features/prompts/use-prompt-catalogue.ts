@@ -5,7 +5,7 @@ import { useLocale } from '../../i18n';
 import { useStory } from '../../shell';
 
 /** Loads the catalogue on demand, which keeps its 600 texts out of the first web bundle. */
-function usePromptCatalogue({ isEnabled = true } = {}) {
+export function usePromptCatalogue({ isEnabled = true } = {}) {
   return useQuery<typeof PromptCatalogue>({
     queryKey: ['promptCatalogue'],
     queryFn: async () => await import('@storytelling/domain/prompts'),

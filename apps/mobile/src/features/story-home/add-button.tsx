@@ -1,11 +1,14 @@
 import { canAddContent, MEMORY_TYPES } from '@storytelling/domain';
 import { router } from 'expo-router';
+import FolderUp from 'lucide-react-native/icons/folder-up';
+import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useRequireWriteAccess, useStory, useStoryId } from '../../shell';
 import { Button, Dialog, IconCircle, ListGroup, ListRow, TYPE_ICONS } from '../../ui';
+import { importMessages } from '../import';
 import { messages } from './messages';
 
 const ITEM_TYPES = [...MEMORY_TYPES, 'event'] as const;
@@ -13,16 +16,19 @@ const ITEM_TYPES = [...MEMORY_TYPES, 'event'] as const;
 export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const tImport = useMessages(importMessages);
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
   const requireWriteAccess = useRequireWriteAccess();
   const [isChooserOpen, setIsChooserOpen] = useState(false);
   if (!canAdd) return null;
 
-  const openEditor = (type: (typeof ITEM_TYPES)[number]) => {
+  const openScreen = (path: string) => {
     setIsChooserOpen(false);
-    router.push(type === 'event' ? routes.newEvent(storyId) : routes.newMemory(storyId, { type }));
+    router.push(path);
   };
+  const openEditor = (type: (typeof ITEM_TYPES)[number]) =>
+    openScreen(type === 'event' ? routes.newEvent(storyId) : routes.newMemory(storyId, { type }));
   return (
     <>
       <Button
@@ -42,6 +48,20 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
               onPress={() => openEditor(type)}
             />
           ))}
+        </ListGroup>
+        <ListGroup>
+          <ListRow
+            title={tImport('importPhotos')}
+            description={tImport('importPhotosHint')}
+            leading={<IconCircle icon={FolderUp} tone="success" size={44} />}
+            onPress={() => openScreen(routes.import(storyId))}
+          />
+          <ListRow
+            title={tImport('importFamilyTree')}
+            description={tImport('importFamilyTreeHint')}
+            leading={<IconCircle icon={Network} tone="success" size={44} />}
+            onPress={() => openScreen(routes.familyTree(storyId))}
+          />
         </ListGroup>
       </Dialog>
     </>

@@ -1,3 +1,4 @@
+import { canAddContent } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
@@ -16,6 +17,7 @@ import {
   useIsWide,
 } from '../../ui';
 import { DraftBanner } from '../drafts';
+import { ImportActivity } from '../import';
 import { NotSavedBanner } from '../not-saved';
 import { AddButton } from './add-button';
 import { messages } from './messages';
@@ -43,6 +45,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
   const isWide = useIsWide();
   const storyId = useStoryId();
   const subjectName = useStory((view) => view.story.subjectName);
+  const canAdd = useStory((view) => canAddContent(view.actor));
   const tabs = <StoryTabs activeRouteName={use(ActiveRouteContext)} />;
   return (
     <ScreenFrame title={subjectName}>
@@ -65,6 +68,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
           <StoryHeader />
           <ScreenBanner />
           <NotSavedBanner />
+          {canAdd && <ImportActivity />}
           <UploadProgress />
           <DraftBanner storyId={storyId} style={styles.draftBanner} />
           <View style={styles.fill}>

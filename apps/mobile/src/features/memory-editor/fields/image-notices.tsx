@@ -10,13 +10,18 @@ const MAX_VISIBLE_IMAGE_COUNT = 4;
 /** Says which files were not added, and why. */
 export function ImageFailures({ imageList }: { imageList: ImageList }) {
   const t = useMessages(messages);
-  const { type, maxCount, failures, excessCount } = imageList;
+  const { type, maxCount, failures, excessCount, importExcessFiles } = imageList;
   const limitText = t(`excess.${type}`, { limit: maxCount });
   return (
     <>
       <ImportStatus failures={failures} />
       {excessCount > 0 && (
-        <Banner message={`${limitText} ${t('omittedCount', { count: excessCount })}`} />
+        <Banner
+          message={`${limitText} ${t('omittedCount', { count: excessCount })}`}
+          action={
+            type === 'photo' ? { label: t('importExcess'), onPress: importExcessFiles } : undefined
+          }
+        />
       )}
     </>
   );

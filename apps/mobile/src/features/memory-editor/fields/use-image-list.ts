@@ -7,6 +7,7 @@ import { useState } from 'react';
 import { useLocale } from '../../../i18n';
 import { useAccount } from '../../../shell';
 import { useImageImport } from '../../capture';
+import { useOpenImport } from '../../import';
 import { createImageInput, type ImageInput } from '../model/memory-form';
 import type { EditorProps } from '../use-memory-editor';
 
@@ -22,6 +23,7 @@ function insertImage(images: readonly ImageInput[], image: ImageInput, index: nu
 /** The commands on a form's photos or pages. Each image enters the draft as soon as it is stored. */
 export function useImageList({ draft, form }: EditorProps['editor'], type: 'photo' | 'document') {
   const { locale } = useLocale();
+  const openImport = useOpenImport();
   const maxCount = MAX_COUNT_BY_TYPE[type];
   const remainingCount = maxCount - form.images.length;
   const [removal, setRemoval] = useState<{ image: ImageInput; index: number } | null>(null);
@@ -52,6 +54,10 @@ export function useImageList({ draft, form }: EditorProps['editor'], type: 'phot
     updateImages,
     updateImage,
     moveImage,
+    importExcessFiles: () => {
+      openImport(imageImport.excessFiles, form.albumId);
+      imageImport.clearExcess();
+    },
     rotateImage: (image: ImageInput) =>
       updateImage(image, {
         rotationDegrees: ((image.rotationDegrees + 90) % 360) as RotationDegrees,

@@ -1,6 +1,8 @@
+import type { StoryView } from '@storytelling/client';
 import { useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
 import { Banner, Column } from '../../../ui';
+import { collectChecksums } from '../../import';
 import { EditorFrame, Question } from '../editor-frame';
 import { DetailsFields } from '../fields/details-fields';
 import { ImageActivity, ImageFailures } from '../fields/image-notices';
@@ -10,8 +12,9 @@ import { PhotoCard } from '../fields/photo-card';
 import { RotatablePhoto } from '../fields/photo-fields';
 import { useImageList } from '../fields/use-image-list';
 import { messages } from '../messages';
-import { collectPhotoChecksums } from '../model/photo-commit';
 import type { EditorProps } from '../use-memory-editor';
+
+const collectPhotoChecksums = (view: StoryView) => collectChecksums(view, 'photo');
 
 function PhotoBatchForm({ editor }: EditorProps) {
   const t = useMessages(messages);

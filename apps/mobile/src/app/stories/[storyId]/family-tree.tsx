@@ -1,0 +1,1 @@
+export { FamilyTreeScreen as default } from '../../../features/family-tree';

@@ -1,0 +1,50 @@
+import { countCodePoints, MAX_BODY_LENGTH, MAX_EVENT_TITLE_LENGTH } from '@storytelling/domain';
+import type { TreeEvent } from '@storytelling/domain/gedcom';
+import type { Translate } from '../../i18n';
+import type { messages } from './messages';
+
+type TranslateTree = Translate<typeof messages>;
+
+/** The smallest jurisdiction: "Lyon" for "Lyon, Rhône, France". */
+export function getPlaceName(placeText: string): string {
+  return placeText.replace(/,.*/s, '');
+}
+
+function getKindTitle(t: TranslateTree, { kind, relatedName: name, place }: TreeEvent): string {
+  if (kind === 'residence' && place) return t('named.residence', { name: getPlaceName(place) });
+  if (name === null) return t(`kind.${kind}`);
+  const hasNamedForm =
+    kind === 'marriage' || kind === 'engagement' || kind === 'divorce' || kind === 'childBirth';
+  return hasNamedForm ? t(`named.${kind}`, { name }) : `${t(`kind.${kind}`)}: ${name}`;
+}
+
+/** The most specific title that fits on one line within MAX_EVENT_TITLE_LENGTH. */
+export function getEventTitle(t: TranslateTree, event: TreeEvent): string {
+  const { kind, category, detail } = event;
+  const kindTitle = getKindTitle(t, event);
+  const isNamedByDetail = ['education', 'graduation', 'career'].includes(category);
+  const titles = [
+    ...(detail && kind === 'other' ? [detail] : []),
+    ...(detail && isNamedByDetail ? [`${kindTitle}: ${detail}`] : []),
+    kindTitle,
+  ];
+  const isValid = (title: string) =>
+    countCodePoints(title) <= MAX_EVENT_TITLE_LENGTH && !title.includes('\n');
+  return titles.find(isValid) ?? t(`kind.${kind}`);
+}
+
+/** Keeps what the tree says beyond the event's title, date and place. */
+export function getEventDescription(
+  t: TranslateTree,
+  event: TreeEvent,
+  isPlaceExact: boolean,
+): string {
+  const { date, dateText, isApproximate, place, detail, relatedName } = event;
+  const title = getEventTitle(t, event);
+  const lines = [
+    dateText && (isApproximate || date === null) && t('dateNote', { text: dateText }),
+    place && !isPlaceExact && t('placeNote', { text: place }),
+    ...[relatedName, detail].filter((text) => text && !title.includes(text)),
+  ];
+  return [...lines.filter(Boolean).join('\n')].slice(0, MAX_BODY_LENGTH).join('');
+}

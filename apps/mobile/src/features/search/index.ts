@@ -1,0 +1,6 @@
+import { createLazyScreen } from '../../shell';
+
+export const SearchScreen = createLazyScreen(
+  'search',
+  async () => (await import('./search-screen')).SearchScreen,
+);

@@ -1,0 +1,48 @@
+import { defineMessages } from '../../i18n';
+
+export const messages = defineMessages('search', {
+  en: {
+    label: 'Search this story',
+    placeholder: 'A word, a name or a year',
+    clear: 'Clear search',
+    introTitle: 'Find any memory again',
+    introMessage:
+      'Search captions, stories, places and comments, and the words in recordings and letters that have a transcript.',
+    noResultsTitle: 'Nothing found for “{{query}}”',
+    noResultsMessage: 'Try fewer words, another spelling, or a year.',
+    resultCount_one: '{{count}} result',
+    resultCount_other: '{{count}} results',
+    moreResults: 'More than {{count}} results',
+    corrected: 'showing similar words',
+    searching: 'Still searching…',
+    'field.transcript': 'Transcript',
+    'field.speaker': 'Said by',
+    'field.narrator': 'Told by',
+    'field.question': 'Question',
+    'field.place': 'Place',
+    'field.comment': 'Comment',
+    'field.author': 'Added by',
+  },
+  es: {
+    label: 'Buscar en esta historia',
+    placeholder: 'Una palabra, un nombre o un año',
+    clear: 'Borrar la búsqueda',
+    introTitle: 'Encuentra cualquier recuerdo',
+    introMessage:
+      'Busca en pies de foto, relatos, lugares y comentarios, y en las grabaciones y cartas que tengan transcripción.',
+    noResultsTitle: 'No encontramos «{{query}}»',
+    noResultsMessage: 'Prueba con menos palabras, otra forma de escribirlo o un año.',
+    resultCount_one: '{{count}} resultado',
+    resultCount_other: '{{count}} resultados',
+    moreResults: 'Más de {{count}} resultados',
+    corrected: 'con palabras parecidas',
+    searching: 'Seguimos buscando…',
+    'field.transcript': 'Transcripción',
+    'field.speaker': 'Lo dijo',
+    'field.narrator': 'Lo contó',
+    'field.question': 'Pregunta',
+    'field.place': 'Lugar',
+    'field.comment': 'Comentario',
+    'field.author': 'Lo añadió',
+  },
+});
