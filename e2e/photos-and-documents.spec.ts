@@ -1,5 +1,5 @@
-import { PDFDocument } from 'pdf-lib';
 import { expect, test } from './support';
+import { createScannedPdf } from './support/files';
 import {
   chooseFiles,
   createPhotoFiles,
@@ -12,16 +12,6 @@ import {
 
 const getPhotoPaths = (...names) => names.map((name) => `test-fixtures/photos/${name}`);
 const sortPages = (files) => files.toSorted((left, right) => left.pageIndex - right.pageIndex);
-
-async function createScannedPdf(pageCount) {
-  const pdf = await PDFDocument.create();
-  for (const { buffer } of await createPhotoFiles(pageCount)) {
-    pdf
-      .addPage([300, 600])
-      .drawImage(await pdf.embedJpg(new Uint8Array(buffer)), { width: 300, height: 600 });
-  }
-  return { name: 'letter.pdf', mimeType: 'application/pdf', buffer: Buffer.from(await pdf.save()) };
-}
 
 test('acceptance 11: with the camera denied, the Document editor explains why and offers settings and images', async ({
   server,
@@ -51,7 +41,7 @@ test('a document takes pages from images, a PDF and the camera, and they can be 
   await chooseFiles(page, 'Choose images or a PDF', [
     ...(await createPhotoFiles(2)),
     { name: 'torn.pdf', mimeType: 'application/pdf', buffer: Buffer.from('%PDF-1.4\n1 0 obj') },
-    await createScannedPdf(2),
+    await createScannedPdf(await createPhotoFiles(2), [300, 600]),
   ]);
   await expect(page.getByText('Page 4')).toBeVisible();
   await expect(page.getByText("“torn.pdf” wasn't added: the file is damaged")).toBeVisible();

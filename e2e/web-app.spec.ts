@@ -2,6 +2,7 @@ import { createHash, randomUUID } from 'node:crypto';
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { expect, signIn, test as baseTest } from './support';
+import { waitForServiceWorker } from './support/service-worker';
 
 const BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dist');
 const LONG_BODY = 'The kitchen smelled of cinnamon. '.repeat(600).trim();
@@ -29,12 +30,6 @@ const test = baseTest.extend({
 const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 const getMd5 = (text) => createHash('md5').update(text).digest('hex');
-
-async function waitForServiceWorker(page) {
-  await expect
-    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
-    .toBe('activated');
-}
 
 async function exhaustQuota(page) {
   const { origin } = new URL(page.url());

@@ -1,0 +1,7 @@
+import { expect, type Page } from '@playwright/test';
+
+export async function waitForServiceWorker(page: Page) {
+  await expect
+    .poll(() => page.evaluate(() => navigator.serviceWorker.controller?.state))
+    .toBe('activated');
+}
