@@ -56,6 +56,7 @@ export const routes = {
   search: defineStoryPath('/search'),
   deleted: defineStoryPath('/deleted'),
   import: defineStoryPath('/import'),
+  familyTree: defineStoryPath('/family-tree'),
   export: defineStoryPath('/export'),
   book: defineStoryPath('/book'),
   ask: defineStoryPath<{ promptId?: string; memoryId?: string }>('/ask'),
