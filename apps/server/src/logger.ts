@@ -16,7 +16,7 @@ const DIAGNOSTIC_PROPERTIES = [
  * Keeps an error's type, codes and stack frames. Its message is dropped: those of PostgreSQL, SMTP
  * servers and parsers quote their input, which can be an address or a family's text.
  */
-function serializeError(error: unknown): object {
+export function serializeError(error: unknown): object {
   if (!(error instanceof Error)) return { type: typeof error };
   const properties = Object.entries(error).filter(([name]) => DIAGNOSTIC_PROPERTIES.includes(name));
   return {
@@ -32,7 +32,20 @@ export function createLogger(
   destination?: DestinationStream,
 ): Logger {
   return pino(
-    { level: LOG_LEVEL, timestamp: stdTimeFunctions.isoTime, serializers: { err: serializeError } },
+    {
+      level: LOG_LEVEL,
+      timestamp: stdTimeFunctions.isoTime,
+      serializers: { err: serializeError },
+      // Fastify and its plugins log a URL under these keys, and a URL can hold a credential.
+      redact: { paths: ['req', 'path', 'url'], remove: true },
+      hooks: {
+        // An entry without a message of its own would take that of its error.
+        logMethod(values, method) {
+          const hasMessage = values.some((value) => typeof value === 'string');
+          method.apply(this, hasMessage ? values : [values[0], 'Library event']);
+        },
+      },
+    },
     destination,
   );
 }

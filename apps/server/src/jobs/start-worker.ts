@@ -8,6 +8,7 @@ import {
   type Task,
   type WorkerEvents,
 } from 'graphile-worker';
+import { serializeError } from '../logger';
 import type { ServerServices } from '../services';
 import { sendHeartbeats } from './heartbeat';
 import type { Job } from './job';
@@ -29,7 +30,8 @@ function createTask(services: ServerServices, job: Job, runningJobs: RunningJobs
       });
     } catch (error) {
       services.logger.error({ err: error, jobName: job.name, jobId: runningJob.id }, 'Job failed');
-      throw error;
+      // The queue stores the message, which can outlive the story or account that it quotes.
+      throw new Error(JSON.stringify(serializeError(error)), { cause: error });
     } finally {
       runningJobs.delete(runningJob);
     }

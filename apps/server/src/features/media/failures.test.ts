@@ -131,12 +131,12 @@ test('a full store answers an upload with 507 and delays a conversion', async ()
 
 test.each([
   ['is killed', 'kill -KILL $$', 'SIGKILL'],
-  ['exits on a signal', 'exit 255', 'exit code 255'],
-  ['is out of memory', 'echo "Cannot allocate memory" >&2; exit 1', 'Cannot allocate'],
+  ['exits on a signal', 'exit 255', '"exitCode":255'],
+  ['is out of memory', 'echo "Cannot allocate memory" >&2; exit 1', '"exitCode":1'],
   [
     'writes to a full disk',
     'for output; do :; done; [ "$output" = - ] || ln -s /dev/full "$output"; PATH="${PATH#*:}" exec ffmpeg "$@"',
-    'ffmpeg ended',
+    '"exitCode":',
   ],
 ])('a recording is converted again when ffmpeg %s', async (_failure, script, expectedMessage) => {
   const { storyId, memoryId } = await createMemory('voice');

@@ -92,7 +92,7 @@ test.each([
   errorResponses = [[status, body]];
   const recording = await createVoiceMemory(owner, storyId);
   const { message, retry } = await waitForFailedJob(server.database);
-  expect(message).toContain(`status ${status}`);
+  expect(message).toContain(`"responseCode":${status}`);
   await retry();
   expect(await readMemory(recording)).toMatchObject({ transcript: 'Part 1.' });
 });
