@@ -11,19 +11,19 @@ import {
 } from 'fastify-type-provider-zod';
 import { features } from './features';
 import { registerAccessControl } from './features/auth';
-import { ProblemError, registerRequestLimit, registerRequestLog, sendProblem } from './http';
+import {
+  ProblemError,
+  registerJsonParser,
+  registerRequestLimit,
+  registerRequestLog,
+  SECURITY_HEADERS,
+  sendProblem,
+} from './http';
 import type { ServerServices } from './services';
 
 const MAX_WEBSOCKET_MESSAGE_BYTES = 1024;
 /** A connection that transfers nothing for this long is closed. Slow uploads have no total limit. */
 const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
-const API_HEADERS = {
-  'cache-control': 'no-store',
-  'content-security-policy': "default-src 'none'; frame-ancestors 'none'",
-  'referrer-policy': 'no-referrer',
-  'strict-transport-security': 'max-age=31536000; includeSubDomains',
-  'x-content-type-options': 'nosniff',
-};
 
 async function registerApi(api: FastifyInstance, services: ServerServices): Promise<void> {
   await api.register(compress, {
@@ -31,11 +31,7 @@ async function registerApi(api: FastifyInstance, services: ServerServices): Prom
     zlibOptions: { level: 1 },
     globalDecompression: false,
   });
-  api.removeContentTypeParser('text/plain');
-  api.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(API_HEADERS);
-    done();
-  });
+  registerJsonParser(api);
   await registerRequestLimit(api, services);
   registerAccessControl(api, services);
   api.setNotFoundHandler(() => {
@@ -63,9 +59,14 @@ export function createServer(services: ServerServices): FastifyInstance {
     bodyLimit: MAX_REQUEST_BYTES,
     connectionTimeout: SOCKET_IDLE_TIMEOUT_MS,
     trustProxy: services.config.TRUSTED_PROXIES,
-    frameworkErrors: sendProblem,
+    frameworkErrors: (error, request, reply) =>
+      sendProblem(error, request, reply.headers(SECURITY_HEADERS)),
   });
   registerRequestLog(app);
+  app.addHook('onRequest', (_request, reply, done) => {
+    reply.headers(SECURITY_HEADERS);
+    done();
+  });
   app.setValidatorCompiler(validatorCompiler);
   app.setSerializerCompiler(serializerCompiler);
   app.setErrorHandler(sendProblem);

@@ -28,12 +28,18 @@ export const MAX_RECORDING_DURATION_SEC = 15 * 60;
 export const MAX_AUDIO_DURATION_SEC = 4 * 60 * 60;
 export const MAX_AUDIO_BYTES = 2_000 * MEBIBYTE;
 export const MAX_STORY_BYTES = 100 * 1024 * MEBIBYTE;
+/** The text of a story's rows and revisions, plus ROW_OVERHEAD_BYTES for each of them. */
+export const MAX_STORY_TEXT_BYTES = 256 * MEBIBYTE;
+export const ROW_OVERHEAD_BYTES = 1024;
 export const MAX_GEDCOM_BYTES = 100 * MEBIBYTE;
 export const WAVEFORM_PEAK_COUNT = 96;
 
 export const MAX_MUTATIONS_PER_REQUEST = 100;
 export const MAX_MUTATION_REQUEST_BYTES = 4 * MEBIBYTE;
 export const MAX_REQUEST_BYTES = 64 * 1024;
+export const MAX_JSON_VALUES = 30_000;
+/** Per server instance. */
+export const MAX_WEBSOCKETS_PER_USER = 250;
 
 export const SIGN_IN_CODE_LENGTH = 6;
 export const SIGN_IN_CODE_TTL_MINUTES = 10;

@@ -7,6 +7,7 @@ const CONNECTION_MESSAGE_PATTERN =
   /^(Connection terminated|timeout exceeded when trying to connect|Client has encountered a connection error)/;
 
 export const SQLSTATES = {
+  foreignKeyViolation: '23503',
   uniqueViolation: '23505',
   insufficientPrivilege: '42501',
   diskFull: '53100',

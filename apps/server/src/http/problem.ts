@@ -3,6 +3,8 @@ import { PROBLEM_STATUSES, type Problem, type ProblemCode } from '@storytelling/
 import type { FastifyError, FastifyReply, FastifyRequest } from 'fastify';
 import { isTransientDatabaseError, SQLSTATES } from '../database';
 
+/** A validation error has one message for each invalid value. */
+const MAX_DETAIL_LENGTH = 1_000;
 const STORAGE_FULL_CODES = [SQLSTATES.diskFull, 'ENOSPC', 'EDQUOT'];
 const CONNECTION_FAILURE_CODES = ['ECONNREFUSED', 'ECONNRESET', 'EPIPE', 'ETIMEDOUT'];
 
@@ -30,6 +32,10 @@ function toProblemError(error: FastifyError | ProblemError, request: FastifyRequ
   if (error.validation) return new ProblemError('invalid', error.message);
   if (error.code === SQLSTATES.insufficientPrivilege) {
     return new ProblemError('forbidden', 'The role of the caller does not allow this request');
+  }
+  if (error.code === SQLSTATES.foreignKeyViolation) {
+    request.log.warn({ err: error }, 'Request lost a race with a deletion');
+    return new ProblemError('conflict', 'The account or an item was deleted during the request');
   }
   if (error.statusCode === 413) {
     return new ProblemError(
@@ -66,7 +72,7 @@ export function sendProblem(
     title: STATUS_CODES[status] ?? code,
     status,
     code,
-    detail: message,
+    detail: message.slice(0, MAX_DETAIL_LENGTH),
   };
   reply
     .code(status)

@@ -1,5 +1,6 @@
 import type { WebSocket } from '@fastify/websocket';
 import {
+  MAX_WEBSOCKETS_PER_USER,
   REALTIME_PATH,
   REALTIME_UNAUTHENTICATED_CLOSE_CODE,
   realtimeHandshakeSchema,
@@ -15,6 +16,7 @@ import { createSubscriptions, sendControlMessage, type Subscriber } from './subs
 const HANDSHAKE_TIMEOUT_MS = 10 * SECOND_MS;
 const HEARTBEAT_INTERVAL_MS = 30 * SECOND_MS;
 const TRY_AGAIN_CLOSE_CODE = 1013;
+const MAX_BUFFERED_BYTES = 256 * 1024;
 
 // Yields no row for a session that was revoked before its subscriber could hear of it.
 const selectStoryIdsStatement = defineStatement<{ storyIds: string[] }>(`
@@ -33,7 +35,7 @@ function parseHandshake(message: Buffer) {
 }
 
 export function registerRealtimeRoutes(api: FastifyInstance, services: ServerServices): void {
-  const { listSubscribers, addSubscriber, addInitialStories, dispatchEvent } =
+  const { listSubscribers, countSubscribers, addSubscriber, addInitialStories, dispatchEvent } =
     createSubscriptions();
   const listener = createEventListener(services, {
     onEvent: dispatchEvent,
@@ -50,6 +52,10 @@ export function registerRealtimeRoutes(api: FastifyInstance, services: ServerSer
     const isOpen = () => socket.readyState === socket.OPEN;
     if (isOpen()) await listener.connect();
     if (!isOpen()) return;
+    if (countSubscribers(session.user.id) >= MAX_WEBSOCKETS_PER_USER) {
+      const reason = `Limit exceeded: MAX_WEBSOCKETS_PER_USER (${MAX_WEBSOCKETS_PER_USER})`;
+      return socket.close(TRY_AGAIN_CLOSE_CODE, reason);
+    }
     const subscriber: Subscriber = {
       socket,
       session,
@@ -74,10 +80,10 @@ export function registerRealtimeRoutes(api: FastifyInstance, services: ServerSer
     sendControlMessage(subscriber, 'heartbeat');
   }
 
-  const heartbeatTimer = setInterval(
-    () => listSubscribers().forEach(sendHeartbeat),
-    HEARTBEAT_INTERVAL_MS,
-  ).unref();
+  const heartbeatTimer = setInterval(() => {
+    listener.checkConnection();
+    listSubscribers().forEach(sendHeartbeat);
+  }, HEARTBEAT_INTERVAL_MS).unref();
   api.addHook('onClose', async () => {
     clearInterval(heartbeatTimer);
     await listener.close();
@@ -96,6 +102,13 @@ export function registerRealtimeRoutes(api: FastifyInstance, services: ServerSer
       );
       socket.once('close', () => clearTimeout(handshakeTimer));
       socket.on('pong', () => socketsAwaitingPong.delete(socket));
+      // A peer that sends control frames without reading would pass every heartbeat.
+      for (const frameType of ['ping', 'pong']) {
+        socket.on(
+          frameType,
+          () => socket.bufferedAmount > MAX_BUFFERED_BYTES && socket.terminate(),
+        );
+      }
       socket.once('message', (message: Buffer) => {
         clearTimeout(handshakeTimer);
         subscribeSocket(socket, message).catch((error: unknown) => {

@@ -48,6 +48,8 @@ export function createSubscriptions() {
     listSubscribers: () =>
       [...subscribersByUserId.values()].flatMap((subscribers) => [...subscribers]),
 
+    countSubscribers: (userId: string) => subscribersByUserId.get(userId)?.size ?? 0,
+
     addSubscriber: (subscriber: Subscriber) => {
       const userId = subscriber.session.user.id;
       updateIndex(subscribersByUserId, userId, subscriber, true);
