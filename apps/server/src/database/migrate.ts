@@ -25,9 +25,13 @@ async function getMigrations(): Promise<Record<string, Migration>> {
   );
 }
 
+async function executeScript({ pool }: Database, fileName: string): Promise<void> {
+  await pool.query(await readFile(resolvePackagePath(`src/database/${fileName}`), 'utf8'));
+}
+
 /** A role belongs to the cluster, so neither a migration nor a dump can be relied on to create it. */
-export async function createApplicationRole({ pool }: Database): Promise<void> {
-  await pool.query(await readFile(resolvePackagePath('src/database/application-role.sql'), 'utf8'));
+export function createApplicationRole(database: Database): Promise<void> {
+  return executeScript(database, 'application-role.sql');
 }
 
 /** Applies the pending migrations. An advisory lock serializes instances that start together. */
@@ -41,5 +45,6 @@ export async function migrateDatabase(database: Database): Promise<void> {
       provider: { getMigrations },
     }).migrateToLatest();
     if (error) throw new Error('Database migration failed', { cause: error });
+    await executeScript(database, 'function-grants.sql');
   });
 }

@@ -3,6 +3,7 @@ import { defineStatement, type Connection } from './database';
 const lockStatement = defineStatement<object>(
   'SELECT FROM story_counter WHERE story_id = $1 FOR NO KEY UPDATE',
 );
+const lockUserStoriesStatement = defineStatement('SELECT lock_user_stories($1)');
 
 /**
  * Takes the story's write lock in a `runAsSystem` transaction, and resolves to false if the story
@@ -11,4 +12,9 @@ const lockStatement = defineStatement<object>(
  */
 export async function lockStory(transaction: Connection, storyId: string): Promise<boolean> {
   return (await transaction.execute(lockStatement, [storyId])).length > 0;
+}
+
+/** Locks the present and former stories of `userId`. Call it before a write to the user's row. */
+export async function lockUserStories(transaction: Connection, userId: string): Promise<void> {
+  await transaction.execute(lockUserStoriesStatement, [userId]);
 }

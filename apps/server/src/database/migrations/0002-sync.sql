@@ -21,7 +21,9 @@ CREATE TABLE story_counter (
   story_id uuid PRIMARY KEY,
   head_sequence bigint NOT NULL DEFAULT 0,
   transaction_count bigint NOT NULL DEFAULT 0,
-  stored_bytes bigint NOT NULL DEFAULT 0
+  stored_bytes bigint NOT NULL DEFAULT 0,
+  -- An estimate that mutations add to. It is measured again when it reaches its limit.
+  text_bytes bigint NOT NULL DEFAULT 0
 ) WITH (fillfactor = 50);
 
 -- What remains of a purged row, for devices that have been offline since before its deletion.
@@ -191,6 +193,7 @@ BEGIN
   RETURN json_build_object(
     'epoch', (SELECT epoch FROM database_epoch),
     'storedBytes', coalesce(counter.stored_bytes, 0),
+    'textBytes', coalesce(counter.text_bytes, 0),
     'isStoryIdAvailable', counter.story_id IS NULL AND NOT EXISTS (
       SELECT FROM story_removal WHERE story_id = target_story_id
     ),
@@ -211,14 +214,14 @@ BEGIN
 END $$;
 
 -- Returns the sequence that the story's head will have when this transaction commits.
-CREATE FUNCTION record_processed_mutations(target_story_id uuid, mutation_ids uuid[]) RETURNS bigint
+CREATE FUNCTION record_processed_mutations(target_story_id uuid, mutation_ids uuid[], new_text_bytes bigint)
+RETURNS bigint
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   last_sequence bigint := (get_story_writes() -> target_story_id::text -> 'sequence')::bigint;
 BEGIN
-  IF last_sequence IS NULL THEN
-    SELECT head_sequence INTO last_sequence FROM story_counter WHERE story_id = target_story_id;
-  END IF;
+  UPDATE story_counter SET text_bytes = new_text_bytes WHERE story_id = target_story_id
+  RETURNING coalesce(last_sequence, head_sequence) INTO last_sequence;
   INSERT INTO processed_mutation (user_id, mutation_id, story_id, sequence)
   SELECT get_user_id(), unnest(mutation_ids), target_story_id, last_sequence;
   RETURN last_sequence;

@@ -9,7 +9,7 @@ BEGIN
   ELSE
     INSERT INTO membership (story_id, user_id, role, display_name, joined_at, created_at, updated_at)
     SELECT NEW.id, id, 'owner', display_name, NEW.created_at, NEW.created_at, NEW.created_at
-    FROM app_user WHERE id = NEW.owner_id;
+    FROM app_user WHERE id = NEW.owner_id FOR SHARE;
   END IF;
   RETURN NEW;
 END $$;
@@ -43,13 +43,21 @@ END $$;
 CREATE TRIGGER publish_membership AFTER INSERT OR DELETE OR UPDATE OF removed_at ON membership
 FOR EACH ROW EXECUTE FUNCTION publish_membership();
 
+-- Every transaction locks stories first, in id order, and a user's row after them.
+CREATE FUNCTION lock_user_stories(target_user_id uuid) RETURNS void
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+BEGIN
+  PERFORM FROM story_counter
+  WHERE story_id IN (SELECT story_id FROM membership WHERE user_id = target_user_id)
+  ORDER BY story_id FOR NO KEY UPDATE;
+END $$;
+
+-- A new membership reads the name FOR SHARE, so it has either the new name or is visible here.
 CREATE FUNCTION publish_account() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   IF NEW.display_name IS DISTINCT FROM OLD.display_name THEN
-    PERFORM FROM story_counter
-    WHERE story_id IN (SELECT story_id FROM membership WHERE user_id = NEW.id)
-    ORDER BY story_id FOR NO KEY UPDATE;
+    PERFORM lock_user_stories(NEW.id);
     UPDATE membership SET display_name = NEW.display_name
     WHERE user_id = NEW.id AND removed_at IS NULL;
   END IF;

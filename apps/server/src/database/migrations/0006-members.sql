@@ -3,7 +3,8 @@ CREATE TABLE invite (
   story_id uuid NOT NULL REFERENCES story (id) ON DELETE CASCADE,
   code text NOT NULL UNIQUE CHECK (char_length(code) = 8),
   role text NOT NULL CHECK (role IN ('editor', 'contributor', 'viewer')),
-  created_by uuid REFERENCES app_user ON DELETE SET NULL,
+  -- The creator knows the code, and could rejoin with it from a new account.
+  created_by uuid NOT NULL REFERENCES app_user ON DELETE CASCADE,
   expires_at timestamptz NOT NULL,
   -- A pending invite is expired from expires_at on.
   status text NOT NULL DEFAULT 'pending' CHECK (status IN ('pending', 'accepted', 'revoked')),
@@ -51,7 +52,7 @@ BEGIN
   RETURN QUERY
     INSERT INTO membership (story_id, user_id, role, display_name, joined_at, created_at, updated_at)
     SELECT target.story_id, id, target.role, display_name, accepted_at, accepted_at, accepted_at
-    FROM app_user WHERE id = get_user_id()
+    FROM app_user WHERE id = get_user_id() FOR SHARE
     ON CONFLICT (user_id, story_id) DO UPDATE
     SET role = excluded.role, display_name = excluded.display_name, joined_at = accepted_at,
       updated_at = accepted_at, removed_at = NULL

@@ -1,6 +1,6 @@
 import { accountApi, toTimestamp, type Role } from '@storytelling/domain';
 import type { FastifyInstance } from 'fastify';
-import { defineStatement } from '../../database';
+import { defineStatement, lockUserStories } from '../../database';
 import { registerEndpoint } from '../../http';
 import type { ServerServices } from '../../services';
 
@@ -34,9 +34,10 @@ export function registerAccountRoutes(
 
   registerEndpoint(api, accountApi.updateAccount, async ({ session: { user }, body }) => {
     if (Object.keys(body).length > 0) {
-      await database.runAsUser(user.id, ({ db }) =>
-        db.updateTable('appUser').set(body).where('id', '=', user.id).execute(),
-      );
+      await database.runAsUser(user.id, async (transaction) => {
+        await lockUserStories(transaction, user.id);
+        await transaction.db.updateTable('appUser').set(body).where('id', '=', user.id).execute();
+      });
     }
     return { user: { ...user, ...body } };
   });

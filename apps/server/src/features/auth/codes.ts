@@ -9,7 +9,8 @@ import {
   toTimestamp,
   type Language,
 } from '@storytelling/domain';
-import { defineStatement } from '../../database';
+import type { Config } from '../../config';
+import { defineStatement, type Connection } from '../../database';
 import { createRateLimitError, ProblemError, type RateLimit } from '../../http';
 import { computeKeyedHash } from '../../keyed-hash';
 import type { ServerServices } from '../../services';
@@ -31,13 +32,23 @@ interface CodeTarget {
   purpose: string;
 }
 
+const hashEmail = (config: Config, email: string) => computeKeyedHash(config, 'email', email);
+
+export async function deleteCodes(
+  config: Config,
+  { db }: Connection,
+  email: string,
+): Promise<void> {
+  await db.deleteFrom('signInCode').where('emailHash', '=', hashEmail(config, email)).execute();
+}
+
 export async function sendCode(
   { config, clock, database, mailer, logger }: ServerServices,
   { email, purpose }: CodeTarget,
   language: Language,
 ): Promise<void> {
   const code = String(randomInt(10 ** SIGN_IN_CODE_LENGTH)).padStart(SIGN_IN_CODE_LENGTH, '0');
-  const emailHash = computeKeyedHash(config, 'email', email);
+  const emailHash = hashEmail(config, email);
   const nowMs = clock.now();
   const { id } = await database.runAsSystem(async ({ db, execute }) => {
     await execute(lockEmailStatement, [emailHash]);
@@ -85,7 +96,7 @@ export async function consumeCode(
   { email, purpose }: CodeTarget,
   code: string,
 ): Promise<boolean> {
-  const emailHash = computeKeyedHash(config, 'email', email);
+  const emailHash = hashEmail(config, email);
   const codeHash = computeKeyedHash(config, 'code', purpose, email, code);
   return database.runAsSystem(async ({ db, execute }) => {
     await execute(lockEmailStatement, [emailHash]);

@@ -4,6 +4,7 @@ import { registerDeviceRoutes } from './device-routes';
 import { purgeExpiredCredentialsJob } from './purge-job';
 
 export { registerAccessControl } from './access-control';
+export { deleteCodes } from './codes';
 export { createSession, findSession } from './sessions';
 
 export const authFeature: Feature = {

@@ -1,4 +1,10 @@
-import { DAY_MS, HOUR_MS, SESSION_IDLE_TTL_DAYS, toTimestamp } from '@storytelling/domain';
+import {
+  DAY_MS,
+  HOUR_MS,
+  SESSION_ABSOLUTE_TTL_DAYS,
+  SESSION_IDLE_TTL_DAYS,
+  toTimestamp,
+} from '@storytelling/domain';
 import { z } from 'zod';
 import { defineJob } from '../../jobs';
 
@@ -15,7 +21,12 @@ export const purgeExpiredCredentialsJob = defineJob({
     await db.deleteFrom('rateLimit').where('expiresAt', '<', toTimestamp(nowMs)).execute();
     await db
       .deleteFrom('session')
-      .where('lastUsedAt', '<', toTimestamp(nowMs - SESSION_IDLE_TTL_DAYS * DAY_MS))
+      .where((where) =>
+        where.or([
+          where('lastUsedAt', '<', toTimestamp(nowMs - SESSION_IDLE_TTL_DAYS * DAY_MS)),
+          where('createdAt', '<', toTimestamp(nowMs - SESSION_ABSOLUTE_TTL_DAYS * DAY_MS)),
+        ]),
+      )
       .execute();
   },
 });

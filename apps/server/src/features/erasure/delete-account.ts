@@ -1,5 +1,5 @@
 import type { EndpointRequest, erasureApi, User } from '@storytelling/domain';
-import type { Connection } from '../../database';
+import { lockUserStories, type Connection } from '../../database';
 import { ProblemError } from '../../http';
 import { setStoryOwner } from '../members';
 
@@ -36,17 +36,10 @@ export async function deleteAccount(
   { ownedStories, keepContributions }: DeletionRequest,
 ): Promise<void> {
   const { db } = transaction;
-  await db
-    .selectFrom('storyCounter')
-    .select('storyId')
-    .where(
-      'storyId',
-      'in',
-      db.selectFrom('membership').select('storyId').where('userId', '=', user.id),
-    )
-    .orderBy('storyId')
-    .forNoKeyUpdate()
-    .execute();
+  await lockUserStories(transaction, user.id);
+  // This waits for a story that the user is creating or joining, and holds off any later one.
+  await db.selectFrom('appUser').select('id').where('id', '=', user.id).forUpdate().execute();
+  await lockUserStories(transaction, user.id);
 
   // A story may have been transferred to or from the user since they made their choices.
   const actualStories = await db

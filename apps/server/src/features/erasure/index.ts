@@ -2,12 +2,13 @@ import { canManageStory, erasureApi, matchesSubjectName } from '@storytelling/do
 import { defineStatement } from '../../database';
 import type { Feature } from '../../feature';
 import { createStoryNotFoundError, ProblemError, registerEndpoint } from '../../http';
+import { deleteCodes } from '../auth';
 import { deleteAccount } from './delete-account';
 
 const deleteStoryStatement = defineStatement('SELECT delete_story($1)');
 
 export const erasureFeature: Feature = {
-  registerRoutes(api, { database }) {
+  registerRoutes(api, { config, database }) {
     registerEndpoint(api, erasureApi.deleteStory, ({ actor, params: { storyId }, body }) =>
       database.runAsUser(actor.userId, async ({ db, execute }) => {
         if (!canManageStory(actor))
@@ -26,7 +27,10 @@ export const erasureFeature: Feature = {
     );
 
     registerEndpoint(api, erasureApi.deleteAccount, ({ session, body }) =>
-      database.runAsSystem((transaction) => deleteAccount(transaction, session.user, body)),
+      database.runAsSystem(async (transaction) => {
+        await deleteAccount(transaction, session.user, body);
+        await deleteCodes(config, transaction, session.user.email);
+      }),
     );
   },
 };

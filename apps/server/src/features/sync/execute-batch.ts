@@ -10,12 +10,14 @@ import {
   type Rejection,
 } from './execute-mutation';
 import { createStoryRows } from './story-rows';
+import { createTextQuota } from './text-quota';
 
 interface StoryLock {
   epoch: string;
   role: Role | null;
   isStoryIdAvailable: boolean;
   storedBytes: number;
+  textBytes: number;
   processedSequences: Record<string, number>;
 }
 
@@ -23,7 +25,7 @@ const lockStoryStatement = defineStatement<{ lock: StoryLock }>(
   'SELECT lock_story_for_mutations($1, $2) AS lock',
 );
 const recordProcessedStatement = defineStatement<{ sequence: number }>(
-  'SELECT record_processed_mutations($1, $2) AS sequence',
+  'SELECT record_processed_mutations($1, $2, $3) AS sequence',
 );
 
 interface UnparsedMutation {
@@ -62,11 +64,13 @@ export async function executeBatch(
   if (role === null && !mutations.some(isProcessed)) throw createStoryNotFoundError();
 
   const rows = createStoryRows(transaction, storyId);
+  const textQuota = createTextQuota(transaction, rows, { storyId, textBytes: lock.textBytes });
   const batch: BatchState | null = role && {
     ...context,
     role,
     transaction,
     rows,
+    textQuota,
     storedBytes: lock.storedBytes,
   };
   const entries = mutations.map((input) => ({
@@ -95,7 +99,11 @@ export async function executeBatch(
   await rows.flushInserts();
   const recorded =
     appliedIds.size > 0
-      ? await transaction.executeOne(recordProcessedStatement, [storyId, [...appliedIds]])
+      ? await transaction.executeOne(recordProcessedStatement, [
+          storyId,
+          [...appliedIds],
+          textQuota.getUsedBytes(),
+        ])
       : undefined;
   const results = entries.map(({ input: { id }, rejection }): MutationResult =>
     rejection

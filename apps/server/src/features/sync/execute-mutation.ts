@@ -3,6 +3,7 @@ import {
   canMutateRow,
   getDescriptor,
   listReferences,
+  MAX_STORY_TEXT_BYTES,
   requiresWriteAccess,
   type Actor,
   type AnyRow,
@@ -13,12 +14,14 @@ import {
   type ProblemCode,
 } from '@storytelling/domain';
 import type { Connection } from '../../database';
-import { findMediaFileViolation } from './media-file-rules';
+import { findMediaFileViolation, findPageCountViolation } from './media-file-rules';
 import type { StoryRows } from './story-rows';
+import type { TextQuota } from './text-quota';
 
 export interface BatchState extends MutationContext, Actor {
   transaction: Connection;
   rows: StoryRows;
+  textQuota: TextQuota;
   hasWriteAccess: boolean;
   storedBytes: number;
 }
@@ -43,6 +46,11 @@ const ITEM_REMOVED: Rejection = {
   status: 410,
   code: 'item_removed',
   detail: 'The row or its parent was deleted',
+};
+const TEXT_LIMIT_EXCEEDED: Rejection = {
+  status: 422,
+  code: 'storage_limit_exceeded',
+  detail: `The story's rows and revisions would exceed MAX_STORY_TEXT_BYTES (${MAX_STORY_TEXT_BYTES})`,
 };
 
 export function rejectAsInvalid(detail: string): Rejection {
@@ -74,6 +82,7 @@ async function writeFields(
   if (!row) return ITEM_REMOVED;
   const violation = getDescriptor(entity).findViolation?.(row);
   if (violation) return rejectAsInvalid(violation);
+  if (!(await batch.textQuota.reserveBytes(mutation))) return TEXT_LIMIT_EXCEEDED;
 
   if (current) {
     await rows.updateRow(entity, row);
@@ -95,6 +104,19 @@ async function writeFields(
     batch.storedBytes += file.bytes;
   }
   rows.insertRow(entity, row);
+  return null;
+}
+
+async function restoreRow(
+  rows: StoryRows,
+  key: { entity: Mutation['entity']; id: string },
+  { memoryId }: Mutation['fields'],
+): Promise<Rejection | null> {
+  if (key.entity === 'mediaFile' && typeof memoryId === 'string') {
+    const violation = await findPageCountViolation(rows, memoryId);
+    if (violation) return { status: 422, ...violation };
+  }
+  await rows.setDeletedAt(key, null);
   return null;
 }
 
@@ -153,8 +175,7 @@ export async function executeMutation(
       return null;
     case 'restore':
       if (hasDeletedParent) return ITEM_REMOVED;
-      if (isDeleted) await rows.setDeletedAt(key, null);
-      return null;
+      return isDeleted ? restoreRow(rows, key, row) : null;
     case 'purge':
       // A relative may have restored the row since the caller chose to purge it.
       if (!isDeleted)

@@ -15,6 +15,15 @@ export const MEDIA_KIND_BY_MEMORY_TYPE: Partial<Record<MemoryType, MediaKind>> =
   voice: 'audio',
 };
 
+/** Returns the violation that one more live file in `memoryId` would cause, or null. */
+export async function findPageCountViolation(rows: StoryRows, memoryId: string) {
+  if ((await rows.countMediaFiles(memoryId)) < MAX_DOCUMENT_PAGES) return null;
+  return {
+    code: 'limit_exceeded',
+    detail: `The memory's files would exceed MAX_DOCUMENT_PAGES (${MAX_DOCUMENT_PAGES})`,
+  } as const;
+}
+
 /** Returns the rule that adding `file` to a story of `storedBytes` would violate, or null. */
 export async function findMediaFileViolation(
   rows: StoryRows,
@@ -35,11 +44,5 @@ export async function findMediaFileViolation(
       detail: `A memory of type ${type} cannot hold mime ${file.mime}`,
     } as const;
   }
-  if ((await rows.countMediaFiles(file.memoryId)) >= MAX_DOCUMENT_PAGES) {
-    return {
-      code: 'limit_exceeded',
-      detail: `The memory's files would exceed MAX_DOCUMENT_PAGES (${MAX_DOCUMENT_PAGES})`,
-    } as const;
-  }
-  return null;
+  return findPageCountViolation(rows, file.memoryId);
 }

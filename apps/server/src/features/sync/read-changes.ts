@@ -3,7 +3,7 @@ import { defineStatement, type Connection, type Database } from '../../database'
 import { createStoryNotFoundError, ProblemError } from '../../http';
 import { getRowJsonSql, toSnakeCase } from './entity-sql';
 
-const PAGE_LENGTH = 1_000_000;
+const PAGE_BYTES = 1_000_000;
 const ROWS_PER_QUERY = 500;
 const CURSOR_PATTERN = /^(?<epoch>[0-9a-f-]{36})\.(?<sequence>\d{1,15})$/;
 
@@ -23,14 +23,22 @@ const entitySelects = ENTITY_NAMES.map(
     FROM ${toSnakeCase(entity)} WHERE story_id = $1 AND sequence > $2 ORDER BY sequence
   )`,
 );
+// One row can take a megabyte, so the result also ends with the row that reaches $3 bytes.
 const selectChangesStatement = defineStatement<{ sequence: number; json: string }>(`
-  SELECT sequence, concat('{"entity":"', entity, '","id":"', id, '","row":', coalesce(row, 'null'), '}') AS json
-  FROM (
-    ${entitySelects.join(' UNION ALL ')}
-    UNION ALL
-    (SELECT sequence, entity, id, NULL FROM tombstone WHERE story_id = $1 AND sequence > $2 ORDER BY sequence)
-  ) AS change
-  ORDER BY sequence LIMIT ${ROWS_PER_QUERY}
+  SELECT sequence, json FROM (
+    SELECT sequence, json, sum(octet_length(json)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS end_offset
+    FROM (
+      SELECT sequence, concat('{"entity":"', entity, '","id":"', id, '","row":', coalesce(row, 'null'), '}') AS json
+      FROM (
+        ${entitySelects.join(' UNION ALL ')}
+        UNION ALL
+        (SELECT sequence, entity, id, NULL FROM tombstone WHERE story_id = $1 AND sequence > $2 ORDER BY sequence)
+      ) AS change
+      ORDER BY sequence LIMIT ${ROWS_PER_QUERY}
+    ) AS serialized
+  ) AS measured
+  WHERE end_offset - octet_length(json) < $3
+  ORDER BY sequence
 `);
 
 interface PageRequest {
@@ -69,17 +77,18 @@ async function readPage(transaction: Connection, request: PageRequest): Promise<
   const position = await readPosition(transaction, request);
   await transaction.execute(disableSortStatement, []);
   const changeJsons: string[] = [];
-  let pageLength = 0;
+  let remainingBytes = PAGE_BYTES;
   for (;;) {
     const changes = await transaction.execute(selectChangesStatement, [
       request.storyId,
       position.sequence,
+      remainingBytes,
     ]);
     for (const { sequence, json } of changes) {
       changeJsons.push(json);
       position.sequence = sequence;
-      pageLength += json.length;
-      if (pageLength >= PAGE_LENGTH) return serializePage(changeJsons, position);
+      remainingBytes -= Buffer.byteLength(json);
+      if (remainingBytes <= 0) return serializePage(changeJsons, position);
     }
     if (changes.length < ROWS_PER_QUERY)
       return serializePage(changeJsons, { ...position, sequence: position.headSequence });
