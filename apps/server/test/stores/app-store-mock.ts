@@ -53,7 +53,7 @@ export function registerAppStoreMock(app: FastifyInstance, purchases: Map<string
         signedRenewalInfo: await signPayload({
           originalTransactionId: id,
           environment,
-          autoRenewStatus: Number(['active', 'grace', 'unpaid'].includes(purchase.state)),
+          autoRenewStatus: purchase.state === 'cancelled' ? 0 : 1,
           gracePeriodExpiresDate: purchase.state === 'grace' ? purchase.endMs : undefined,
         }),
       };

@@ -46,7 +46,7 @@ export function registerGooglePlayMock(app: FastifyInstance, purchases: Map<stri
     { onRequest },
     ({ params: { token } }) => {
       const { productId, state, endMs, accountId, fields } = purchases.get(token);
-      const autoRenewEnabled = ['active', 'grace', 'unpaid'].includes(state) || undefined;
+      const autoRenewEnabled = state !== 'cancelled' || undefined;
       return {
         kind: 'androidpublisher#subscriptionPurchaseV2',
         subscriptionState: `SUBSCRIPTION_STATE_${STATE_NAMES[state]}`,

@@ -16,6 +16,8 @@ const entitlementSchema = z.object({
   subscription: z
     .object({ store: storeNameSchema, activeUntil: timestampSchema, willRenew: z.boolean() })
     .nullable(),
+  /** The store of a subscription that is paused or awaits a payment, and so can charge again. */
+  suspendedStore: storeNameSchema.nullable(),
   /** The stores whose purchases this server can verify. */
   stores: z.array(storeNameSchema),
   productIds: z.array(z.string()),

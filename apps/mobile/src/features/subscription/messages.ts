@@ -51,6 +51,10 @@ export const messages = defineMessages('subscription', {
     privacyLink: 'Privacy policy',
     'managedIn.appStore': 'To change or cancel it, open Subscriptions in the App Store.',
     'managedIn.googlePlay': 'To change or cancel it, open Subscriptions in Google Play.',
+    'suspended.appStore':
+      'Your subscription is waiting for a payment. Update your payment method in the App Store to continue.',
+    'suspended.googlePlay':
+      'Your subscription is paused or waiting for a payment. Open Subscriptions in Google Play to continue or cancel it.',
     phoneOnly:
       'You subscribe in the Family Storytelling app on your phone. Sign in there as {{email}}, and it works here too.',
     noPlans: 'No plans are on sale right now. Write to us with Send feedback in Settings.',
@@ -113,9 +117,13 @@ export const messages = defineMessages('subscription', {
     'terms.googlePlay':
       'Solo para tu cuenta. Google Play te cobra {{price}} desde que confirmas. Se renueva automáticamente hasta que la canceles, y puedes hacerlo cuando quieras en Google Play.',
     termsLink: 'Condiciones de uso',
-    privacyLink: 'Política de privacidad',
+    privacyLink: 'Privacidad',
     'managedIn.appStore': 'Para cambiarla o cancelarla, abre Suscripciones en el App Store.',
     'managedIn.googlePlay': 'Para cambiarla o cancelarla, abre Suscripciones en Google Play.',
+    'suspended.appStore':
+      'Tu suscripción espera un pago. Actualiza tu forma de pago en el App Store para continuar.',
+    'suspended.googlePlay':
+      'Tu suscripción está en pausa o espera un pago. Abre Suscripciones en Google Play para continuarla o cancelarla.',
     phoneOnly:
       'Te suscribes en la app Family Storytelling de tu teléfono. Inicia sesión allí con {{email}} y también funcionará aquí.',
     noPlans: 'Ahora no hay planes a la venta. Escríbenos desde Ajustes.',

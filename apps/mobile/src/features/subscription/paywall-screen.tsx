@@ -14,7 +14,6 @@ import {
   Text,
   useGoBack,
 } from '../../ui';
-import { useIsOnline } from '../connection';
 import { messages } from './messages';
 import { PaywallIntroduction } from './paywall-introduction';
 import { PlanPicker } from './plan-picker';
@@ -41,7 +40,6 @@ export function PaywallScreen() {
   const tShared = useMessages(sharedMessages);
   const { store } = useServices().entitlements;
   const status = useAccessStatus();
-  const isOnline = useIsOnline();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const action = useStoreAction(() => {
@@ -67,11 +65,10 @@ export function PaywallScreen() {
       footer={
         <>
           {action.notice !== undefined && <Banner message={action.notice} />}
-          {plan && (
+          {plan && !action.isAwaitingPurchase && (
             <Button
               label={t('subscribe')}
-              isBusy={action.pendingKind === 'purchase'}
-              isDisabled={!isOnline}
+              {...action.getButtonState('purchase')}
               onPress={() => action.run({ kind: 'purchase', plan })}
             />
           )}
@@ -81,7 +78,13 @@ export function PaywallScreen() {
     >
       <PaywallIntroduction />
       {store ? (
-        <PlanPicker {...plansQuery} store={store} selectedPlan={plan} onSelect={setPlanId} />
+        <PlanPicker
+          {...plansQuery}
+          store={store}
+          selectedPlan={plan}
+          onSelect={setPlanId}
+          onManage={() => action.run({ kind: 'manage' })}
+        />
       ) : (
         <PhoneOnlyNote />
       )}

@@ -57,6 +57,7 @@ interface PlanPickerProps extends ReturnType<typeof usePlans> {
   store: StoreName;
   selectedPlan: Plan | undefined;
   onSelect: (planId: string) => void;
+  onManage: () => void;
 }
 
 export function PlanPicker({
@@ -66,6 +67,7 @@ export function PlanPicker({
   refetch,
   selectedPlan,
   onSelect,
+  onManage,
 }: PlanPickerProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
@@ -84,6 +86,16 @@ export function PlanPicker({
         <Skeleton height={PLAN_OPTION_HEIGHT} />
         <Skeleton height={PLAN_OPTION_HEIGHT} />
       </Column>
+    );
+  }
+  if (offer.suspendedStore) {
+    return (
+      <Banner
+        message={t(`suspended.${offer.suspendedStore}`)}
+        action={
+          offer.suspendedStore === store ? { label: t('manage'), onPress: onManage } : undefined
+        }
+      />
     );
   }
   if (!selectedPlan) return <Banner message={t('noPlans')} />;

@@ -1,6 +1,5 @@
 import { useMessages } from '../../i18n';
 import { Button } from '../../ui';
-import { useIsOnline } from '../connection';
 import { messages } from './messages';
 import type { StoreAction } from './use-store-action';
 
@@ -15,8 +14,7 @@ export function RestoreButton({ action, variant = 'text' }: RestoreButtonProps) 
     <Button
       label={t('restore')}
       variant={variant}
-      isBusy={action.pendingKind === 'restore'}
-      isDisabled={!useIsOnline()}
+      {...action.getButtonState('restore')}
       onPress={() => action.run({ kind: 'restore' })}
     />
   );

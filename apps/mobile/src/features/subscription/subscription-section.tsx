@@ -77,6 +77,7 @@ export function SubscriptionSection() {
               <Button
                 label={t('manage')}
                 variant="secondary"
+                {...action.getButtonState('manage')}
                 onPress={() => action.run({ kind: 'manage' })}
               />
             )}

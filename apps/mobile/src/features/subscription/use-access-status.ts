@@ -1,7 +1,7 @@
 import { getTrialDaysLeft, hasActiveEntitlement } from '@storytelling/domain';
 import { useQuery } from '@tanstack/react-query';
-import { useFocusEffect } from 'expo-router';
-import { useCallback, useState } from 'react';
+import { useIsFocused } from 'expo-router';
+import { useSyncExternalStore } from 'react';
 import { useAccount, useServices, useUser } from '../../shell';
 import { useIsOnline } from '../connection';
 
@@ -9,25 +9,18 @@ import { useIsOnline } from '../connection';
 export function useAccessStatus() {
   const account = useAccount();
   const user = useUser();
-  const { lifecycle } = useServices();
-  const [nowMs, setNowMs] = useState(account.getEffectiveTime);
-  // A screen can stay mounted for days.
-  useFocusEffect(
-    useCallback(() => {
-      const updateTime = () => setNowMs(account.getEffectiveTime());
-      const unsubscribers = [
-        lifecycle.subscribeToEvents(updateTime),
-        account.user.subscribe(updateTime),
-      ];
-      updateTime();
-      return () => unsubscribers.forEach((unsubscribe) => unsubscribe());
-    }, [account, lifecycle]),
+  const { subscribeToEvents } = useServices().lifecycle;
+  // A screen can stay mounted for days, so the time is read again on focus and in the foreground.
+  useIsFocused();
+  const daysLeft = useSyncExternalStore(subscribeToEvents, () =>
+    getTrialDaysLeft(user, account.getEffectiveTime()),
+  );
+  const isActive = useSyncExternalStore(subscribeToEvents, () =>
+    hasActiveEntitlement(user, account.getEffectiveTime()),
   );
 
   const activeUntil = user.entitlementActiveUntil;
-  const daysLeft = getTrialDaysLeft(user, nowMs);
-  if (activeUntil && hasActiveEntitlement(user, nowMs))
-    return { kind: 'active', activeUntil } as const;
+  if (activeUntil && isActive) return { kind: 'active', activeUntil } as const;
   if (daysLeft > 0) return { kind: 'trial', daysLeft } as const;
   return { kind: activeUntil ? 'lapsed' : 'trialEnded' } as const;
 }

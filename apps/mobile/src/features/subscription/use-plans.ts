@@ -13,8 +13,9 @@ export function usePlans() {
     enabled: entitlements.store !== null && isOnline,
     async queryFn() {
       const entitlement = await entitlements.getEntitlement(account);
-      const { termsUrl, privacyUrl } = entitlement;
-      return { plans: await entitlements.listPlans(entitlement), termsUrl, privacyUrl };
+      // A second subscription would charge twice once the suspended one resumes.
+      const plans = entitlement.suspendedStore ? [] : await entitlements.listPlans(entitlement);
+      return { ...entitlement, plans };
     },
   });
   return { offer: data, error: isOnline ? error : new NetworkError(), refetch };

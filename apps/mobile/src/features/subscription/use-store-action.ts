@@ -3,6 +3,7 @@ import { useMessages } from '../../i18n';
 import { StoreError, type Plan, type PurchaseOutcome } from '../../platform/purchases';
 import { useAccount, useAction, useServices } from '../../shell';
 import { useToast } from '../../ui';
+import { useIsOnline } from '../connection';
 import { messages } from './messages';
 
 type StoreRequest = { kind: 'purchase'; plan: Plan } | { kind: 'restore' } | { kind: 'manage' };
@@ -13,8 +14,12 @@ export function useStoreAction(onAccessGranted?: () => void) {
   const t = useMessages(messages);
   const account = useAccount();
   const { entitlements } = useServices();
+  const isOnline = useIsOnline();
   const showToast = useToast();
-  const [state, setState] = useState<{ kind?: StoreRequest['kind']; notice?: string }>({});
+  const [state, setState] = useState<{
+    kind?: StoreRequest['kind'];
+    outcome?: Exclude<Outcome, 'cancelled'>;
+  }>({});
 
   async function sendRequest(request: StoreRequest): Promise<Outcome> {
     switch (request.kind) {
@@ -38,14 +43,18 @@ export function useStoreAction(onAccessGranted?: () => void) {
       showToast({ message: t(outcome) });
       onAccessGranted?.();
     } else if (outcome && outcome !== 'cancelled') {
-      setState({ notice: t(outcome) });
+      setState({ outcome });
     }
   });
 
   return {
     run: action.run,
-    pendingKind: action.isPending ? state.kind : undefined,
-    notice: action.errorMessage ?? state.notice,
+    getButtonState(kind: StoreRequest['kind']) {
+      const isBusy = action.isPending && state.kind === kind;
+      return { isBusy, isDisabled: !isBusy && (action.isPending || !isOnline) };
+    },
+    notice: action.errorMessage ?? (state.outcome ? t(state.outcome) : undefined),
+    isAwaitingPurchase: state.outcome === 'pending' || state.outcome === 'unconfirmed',
   };
 }
 

@@ -90,11 +90,16 @@ export function createEntitlementService(
     },
 
     async restorePurchases(account) {
-      if (storeClient)
-        await submitPurchases(account, storeClient, await storeClient.restorePurchases());
+      const restoration = storeClient
+        ?.restorePurchases()
+        .then((purchases) => submitPurchases(account, storeClient, purchases));
+      // Access can come from another store or a grant, so a failure here counts only without it.
+      await restoration?.catch(reportUnexpectedError);
       const { activeUntil } = await getEntitlement(account);
       await account.synchronize();
-      return activeUntil !== null && account.getEffectiveTime() < Date.parse(activeUntil);
+      if (activeUntil !== null && account.getEffectiveTime() < Date.parse(activeUntil)) return true;
+      await restoration;
+      return false;
     },
 
     observePurchases(account) {

@@ -16,6 +16,7 @@ import { createStoreUnavailableError, type Store, type StoreTransport } from './
 
 /** Marks the purchase ids of the sandbox, in which App Review and TestFlight buy. */
 const SANDBOX_PREFIX = 'sandbox:';
+const ENDED_STATUSES: unknown[] = [Status.EXPIRED, Status.REVOKED];
 const UNKNOWN_TRANSACTION_ERRORS: unknown[] = [
   APIError.TRANSACTION_ID_NOT_FOUND,
   APIError.ORIGINAL_TRANSACTION_ID_NOT_FOUND,
@@ -59,7 +60,9 @@ async function fetchLatestTransaction({ client, verifier }: AppStoreEnvironment,
     [Status.ACTIVE, transaction.expiresDate],
     [Status.BILLING_GRACE_PERIOD, renewal.gracePeriodExpiresDate],
   ]);
-  return { transaction, renewal, endMs: endMsByStatus.get(item.status) ?? null };
+  const willRenew =
+    renewal.autoRenewStatus === AutoRenewStatus.ON && !ENDED_STATUSES.includes(item.status);
+  return { transaction, willRenew, endMs: endMsByStatus.get(item.status) ?? null };
 }
 
 export function createAppStore(settings: AppStoreSettings, transport: StoreTransport): Store {
@@ -97,7 +100,7 @@ export function createAppStore(settings: AppStoreSettings, transport: StoreTrans
       if (!settings.SUBSCRIPTION_PRODUCT_IDS.includes(productId ?? '')) return null;
       return {
         activeUntilMs: revocationDate === undefined ? latest.endMs : null,
-        willRenew: latest.renewal.autoRenewStatus === AutoRenewStatus.ON,
+        willRenew: latest.willRenew,
         // A relative's transaction under Family Sharing does not belong to the buyer's account.
         accountId:
           inAppOwnershipType === InAppOwnershipType.FAMILY_SHARED ? undefined : appAccountToken,

@@ -15,6 +15,10 @@ const ENTITLED_STATES: unknown[] = [
   'SUBSCRIPTION_STATE_CANCELED',
   'SUBSCRIPTION_STATE_IN_GRACE_PERIOD',
 ];
+const ENDED_STATES: unknown[] = [
+  'SUBSCRIPTION_STATE_EXPIRED',
+  'SUBSCRIPTION_STATE_PENDING_PURCHASE_CANCELED',
+];
 
 interface RequestError {
   status?: number;
@@ -56,7 +60,9 @@ export function createGooglePlay(settings: GooglePlaySettings, transport: StoreT
     };
     return {
       activeUntilMs: isEntitled ? Math.max(...expiryTimes) : null,
-      willRenew: items.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
+      willRenew:
+        !ENDED_STATES.includes(data.subscriptionState) &&
+        items.some((item) => item.autoRenewingPlan?.autoRenewEnabled),
       accountId: account?.obfuscatedExternalAccountId ?? undefined,
       previousPurchaseId:
         data.linkedPurchaseToken ?? resubscription?.expiredPurchaseToken ?? undefined,

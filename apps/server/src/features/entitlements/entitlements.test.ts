@@ -64,7 +64,9 @@ describe.each(STORE_NAMES)('%s', (store) => {
       expect(await sendNotification(message)).toBe(204);
       expect(await getAccessEndMs(user)).toBe(expected && purchase.endMs);
     }
-    expect((await submitPurchase(user, store, outdatedToken)).subscription).toEqual(
+    const { subscription, suspendedStore } = await submitPurchase(user, store, outdatedToken);
+    expect(suspendedStore).toBe(state === 'unpaid' ? store : null);
+    expect(subscription).toEqual(
       expected && { ...expected, store, activeUntil: toTimestamp(purchase.endMs) },
     );
   });

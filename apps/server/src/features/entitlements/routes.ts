@@ -3,7 +3,6 @@ import {
   HOUR_MS,
   STORE_NAMES,
   storeNameSchema,
-  toTimestamp,
   type Entitlement,
   type StoreName,
 } from '@storytelling/domain';
@@ -29,17 +28,21 @@ async function readEntitlement(
     .select('entitlementActiveUntil')
     .where('id', '=', userId)
     .executeTakeFirst();
-  const purchase = await db
+  const rows = await db
     .selectFrom('purchase')
     .select(['store', 'activeUntil', 'willRenew'])
     .where('userId', '=', userId)
-    .where('activeUntil', '>', toTimestamp(clock.now()))
-    .$narrowType<{ activeUntil: string }>()
     .orderBy('activeUntil', 'desc')
-    .executeTakeFirst();
+    .execute();
+  const purchases = rows.map((row) => ({ ...row, store: storeNameSchema.parse(row.store) }));
+  const [subscription = null] = purchases.flatMap(({ activeUntil, ...purchase }) =>
+    activeUntil && Date.parse(activeUntil) > clock.now() ? { ...purchase, activeUntil } : [],
+  );
+  const suspended = purchases.find(({ activeUntil, willRenew }) => !activeUntil && willRenew);
   return {
     activeUntil: user?.entitlementActiveUntil ?? null,
-    subscription: purchase ? { ...purchase, store: storeNameSchema.parse(purchase.store) } : null,
+    subscription,
+    suspendedStore: suspended?.store ?? null,
     stores: STORE_NAMES.filter((store) => store in storeLoaders),
     productIds: config.SUBSCRIPTION_PRODUCT_IDS ?? [],
     termsUrl: config.TERMS_URL ?? null,
