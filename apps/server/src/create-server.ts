@@ -64,7 +64,8 @@ export function createServer(services: ServerServices): FastifyInstance {
   });
   registerRequestLog(app);
   app.addHook('onRequest', (_request, reply, done) => {
-    reply.headers(SECURITY_HEADERS);
+    // helmet sets a page's headers on the raw response, which `reply.headers` would override.
+    reply.raw.setHeaders(new Map(Object.entries(SECURITY_HEADERS)));
     done();
   });
   app.setValidatorCompiler(validatorCompiler);
