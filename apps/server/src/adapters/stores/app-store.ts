@@ -9,7 +9,7 @@ import {
   VerificationStatus,
 } from '@apple/app-store-server-library';
 import { decodeJwt } from 'jose';
-import { ProblemError } from '../../http';
+import { ProblemError } from '../../http/problem';
 import { createAppStoreEnvironment, type AppStoreEnvironment } from './app-store-environment';
 import type { AppStoreSettings } from './settings';
 import { createStoreUnavailableError, type Store, type StoreTransport } from './store';

@@ -1,7 +1,7 @@
 import { API_PREFIX, entitlementsApi } from '@storytelling/domain';
 import { createRemoteJWKSet, customFetch, errors, jwtVerify, type JWTVerifyGetKey } from 'jose';
 import { z } from 'zod';
-import { ProblemError } from '../../http';
+import { ProblemError } from '../../http/problem';
 import type { GooglePlaySettings } from './settings';
 import { createStoreUnavailableError, type Store, type StoreTransport } from './store';
 

@@ -1,5 +1,5 @@
 import { SECOND_MS, type StoreName } from '@storytelling/domain';
-import { ProblemError } from '../../http';
+import { ProblemError } from '../../http/problem';
 
 /** Below the app's 15 s timeout for an API call. */
 export const STORE_TIMEOUT_MS = 10 * SECOND_MS;
