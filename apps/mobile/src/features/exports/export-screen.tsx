@@ -45,7 +45,8 @@ export function ExportScreen() {
   );
 
   return (
-    <Screen title={t('title')} subtitle={subjectName}>
+    // A new export appears at the top, and the new key scrolls there.
+    <Screen key={storyExports[0]?.id} title={t('title')} subtitle={subjectName}>
       <OfflineNote />
       {hasUnsentChanges && <Banner message={t('unsentChanges')} />}
       {isOnline && query.isError && (

@@ -2,7 +2,7 @@ import { archiveImportsApi, type ArchiveImport } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { sharedMessages, useMessages } from '../../i18n';
-import { routes, useAccount, useAction } from '../../shell';
+import { routes, useAccount, useAction, useEndpointMutation } from '../../shell';
 import { Banner, Button, Card, Column, EmptyState, Illustration, Screen, Text } from '../../ui';
 import { OnlineButton } from '../connection';
 import { JobProgress } from './job-progress';
@@ -13,9 +13,11 @@ import { useArchiveImport } from './use-archive-import';
 function ImportedStory({ id, storyId, missingFileCount }: ArchiveImport & { storyId: string }) {
   const t = useMessages(importMessages);
   const account = useAccount();
+  const request = { params: { importId: id } };
+  const dismissal = useEndpointMutation(archiveImportsApi.deleteImport);
   const openStory = useAction(async () => {
     await account.synchronize();
-    await account.api.call(archiveImportsApi.deleteImport, { params: { importId: id } });
+    await account.api.call(archiveImportsApi.deleteImport, request);
     router.replace(routes.timeline(storyId));
   });
   return (
@@ -26,6 +28,12 @@ function ImportedStory({ id, storyId, missingFileCount }: ArchiveImport & { stor
         error={openStory.errorMessage}
         isBusy={openStory.isPending}
         onPress={openStory.run}
+      />
+      <Button
+        label={t('importAnother')}
+        variant="text"
+        isBusy={dismissal.isPending}
+        onPress={() => dismissal.mutate(request)}
       />
     </EmptyState>
   );

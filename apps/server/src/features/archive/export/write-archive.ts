@@ -10,6 +10,20 @@ import { serializeManifest } from './serialize-manifest';
 import { writeMediaFile } from './write-media-file';
 import { writeZip, type EntryWriter } from './write-zip';
 
+const TEXT_CHUNK_LENGTH = 128 * 1024;
+
+/** Each chunk costs the compressor a round trip to the thread pool, so small ones are joined. */
+function* joinChunks(pieces: Iterable<string>): Generator<string> {
+  let chunk = '';
+  for (const piece of pieces) {
+    chunk += piece;
+    if (chunk.length < TEXT_CHUNK_LENGTH) continue;
+    yield chunk;
+    chunk = '';
+  }
+  yield chunk;
+}
+
 export const writeArchive: ExportWriter = async (
   { clock, mediaStorage },
   { content, outputKey, signal, reportProgress },
@@ -41,8 +55,8 @@ export const writeArchive: ExportWriter = async (
 
     const story = { content, getFile, exportedAt: toTimestamp(clock.now()) };
     const options = { compress: true };
-    await writeEntry('index.html', renderSite(story), options);
-    await writeEntry(MANIFEST_PATH, serializeManifest(story), options);
+    await writeEntry('index.html', joinChunks(renderSite(story)), options);
+    await writeEntry(MANIFEST_PATH, joinChunks(serializeManifest(story)), options);
     for (const { path, sourcePath } of listSiteAssets()) {
       await writeEntry(path, createReadStream(sourcePath), options);
     }

@@ -25,6 +25,11 @@ export async function writeZip(
     output.destroy(error);
   };
 
+  // yazl keeps each entry's callback to the end, so the callback must not hold that entry's stream.
+  const pendingInputs: Readable[] = [];
+  const provideInput = (callback: (error: null, input: Readable) => void) =>
+    callback(null, pendingInputs.shift() as Readable);
+
   const writeEntry: EntryWriter = async (path, content, options) => {
     const hash = createHash('sha256');
     let bytes = 0;
@@ -36,7 +41,8 @@ export async function writeZip(
       }
     }
     const input = Readable.from(measureContent(), { objectMode: false });
-    zip.addReadStream(input, path, options);
+    pendingInputs.push(input);
+    zip.addReadStreamLazy(path, options, provideInput);
     await finished(input, { signal }).finally(() => input.destroy());
     return { path, bytes, sha256: hash.digest('hex') };
   };
