@@ -5,6 +5,8 @@
 <link rel="manifest" href="/manifest.webmanifest" />
 <link rel="icon" href="/icons/favicon.png" />
 <link rel="apple-touch-icon" href="/icons/apple-touch.png" />
+<!-- Chromium ignores Referrer-Policy for a request that an inline style sheet makes. -->
+<link rel="preload" as="image" href="/icons/192.png" />
 <style>
   html {
     background: #faf6ef;

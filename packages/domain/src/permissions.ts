@@ -12,6 +12,14 @@ interface AuthoredItem {
   authorId: string | null;
 }
 
+/** An answer through a link is added by its narrator, although the asker is its author. */
+export function isAddedBy(
+  item: AuthoredItem & { isLinkAnswer?: boolean },
+  userId: string,
+): boolean {
+  return item.authorId === userId && !item.isLinkAnswer;
+}
+
 export function canAddContent({ role }: Pick<Actor, 'role'>): boolean {
   return role !== 'viewer';
 }

@@ -3,6 +3,9 @@ import { useLocales } from 'expo-localization';
 import { createContext, use, useMemo, type ReactNode } from 'react';
 import { createTranslate, type Messages, type Translate } from './define-messages';
 
+/** Each in its own language, so that it can be found from the other. */
+export const LANGUAGE_NAMES: Record<Language, string> = { en: 'English', es: 'Español' };
+
 interface Locale {
   language: Language;
   /** A BCP 47 tag of `language` and the device's region, such as `es-MX`. */

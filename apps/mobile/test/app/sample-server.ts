@@ -23,6 +23,24 @@ export function createSampleFetch(role: Role, userFields: Partial<User>) {
   const bodyByPath = {
     '/auth/sessions': { token: createId(), user },
     '/account': { user, memberships, removedStoryIds: [], serverTime: timestamp, epoch },
+    '/answer-links/sample': { question: 'Why?', askerName: 'Elena', language: 'en', photo: null },
+    [`/stories/${SAMPLE_IDS.story}/question-schedules`]: {
+      schedules: [
+        {
+          id: SAMPLE_IDS.schedule,
+          senderId: user.id,
+          recipientName: 'Rosa',
+          recipientEmail: null,
+          isForRelative: false,
+          weekday: 0,
+          timeZone: 'America/Chicago',
+          language: 'es',
+          status: 'active',
+          nextSendAt: timestamp,
+          upcomingQuestions: [{ promptId: 'love-song', text: '¿Qué canción?' }],
+        },
+      ],
+    },
     [`/stories/${SAMPLE_IDS.story}/changes`]: {
       changes,
       cursor: 'head',

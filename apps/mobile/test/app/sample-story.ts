@@ -11,6 +11,7 @@ export const SAMPLE_IDS = {
   quote: createId(),
   document: createId(),
   place: createId(),
+  schedule: createId(),
 };
 
 /** The pulled rows of a story with a memory of each type, in which `userId` has `role`. */

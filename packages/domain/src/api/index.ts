@@ -1,5 +1,6 @@
 export * from './account';
 export * from './archive-imports';
+export * from './answer-links';
 export * from './auth';
 export * from './book-options';
 export * from './crash-reports';
@@ -15,3 +16,4 @@ export * from './members';
 export * from './places';
 export * from './problem';
 export * from './sync';
+export * from './weekly-questions';

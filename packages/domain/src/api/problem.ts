@@ -14,6 +14,7 @@ export const PROBLEM_STATUSES = {
   conflict: 409,
   email_in_use: 409,
   purchase_in_use: 409,
+  recipient_unsubscribed: 409,
   item_removed: 410,
   invite_invalid: 410,
   link_invalid: 410,

@@ -84,8 +84,15 @@ const memory = defineEntity({
     narratorName: nullableNameSchema,
     transcript: createNullableTextSchema(limits.MAX_TRANSCRIPT_LENGTH),
   },
-  serverFields: { ...creditFields, transcriptSource: z.enum(enums.TRANSCRIPT_SOURCES).nullable() },
-  defaults: {},
+  serverFields: {
+    ...creditFields,
+    transcriptSource: z.enum(enums.TRANSCRIPT_SOURCES).nullable(),
+    /** Sent through an answer link: the author only asked. */
+    isLinkAnswer: z.boolean(),
+    /** The photo that the link asked about. */
+    photoMemoryId: idSchema.nullable(),
+  },
+  defaults: { isLinkAnswer: false },
   dateFields: ['date', 'datePrecision'],
   revisionFields: [
     'title',

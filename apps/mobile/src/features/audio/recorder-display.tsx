@@ -2,7 +2,7 @@ import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
 import { useStore } from 'zustand';
 import { formatDuration, useFormat, useMessages } from '../../i18n';
 import { useServices } from '../../shell';
-import { Banner, Column, Text, useLiveRegion } from '../../ui';
+import { Banner, Column, MAX_PINNED_TEXT_SCALE, Text, useLiveRegion } from '../../ui';
 import { PermissionNotice } from '../capture';
 import { LiveWaveform } from './live-waveform';
 import { messages } from './messages';
@@ -29,8 +29,14 @@ export function RecorderNotices({ recorder }: { recorder: VoiceRecorder }) {
   );
 }
 
+interface RecorderDisplayProps {
+  recorder: VoiceRecorder;
+  /** Fits a pinned footer, and has no live level. */
+  isCompact?: boolean;
+}
+
 /** The live level, the elapsed time and the time left. */
-export function RecorderDisplay({ recorder: { status } }: { recorder: VoiceRecorder }) {
+export function RecorderDisplay({ recorder: { status }, isCompact = false }: RecorderDisplayProps) {
   const t = useMessages(messages);
   const { formatSpokenDuration } = useFormat();
   const durationSec = useStore(useServices().recorder.state, (state) =>
@@ -41,20 +47,22 @@ export function RecorderDisplay({ recorder: { status } }: { recorder: VoiceRecor
   const liveRegionProps = useLiveRegion(statusText);
   const color = remainingSec <= WARNING_THRESHOLD_SEC ? 'danger' : 'textMuted';
   const hasTimeLeft = status === 'recording' || status === 'paused';
+  const maxScale = isCompact ? MAX_PINNED_TEXT_SCALE : undefined;
   return (
     <Column gap="xl" align="center">
-      <LiveWaveform isActive={status === 'recording'} />
+      {!isCompact && <LiveWaveform isActive={status === 'recording'} />}
       <Column gap="none" align="center">
         <Text
-          variant="timer"
+          variant={isCompact ? 'code' : 'timer'}
+          maxScale={maxScale}
           role="timer"
           aria-label={formatSpokenDuration(durationSec)}
           style={{ fontVariant: ['tabular-nums'] }}
         >
           {formatDuration(durationSec)}
         </Text>
-        <Text color={color} align="center">
-          <Text color={color} {...liveRegionProps}>
+        <Text color={color} maxScale={maxScale} align="center">
+          <Text color={color} maxScale={maxScale} {...liveRegionProps}>
             {statusText}
           </Text>
           {hasTimeLeft && ` · ${t('timeLeft', { duration: formatDuration(remainingSec) })}`}

@@ -1,5 +1,6 @@
 import Circle from 'lucide-react-native/icons/circle';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
+import Send from 'lucide-react-native/icons/send';
 import { sharedMessages, useMessages } from '../../i18n';
 import { Menu, TYPE_ICONS } from '../../ui';
 import { messages } from './messages';
@@ -9,9 +10,8 @@ import type { StoryPrompt } from './use-prompt-catalogue';
 export function PromptMenu({ prompt }: { prompt: StoryPrompt }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { isAnswered, canUnmark, answerPrompt, markPrompt, unmarkPrompt } = usePromptActions(
-    prompt.id,
-  );
+  const { isAnswered, canUnmark, answerPrompt, askPrompt, markPrompt, unmarkPrompt } =
+    usePromptActions(prompt.id);
   return (
     <Menu
       label={tShared('moreOptions')}
@@ -23,6 +23,7 @@ export function PromptMenu({ prompt }: { prompt: StoryPrompt }) {
           icon: TYPE_ICONS.photo,
           onPress: () => answerPrompt('photo'),
         },
+        { label: t('ask'), icon: Send, onPress: askPrompt },
         !isAnswered && { label: t('mark'), icon: CircleCheck, onPress: markPrompt },
         canUnmark && { label: t('unmark'), icon: Circle, onPress: unmarkPrompt },
       ]}

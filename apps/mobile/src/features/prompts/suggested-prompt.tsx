@@ -1,6 +1,7 @@
+import Send from 'lucide-react-native/icons/send';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMessages } from '../../i18n';
-import { Card, Column, IconButton, Row, spacing, Text, useLiveRegion } from '../../ui';
+import { Button, Card, Column, IconButton, Row, spacing, Text, useLiveRegion } from '../../ui';
 import { AnswerButtons } from './answer-buttons';
 import { messages } from './messages';
 import { PromptMenu } from './prompt-menu';
@@ -9,7 +10,7 @@ import type { StoryPrompt } from './use-prompt-catalogue';
 
 export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSkip: () => void }) {
   const t = useMessages(messages);
-  const { answerPrompt } = usePromptActions(prompt.id);
+  const { answerPrompt, askPrompt } = usePromptActions(prompt.id);
   const liveRegionProps = useLiveRegion(prompt.text);
   return (
     <Card tone="accent" style={{ paddingTop: spacing.xs, gap: 0 }}>
@@ -26,6 +27,14 @@ export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSki
         </Text>
         <AnswerButtons onAnswer={answerPrompt} />
       </Column>
+      <Button
+        label={t('ask')}
+        icon={Send}
+        variant="text"
+        isCompact
+        style={{ marginTop: spacing.xs, marginBottom: -spacing.md }}
+        onPress={askPrompt}
+      />
     </Card>
   );
 }

@@ -62,6 +62,7 @@ export function usePromptActions(promptId: string) {
     canUnmark:
       memories.length === 0 && marks.length > 0 && marks.every((mark) => canEditItem(actor, mark)),
     answerPrompt: (type: MemoryType) => openEditor(routes.newMemory(storyId, { type, promptId })),
+    askPrompt: () => openEditor(routes.ask(storyId, { promptId })),
     markPrompt: createMark.run,
     unmarkPrompt: () => deleteMarks.run(marks.map(({ id }) => id)),
   };

@@ -4,6 +4,9 @@ export const messages = defineMessages('settings', {
   en: {
     title: 'Settings',
     account: 'Account',
+    notifications: 'What is new',
+    digest: 'Weekly summary',
+    digestHint: 'An e-mail that says who added how much, only when something is new.',
     reading: 'Language and text',
     help: 'Help',
     nameChanged: 'Name changed',
@@ -83,6 +86,9 @@ export const messages = defineMessages('settings', {
   es: {
     title: 'Ajustes',
     account: 'Cuenta',
+    notifications: 'Novedades',
+    digest: 'Resumen semanal',
+    digestHint: 'Un correo que dice quién añadió cuánto, solo si hay novedades.',
     reading: 'Idioma y texto',
     help: 'Ayuda',
     nameChanged: 'Nombre cambiado',

@@ -11,6 +11,7 @@ import { APP_VERSION, routes, useAccount, useUser } from '../../shell';
 import { Badge, Column, ListGroup, ListRow, Screen } from '../../ui';
 import { authMessages } from '../auth';
 import { SubscriptionSection } from '../subscription';
+import { DigestRow } from './digest-row';
 import { LanguageRow } from './language-row';
 import { messages } from './messages';
 import { NameRow } from './name-row';
@@ -43,6 +44,9 @@ export function SettingsScreen() {
             title={t('devices')}
             onPress={() => openPage('devices')}
           />
+        </ListGroup>
+        <ListGroup title={t('notifications')}>
+          <DigestRow />
         </ListGroup>
         <SubscriptionSection />
         <ListGroup title={t('reading')}>

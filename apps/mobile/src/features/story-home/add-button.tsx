@@ -8,6 +8,7 @@ import type { StyleProp, ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useRequireWriteAccess, useStory, useStoryId } from '../../shell';
 import { Button, Dialog, IconCircle, ListGroup, ListRow, TYPE_ICONS } from '../../ui';
+import { AskRow } from '../ask';
 import { importMessages } from '../import';
 import { messages } from './messages';
 
@@ -48,6 +49,7 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
               onPress={() => openEditor(type)}
             />
           ))}
+          <AskRow onOpen={() => setIsChooserOpen(false)} />
         </ListGroup>
         <ListGroup>
           <ListRow

@@ -16,6 +16,10 @@ function useApi() {
   return (use(AccountContext) ?? client).api;
 }
 
+export function getEndpointQueryKey<E extends Endpoint>(endpoint: E, input: EndpointInput<E>) {
+  return [endpoint.path, input];
+}
+
 /** Reads an online-only endpoint. */
 export function useEndpointQuery<E extends Endpoint>(
   endpoint: E,
@@ -25,7 +29,7 @@ export function useEndpointQuery<E extends Endpoint>(
   const api = useApi();
   return useQuery<EndpointResponse<E>>({
     ...options,
-    queryKey: [endpoint.path, input],
+    queryKey: getEndpointQueryKey(endpoint, input),
     queryFn: ({ signal }) => api.call(endpoint, input, { signal }),
   });
 }

@@ -6,7 +6,11 @@ import { useMediaUri } from './use-media-uri';
 const DEFAULT_ASPECT_RATIO = 4 / 3;
 
 /** The width of `file` over its height, as it is displayed. */
-export function getAspectRatio({ width, height, rotationDegrees }: MediaFile): number {
+export function getAspectRatio({
+  width,
+  height,
+  rotationDegrees,
+}: Pick<MediaFile, 'width' | 'height' | 'rotationDegrees'>): number {
   if (width === null || height === null) return DEFAULT_ASPECT_RATIO;
   return rotationDegrees % 180 === 0 ? width / height : height / width;
 }

@@ -6,8 +6,9 @@ const PARAMETER_VALUES = {
   storyId: SAMPLE_IDS.story,
   eventId: SAMPLE_IDS.event,
   albumId: SAMPLE_IDS.album,
+  scheduleId: SAMPLE_IDS.schedule,
   code: 'ABCD2345',
-  token: 'a'.repeat(43),
+  token: 'sample',
 };
 const FALLBACK_TITLES =
   /^(Loading|Page not found|Story not found|This item was removed|Something went wrong)$/;

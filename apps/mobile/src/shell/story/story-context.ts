@@ -1,4 +1,5 @@
 import type { CommitInput, ReadonlyStore, StoryState, StoryView } from '@storytelling/client';
+import { isAddedBy } from '@storytelling/domain';
 import { createContext, use, useCallback, useMemo, useSyncExternalStore } from 'react';
 import { useAccount, useUser } from '../account/account-context';
 
@@ -62,8 +63,12 @@ export function useCommit(): (input: CommitInput) => Promise<void> {
 }
 
 /** Whether someone else added `item` after the user's previous visit to the open story. */
-export function useIsNew(item: { authorId: string | null; createdAt: string }): boolean {
+export function useIsNew(item: {
+  authorId: string | null;
+  createdAt: string;
+  isLinkAnswer?: boolean;
+}): boolean {
   const previousVisitAt = use(PreviousVisitContext);
   const { id: userId } = useUser();
-  return previousVisitAt !== null && item.authorId !== userId && item.createdAt > previousVisitAt;
+  return previousVisitAt !== null && !isAddedBy(item, userId) && item.createdAt > previousVisitAt;
 }

@@ -5,6 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useStore } from 'zustand';
 import { errorMessages, useMessages } from '../../i18n';
 import { Text, useLiveRegion, useToast } from '../../ui';
+import { useLanguageSync } from '../account/use-language-sync';
 import { routes } from '../navigation/routes';
 import { useServices } from '../services';
 import { messages } from './messages';
@@ -33,6 +34,7 @@ export function SyncObserver({ account }: { account: AccountClient }) {
   const t = useMessages(messages);
   const { lifecycle, reportError } = useServices();
   useRejectionToasts(account);
+  useLanguageSync(account);
   useEffect(
     () =>
       lifecycle.subscribeToEvents((event) => {

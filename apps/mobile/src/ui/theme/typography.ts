@@ -1,16 +1,5 @@
-import { FontDisplay, useFonts } from 'expo-font';
 import { Platform } from 'react-native';
-import { FONT_ASSETS } from './font-assets';
-
-const FONT_SOURCES = Object.fromEntries(
-  Object.entries(FONT_ASSETS).map(([name, uri]) => [name, { uri, display: FontDisplay.SWAP }]),
-);
-
-/** Loads the fonts. A browser swaps them in when they arrive, so only a phone waits. */
-export function useAreFontsReady(): boolean {
-  const [isLoaded, error] = useFonts(FONT_SOURCES);
-  return Platform.OS === 'web' || isLoaded || error !== null;
-}
+import type { FONT_ASSETS } from './font-assets';
 
 function defineVariant(font: keyof typeof FONT_ASSETS, fontSize: number, lineHeight: number) {
   const fallbacks = font.startsWith('Inter') ? 'system-ui, sans-serif' : 'Georgia, serif';

@@ -78,14 +78,18 @@ CREATE TABLE memory (
   transcript text CHECK (char_length(transcript) <= 200000),
   transcript_source text CHECK (transcript_source IN ('person', 'automatic')),
   credit_name text CHECK (char_length(credit_name) <= 80),
-  -- Sent through an answer link: the author only asked. Not synced.
+  -- Sent through an answer link: the author only asked.
   is_link_answer boolean NOT NULL DEFAULT false,
+  photo_memory_id uuid,
   CHECK (type <> 'quote' OR body IS NOT NULL),
   CHECK (is_partial_date(date, date_precision)),
   FOREIGN KEY (story_id, album_id) REFERENCES album (story_id, id) ON DELETE SET NULL (album_id),
   FOREIGN KEY (story_id, place_id) REFERENCES place (story_id, id) ON DELETE SET NULL (place_id)
 );
 CALL register_synced_table('memory', 'memory');
+ALTER TABLE memory ADD FOREIGN KEY (story_id, photo_memory_id) REFERENCES memory (story_id, id)
+  ON DELETE SET NULL (photo_memory_id);
+CREATE INDEX ON memory (photo_memory_id, story_id) WHERE photo_memory_id IS NOT NULL;
 CREATE INDEX ON memory (album_id, story_id) WHERE album_id IS NOT NULL;
 CREATE INDEX ON memory (place_id, story_id) WHERE place_id IS NOT NULL;
 

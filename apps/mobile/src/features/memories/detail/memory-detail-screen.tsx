@@ -9,6 +9,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useFormat, useMessages } from '../../../i18n';
 import { ItemRemovedScreen, routes, useStory } from '../../../shell';
 import { Button, Column, Row, Screen, spacing } from '../../../ui';
+import { AskAboutPhotoButton } from '../../ask';
 import { CommentSection } from '../../comments';
 import { EarlierVersions } from '../../history';
 import { PlaceMap } from '../../places';
@@ -19,6 +20,7 @@ import { messages } from '../messages';
 import { EditActions } from './edit-actions';
 import { MemoryContent } from './memory-content';
 import { LinksSection, QuestionSection, TranscriptSection } from './memory-sections';
+import { PhotoAnswersSection } from './photo-answers-section';
 
 function MemoryActions({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
@@ -69,6 +71,8 @@ function MemoryDetail({ memory }: { memory: Memory }) {
         <MemoryContent memory={memory} files={files} />
         <Byline item={memory} details={formatRelativeTime(memory.createdAt)} />
         {onlyFile && <FileActions memory={memory} file={onlyFile} />}
+        <PhotoAnswersSection memory={memory} />
+        {onlyFile && <AskAboutPhotoButton memory={memory} file={onlyFile} />}
         <TranscriptSection memory={memory} />
         {place && <PlaceMap place={place} />}
         <LinksSection memory={memory} />

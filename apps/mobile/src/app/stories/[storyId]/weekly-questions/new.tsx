@@ -1,0 +1,1 @@
+export { NewScheduleScreen as default } from '../../../../features/weekly-questions';

@@ -1,0 +1,111 @@
+import { selectMemoryFiles } from '@storytelling/client';
+import { canAddContent } from '@storytelling/domain';
+import Link from 'lucide-react-native/icons/link';
+import Mail from 'lucide-react-native/icons/mail';
+import { sharedMessages, useMessages } from '../../i18n';
+import { ForbiddenScreen, getAspectRatio, MediaImage, useLeaveGuard, useStory } from '../../shell';
+import { Button, ChoiceGroup, Column, EditorScreen, Illustration, radii, Text } from '../../ui';
+import { OnlineButton } from '../connection';
+import { LinkDetails } from './link-details';
+import { messages } from './messages';
+import { QuestionField } from './question-field';
+import { EmailField, LanguageField, NameField } from './recipient-fields';
+import { useAskForm } from './use-ask-form';
+
+const CHANNEL_ICONS = { link: Link, email: Mail };
+const PHOTO_HEIGHT = 160;
+
+function PhotoPreview({ memoryId }: { memoryId: string }) {
+  const t = useMessages(messages);
+  const file = useStory((view) => selectMemoryFiles(view, memoryId)[0]);
+  if (!file) return null;
+  const size = { height: PHOTO_HEIGHT, width: PHOTO_HEIGHT * getAspectRatio(file) };
+  return (
+    <MediaImage
+      file={file}
+      variant="preview"
+      label={t('photo')}
+      style={{ ...size, maxWidth: '100%', alignSelf: 'center', borderRadius: radii.image }}
+    />
+  );
+}
+
+function AskEditor() {
+  const t = useMessages(messages);
+  const tShared = useMessages(sharedMessages);
+  const { form, updateForm, isDirty, isValid, photoMemoryId, submit, link } = useAskForm();
+  const leaveEditor = useLeaveGuard({ isDirty });
+  const { isSubmitted } = submit;
+  const isEmail = form.channel === 'email';
+
+  if (link) {
+    return (
+      <EditorScreen
+        key={link.id}
+        title={t('title')}
+        footer={
+          <Button
+            label={tShared('done')}
+            variant={isEmail ? 'primary' : 'secondary'}
+            onPress={() => leaveEditor()}
+          />
+        }
+      >
+        <Illustration name={isEmail ? 'done' : 'conversation'} width={180} />
+        <Column gap="xs">
+          <Text variant="title" align="center" headingLevel={2}>
+            {isEmail ? t('done.email', { email: form.email.trim() }) : t('done.link')}
+          </Text>
+          <Text color="textMuted" align="center">
+            {t('doneMessage')}
+          </Text>
+        </Column>
+        <LinkDetails link={link} isSharePrimary={!isEmail} />
+      </EditorScreen>
+    );
+  }
+  return (
+    <EditorScreen
+      title={t('title')}
+      footer={
+        <OnlineButton
+          label={t(`submit.${form.channel}`)}
+          icon={CHANNEL_ICONS[form.channel]}
+          isBusy={submit.isPending}
+          error={isSubmitted && !isValid ? t('incomplete') : submit.errorMessage}
+          onPress={submit.run}
+        />
+      }
+    >
+      {photoMemoryId !== null && <PhotoPreview memoryId={photoMemoryId} />}
+      <QuestionField {...form} isSubmitted={isSubmitted} onChange={updateForm} />
+      <NameField
+        value={form.narratorName}
+        isSubmitted={isSubmitted}
+        onChangeText={(narratorName) => updateForm({ narratorName })}
+      />
+      <LanguageField value={form.language} onChange={(language) => updateForm({ language })} />
+      <ChoiceGroup
+        label={t('channel')}
+        options={(['link', 'email'] as const).map((value) => ({
+          value,
+          label: t(`channel.${value}`),
+          icon: CHANNEL_ICONS[value],
+        }))}
+        value={form.channel}
+        onChange={(channel) => updateForm({ channel })}
+      />
+      {isEmail && (
+        <EmailField
+          value={form.email}
+          isSubmitted={isSubmitted}
+          onChangeText={(email) => updateForm({ email })}
+        />
+      )}
+    </EditorScreen>
+  );
+}
+
+export function AskScreen() {
+  return useStory((view) => canAddContent(view.actor)) ? <AskEditor /> : <ForbiddenScreen />;
+}

@@ -1,0 +1,39 @@
+import { canAddContent, type MediaFile, type Memory } from '@storytelling/domain';
+import Send from 'lucide-react-native/icons/send';
+import { useMessages } from '../../i18n';
+import { routes, useOpenEditor, useStory, useStoryId } from '../../shell';
+import { Button, IconCircle, ListRow } from '../../ui';
+import { messages } from './messages';
+
+export function AskRow({ onOpen }: { onOpen?: () => void }) {
+  const t = useMessages(messages);
+  const path = routes.ask(useStoryId());
+  const openEditor = useOpenEditor();
+  return (
+    <ListRow
+      title={t('title')}
+      description={t('hint')}
+      leading={<IconCircle icon={Send} size={44} />}
+      onPress={() => {
+        onOpen?.();
+        openEditor(path);
+      }}
+    />
+  );
+}
+
+export function AskAboutPhotoButton({ memory, file }: { memory: Memory; file: MediaFile }) {
+  const t = useMessages(messages);
+  const openEditor = useOpenEditor();
+  const canAsk = useStory((view) => canAddContent(view.actor));
+  if (!canAsk || memory.type !== 'photo' || file.status !== 'ready') return null;
+  return (
+    <Button
+      label={t('askAboutPhoto')}
+      icon={Send}
+      variant="tonal"
+      isCompact
+      onPress={() => openEditor(routes.ask(memory.storyId, { memoryId: memory.id }))}
+    />
+  );
+}

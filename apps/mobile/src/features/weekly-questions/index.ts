@@ -1,0 +1,3 @@
+export { EditScheduleScreen, NewScheduleScreen } from './schedule-editor';
+export { ScheduleList } from './schedule-list';
+export { ScheduleScreen } from './schedule-screen';

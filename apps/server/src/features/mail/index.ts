@@ -1,0 +1,8 @@
+import type { Feature } from '../../feature';
+import { purgeUndeliveredMailJob } from './mail-queue';
+
+export { renderMail } from './layout';
+export { defineMailJob, enqueueMail } from './mail-queue';
+export { createUnsubscribeUrl, registerUnsubscribeRoutes, type MailingList } from './unsubscribe';
+
+export const mailFeature: Feature = { jobs: [purgeUndeliveredMailJob] };
