@@ -12,9 +12,12 @@ const POLL_INTERVAL_MS = 50;
 
 type ExportBody = EndpointInput<typeof exportsApi.createExport>['body'];
 
-async function waitUntilSettled<T extends { status: string }>(getState: () => Promise<T>) {
+async function waitUntilSettled<T extends { status: string }>(
+  getState: () => Promise<T | undefined>,
+) {
   for (; ; await setTimeout(POLL_INTERVAL_MS)) {
     const state = await getState();
+    if (!state) throw new Error('The export or import does not exist');
     if (state.status !== 'pending') return state;
   }
 }
@@ -46,7 +49,7 @@ export async function uploadArchive(user: TestUser, archive: Buffer) {
     const { start, end } = getArchivePartRange(archive.length, partIndex);
     await fetch(`${uploadUrl}&partIndex=${partIndex}`, {
       method: 'PUT',
-      body: archive.subarray(start, end),
+      body: archive.subarray(start, end) as Buffer<ArrayBuffer>,
     });
   }
   await user.call(archiveImportsApi.completeUpload, { params: { importId: id } });
