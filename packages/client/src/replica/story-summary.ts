@@ -1,4 +1,4 @@
-import type { Memory, StoryEvent } from '@storytelling/domain';
+import { isAddedBy, type Memory, type StoryEvent } from '@storytelling/domain';
 import type { StorySummary, StoryTables } from '../types';
 import type { StoryRecord } from './records';
 
@@ -15,7 +15,7 @@ export function summarizeStory(
   let newMemoryCount = 0;
   for (const memory of tables.memory.values()) {
     if (!latest || memory.createdAt >= latest.createdAt) latest = memory;
-    if (visitedAt !== null && memory.createdAt > visitedAt && memory.authorId !== userId) {
+    if (visitedAt !== null && memory.createdAt > visitedAt && !isAddedBy(memory, userId)) {
       newMemoryCount += 1;
     }
   }
