@@ -1,3 +1,4 @@
+import { getYear } from '@storytelling/domain';
 import type { ContentEvent, ContentMemory } from '../../story-content';
 import type { Block } from '../layout/blocks';
 import { toBookImage } from './book-image';
@@ -42,13 +43,22 @@ function createEventBlocks(event: ContentEvent, anchor: string, manuscript: Manu
   ];
 }
 
+/** Shows that the memories after it do not belong to the event before it. */
+function createDivider(memories: ContentMemory[]): Block {
+  const years = memories
+    .flatMap(({ date, datePrecision }) => (date && datePrecision !== 'decade' ? getYear({ date }) : []))
+    .sort();
+  const label = [...new Set([years[0], years.at(-1)])].join('–');
+  return { kind: 'divider', label, spaceBefore: 0, keepWithNext: true };
+}
+
 /** Moves the photos of each year ahead of its other memories, so that they can share pages. */
 function groupPhotos({ kind, memories }: Section): ContentMemory[] {
-  const getYear = ({ date }: ContentMemory) =>
-    kind === 'period' ? Number(date?.slice(0, 4) ?? 0) : 0;
+  const getGroup = ({ date }: ContentMemory) =>
+    kind === 'period' && date ? getYear({ date }) : 0;
   const getRank = ({ type }: ContentMemory) => Number(type !== 'photo');
   return memories.toSorted(
-    (left, right) => getYear(left) - getYear(right) || getRank(left) - getRank(right),
+    (left, right) => getGroup(left) - getGroup(right) || getRank(left) - getRank(right),
   );
 }
 
@@ -63,12 +73,13 @@ function createChapterBlocks(chapter: Chapter, number: number, manuscript: Manus
       case 'theme':
         return createSectionTitle(section.title, anchor);
       case 'period':
-        return index === 0 ? [] : [{ kind: 'ornament', spaceBefore: 0, keepWithNext: true }];
+        return index === 0 ? [] : [createDivider(section.memories)];
     }
   }
 
   const opener: Block = {
     kind: 'opener',
+    number,
     label: messages.formatChapterNumber(number),
     title:
       chapter.decade === null ? messages.undatedChapter : messages.formatDecade(chapter.decade),

@@ -58,10 +58,11 @@ export type Block = BlockFlow &
         /** Consecutive images with the same key can share rows. */
         galleryKey: string | null;
       }
-    | { kind: 'opener'; label: string; title: string }
+    | { kind: 'opener'; number: number; label: string; title: string }
     | { kind: 'contentsTitle'; title: string }
     | { kind: 'contentsRow'; title: DirectedText; target: string; isChapter: boolean }
-    | { kind: 'ornament' | 'quoteMark' }
+    | { kind: 'divider'; label: string }
+ | { kind: 'quoteMark' }
     | {
         kind: 'recording';
         url: string;

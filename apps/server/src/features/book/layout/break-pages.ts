@@ -8,6 +8,8 @@ const PAGE_COST = 0.15;
 const BLANK_HEIGHT_WEIGHT = 14;
 /** The share of a chapter's last page that can stay blank at no cost. */
 const CHAPTER_END_ALLOWANCE = 0.1;
+/** Larger, because the opener grows into the blank height. */
+const ONE_PAGE_CHAPTER_ALLOWANCE = 0.3;
 /** Equals the cost of a chapter's last page that is about 35% blank. */
 const MID_PAGE_OPENER_COST = 0.8;
 /** A chapter that starts with less text than this on its first page has a stranded opener. */
@@ -64,7 +66,9 @@ export function breakPages(blocks: MeasuredBlock[], geometry: PageGeometry): Pla
   const isChapterEnd = (endIndex: number) => (units[endIndex]?.block.kind ?? 'opener') === 'opener';
 
   function recordPage(startIndex: number, endIndex: number, fixed: SizeOption, sets: GallerySet[]) {
-    const allowance = isChapterEnd(endIndex) ? CHAPTER_END_ALLOWANCE : 0;
+    const hasOpener = units[startIndex]?.block.kind === 'opener';
+    const endAllowance = hasOpener ? ONE_PAGE_CHAPTER_ALLOWANCE : CHAPTER_END_ALLOWANCE;
+    const allowance = isChapterEnd(endIndex) ? endAllowance : 0;
     for (const { height, cost, galleries } of sets) {
       const blankHeight = pageHeight - fixed.height - height;
       const blankShare = blankHeight / pageHeight - allowance;

@@ -6,6 +6,8 @@ import { PHOTO_GAP } from './photo-row';
 
 /** The space between memories can grow by this multiple of itself. */
 const MAX_STRETCH = 0.9;
+const MAX_BLANK_BESIDE_OPENER = 80;
+const MAX_BLANK_AT_BOTTOM = 110;
 /** Of the blank height, the share above centred content. */
 const OPTICAL_CENTER = 0.4;
 
@@ -33,26 +35,27 @@ function listItems({ units, galleries }: PlannedPage): PageItem[] {
   });
 }
 
-/** Spreads a page's blank height between its memories, then centres photo and opening pages. */
+const getFlexibleSpace = ({ spaceBefore }: PageItem) => (spaceBefore >= MIN_GROUP_SPACE ? spaceBefore : 0);
+
+/** Gives a page's blank height to its opener, then to the spaces between memories, then to its top. */
 export function spacePage(page: PlannedPage, isCentered: boolean): SpacedPage {
   const items = listItems(page);
-  const getFlexibleSpace = ({ spaceBefore }: PageItem) =>
-    spaceBefore >= MIN_GROUP_SPACE ? spaceBefore : 0;
+  const [firstUnit] = page.units;
+  const hasOpener = firstUnit?.block.kind === 'opener';
+  const openerGrowth = hasOpener ? Math.max(0, page.blankHeight - MAX_BLANK_BESIDE_OPENER) : 0;
   const flexibleSpace = items.reduce((sum, item) => sum + getFlexibleSpace(item), 0);
-  const stretch = flexibleSpace > 0 ? Math.min(MAX_STRETCH, page.blankHeight / flexibleSpace) : 0;
-  const blankHeight = page.blankHeight - stretch * flexibleSpace;
+  const stretch = Math.min(MAX_STRETCH, (page.blankHeight - openerGrowth) / (flexibleSpace || 1));
+  const blankHeight = page.blankHeight - openerGrowth - stretch * flexibleSpace;
+
+  const startsGroup = firstUnit?.isBlockStart && getFlexibleSpace(firstUnit.block) > 0;
+  const isSparse = startsGroup && !hasOpener && !page.endsInParagraph && blankHeight > MAX_BLANK_AT_BOTTOM;
   const hasOnlyPhotos = page.units.every(({ block }) => block.kind === 'photo');
-  const hasOpener = page.units[0]?.block.kind === 'opener';
-  const isSelfContained = isCentered || hasOnlyPhotos || (hasOpener && !page.endsInParagraph);
-  const topSpace = isSelfContained ? blankHeight * OPTICAL_CENTER : 0;
-  const firstContentIndex = hasOpener ? 1 : 0;
+  const topSpace = isCentered || hasOnlyPhotos || isSparse ? blankHeight * OPTICAL_CENTER : 0;
   return {
     items: items.map((item, index) => ({
       ...item,
-      spaceBefore:
-        item.spaceBefore +
-        stretch * getFlexibleSpace(item) +
-        (index === firstContentIndex ? topSpace : 0),
+      ...(hasOpener && index === 0 && { growth: openerGrowth }),
+      spaceBefore: item.spaceBefore + stretch * getFlexibleSpace(item) + (index === 0 ? topSpace : 0),
     })),
     reservedHeight: page.endsInParagraph ? blankHeight : null,
   };

@@ -1,5 +1,5 @@
 #import "theme.typ": *
-#import "ornaments.typ": draw-sprig
+#import "ornaments.typ": draw-sprig, draw-wreath
 
 // Typst never loads a photo. It reports the frame's position, and the PDF writer draws into it.
 #let render-image-frame(source, width, height, stroke: none) = block(width: width, height: height, stroke: stroke, {
@@ -41,18 +41,29 @@
   }
 }
 
-#let render-opener(item) = block(width: 100%, height: 150pt, {
+#let render-opener(item) = {
+  let growth = item.at("growth", default: 0) * 1pt
+  let height = 150pt + growth
   // At the top of a page the band extends to the edge of the paper.
   let extension = if item.spaceBefore == 0 { get-margin("top") } else { 0pt }
-  place(top + center, dy: -extension, rect(width: page-width + 40pt, height: 150pt + extension, fill: colors.tint))
-  place-anchor(item, 1, item.title)
-  place(center + horizon, dy: -extension / 4, block(width: 100%, {
-    render-label("eyebrow", item.label)
-    par(text(size: 42pt, weight: 300, number-type: "lining", item.title))
-    v(6pt)
-    block(draw-sprig(colors.accent))
-  }))
-})
+  block(width: 100%, height: height, {
+    place(top + center, dy: -extension, rect(width: page-width + 40pt, height: height + extension, fill: colors.tint))
+    place-anchor(item, 1, item.title)
+    place(center + horizon, dy: -extension / 4, block(width: 100%, {
+      if growth > 90pt { block(inset: (bottom: 10pt), draw-wreath(str(item.number), 34pt, colors.accent)) }
+      render-label("eyebrow", item.label)
+      par(text(size: 40pt, weight: 300, number-type: "lining", item.title))
+      v(6pt)
+      block(draw-sprig(colors.accent))
+    }))
+  })
+}
+
+#let render-divider(item) = {
+  let rule = line(length: 100%, stroke: 0.6pt + colors.rule)
+  let label = if item.label == "" { draw-sprig(colors.accent) } else { render-label("eyebrow", item.label) }
+  pad(x: text-inset, grid(columns: (1fr, auto, 1fr), column-gutter: 14pt, align: horizon, rule, label, rule))
+}
 
 #let draw-svg(view-width, view-height, path-attributes, ..size) = image(
   bytes(
@@ -109,7 +120,7 @@
   recording: render-recording,
   contentsTitle: item => render-page-title(item.title),
   contentsRow: render-contents-row,
-  ornament: _ => align(center, block(draw-sprig(colors.rule.darken(15%)))),
+  divider: render-divider,
   quoteMark: _ => align(center, text(size: 54pt, fill: colors.accent, top-edge: 42pt, bottom-edge: "baseline", block(height: 24pt, "“"))),
 )
 

@@ -32,5 +32,5 @@
     }
     place-leaf(..get-point(-60deg), -156deg, radius * 0.26, color)
   })
-  place(center + horizon, text(size: radius * 0.95, weight: 300, fill: color, top-edge: "bounds", bottom-edge: "bounds", monogram))
+  place(center + horizon, text(size: radius * 0.95, weight: 300, number-type: "lining", fill: color, top-edge: "bounds", bottom-edge: "bounds", monogram))
 })
