@@ -3,14 +3,25 @@ import { createPhotoMemory, readPdf } from '@storytelling/server/test';
 import { PDFDocument } from 'pdf-lib';
 import { expect, test } from './support';
 
-test('a viewer makes a book, with choices that survive a reload, and downloads it', async ({ openApp, server }) => {
+test('a viewer makes a book, with choices that survive a reload, and downloads it', async ({
+  openApp,
+  server,
+}) => {
   const owner = await server.createUser();
   const storyId = await owner.createStory();
   const viewer = await server.createMember(owner, storyId, 'viewer');
   const getDateFields = (year) => ({ date: `${year}-01-01`, datePrecision: 'year' as const });
   await createPhotoMemory(owner, storyId, { title: 'On the church steps', ...getDateFields(1968) });
-  await owner.createRow(storyId, 'event', { title: 'Layoff', category: 'career', ...getDateFields(1969) });
-  await owner.createRow(storyId, 'memory', { type: 'written', body: 'Snow', ...getDateFields(1974) });
+  await owner.createRow(storyId, 'event', {
+    title: 'Layoff',
+    category: 'career',
+    ...getDateFields(1969),
+  });
+  await owner.createRow(storyId, 'memory', {
+    type: 'written',
+    body: 'Snow',
+    ...getDateFields(1974),
+  });
   await owner.createRow(storyId, 'memory', { type: 'written', body: 'A quarrel' });
   await owner.createRow(storyId, 'memory', { type: 'quote', body: 'One suitcase' });
   const page = await openApp(viewer, `/stories/${storyId}/export`);

@@ -2,6 +2,7 @@ import { MAX_BOOK_MEMORIES } from '@storytelling/domain';
 import { ExportTooLargeError } from '../exports';
 import { listEvents, listMemories, type Chapter } from './content/manuscript';
 
+const MAX_BOOK_EVENTS = 1_000;
 const MAX_BOOK_FILES = 4_000;
 const MAX_BOOK_TEXT_BYTES = 2_000_000;
 const MAX_BOOK_PARAGRAPHS = 20_000;
@@ -15,10 +16,12 @@ function enforceLimit(name: string, value: number, limit: number): void {
 /** Bounds the typesetter's memory, which grows with the text and the number of blocks. */
 export function enforceContentLimits(chapters: Chapter[]): void {
   const memories = listMemories(chapters);
+  const events = listEvents(chapters);
+  enforceLimit('eventCount', events.length, MAX_BOOK_EVENTS);
   enforceLimit('memoryCount', memories.length, MAX_BOOK_MEMORIES);
   enforceLimit('fileCount', memories.flatMap(({ files }) => files).length, MAX_BOOK_FILES);
   const texts = [
-    ...listEvents(chapters).flatMap((event) => [event.title, event.description]),
+    ...events.flatMap((event) => [event.title, event.description]),
     ...memories.flatMap((memory) => [
       memory.questionText,
       memory.title,

@@ -240,13 +240,19 @@ test('text at its maximum length prints in full', async () => {
     body: repeatWord('body', 20_000),
     question: repeatWord('what', 500),
   });
+  await owner.createRow(storyId, 'memory', {
+    type: 'written',
+    body: repeatWord('محمد mixed.', 20_000),
+  });
   await owner.createRow(storyId, 'memory', { type: 'quote', body: 'q\n'.repeat(250) });
 
   const { text, pages } = await exportBook(storyId, { dedication: 'dear\n'.repeat(200) });
   expect(pages[0].text.match(/Name/g)).toHaveLength(16);
   expect(pages[1].text.match(/dear/g)).toHaveLength(200);
-  const counts = [/caption/g, /body/g, /what/g, /q/g].map((pattern) => text.match(pattern).length);
-  expect(counts).toEqual([250, 4_000, 100, 250]);
+  const counts = [/caption/g, /body/g, /what/g, /mixed/g, /q/g].map(
+    (pattern) => text.match(pattern).length,
+  );
+  expect(counts).toEqual([250, 4_000, 100, 1_666, 250]);
 });
 
 test('an empty story gives the covers and a page for notes', async () => {

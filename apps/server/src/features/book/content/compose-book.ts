@@ -46,7 +46,9 @@ function createEventBlocks(event: ContentEvent, anchor: string, manuscript: Manu
 /** Shows that the memories after it do not belong to the event before it. */
 function createDivider(memories: ContentMemory[]): Block {
   const years = memories
-    .flatMap(({ date, datePrecision }) => (date && datePrecision !== 'decade' ? getYear({ date }) : []))
+    .flatMap(({ date, datePrecision }) =>
+      date && datePrecision !== 'decade' ? getYear({ date }) : [],
+    )
     .sort();
   const label = [...new Set([years[0], years.at(-1)])].join('–');
   return { kind: 'divider', label, spaceBefore: 0, keepWithNext: true };
@@ -54,8 +56,7 @@ function createDivider(memories: ContentMemory[]): Block {
 
 /** Moves the photos of each year ahead of its other memories, so that they can share pages. */
 function groupPhotos({ kind, memories }: Section): ContentMemory[] {
-  const getGroup = ({ date }: ContentMemory) =>
-    kind === 'period' && date ? getYear({ date }) : 0;
+  const getGroup = ({ date }: ContentMemory) => (kind === 'period' && date ? getYear({ date }) : 0);
   const getRank = ({ type }: ContentMemory) => Number(type !== 'photo');
   return memories.toSorted(
     (left, right) => getGroup(left) - getGroup(right) || getRank(left) - getRank(right),

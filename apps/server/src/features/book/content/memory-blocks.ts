@@ -15,8 +15,8 @@ import {
 
 const MEMORY_SPACE = 26;
 /** A longer caption is set as body text, which can continue on the next page. */
-const MAX_SHORT_CAPTION_LENGTH = 280;
-const MAX_SHORT_CAPTION_LINES = 4;
+const MAX_SHORT_CAPTION_BYTES = 360;
+const MAX_SHORT_CAPTION_LINES = 5;
 const MAX_SHORT_QUOTE_LENGTH = 180;
 const OPENING_QUOTE_PATTERN = /^["“„«]/;
 const IMAGE_BLOCK = { kind: 'photo', spaceBefore: 12 } as const;
@@ -54,11 +54,14 @@ function createPhotoBlocks(memory: ContentMemory, manuscript: Manuscript): Block
       ...createTextBlocks('body', memory.title, 4),
     ];
   }
-  const captionLines = createTextBlocks('caption', memory.title);
+  const captionLines = [
+    ...createTextBlocks('caption', memory.title),
+    ...createTextBlocks('credit', credit),
+  ];
   const isCaptionShort =
-    (memory.title?.length ?? 0) <= MAX_SHORT_CAPTION_LENGTH &&
+    Buffer.byteLength((memory.title ?? '') + credit) <= MAX_SHORT_CAPTION_BYTES &&
     captionLines.length <= MAX_SHORT_CAPTION_LINES;
-  const caption = [...(isCaptionShort ? captionLines : []), ...createTextBlocks('credit', credit)];
+  const caption = isCaptionShort ? captionLines : [];
   // Text outside the caption must not seem to belong to a neighbouring photo.
   const hasOwnText =
     !isCaptionShort || memory.questionText || memory.body || memory.comments.length > 0;
@@ -70,6 +73,7 @@ function createPhotoBlocks(memory: ContentMemory, manuscript: Manuscript): Block
   };
   return [
     ...images.map((image) => ({ ...photo, image, keepWithNext: true })),
+    ...createHeadingBlocks('credit', isCaptionShort ? null : credit, 5),
     ...createTextBlocks('body', isCaptionShort ? null : memory.title, 10),
   ];
 }

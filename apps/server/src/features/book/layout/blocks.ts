@@ -62,7 +62,7 @@ export type Block = BlockFlow &
     | { kind: 'contentsTitle'; title: string }
     | { kind: 'contentsRow'; title: DirectedText; target: string; isChapter: boolean }
     | { kind: 'divider'; label: string }
- | { kind: 'quoteMark' }
+    | { kind: 'quoteMark' }
     | {
         kind: 'recording';
         url: string;

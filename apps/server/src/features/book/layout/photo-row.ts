@@ -2,6 +2,8 @@ import type { CaptionSize, PhotoBlock } from './blocks';
 
 export const PHOTO_GAP = 14;
 const BISECTION_STEPS = 12;
+/** With no neighbour, a caption can be this wide even when its photo is narrower. */
+const SINGLE_PHOTO_CAPTION_WIDTH = 290;
 const NO_CAPTION: CaptionSize = { width: 0, height: 0 };
 
 /** A photo with its caption centred under it. */
@@ -21,11 +23,15 @@ export interface PhotoRow {
 }
 
 /** Sizes a stack of photos of one width, so that it is `maxHeight` tall without its last caption. */
-function fitColumn(photos: PhotoBlock[], maxHeight: number) {
+function fitColumn(photos: PhotoBlock[], maxHeight: number, isOnlyColumn: boolean) {
   const heightPerWidth = photos.reduce((sum, { image }) => sum + 1 / image.aspectRatio, 0);
   const maxWidth = photos.reduce((min, { image }) => Math.min(min, image.maxWidth), Infinity);
   const getCaption = ({ captionSizes }: PhotoBlock) =>
-    captionSizes.find((size) => size.width <= width) ?? captionSizes.at(-1) ?? NO_CAPTION;
+    captionSizes.find(
+      (size) => size.width <= Math.max(width, isOnlyColumn ? SINGLE_PHOTO_CAPTION_WIDTH : 0),
+    ) ??
+    captionSizes.at(-1) ??
+    NO_CAPTION;
   const sumInnerSpace = () =>
     photos.slice(0, -1).reduce((sum, photo) => sum + getCaption(photo).height + PHOTO_GAP, 0);
   let width = Math.min(maxWidth, maxHeight / heightPerWidth);
@@ -38,7 +44,9 @@ function fitColumn(photos: PhotoBlock[], maxHeight: number) {
     photos,
     getCaption,
     width,
-    outerWidth: photos.reduce((max, photo) => Math.max(max, getCaption(photo).width), width),
+    outerWidth: isOnlyColumn
+      ? width
+      : photos.reduce((max, photo) => Math.max(max, getCaption(photo).width), width),
     height: width * heightPerWidth + sumInnerSpace(),
   };
 }
@@ -52,9 +60,10 @@ export function fitPhotoRow(
   maxWidth: number,
   maxHeight: number,
 ): PhotoRow | null {
+  const isOnlyColumn = stacks.length === 1;
   const measureWidth = (height: number) =>
     stacks.reduce(
-      (sum, photos) => sum + fitColumn(photos, height).outerWidth + PHOTO_GAP,
+      (sum, photos) => sum + fitColumn(photos, height, isOnlyColumn).outerWidth + PHOTO_GAP,
       -PHOTO_GAP,
     );
   let [low, high] = [measureWidth(maxHeight) <= maxWidth ? maxHeight : 0, maxHeight];
@@ -65,7 +74,7 @@ export function fitPhotoRow(
   }
   if (measureWidth(low) > maxWidth) return null;
 
-  const columns = stacks.map((photos) => fitColumn(photos, low));
+  const columns = stacks.map((photos) => fitColumn(photos, low, isOnlyColumn));
   const baseline = Math.max(...columns.map(({ height }) => height));
   const cells: PhotoCell[] = [];
   let left = -measureWidth(low) / 2;

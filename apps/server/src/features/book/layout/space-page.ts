@@ -35,7 +35,8 @@ function listItems({ units, galleries }: PlannedPage): PageItem[] {
   });
 }
 
-const getFlexibleSpace = ({ spaceBefore }: PageItem) => (spaceBefore >= MIN_GROUP_SPACE ? spaceBefore : 0);
+const getFlexibleSpace = ({ spaceBefore }: PageItem) =>
+  spaceBefore >= MIN_GROUP_SPACE ? spaceBefore : 0;
 
 /** Gives a page's blank height to its opener, then to the spaces between memories, then to its top. */
 export function spacePage(page: PlannedPage, isCentered: boolean): SpacedPage {
@@ -48,14 +49,16 @@ export function spacePage(page: PlannedPage, isCentered: boolean): SpacedPage {
   const blankHeight = page.blankHeight - openerGrowth - stretch * flexibleSpace;
 
   const startsGroup = firstUnit?.isBlockStart && getFlexibleSpace(firstUnit.block) > 0;
-  const isSparse = startsGroup && !hasOpener && !page.endsInParagraph && blankHeight > MAX_BLANK_AT_BOTTOM;
+  const isSparse =
+    startsGroup && !hasOpener && !page.endsInParagraph && blankHeight > MAX_BLANK_AT_BOTTOM;
   const hasOnlyPhotos = page.units.every(({ block }) => block.kind === 'photo');
   const topSpace = isCentered || hasOnlyPhotos || isSparse ? blankHeight * OPTICAL_CENTER : 0;
   return {
     items: items.map((item, index) => ({
       ...item,
       ...(hasOpener && index === 0 && { growth: openerGrowth }),
-      spaceBefore: item.spaceBefore + stretch * getFlexibleSpace(item) + (index === 0 ? topSpace : 0),
+      spaceBefore:
+        item.spaceBefore + stretch * getFlexibleSpace(item) + (index === 0 ? topSpace : 0),
     })),
     reservedHeight: page.endsInParagraph ? blankHeight : null,
   };

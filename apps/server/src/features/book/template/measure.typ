@@ -8,16 +8,22 @@
 #let measure-caption(paragraphs) = {
   if paragraphs == () { return () }
   let natural = measure(render-caption(paragraphs, auto))
-  if natural.width <= caption-widths.first() { ((width: natural.width.pt() + 0.5, height: natural.height.pt()),) }
+  if natural.width <= caption-widths.first() {
+    ((width: natural.width.pt() + 0.5, height: natural.height.pt()),)
+  }
   for width in caption-widths.filter(width => width < natural.width) {
     ((width: width.pt(), height: measure(render-caption(paragraphs, width)).height.pt()),)
   }
 }
 
 #let measure-block(item) = {
-  if item.kind == "photo" { return (height: 0, lineCount: 1, captionSizes: measure-caption(item.caption)) }
+  if item.kind == "photo" {
+    return (height: 0, lineCount: 1, captionSizes: measure-caption(item.caption))
+  }
   let height = measure(render-block(item), width: content-width).height
-  let line-count = if item.kind == "text" { calc.round(height / styles.at(item.style).line-height) } else { 1 }
+  let line-count = if item.kind == "text" {
+    calc.round(height / styles.at(item.style).line-height)
+  } else { 1 }
   (height: height.pt(), lineCount: calc.max(1, line-count), captionSizes: ())
 }
 

@@ -22,23 +22,43 @@
 
 #let small-capitals = (features: ("smcp",), tracking: 0.06em)
 #let italic = (style: "italic")
-#let comment-frame = (inset: (left: text-inset + 14pt, right: text-inset), outset: (left: -text-inset - 1pt), stroke: (left: 1pt + colors.rule))
+#let comment-frame = (
+  inset: (left: text-inset + 14pt, right: text-inset),
+  outset: (left: -text-inset - 1pt),
+  stroke: (left: 1pt + colors.rule),
+)
 
 #let styles = (
   body: (line-height: 18pt, text: (size: 11.5pt)),
   lead: (line-height: 19pt, align: center, text: (size: 12.5pt, ..italic)),
   section: (line-height: 31pt, align: center, text: (size: 24pt)),
-  eyebrow: (line-height: 15pt, align: center, text: (size: 11pt, fill: colors.accent, ..small-capitals, tracking: 0.14em)),
+  eyebrow: (
+    line-height: 15pt,
+    align: center,
+    text: (size: 11pt, fill: colors.accent, ..small-capitals, tracking: 0.14em),
+  ),
   title: (line-height: 21pt, text: (size: 15pt, weight: 600)),
   question: (line-height: 20pt, text: (size: 13.5pt, fill: colors.accent, ..italic)),
-  centeredQuestion: (line-height: 20pt, align: center, text: (size: 13.5pt, fill: colors.accent, ..italic)),
+  centeredQuestion: (
+    line-height: 20pt,
+    align: center,
+    text: (size: 13.5pt, fill: colors.accent, ..italic),
+  ),
   byline: (line-height: 14pt, text: (size: 9.5pt, fill: colors.muted, ..small-capitals)),
   note: (line-height: 16pt, text: (size: 10.5pt, fill: colors.muted, ..italic)),
   quote: (line-height: 29pt, align: center, text: (size: 20pt, ..italic)),
   longQuote: (line-height: 23pt, align: center, text: (size: 15pt, ..italic)),
   caption: (line-height: 14pt, align: center, text: (size: 10pt, ..italic)),
-  credit: (line-height: 12pt, align: center, text: (size: 8.75pt, fill: colors.muted, ..small-capitals)),
-  commenter: (line-height: 14pt, frame: comment-frame, text: (size: 9.5pt, fill: colors.accent, ..small-capitals)),
+  credit: (
+    line-height: 12pt,
+    align: center,
+    text: (size: 8.75pt, fill: colors.muted, ..small-capitals),
+  ),
+  commenter: (
+    line-height: 14pt,
+    frame: comment-frame,
+    text: (size: 9.5pt, fill: colors.accent, ..small-capitals),
+  ),
   comment: (line-height: 16pt, frame: comment-frame, text: (size: 10.5pt)),
 )
 
@@ -68,15 +88,15 @@
   body
 }
 
-#let arabic-pattern = regex("\p{Arabic}[\p{scx=Arabic}\p{M}\u{200C}\u{200D} ]*")
+#let arabic-pattern = regex("\p{Arabic}")
 
 #let render-directed(source, ..text-options) = {
+  let has-arabic = arabic-pattern in source.text
   set text(dir: if source.isRtl { rtl } else { ltr }, ..text-options)
-  // Naskh looks small beside Literata, and tracking would disconnect its letters.
-  if arabic-pattern in source.text {
-    show arabic-pattern: set text(size: 1.15em, tracking: 0pt)
-    par(source.text)
-  } else { par(source.text) }
+  // Tracking would disconnect Arabic letters, and they look small beside Literata.
+  set text(tracking: 0pt) if has-arabic
+  set text(size: 1.12em) if has-arabic and source.isRtl
+  par(source.text)
 }
 
 // Fixed edges give a line the same height in every font, which page breaking relies on.
