@@ -98,6 +98,22 @@ test('export, import and export keeps converted images, and the order of simulta
   );
 });
 
+test('an answer keeps the photo that it is about, until that photo is deleted', async () => {
+  const user = await server.createUser();
+  const content = await editManifest(
+    ({ memories }) => (memories.at(-1).photoMemoryId = memories[0].id),
+  );
+  const { storyId } = await importArchive(user, content);
+
+  const { manifest, html } = await exportArchive(user, storyId);
+  const photoId = manifest.memories[0].id;
+  expect(manifest.memories.at(-1).photoMemoryId).toBe(photoId);
+  expect(html).toContain(`href="#${photoId}">See the photo`);
+
+  await user.push(storyId, { entity: 'memory', entityId: photoId, operation: 'delete' });
+  expect((await exportArchive(user, storyId)).manifest.memories.at(-1).photoMemoryId).toBeNull();
+});
+
 test('an archive that was extracted and zipped again imports, from several parts', async () => {
   const rezippedEntries = [...entries].flatMap(([path, content]) => [
     [

@@ -101,6 +101,7 @@ const memorySchema = entities.memory.rowSchema
   })
   .extend({
     ...creditFields,
+    photoMemoryId: idSchema.nullable().default(null),
     questionText: z.string().nullable(),
     files: createListSchema(fileSchema, MAX_DOCUMENT_PAGES),
     comments: createListSchema(commentSchema),

@@ -8,6 +8,7 @@ import {
 } from '@storytelling/domain';
 import { findPrompt, getPromptText } from '@storytelling/domain/prompts';
 import { defineStatement, type Connection, type Database } from '../../database';
+import { groupBy } from '../../group-by';
 import { getRowJsonSql, toSnakeCase } from '../sync';
 import type { ContentEvent, ContentMemory, StoryContent } from './story-content';
 
@@ -27,11 +28,7 @@ async function selectLiveRows({ execute }: Connection, storyId: string): Promise
 
 /** Returns a function that lists the items with a key, in their order in `items`. */
 function createLookup<T>(items: T[], getKey: (item: T) => string | null) {
-  const groups = new Map<string | null, T[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    if (!groups.get(key)?.push(item)) groups.set(key, [item]);
-  }
+  const groups = groupBy(items, getKey);
   return (key: string | null) => groups.get(key) ?? [];
 }
 
@@ -42,6 +39,7 @@ function resolveContent(rows: StoryRows, story: Story, language: Language): Stor
   const listFiles = createLookup(rows.mediaFile, ({ memoryId }) => memoryId);
   const listComments = createLookup(rows.comment, ({ memoryId }) => memoryId);
   const listLinks = createLookup(rows.eventMemory, ({ eventId }) => eventId);
+  const liveMemoryIds = new Set<string | null>(rows.memory.map(({ id }) => id));
   const addCredit = <T extends Row<'memory' | 'event' | 'comment'>>(row: T) => ({
     ...row,
     authorName: row.creditName ?? listMembers(row.authorId)[0]?.displayName ?? null,
@@ -53,6 +51,7 @@ function resolveContent(rows: StoryRows, story: Story, language: Language): Stor
       ...addCredit(memory),
       questionText:
         memory.question ?? (prompt ? getPromptText(prompt, language, story.subjectName) : null),
+      photoMemoryId: liveMemoryIds.has(memory.photoMemoryId) ? memory.photoMemoryId : null,
       promptTheme: prompt?.theme ?? null,
       place: listPlaces(memory.placeId)[0] ?? null,
       album: listAlbums(memory.albumId)[0] ?? null,

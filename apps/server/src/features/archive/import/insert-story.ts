@@ -18,6 +18,12 @@ interface ImportedStory {
   fileRows: MediaFileRow[];
 }
 
+function throwInsertError(error: unknown): never {
+  const isInvalid =
+    error instanceof pg.DatabaseError && INVALID_DATA_SQLSTATE_PATTERN.test(error.code ?? '');
+  throw isInvalid ? new ArchiveError('damaged', error.message, MANIFEST_PATH) : error;
+}
+
 /**
  * The content has a `creditName` and no `authorId`: the importer did not write it, so deleting
  * their account with its contributions leaves it.
@@ -29,15 +35,9 @@ export async function insertStory(
   const { storyId, timestamp, getNewId, mapId, toRow } = rowMapper;
 
   async function insertRows<T extends keyof DB>(table: T, rows: InsertObject<DB, T>[]) {
-    try {
-      for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
-        const batch = rows.slice(index, index + ROWS_PER_STATEMENT);
-        await db.insertInto(table).values(batch).execute();
-      }
-    } catch (error) {
-      const isInvalid =
-        error instanceof pg.DatabaseError && INVALID_DATA_SQLSTATE_PATTERN.test(error.code ?? '');
-      throw isInvalid ? new ArchiveError('damaged', error.message, MANIFEST_PATH) : error;
+    for (let index = 0; index < rows.length; index += ROWS_PER_STATEMENT) {
+      const batch = rows.slice(index, index + ROWS_PER_STATEMENT);
+      await db.insertInto(table).values(batch).execute().catch(throwInsertError);
     }
   }
 
@@ -68,12 +68,23 @@ export async function insertStory(
         ...memory
       }) => ({
         ...toRow(memory),
+        photoMemoryId: null,
         albumId: mapId(memory.albumId),
         placeId: mapId(memory.placeId),
         creditName: authorName,
       }),
     ),
   );
+  // The photo that an answer is about can be in a later batch.
+  for (const { id, photoMemoryId } of manifest.memories) {
+    if (photoMemoryId === null) continue;
+    await db
+      .updateTable('memory')
+      .set({ photoMemoryId: getNewId(photoMemoryId) })
+      .where((where) => where.and({ storyId, id: getNewId(id) }))
+      .execute()
+      .catch(throwInsertError);
+  }
   await insertRows('mediaFile', fileRows);
   await insertRows(
     'event',

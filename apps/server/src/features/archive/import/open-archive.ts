@@ -1,5 +1,6 @@
 import { createHash } from 'node:crypto';
 import { fromRandomAccessReaderPromise, type Entry, type ZipFile } from 'yauzl';
+import { groupBy } from '../../../group-by';
 import { MANIFEST_PATH, type ManifestEntry } from '../manifest';
 import { ArchiveError, checkLimit } from './archive-error';
 import { MAX_MANIFEST_BYTES, parseManifest } from './parse-manifest';
@@ -60,11 +61,7 @@ async function readDirectory(reader: UploadedArchiveReader) {
 
 /** Returns a function that finds an entry by content. It hashes the entries of each size once. */
 function createChecksumLookup(zip: ZipFile, entries: Iterable<Entry>) {
-  const entriesBySize = new Map<number, Entry[]>();
-  for (const entry of entries) {
-    const size = entry.uncompressedSize;
-    if (!entriesBySize.get(size)?.push(entry)) entriesBySize.set(size, [entry]);
-  }
+  const entriesBySize = groupBy(entries, (entry) => entry.uncompressedSize);
   async function indexEntries(size: number) {
     const entriesByChecksum = new Map<string, Entry>();
     for (const entry of entriesBySize.get(size) ?? []) {

@@ -44,6 +44,7 @@ function renderAnnotations(site: SiteContext, memory: ContentMemory) {
   );
   return [
     transcript,
+    memory.photoMemoryId && markup`<a href="#${memory.photoMemoryId}">${messages.relatedPhoto}</a>`,
     renderMemoryDetails(site, memory),
     comments.length > 0 && markup`<ul class="comments">${comments}</ul>`,
   ];

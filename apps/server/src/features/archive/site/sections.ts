@@ -1,5 +1,6 @@
 import { getAgeAtDate, truncateDate } from '@storytelling/domain';
 import type { ContentEvent, ContentMemory, TimelineEntry } from '../../story-content';
+import { groupBy } from '../../../group-by';
 import { markup, type Markup } from '../../../markup';
 import { formatRatioStyle, renderImage } from './render-files';
 import {
@@ -58,11 +59,9 @@ function* renderDecade(site: SiteContext, entries: TimelineEntry[]) {
 }
 
 function listDecadeSections(site: SiteContext): Section[] {
-  const entriesByDecade = new Map<string, TimelineEntry[]>();
-  for (const entry of site.content.timeline) {
-    const decade = truncateDate(entry.item.date ?? '', 'decade');
-    if (!entriesByDecade.get(decade)?.push(entry)) entriesByDecade.set(decade, [entry]);
-  }
+  const entriesByDecade = groupBy(site.content.timeline, ({ item }) =>
+    truncateDate(item.date ?? '', 'decade'),
+  );
   return [...entriesByDecade].map(([date, entries]) => ({
     id: date.slice(0, 4),
     title: site.formatDate({ date, datePrecision: 'decade' }) ?? '',
