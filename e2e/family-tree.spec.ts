@@ -13,6 +13,9 @@ const test = baseTest.extend({
     use({ ...serverOptions, templateName: await getGazetteerTemplate() }),
 });
 
+// The first test of a run to use the gazetteer also loads it.
+test.slow();
+
 const TREE_TEXT = createGedcom(
   SAMPLE_RECORDS.replace('ABT 1962', 'ABT 1962\n2 PLAC Xyzzyville Academy').replace(
     '15 JUN 1968',

@@ -4,7 +4,7 @@ import { defineMessages } from '../../i18n';
 export const entryMessages = defineMessages('importEntry', {
   en: {
     importPhotos: 'Import photos',
-    importPhotosHint: 'Hundreds at once, or a whole folder',
+    importPhotosHint: 'Hundreds at once, or a folder',
     importFamilyTree: 'Import a family tree',
     importFamilyTreeHint: 'Milestones from a GEDCOM file',
     dropHere: 'Drop to import into this story',
@@ -17,7 +17,7 @@ export const entryMessages = defineMessages('importEntry', {
   },
   es: {
     importPhotos: 'Importar fotos',
-    importPhotosHint: 'Cientos a la vez o una carpeta entera',
+    importPhotosHint: 'Cientos a la vez o una carpeta',
     importFamilyTree: 'Importar un árbol familiar',
     importFamilyTreeHint: 'Hitos de un archivo GEDCOM',
     dropHere: 'Suelta para importar a esta historia',

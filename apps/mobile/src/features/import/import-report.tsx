@@ -1,6 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import FolderUp from 'lucide-react-native/icons/folder-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
+import { useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useStory } from '../../shell';
 import {
@@ -49,6 +50,7 @@ function RunSummary({ run }: { run: ImportRun }) {
   const t = useMessages(messages);
   const { stop, finishedCount, totalCount, duplicateCount, addedFiles } = run;
   const addPlaces = useAddPlaces();
+  const stagedCount = useStore(useImportStore(), (state) => state.stagedFiles.length);
   const offerCount = useStory((view) =>
     stop ? 0 : addedFiles.filter((file) => hasPlaceOffer(view, file)).length,
   );
@@ -57,6 +59,7 @@ function RunSummary({ run }: { run: ImportRun }) {
   const details = joinDetails(
     stop && addedFiles.length > 0 && addedText,
     duplicateCount > 0 && t('duplicateCount', { count: duplicateCount }),
+    stagedCount > 0 && t('queuedCount', { count: stagedCount }),
   );
   const liveRegionProps = useLiveRegion(stop ? null : addedText);
   const isSuccess = !stop && addedFiles.length + duplicateCount > 0;

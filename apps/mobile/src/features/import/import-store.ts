@@ -37,16 +37,13 @@ export type ImportStore = StoreApi<ImportState>;
 /** By story store, so that an import outlives its screen but not its account. */
 const importStores = new WeakMap<object, ImportStore>();
 
-export function getImportStore(storyStore: object): ImportStore {
+export function useImportStore(): ImportStore {
+  const storyStore = useAccount().getStoryStore(useStoryId());
   const store =
     importStores.get(storyStore) ??
     createStore<ImportState>(() => ({ stagedFiles: [], albumId: null, run: null }));
   importStores.set(storyStore, store);
   return store;
-}
-
-export function useImportStore(): ImportStore {
-  return getImportStore(useAccount().getStoryStore(useStoryId()));
 }
 
 export function stageFiles(store: ImportStore, files: readonly PickedFile[]): void {

@@ -23,6 +23,8 @@ export const messages = defineMessages('import', {
     start_one: 'Import {{count}} file',
     start_other: 'Import {{count}} files',
     stop: 'Stop',
+    queuedCount_one: '{{count}} more file to confirm afterwards',
+    queuedCount_other: '{{count}} more files to confirm afterwards',
     runningHint: 'You can use the rest of the app meanwhile. Keep it open until this is done.',
     addedTitle_zero: 'Nothing new was added',
     addedTitle_one: '{{count}} memory added',
@@ -64,6 +66,8 @@ export const messages = defineMessages('import', {
     start_one: 'Importar {{count}} archivo',
     start_other: 'Importar {{count}} archivos',
     stop: 'Detener',
+    queuedCount_one: '{{count}} archivo más por confirmar después',
+    queuedCount_other: '{{count}} archivos más por confirmar después',
     runningHint:
       'Mientras tanto puedes usar el resto de la aplicación. No la cierres hasta que termine.',
     addedTitle_zero: 'No se añadió nada nuevo',

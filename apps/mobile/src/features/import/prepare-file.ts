@@ -26,7 +26,7 @@ const MAX_STEM_LENGTH = MAX_MEMORY_TITLE_LENGTH - 10;
 /** Most of these share a container, and so a signature, with an audio format. */
 const VIDEO_NAME_PATTERN = /\.(mp4|m4v|mov|mkv|avi|wmv|mpe?g)$/i;
 
-export interface PrepareOptions extends Pick<PlatformServices, 'photos'> {
+interface PrepareOptions extends Pick<PlatformServices, 'photos'> {
   draftStore: Pick<DraftStore, 'importFile'>;
   knownChecksums: ReadonlySet<string>;
 }
@@ -67,7 +67,10 @@ async function preparePhoto(options: PrepareOptions, source: PickedFile): Promis
   const { caption, date, datePrecision, latitude, longitude } = result.image.metadata;
   const texts =
     caption !== null && countCodePoints(caption) > MAX_CAPTION_LENGTH
-      ? { body: getExcerpt(caption, MAX_BODY_LENGTH - 1) }
+      ? {
+          title: getExcerpt(caption, MAX_CAPTION_LENGTH - 1),
+          body: getExcerpt(caption, MAX_BODY_LENGTH - 1),
+        }
       : { title: caption };
   const fields = { ...texts, date, datePrecision, type: 'photo' } as const;
   return {

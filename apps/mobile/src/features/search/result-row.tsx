@@ -52,7 +52,7 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
       ) : (
         <IconCircle icon={CATEGORY_ICONS[item.category]} size={THUMBNAIL_SIZE} />
       )}
-      <Column gap="none" justify="center" isFlexible>
+      <Column gap="none" isFlexible style={{ alignSelf: 'center' }}>
         <Text variant="small" color="textMuted">
           {joinDetails(
             tShared(`type.${isMemory ? item.type : 'event'}`),
@@ -81,7 +81,7 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', gap: spacing.md, padding: spacing.md },
+  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
   fieldName: { color: colors.textMuted },
   // The underline marks a match for those who cannot tell the colors apart.
   match: {
