@@ -27,6 +27,13 @@ export function serializeError(error: unknown): object {
   };
 }
 
+/** Libraries log an error under its own message, as pino does by default, and quote URLs. */
+function sanitizeMessage(fields: unknown, message: string | undefined): string {
+  const error = fields instanceof Object && 'err' in fields ? fields.err : fields;
+  if (!message || (error instanceof Error && message === error.message)) return 'Library event';
+  return message.replace(/\/\S+/g, '<path>');
+}
+
 export function createLogger(
   { LOG_LEVEL }: Pick<Config, 'LOG_LEVEL'>,
   destination?: DestinationStream,
@@ -39,10 +46,9 @@ export function createLogger(
       // Fastify and its plugins log a URL under these keys, and a URL can hold a credential.
       redact: { paths: ['req', 'path', 'url'], remove: true },
       hooks: {
-        // An entry without a message of its own would take that of its error.
-        logMethod(values, method) {
-          const hasMessage = values.some((value) => typeof value === 'string');
-          method.apply(this, hasMessage ? values : [values[0], 'Library event']);
+        logMethod([fields, message], method) {
+          if (typeof fields === 'string') method.call(this, {}, sanitizeMessage({}, fields));
+          else method.call(this, fields, sanitizeMessage(fields, message));
         },
       },
     },
