@@ -75,14 +75,17 @@ export function createPhoneticKey(key: string): string | null {
 /** Lists the keys that differ from `key` by one inserted, deleted, replaced or transposed letter. */
 export function listSingleEdits(key: string): string[] {
   const edits = new Set<string>();
-  for (let index = 0; index <= key.length; index++) {
-    const head = key.slice(0, index);
-    const tail = key.slice(index);
-    edits.add(head + tail.slice(1));
-    edits.add(head + tail.charAt(1) + tail.charAt(0) + tail.slice(2));
+  // Editing code units would split a surrogate pair, which PostgreSQL refuses.
+  const characters = [...key];
+  for (let index = 0; index <= characters.length; index++) {
+    const head = characters.slice(0, index).join('');
+    const [first = '', second = ''] = characters.slice(index);
+    const rest = characters.slice(index + 2).join('');
+    edits.add(head + second + rest);
+    edits.add(head + second + first + rest);
     for (const letter of 'abcdefghijklmnopqrstuvwxyz') {
-      edits.add(head + letter + tail);
-      edits.add(head + letter + tail.slice(1));
+      edits.add(head + letter + first + second + rest);
+      edits.add(head + letter + second + rest);
     }
   }
   edits.delete(key);
