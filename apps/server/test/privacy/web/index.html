@@ -1,0 +1,1 @@
+<!doctype html><title>Family Storytelling</title>
