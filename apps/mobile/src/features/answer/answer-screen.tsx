@@ -1,10 +1,10 @@
 import { ApiError } from '@storytelling/client';
-import { answerLinksApi, SECOND_MS, type LinkQuestion } from '@storytelling/domain';
+import { answerLinksApi, languageSchema, SECOND_MS, type LinkQuestion } from '@storytelling/domain';
 import type { UseQueryResult } from '@tanstack/react-query';
 import { useLocalSearchParams } from 'expo-router';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { errorMessages, LocaleProvider, useLocale, useMessages } from '../../i18n';
-import { useEndpointQuery } from '../../shell';
+import { defineDevicePreference, useEndpointQuery } from '../../shell';
 import { ConfirmProvider, ErrorState, LoadingState, Screen, useRootAppearance } from '../../ui';
 import { AnswerComposer } from './answer-composer';
 import { DeliveryStatus } from './delivery-status';
@@ -15,6 +15,12 @@ import { useAnswerForm } from './use-answer-form';
 import { useAnswerOutbox } from './use-answer-outbox';
 
 const RELOAD_INTERVAL_MS = 10 * SECOND_MS;
+
+/** The language of the last link, for a page whose link is invalid or cannot be loaded. */
+const useLastLinkLanguage = defineDevicePreference(
+  'answerLanguage',
+  languageSchema.nullable().catch(null),
+);
 
 function isInvalidLinkError(error: unknown): boolean {
   return error instanceof ApiError && (error.code === 'link_invalid' || error.code === 'not_found');
@@ -92,9 +98,14 @@ export function AnswerScreen() {
         !state.data && !isInvalidLinkError(state.error) && RELOAD_INTERVAL_MS,
     },
   );
-  const { language } = useLocale();
+  const { language: deviceLanguage } = useLocale();
+  const linkLanguage = query.data?.language;
+  const [lastLinkLanguage, setLastLinkLanguage] = useLastLinkLanguage();
+  useEffect(() => {
+    if (linkLanguage) setLastLinkLanguage(linkLanguage);
+  }, [linkLanguage, setLastLinkLanguage]);
   return (
-    <LocaleProvider preferredLanguage={query.data?.language ?? language}>
+    <LocaleProvider preferredLanguage={linkLanguage ?? lastLinkLanguage ?? deviceLanguage}>
       <ConfirmProvider>
         <AnswerPage key={token} token={token} query={query} />
       </ConfirmProvider>

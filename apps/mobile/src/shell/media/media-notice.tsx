@@ -7,16 +7,20 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
 import { Column, Icon, spacing, Text, useTheme } from '../../ui';
 import { messages } from '../messages';
-import { StoryContext } from '../story/story-context';
+import { StoryContext, useStory } from '../story/story-context';
 import { useMemberName } from '../story/use-member-name';
 
 const MIN_WIDTH_FOR_TEXT = 96;
 const STATUS_ICONS = { pending: Clock, uploaded: Clock, ready: CloudOff, rejected: TriangleAlert };
 
 /** Says why a file of the open story has no URI. */
-export function useMediaUnavailableReason({ status, authorId }: MediaFile): string {
+export function useMediaUnavailableReason({ status, authorId, memoryId }: MediaFile): string {
   const t = useMessages(messages);
-  const name = useMemberName(authorId);
+  const narratorName = useStory((view) => {
+    const memory = view.tables.memory.get(memoryId ?? '');
+    return memory?.isLinkAnswer ? memory.narratorName : null;
+  });
+  const name = useMemberName(authorId, narratorName);
   switch (status) {
     case 'pending':
       return t('mediaWaiting', { name });
