@@ -18,7 +18,6 @@ export {
   getVariantMime,
   hasVariant,
 } from './storage-keys';
-export { storeUpload } from './store-upload';
 export { createUploadUrls } from './upload-routes';
 export { createLengthMismatchError, verifyContent } from './verify-content';
 
