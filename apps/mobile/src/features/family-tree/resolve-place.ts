@@ -15,7 +15,10 @@ interface ResolvedPlace {
 
 function containsWords({ label, formattedAddress }: PlaceResult, text: string): boolean {
   const resultTerms = listSearchTerms(`${label} ${formattedAddress}`);
-  return listSearchTerms(text).every((term) => resultTerms.includes(term));
+  // Most tree programs abbreviate this country, and the place search does not.
+  return listSearchTerms(text.replace(/, USA$/, ', United States')).every((term) =>
+    resultTerms.includes(term),
+  );
 }
 
 /**
