@@ -34,7 +34,7 @@ CREATE TABLE tombstone (
   sequence bigint NOT NULL,
   PRIMARY KEY (story_id, id, entity)
 );
-CREATE INDEX ON tombstone (story_id, sequence);
+CREATE INDEX ON tombstone (story_id, sequence) WHERE sequence IS NOT NULL;
 
 CREATE TABLE revision (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
@@ -151,6 +151,10 @@ BEGIN
 END $$;
 
 -- Adds the keys, triggers and read policy that every synced table has.
+--
+-- For a story of a few rows, any index on story_id looks as good to the planner as the right one,
+-- and that plan then serves large stories too. So n_distinct has it assume 1,000 rows per story, and
+-- secondary indexes with story_id are partial: only a query that names the other column can use one.
 CREATE PROCEDURE register_synced_table(table_name text, entity text)
 LANGUAGE plpgsql AS $$
 BEGIN
@@ -159,8 +163,9 @@ BEGIN
       ADD PRIMARY KEY (story_id, id),
       ADD FOREIGN KEY (story_id) REFERENCES story_counter ON DELETE CASCADE,
       ADD FOREIGN KEY (author_id) REFERENCES app_user ON DELETE SET NULL,
+      ALTER story_id SET (n_distinct = -0.001),
       ENABLE ROW LEVEL SECURITY;
-    CREATE INDEX ON %1$I (story_id, sequence);
+    CREATE INDEX ON %1$I (story_id, sequence) WHERE sequence IS NOT NULL;
     CREATE INDEX ON %1$I (author_id);
     CREATE INDEX ON %1$I (story_id, deleted_at) WHERE deleted_at IS NOT NULL;
 
@@ -206,7 +211,9 @@ BEGIN
       FROM unnest(mutation_ids) AS requested_id,
         LATERAL (
           SELECT mutation_id, sequence FROM processed_mutation
-          WHERE story_id = target_story_id AND mutation_id = requested_id AND user_id = get_user_id()
+          WHERE story_id = target_story_id AND mutation_id = requested_id
+            -- Unlike =, this cannot use the index of all the user's mutations.
+            AND user_id IS NOT DISTINCT FROM get_user_id()
           LIMIT 1
         ) AS processed
     )

@@ -91,7 +91,7 @@ ALTER TABLE memory ADD FOREIGN KEY (story_id, photo_memory_id) REFERENCES memory
   ON DELETE SET NULL (photo_memory_id);
 CREATE INDEX ON memory (photo_memory_id, story_id) WHERE photo_memory_id IS NOT NULL;
 CREATE INDEX ON memory (album_id, story_id) WHERE album_id IS NOT NULL;
-CREATE INDEX ON memory (place_id, story_id) WHERE place_id IS NOT NULL;
+CREATE INDEX ON memory (place_id, story_id, deleted_at) WHERE place_id IS NOT NULL;
 
 CREATE TABLE media_file (
   LIKE synced_row INCLUDING DEFAULTS,
@@ -114,7 +114,7 @@ CREATE TABLE media_file (
   FOREIGN KEY (story_id, memory_id) REFERENCES memory (story_id, id) ON DELETE CASCADE
 );
 CALL register_synced_table('media_file', 'mediaFile');
-CREATE INDEX ON media_file (memory_id, story_id);
+CREATE INDEX ON media_file (memory_id, story_id) WHERE memory_id IS NOT NULL;
 
 ALTER TABLE story ADD FOREIGN KEY (story_id, cover_media_id) REFERENCES media_file (story_id, id)
   ON DELETE SET NULL (cover_media_id) DEFERRABLE INITIALLY DEFERRED;
@@ -135,7 +135,7 @@ CREATE TABLE event (
   FOREIGN KEY (story_id, place_id) REFERENCES place (story_id, id) ON DELETE SET NULL (place_id)
 );
 CALL register_synced_table('event', 'event');
-CREATE INDEX ON event (place_id, story_id) WHERE place_id IS NOT NULL;
+CREATE INDEX ON event (place_id, story_id, deleted_at) WHERE place_id IS NOT NULL;
 
 CREATE TABLE event_memory (
   LIKE synced_row INCLUDING DEFAULTS,
@@ -145,8 +145,8 @@ CREATE TABLE event_memory (
   FOREIGN KEY (story_id, memory_id) REFERENCES memory (story_id, id) ON DELETE CASCADE
 );
 CALL register_synced_table('event_memory', 'eventMemory');
-CREATE INDEX ON event_memory (event_id, story_id);
-CREATE INDEX ON event_memory (memory_id, story_id);
+CREATE INDEX ON event_memory (event_id, story_id) WHERE event_id IS NOT NULL;
+CREATE INDEX ON event_memory (memory_id, story_id) WHERE memory_id IS NOT NULL;
 
 CREATE TABLE prompt_answer (
   LIKE synced_row INCLUDING DEFAULTS,
@@ -163,4 +163,4 @@ CREATE TABLE comment (
   FOREIGN KEY (story_id, memory_id) REFERENCES memory (story_id, id) ON DELETE CASCADE
 );
 CALL register_synced_table('comment', 'comment');
-CREATE INDEX ON comment (memory_id, story_id);
+CREATE INDEX ON comment (memory_id, story_id) WHERE memory_id IS NOT NULL;

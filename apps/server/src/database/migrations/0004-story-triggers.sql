@@ -116,6 +116,8 @@ BEGIN
     SELECT id, deleted_at FROM event WHERE story_id = NEW.story_id AND id = NEW.event_id
     UNION ALL
     SELECT id, deleted_at FROM memory WHERE story_id = NEW.story_id AND id = NEW.memory_id
+    -- Keeps the condition below from selecting the index of all deleted rows.
+    OFFSET 0
   ) AS parent
   WHERE deleted_at IS NOT NULL;
   RETURN NEW;
@@ -129,16 +131,23 @@ CREATE FUNCTION reconcile_places() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
   target_story_id uuid := coalesce(NEW.story_id, OLD.story_id);
+  place_ids uuid[] := ARRAY[OLD.place_id, nullif(NEW.place_id, OLD.place_id)];
   target_place_id uuid;
   has_live_referrer boolean;
 BEGIN
-  FOREACH target_place_id IN ARRAY array_remove(ARRAY[OLD.place_id, NEW.place_id], NULL) LOOP
-    -- Null when no row refers to the place.
+  FOREACH target_place_id IN ARRAY array_remove(place_ids, NULL) LOOP
+    -- Null when no row refers to the place. A live referrer sorts first.
     SELECT bool_or(deleted_at IS NULL) INTO has_live_referrer
     FROM (
-      SELECT deleted_at FROM memory WHERE story_id = target_story_id AND place_id = target_place_id
+      (
+        SELECT deleted_at FROM memory WHERE story_id = target_story_id AND place_id = target_place_id
+        ORDER BY deleted_at DESC LIMIT 1
+      )
       UNION ALL
-      SELECT deleted_at FROM event WHERE story_id = target_story_id AND place_id = target_place_id
+      (
+        SELECT deleted_at FROM event WHERE story_id = target_story_id AND place_id = target_place_id
+        ORDER BY deleted_at DESC LIMIT 1
+      )
     ) AS referrer;
     IF has_live_referrer THEN
       UPDATE place SET deleted_at = NULL, deleted_with_id = NULL

@@ -52,6 +52,26 @@ test('a reader that pulls during concurrent writes misses no row', async () => {
   expect(pulledIds).toEqual(new Set(mutations.map(({ entityId }) => entityId)));
 });
 
+test('a first pull during concurrent edits ends with the latest version of every row', async () => {
+  const storyId = await owner.createStory();
+  const batches = Array.from({ length: 6 }, () => buildMemories(100, 'first'));
+  for (const batch of batches) await owner.push(storyId, ...batch);
+  for (const batch of batches) {
+    const edits = batch
+      .slice(0, 4)
+      .map((memory) => ({ ...memory, operation: 'update', fields: { body: 'second' } }));
+    const [firstPull] = await Promise.all([
+      owner.pull(storyId),
+      ...edits.map((edit) => owner.push(storyId, edit)),
+    ]);
+    const { changes } = await owner.pull(storyId, firstPull.cursor);
+    const toRowsById = (list) => new Map(list.map(({ id, row }) => [id, row]));
+    const actual = toRowsById([...firstPull.changes, ...changes]);
+    expect(actual.size).toBe(602);
+    expect(actual).toEqual(toRowsById((await owner.pull(storyId)).changes));
+  }
+});
+
 test('a cursor from another epoch starts at the beginning, and a malformed one is refused', async () => {
   const storyId = await owner.createStory();
   const { cursor, changes } = await owner.pull(storyId);

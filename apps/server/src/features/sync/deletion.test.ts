@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { beforeEach, expect, test } from 'vitest';
 import { startServerForFile } from '../../../test/server-for-file';
 
@@ -140,4 +141,61 @@ test('a deleted story is listed as removed and cannot be created again', async (
   await expect(
     owner.createRow(storyId, 'story', { subjectName: 'Again' }, storyId),
   ).rejects.toMatchObject({ status: 404 });
+});
+
+test('one batch gives the same results and rows as its mutations sent one at a time', async () => {
+  const ids = Array.from({ length: 8 }, () => randomUUID());
+  const [placeId, otherPlaceId, memoryId, otherMemoryId, eventId] = ids;
+  const rows = [
+    ['place', { label: 'Home', lat: 1, lng: 2 }, { label: 'Farm' }],
+    ['place', { label: 'School', lat: 3, lng: 4 }, { label: 'Church' }],
+    ['memory', { type: 'photo', placeId }, { placeId: otherPlaceId }],
+    ['memory', { type: 'photo', placeId }, { placeId: null }],
+    [
+      'event',
+      { title: 'Trip', category: 'other', date: '1960-01-01', datePrecision: 'year' },
+      { placeId },
+    ],
+    [
+      'mediaFile',
+      { memoryId, mime: 'image/jpeg', bytes: 1, sha256: 'a'.repeat(64) },
+      { pageIndex: 1 },
+    ],
+    ['eventMemory', { memoryId, eventId }, {}],
+    ['comment', { memoryId: otherMemoryId, body: 'Lovely' }, { body: 'So lovely' }],
+  ];
+  const toMutation = ([index, operation]) => {
+    const [entity, create, update] = rows[index];
+    return { entity, entityId: ids[index], operation, fields: { create, update }[operation] };
+  };
+
+  async function executeBatches(batches) {
+    const storyId = await owner.createStory();
+    const statuses = [];
+    for (const batch of batches)
+      statuses.push(...(await owner.push(storyId, ...batch)).map(({ status }) => status));
+    const { changes } = await owner.pull(storyId);
+    const pulledRows = ids.map((id) => changes.find((change) => change.id === id).row);
+    return {
+      statuses,
+      values: pulledRows.map((row) => row && [row.label, row.placeId, row.pageIndex, row.body]),
+    };
+  }
+
+  const operation = fc.constantFrom('update', 'update', 'delete', 'delete', 'restore', 'purge');
+  const steps = fc.array(fc.tuple(fc.nat(rows.length - 1), operation), {
+    minLength: 15,
+    maxLength: 25,
+  });
+  await fc.assert(
+    fc.asyncProperty(steps, async (laterSteps) => {
+      const mutations = [...rows.map((_row, index) => [index, 'create']), ...laterSteps].map(
+        toMutation,
+      );
+      expect(await executeBatches([mutations])).toEqual(
+        await executeBatches(mutations.map((mutation) => [mutation])),
+      );
+    }),
+    { seed: 1, numRuns: 15, endOnFailure: true },
+  );
 });

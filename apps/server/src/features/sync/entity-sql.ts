@@ -30,15 +30,16 @@ function createStatements(entity: EntityName) {
   const { rowSchema, editableFields } = getDescriptor(entity);
   const table = toSnakeCase(entity);
   const columns = Object.keys(rowSchema.shape).map(toSnakeCase).join(', ');
-  const assignments = [
-    'updatedAt',
-    'fieldVersions',
-    ...Object.keys(editableFields),
-    ...(DERIVED_FIELDS[entity] ?? []),
-  ]
-    .map(toSnakeCase)
-    .map((column) => `${column} = edited.${column}`);
-  const keyCondition = `${table}.story_id = $1 AND ${table}.id = $2`;
+  // The lookup by ctid keeps the planner from joining the records with a scan of the story.
+  const defineUpdate = (fields: string[]) =>
+    defineStatement(`
+      UPDATE ${table}
+      SET ${fields.map((field) => `${toSnakeCase(field)} = edited.${toSnakeCase(field)}`).join(', ')}
+      FROM json_populate_recordset(NULL::${table}, $1) AS edited, LATERAL (
+        SELECT ctid FROM ${table} WHERE story_id = edited.story_id AND id = edited.id LIMIT 1
+      ) AS stored
+      WHERE ${table}.ctid = stored.ctid
+    `);
   return {
     // LIMIT 1 keeps the plan one index lookup per id, whatever the statistics say of the story.
     select: defineStatement<StoredRow & { id: string }>(`
@@ -54,15 +55,14 @@ function createStatements(entity: EntityName) {
       INSERT INTO ${table} (${columns})
       SELECT ${columns} FROM json_populate_recordset(NULL::${table}, $1)
     `),
-    update: defineStatement(`
-      UPDATE ${table} SET ${assignments.join(', ')}
-      FROM json_populate_record(NULL::${table}, $3) AS edited
-      WHERE ${keyCondition}
-    `),
-    setDeletedAt: defineStatement(
-      `UPDATE ${table} SET deleted_at = $3, deleted_with_id = NULL WHERE ${keyCondition}`,
-    ),
-    purge: defineStatement(`UPDATE ${table} SET is_purge_requested = true WHERE ${keyCondition}`),
+    update: defineUpdate([
+      'updatedAt',
+      'fieldVersions',
+      ...Object.keys(editableFields),
+      ...(DERIVED_FIELDS[entity] ?? []),
+    ]),
+    setDeletedAt: defineUpdate(['deletedAt', 'deletedWithId']),
+    purge: defineUpdate(['isPurgeRequested']),
   };
 }
 

@@ -1,5 +1,5 @@
 import { parseMutation, type MutationResult, type Role } from '@storytelling/domain';
-import { defineStatement, type Connection } from '../../database';
+import { defineStatement, type Connection, type TransactionBoundaries } from '../../database';
 import { createStoryNotFoundError } from '../../http';
 import {
   executeMutation,
@@ -47,15 +47,28 @@ function isStoryCreation({ entity, operation }: UnparsedMutation): boolean {
   return entity === 'story' && operation === 'create';
 }
 
-/** Executes the mutations in order. `transaction` must run as `userId`. */
+/**
+ * Executes the mutations in order. `transaction` must run as `userId`. With `boundaries` it commits
+ * too, and most batches take two round trips: one that locks and reads, and one that writes.
+ */
 export async function executeBatch(
   transaction: Connection,
   { mutations, ...context }: MutationBatch,
+  boundaries?: TransactionBoundaries,
 ) {
   const { storyId } = context;
-  const { lock } = await transaction.executeOne(lockStoryStatement, [
-    storyId,
-    mutations.map(({ id }) => id),
+  const rows = createStoryRows(transaction, storyId);
+  const entries = mutations.map((input) => ({
+    input,
+    parsed: parseMutation(input),
+    rejection: null as Rejection | null,
+  }));
+  const [{ lock }] = await Promise.all([
+    transaction.executeOne(lockStoryStatement, [storyId, mutations.map(({ id }) => id)]),
+    rows.loadRows(
+      entries.flatMap(({ parsed }) => (parsed.ok ? listRequiredRows(parsed.mutation) : [])),
+    ),
+    boundaries?.begun,
   ]);
   // The duplicate check precedes authorization, so a retry succeeds even after a removal.
   const isProcessed = ({ id }: UnparsedMutation) => id in lock.processedSequences;
@@ -63,7 +76,6 @@ export async function executeBatch(
   const role = isNewStory ? 'owner' : lock.role;
   if (role === null && !mutations.some(isProcessed)) throw createStoryNotFoundError();
 
-  const rows = createStoryRows(transaction, storyId);
   const textQuota = createTextQuota(transaction, rows, { storyId, textBytes: lock.textBytes });
   const batch: BatchState | null = role && {
     ...context,
@@ -73,14 +85,6 @@ export async function executeBatch(
     textQuota,
     storedBytes: lock.storedBytes,
   };
-  const entries = mutations.map((input) => ({
-    input,
-    parsed: parseMutation(input),
-    rejection: null as Rejection | null,
-  }));
-  await rows.loadRows(
-    entries.flatMap(({ parsed }) => (parsed.ok ? listRequiredRows(parsed.mutation) : [])),
-  );
 
   const appliedIds = new Set<string>();
   for (const entry of entries) {
@@ -96,15 +100,17 @@ export async function executeBatch(
     if (!entry.rejection) appliedIds.add(input.id);
   }
 
-  await rows.flushInserts();
-  const recorded =
+  const [, recorded] = await Promise.all([
+    rows.flushWrites(),
     appliedIds.size > 0
-      ? await transaction.executeOne(recordProcessedStatement, [
+      ? transaction.executeOne(recordProcessedStatement, [
           storyId,
           [...appliedIds],
           textQuota.getUsedBytes(),
         ])
-      : undefined;
+      : undefined,
+    boundaries?.commit(),
+  ]);
   const results = entries.map(({ input: { id }, rejection }): MutationResult =>
     rejection
       ? { id, ...rejection }

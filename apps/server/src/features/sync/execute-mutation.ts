@@ -85,7 +85,7 @@ async function writeFields(
   if (!(await batch.textQuota.reserveBytes(mutation))) return TEXT_LIMIT_EXCEEDED;
 
   if (current) {
-    await rows.updateRow(entity, row);
+    await rows.writeRow('update', entity, row);
     const revisions = supersededTexts.map((superseded) => ({
       ...superseded,
       storyId,
@@ -103,20 +103,20 @@ async function writeFields(
     if (fileViolation) return { status: 422, ...fileViolation };
     batch.storedBytes += file.bytes;
   }
-  rows.insertRow(entity, row);
+  await rows.writeRow('insert', entity, row);
   return null;
 }
 
 async function restoreRow(
   rows: StoryRows,
-  key: { entity: Mutation['entity']; id: string },
-  { memoryId }: Mutation['fields'],
+  entity: Mutation['entity'],
+  row: AnyRow,
 ): Promise<Rejection | null> {
-  if (key.entity === 'mediaFile' && typeof memoryId === 'string') {
-    const violation = await findPageCountViolation(rows, memoryId);
+  if (entity === 'mediaFile' && typeof row.memoryId === 'string') {
+    const violation = await findPageCountViolation(rows, row.memoryId);
     if (violation) return { status: 422, ...violation };
   }
-  await rows.setDeletedAt(key, null);
+  await rows.setDeletedAt(entity, row, null);
   return null;
 }
 
@@ -132,6 +132,8 @@ export async function executeMutation(
   if (entity === 'story' && entityId !== batch.storyId)
     return rejectAsInvalid('entityId of a story must equal storyId');
 
+  // A trigger deletes and restores a place as other rows stop and start referring to it.
+  if (entity === 'place' && operation !== 'create') await rows.evictRow(key);
   await rows.loadRows(listRequiredRows(mutation));
   const target = rows.getRow(key);
   if (target.state === 'purged')
@@ -171,11 +173,11 @@ export async function executeMutation(
         return rejectAsInvalid(`${entity} ${entityId} already exists`);
       return writeFields(batch, target.row, mutation);
     case 'delete':
-      if (!isDeleted) await rows.setDeletedAt(key, batch.timestamp);
+      if (target.state === 'live') await rows.setDeletedAt(entity, target.row, batch.timestamp);
       return null;
     case 'restore':
       if (hasDeletedParent) return ITEM_REMOVED;
-      return isDeleted ? restoreRow(rows, key, row) : null;
+      return isDeleted ? restoreRow(rows, entity, target.row) : null;
     case 'purge':
       // A relative may have restored the row since the caller chose to purge it.
       if (!isDeleted)

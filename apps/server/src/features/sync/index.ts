@@ -19,14 +19,18 @@ export const syncFeature: Feature = {
       api,
       syncApi.pushMutations,
       ({ session: { user }, params: { storyId }, body: { mutations } }) =>
-        database.runAsUser(user.id, (transaction) =>
-          executeBatch(transaction, {
-            storyId,
-            mutations,
-            userId: user.id,
-            hasWriteAccess: hasWriteAccess(user, clock.now()),
-            timestamp: toTimestamp(clock.now()),
-          }),
+        database.runPipelinedAsUser(user.id, (transaction, boundaries) =>
+          executeBatch(
+            transaction,
+            {
+              storyId,
+              mutations,
+              userId: user.id,
+              hasWriteAccess: hasWriteAccess(user, clock.now()),
+              timestamp: toTimestamp(clock.now()),
+            },
+            boundaries,
+          ),
         ),
       { bodyLimit: MAX_MUTATION_REQUEST_BYTES },
     );

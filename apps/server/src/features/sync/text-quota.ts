@@ -50,7 +50,7 @@ export function createTextQuota(
     async reserveBytes(mutation: Mutation): Promise<boolean> {
       const addedBytes = estimateAddedBytes(mutation);
       if (usedBytes + addedBytes > MAX_STORY_TEXT_BYTES && !isMeasured) {
-        await rows.flushInserts();
+        await rows.flushWrites();
         usedBytes = (await transaction.executeOne(measureStatement, [storyId])).bytes;
         isMeasured = true;
       }

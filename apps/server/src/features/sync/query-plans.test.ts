@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto';
+import { erasureApi } from '@storytelling/domain';
+import { expect, onTestFinished, test } from 'vitest';
+import { startTestServer } from '../../../test';
+
+const MEMORY_COUNT = 200;
+const BATCH_LENGTH = 30;
+/** A scan of the story for each memory would read 100 or more. */
+const MAX_ENTRIES_PER_MEMORY = 60;
+
+const buildCreate = (entity, fields) => ({
+  entity,
+  entityId: randomUUID(),
+  operation: 'create',
+  fields,
+});
+const buildPlace = () => buildCreate('place', { label: 'Home', lat: 1, lng: 2 });
+
+function buildMemoryWithChildren() {
+  const place = buildPlace();
+  const memory = buildCreate('memory', { type: 'photo', placeId: place.entityId });
+  const memoryId = memory.entityId;
+  const event = buildCreate('event', {
+    title: 'Trip',
+    category: 'other',
+    date: '1960-01-01',
+    datePrecision: 'year',
+  });
+  return [
+    place,
+    memory,
+    event,
+    buildCreate('mediaFile', { memoryId, mime: 'image/jpeg', bytes: 1, sha256: 'a'.repeat(64) }),
+    buildCreate('eventMemory', { memoryId, eventId: event.entityId }),
+    buildCreate('comment', { memoryId, body: 'Lovely' }),
+  ];
+}
+
+async function pushAll(user, storyId, mutations) {
+  for (let index = 0; index < mutations.length; index += BATCH_LENGTH) {
+    const results = await user.push(storyId, ...mutations.slice(index, index + BATCH_LENGTH));
+    expect(results.filter(({ status }) => status !== 200)).toEqual([]);
+  }
+}
+
+/** Lists the tables and indexes that were read too often since the last call. */
+async function listExcessiveReads({ pool }) {
+  const clients = await Promise.all(Array.from({ length: pool.totalCount }, () => pool.connect()));
+  for (const client of clients)
+    await client.query('SELECT pg_stat_force_next_flush()').finally(client.release);
+  const { rows } = await pool.query(
+    `SELECT * FROM (
+      SELECT indexrelname AS name, idx_tup_read AS count FROM pg_stat_user_indexes WHERE schemaname = 'public'
+      UNION ALL
+      SELECT relname, seq_tup_read FROM pg_stat_user_tables WHERE schemaname = 'public'
+    ) AS reads WHERE count > $1`,
+    [MEMORY_COUNT * MAX_ENTRIES_PER_MEMORY],
+  );
+  await pool.query('SELECT pg_stat_reset()');
+  return rows.map(({ name, count }) => `${name}: ${count}`);
+}
+
+test.for([0, 1, 10])(
+  'reads grow with the changed rows only, when the statistics describe %i small stories',
+  async (otherStoryCount) => {
+    const server = await startTestServer({ settings: { PROCESS_ROLE: 'api' } });
+    onTestFinished(server.stop);
+    for (let index = 0; index < otherStoryCount; index += 1) {
+      const user = await server.createUser();
+      await pushAll(user, await user.createStory(), buildMemoryWithChildren());
+    }
+    if (otherStoryCount > 0) await server.database.pool.query('ANALYZE');
+
+    const owner = await server.createUser();
+    const storyId = await owner.createStory();
+    const editor = await server.createMember(owner, storyId, 'editor');
+    const buildCreates = () => Array.from({ length: MEMORY_COUNT }, buildMemoryWithChildren).flat();
+    const creates = buildCreates();
+    const memories = creates.filter(({ entity }) => entity === 'memory');
+    const mutateMemories = (operation, fields?) =>
+      pushAll(
+        owner,
+        storyId,
+        memories.map((memory) => ({ ...memory, operation, fields })),
+      );
+    const steps = {
+      create: () => pushAll(owner, storyId, creates),
+      pull: () => owner.pull(storyId),
+      delete: () => mutateMemories('delete'),
+      restore: () => mutateMemories('restore'),
+      update: () => mutateMemories('update', { title: 'Summer' }),
+      deleteAgain: () => mutateMemories('delete'),
+      purge: () => mutateMemories('purge'),
+      createAfterPurge: () => pushAll(editor, storyId, buildCreates()),
+      deleteAccount: () =>
+        editor.call(erasureApi.deleteAccount, {
+          body: { ownedStories: [], keepContributions: false },
+        }),
+      createAgain: () => pushAll(owner, storyId, buildCreates()),
+      deleteStory: () =>
+        owner.call(erasureApi.deleteStory, {
+          params: { storyId },
+          body: { subjectName: 'Rosa Alvarez' },
+        }),
+    };
+    for (const [name, runStep] of Object.entries(steps)) {
+      await runStep();
+      expect.soft(await listExcessiveReads(server.database), name).toEqual([]);
+    }
+  },
+);
