@@ -54,12 +54,15 @@ export interface FileStore {
     url: string,
     options: UploadOptions,
   ) => Promise<{ status: number; body: string }>;
-  /** Stores the body of a 200 response at `path`. Rejects when no complete response arrives. */
+  /**
+   * Stores the body of a 200 response at `path`. `headBytes` holds its first MEDIA_TYPE_HEAD_BYTES.
+   * Rejects when no complete response arrives.
+   */
   downloadFile: (
     url: string,
     path: string,
     signal: AbortSignal,
-  ) => Promise<{ status: number; bytes: number }>;
+  ) => Promise<{ status: number; bytes: number; headBytes?: Uint8Array }>;
 }
 
 export interface SecureStorage {

@@ -1,4 +1,4 @@
-import type { MediaFile, MediaVariant } from '@storytelling/domain';
+import { detectMediaType, type MediaFile, type MediaVariant } from '@storytelling/domain';
 import { Semaphore } from 'async-mutex';
 import { getTransferTimeoutMs } from '../api';
 import { NetworkError, StorageFullError } from '../errors';
@@ -24,7 +24,7 @@ export function createDownloader(
   /** Resolves to the response status. A file for which no URL was issued counts as a 404. */
   async function fetchFile(file: MediaFile, url: string | null, path: string): Promise<number> {
     if (url === null) return 404;
-    const { status, bytes } = await scope.runRequest(
+    const { status, bytes, headBytes } = await scope.runRequest(
       (signal) =>
         services.fileStore.downloadFile(url, path, signal).catch((cause: unknown) => {
           if (cause instanceof StorageFullError) throw cause;
@@ -32,7 +32,13 @@ export function createDownloader(
         }),
       { timeoutMs: getTransferTimeoutMs(file.bytes) },
     );
-    if (status === 200) await onStored(path, file, bytes);
+    if (!headBytes) return status;
+    // A captive portal answers 200 with a page of its own.
+    if (detectMediaType(headBytes) === null) {
+      await services.fileStore.deleteFile(path);
+      throw new NetworkError(`Download of mediaId ${file.id} is not in a media format`);
+    }
+    await onStored(path, file, bytes);
     return status;
   }
 

@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs';
-import { HOUR_MS } from '@storytelling/domain';
+import { detectMediaType, HOUR_MS } from '@storytelling/domain';
 import { readFixture } from '@storytelling/server/test';
 import { expect, test, vi } from 'vitest';
 import { startFixtureServer } from '../../test/story-fixture';
@@ -124,4 +124,13 @@ test('a long recording streams while it is cached for the next playback', async 
   await reader.network.waitUntilIdle();
   reader.network.disconnect();
   expect(await reader.account.media.getPlaybackUri(longRecording)).toMatch(/^file:.*\.m4a$/);
+});
+
+test("a captive portal's page is not cached in place of a file", async () => {
+  const { reader, rows } = await createReadyFixture();
+  const { media } = reader.account;
+  reader.network.intercept(DOWNLOAD_ROUTE, () => new Response('<html>Hotel Wi-Fi</html>'), 1);
+  await expect(media.getUri(rows[0], 'full')).rejects.toThrow(NetworkError);
+  const content = readFileSync(new URL(await media.getUri(rows[0], 'full')));
+  expect(detectMediaType(content)).toBe('image/jpeg');
 });

@@ -23,6 +23,10 @@ export function isStoryCreate({
   return entity === 'story' && operation === 'create';
 }
 
+export function isFileCreate({ entity, operation }: Mutation): boolean {
+  return entity === 'mediaFile' && operation === 'create';
+}
+
 /** True when `mutation` carries something that the user wrote, recorded or photographed. */
 export function hasUserContent({ entity, operation, fields }: Mutation): boolean {
   if (operation === 'create' && (entity === 'memory' || entity === 'mediaFile')) return true;
@@ -81,7 +85,7 @@ export function enqueueMutations(
       itemRow: hasUserContent(mutation) ? view[item.entity].get(item.id) : undefined,
       impliedRows: getImpliedRows?.(mutation),
     });
-    if (mutation.entity === 'mediaFile' && mutation.operation === 'create') {
+    if (isFileCreate(mutation)) {
       enqueueUpload(story, mutation, item, input.filePaths?.[mutation.entityId]);
     }
   }

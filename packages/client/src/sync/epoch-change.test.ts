@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { dropRequest, PULL_ROUTE } from '../../test';
 import { startFixtureServer } from '../../test/story-fixture';
-import { buildCreate, buildUpdate } from '../../test/test-content';
+import { buildCreate, buildFileMemory, buildUpdate } from '../../test/test-content';
+import { mergeCommits } from '../mutation-builders';
 
 const { server, createStoryFixture } = await startFixtureServer({
   settings: { PROCESS_ROLE: 'api' },
@@ -127,3 +128,18 @@ test.each([
     expect(await device.services.fileStore.getUri(files[0].path)).not.toBeNull();
   },
 );
+
+test('a file of a story that was never pulled is uploaded again', async () => {
+  const { device, network, user } = await createStoryFixture();
+  await createBackup();
+  const endFault = network.intercept(PULL_ROUTE, dropRequest);
+  const story = buildCreate('story', { subjectName: 'Abuelo' });
+  const { commit, mediaIds } = await buildFileMemory(device.account);
+  await device.account.commit(story.entityId, mergeCommits([story, commit]));
+  await network.waitUntilIdle();
+  expect(await user.pullRow(story.entityId, mediaIds[0])).toMatchObject({ status: 'uploaded' });
+  await restoreBackup();
+  endFault();
+  await device.synchronize();
+  expect(await user.pullRow(story.entityId, mediaIds[0])).toMatchObject({ status: 'uploaded' });
+});

@@ -1,6 +1,8 @@
 import { getDescriptor, type AnyRow, type Change, type EntityName } from '@storytelling/domain';
+import { isFileCreate } from '../outbox';
 import { findOwnFile, listEntries, listStaleRows, type StoryTransaction } from '../replica';
 import { recordUnsavedItems, type ItemFailure } from '../unsaved';
+import { requeueUpload } from '../uploads';
 
 // After a restore from backup the story is pulled again from the start. Until that pull completes,
 // the rows of the previous epoch stay visible and are marked stale.
@@ -13,6 +15,7 @@ export function revokeAcknowledgements(story: StoryTransaction, epoch: string): 
   for (const entry of listEntries(story.tables, story.storyId)) {
     if (entry.acknowledgement && entry.acknowledgement.epoch !== epoch) {
       story.putEntry({ ...entry, acknowledgement: undefined });
+      if (isFileCreate(entry.mutation)) requeueUpload(story, entry.mutation.entityId);
     }
   }
 }
@@ -28,15 +31,11 @@ function hasNewerText(entity: EntityName, localRow: AnyRow, serverRow: AnyRow): 
 
 /** Before `changes` apply, keeps the text that they revert and queues the files that they lack. */
 export function recoverRevertedRows(story: StoryTransaction, changes: readonly Change[]): void {
-  const { transaction, tables, userId } = story;
+  const { userId } = story;
   const { confirmed } = story.getRows();
   const failures: ItemFailure[] = [];
   for (const { entity, id, row } of changes) {
-    const uploadedFile = tables.uploadedFiles.records.get(id);
-    if (uploadedFile && row?.status === 'pending') {
-      tables.uploadedFiles.delete(transaction, id);
-      tables.uploads.put(transaction, id, { ...uploadedFile, retainedSinceMs: null });
-    }
+    if (row?.status === 'pending') requeueUpload(story, id);
     const localRow = ITEM_ENTITIES.includes(entity) ? confirmed[entity].get(id) : undefined;
     if (row && localRow?.authorId === userId && hasNewerText(entity, localRow, row)) {
       failures.push({ item: { entity, id }, reason });

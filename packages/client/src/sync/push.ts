@@ -1,6 +1,12 @@
 import { MAX_MUTATIONS_PER_REQUEST, syncApi, type EndpointResponse } from '@storytelling/domain';
 import { ApiError } from '../errors';
-import { findBlockedEntries, planRemoval, removeConfirmedEntries, removeEntries } from '../outbox';
+import {
+  findBlockedEntries,
+  isFileCreate,
+  planRemoval,
+  removeConfirmedEntries,
+  removeEntries,
+} from '../outbox';
 import {
   listUnacknowledgedEntries,
   type AccountContext,
@@ -10,7 +16,7 @@ import {
 import type { RetrySchedule } from '../tasks';
 import type { UnsavedReason } from '../types';
 import { recordUnsavedItems } from '../unsaved';
-import { reconcileUploads } from '../uploads';
+import { deleteEmptyMemories, reconcileUploads, restartRetention } from '../uploads';
 
 const MAX_BATCH_BYTES = 256_000;
 const REASONS_BY_STATUS = { 403: 'forbidden', 410: 'removed', 422: 'invalid' } as const;
@@ -46,6 +52,7 @@ function applyResults(
   for (const { id, status, sequence = 0 } of results) {
     const entry = story.tables.outbox.records.get(id);
     if (!entry) continue;
+    if (entry.mutation.operation === 'delete') restartRetention(story, entry.mutation.entityId);
     if (status === 200) story.putEntry({ ...entry, acknowledgement: { sequence, epoch } });
     else if (status === 402) story.putEntry({ ...entry, isHeld: true });
     else reasons.set(entry, REASONS_BY_STATUS[status]);
@@ -63,6 +70,10 @@ function applyResults(
   }));
   recordUnsavedItems(story, failures);
   removeEntries(story, plan);
+  deleteEmptyMemories(
+    story,
+    failures.filter(({ entry }) => isFileCreate(entry.mutation)).map(({ item }) => item),
+  );
   recordUnsavedItems(
     story,
     reconcileUploads(story).map(({ item }) => ({ item, reason: 'removed' })),

@@ -1,3 +1,4 @@
+import { MAX_STORY_BYTES } from '@storytelling/domain';
 import { expect, test } from 'vitest';
 import { createProblemResponse, PUSH_ROUTE, UPLOAD_ROUTE } from '../../test';
 import { startFixtureServer } from '../../test/story-fixture';
@@ -10,7 +11,7 @@ import {
   PLACE_FIELDS,
 } from '../../test/test-content';
 
-const { createStoryFixture } = await startFixtureServer();
+const { server, createStoryFixture } = await startFixtureServer();
 
 test('a refused document is rolled back, kept with its pages, and can be saved to another story', async () => {
   const { device, user, saveFiles, setRole, getView, listUnsavedItems } =
@@ -170,4 +171,17 @@ test("a removed member keeps their unsent work and an open editor's text, and no
   expect(device.account.storyList.getState().summaries).toEqual([]);
   expect(getStatus().pendingItemCount).toBe(0);
   expect(await device.services.fileStore.listFiles('accounts')).toEqual([files[0].path]);
+});
+
+test('a photo that does not fit into the story is kept, and leaves no empty memory', async () => {
+  const { device, storyId, saveFiles, pullRow, listUnsavedItems } = await createStoryFixture();
+  await server.database.db
+    .updateTable('storyCounter')
+    .set({ storedBytes: MAX_STORY_BYTES })
+    .where('storyId', '=', storyId)
+    .execute();
+  const { memoryId, files } = await saveFiles({ title: 'The bakery' });
+  await device.synchronize();
+  expect(listUnsavedItems()).toMatchObject([{ fields: { title: 'The bakery' }, files }]);
+  expect(await pullRow(memoryId)).toBeNull();
 });

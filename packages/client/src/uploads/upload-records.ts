@@ -1,6 +1,6 @@
 import { DAY_MS, DELETED_ITEM_RETENTION_DAYS, type MutationInput } from '@storytelling/domain';
 import { enqueueMutations } from '../outbox';
-import type { AccountContext, OwnFile, StoryTransaction } from '../replica';
+import type { AccountContext, OwnFile, RowKey, StoryTransaction } from '../replica';
 import type { UnsavedReason } from '../types';
 import { recordUnsavedItems } from '../unsaved';
 
@@ -16,6 +16,23 @@ export function markUploaded(
   if (!upload) return;
   tables.uploads.delete(transaction, mediaId);
   tables.uploadedFiles.put(transaction, mediaId, { ...upload, retainedSinceMs: serverTimeMs });
+}
+
+/** Reverts `markUploaded`, for a file that a restored backup may lack. */
+export function requeueUpload({ transaction, tables }: StoryTransaction, mediaId: string): void {
+  const uploadedFile = tables.uploadedFiles.records.get(mediaId);
+  if (!uploadedFile) return;
+  tables.uploadedFiles.delete(transaction, mediaId);
+  tables.uploads.put(transaction, mediaId, { ...uploadedFile, retainedSinceMs: null });
+}
+
+/** The server can restore `rowId` for a period that starts when it applies the deletion. */
+export function restartRetention(story: StoryTransaction, rowId: string): void {
+  const { transaction, tables, serverTimeMs } = story;
+  for (const upload of [...tables.findRowUploads(rowId)]) {
+    if (upload.retainedSinceMs === null) continue;
+    tables.uploads.put(transaction, upload.mediaId, { ...upload, retainedSinceMs: serverTimeMs });
+  }
 }
 
 /**
@@ -39,29 +56,44 @@ export function reconcileUploads(story: StoryTransaction): OwnFile[] {
   return suspendedUploads;
 }
 
+function enqueueDeletions(
+  story: StoryTransaction,
+  entity: 'mediaFile' | 'memory',
+  ids: Iterable<string>,
+): void {
+  enqueueMutations(story, {
+    mutations: [...ids].map((entityId): MutationInput => ({
+      entity,
+      entityId,
+      operation: 'delete',
+    })),
+  });
+}
+
+/** Deletes the memories among `items` that have no file left. */
+export function deleteEmptyMemories(story: StoryTransaction, items: readonly RowKey[]): void {
+  const { memory, mediaFile } = story.getRows().view;
+  const memoryIds = new Set(items.map(({ id }) => id).filter((id) => memory.has(id)));
+  if (memoryIds.size === 0) return;
+  for (const { memoryId } of mediaFile.values()) memoryIds.delete(String(memoryId));
+  enqueueDeletions(story, 'memory', memoryIds);
+}
+
 /** Moves the files' items to "Not saved", and deletes their rows and any memory left without one. */
 export function rejectFiles(
   story: StoryTransaction,
   ownFiles: readonly OwnFile[],
   reason: UnsavedReason,
 ): void {
+  const items = ownFiles.map(({ item }) => item);
+  const mediaIds = ownFiles.map(({ mediaId }) => mediaId);
   recordUnsavedItems(
     story,
-    ownFiles.map(({ item }) => ({ item, reason })),
+    items.map((item) => ({ item, reason })),
   );
-  const mediaIds = new Set(ownFiles.map(({ mediaId }) => mediaId));
-  const emptyMemoryIds = new Set(
-    ownFiles.flatMap(({ item }) => (item.entity === 'memory' ? item.id : [])),
-  );
-  for (const { id, memoryId } of story.getRows().view.mediaFile.values()) {
-    if (!mediaIds.has(id)) emptyMemoryIds.delete(String(memoryId));
-  }
-  const buildDeletes = (entity: 'mediaFile' | 'memory', ids: Set<string>) =>
-    [...ids].map((entityId): MutationInput => ({ entity, entityId, operation: 'delete' }));
   mediaIds.forEach(story.deleteOwnFile);
-  enqueueMutations(story, {
-    mutations: [...buildDeletes('mediaFile', mediaIds), ...buildDeletes('memory', emptyMemoryIds)],
-  });
+  enqueueDeletions(story, 'mediaFile', mediaIds);
+  deleteEmptyMemories(story, items);
 }
 
 /** Call it only after a complete sync, which shows that the server needs none of these files. */

@@ -283,3 +283,18 @@ test("an uploaded file is kept for 30 days of the server's time, and a queued on
   await device.synchronize();
   expect(await device.services.fileStore.listFiles('accounts')).toEqual([queued.files[0].path]);
 });
+
+test('a file that was deleted offline is kept for as long as the server can restore its row', async () => {
+  const { device, network, endFault, commit, memoryId, mediaId, pullRow } =
+    await createQueuedUploadFixture();
+  endFault();
+  const reconnect = network.disconnect();
+  await commit(buildDelete('memory', memoryId));
+  await network.waitUntilIdle();
+  server.clock.offsetMs = 31 * DAY_MS;
+  reconnect();
+  await device.synchronize();
+  await commit(buildRestore('memory', memoryId));
+  await device.synchronize();
+  expect((await pullRow(mediaId)).status).not.toBe('pending');
+});

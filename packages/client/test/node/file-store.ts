@@ -2,6 +2,7 @@ import { createHash } from 'node:crypto';
 import * as fs from 'node:fs';
 import { dirname, join, relative } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
+import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import type { ClientServices, FileSource, FileStore } from '../../src';
 
 async function readSource(source: FileSource): Promise<Uint8Array> {
@@ -49,8 +50,13 @@ export function createNodeFileStore(
     async downloadFile(url, path, signal) {
       const response = await fetch(url, { method: 'GET', signal });
       const content = new Uint8Array(await response.arrayBuffer());
-      if (response.status === 200) writeFile(path, content);
-      return { status: response.status, bytes: content.length };
+      if (response.status !== 200) return { status: response.status, bytes: 0 };
+      writeFile(path, content);
+      return {
+        status: 200,
+        bytes: content.length,
+        headBytes: content.slice(0, MEDIA_TYPE_HEAD_BYTES),
+      };
     },
   };
 }

@@ -111,5 +111,9 @@ test('stores only a complete download', async () => {
   expect(await downloadFile()).toEqual({ status: 404, bytes: 0 });
   await expect(downloadFile()).rejects.toThrow('Connection reset');
   expect(await fileStore.getUri(PATH)).toBeNull();
-  expect(await downloadFile()).toEqual({ status: 200, bytes: content.length });
+  expect(await downloadFile()).toEqual({
+    status: 200,
+    bytes: content.length,
+    headBytes: new Uint8Array(content),
+  });
 });

@@ -1,4 +1,5 @@
 import type { FileStore } from '@storytelling/client';
+import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import { Directory, File } from 'expo-file-system';
 import { createUriFile } from '../files/uri-file';
 import { reportError } from '../report-error';
@@ -75,7 +76,8 @@ export function createFileStore(): FileStore {
     async downloadFile(url, path, signal) {
       try {
         await writeAtomically(path, 0, (file) => File.downloadFileAsync(url, file, { signal }));
-        return { status: 200, bytes: getStoredFile(path).size };
+        const { size, readBytes } = createUriFile(getStoredFile(path).uri);
+        return { status: 200, bytes: size, headBytes: await readBytes(0, MEDIA_TYPE_HEAD_BYTES) };
       } catch (error) {
         const status = ERROR_STATUS_PATTERN.exec(String(error))?.[1];
         if (status === undefined) throw error;

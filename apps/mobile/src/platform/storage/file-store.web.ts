@@ -1,4 +1,5 @@
 import type { FileSource, FileStore, UploadOptions } from '@storytelling/client';
+import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import { createBlobFile } from '../files/blob-file';
 import {
   deleteDirectory,
@@ -58,7 +59,8 @@ export function createFileStore(): FileStore {
       const blob = await response.blob();
       // A download can be repeated, so it does not wait for a flush.
       await writeBlob(path, blob, 'relaxed');
-      return { status: 200, bytes: blob.size };
+      const headBytes = await createBlobFile(blob, path).readBytes(0, MEDIA_TYPE_HEAD_BYTES);
+      return { status: 200, bytes: blob.size, headBytes };
     },
   };
 }
