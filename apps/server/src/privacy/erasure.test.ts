@@ -1,4 +1,4 @@
-import { authApi, erasureApi, exportsApi, membersApi } from '@storytelling/domain';
+import { answerLinksApi, authApi, erasureApi, exportsApi, membersApi } from '@storytelling/domain';
 import { expect, test } from 'vitest';
 import { waitUntilQueueIsIdle } from '../../test/job-queue';
 import {
@@ -29,6 +29,9 @@ async function findTraces(...searchTexts) {
 const deleteAccount = (user, keepContributions, ownedStories = []) =>
   user.call(erasureApi.deleteAccount, { body: { keepContributions, ownedStories } });
 
+const addAnswer = ({ linkToken: token }, body) =>
+  server.call(answerLinksApi.addAnswer, { params: { token }, body: { type: 'written', body } });
+
 /** Adds the rows that `populateStory` leaves out because they are slow to make or short-lived. */
 async function populateEveryTable() {
   const story = await populateStory(server);
@@ -42,6 +45,18 @@ async function populateEveryTable() {
     ...['delete', 'purge'].map((operation) => ({ entity: 'promptAnswer', entityId, operation })),
   );
   await owner.push(storyId, { entity: 'event', entityId: ids.eventId, operation: 'delete' });
+  await addAnswer(story, owner.marker);
+  await owner.push(storyId, {
+    entity: 'story',
+    entityId: storyId,
+    operation: 'update',
+    fields: { coverMediaId: ids.mediaId },
+  });
+  await db
+    .updateTable('memory')
+    .set({ transcript: owner.marker, transcriptSource: 'automatic' })
+    .where('id', '=', ids.memoryId)
+    .execute();
   const viewer = await server.createMember(owner, storyId, 'viewer');
   await owner.call(membersApi.removeMember, { params: { storyId, userId: viewer.id } });
   await server.runAdminCommand('grant-access', owner.email, '1');
@@ -148,4 +163,14 @@ test("a deleted owner's invites do not outlive the transfer of their story", asy
   const { owner, editor, storyId, inviteCode } = await populateStory(server);
   await deleteAccount(owner, true, [{ storyId, newOwnerId: editor.id }]);
   expect(await findTraces(inviteCode, owner.id, owner.email)).toEqual([]);
+});
+
+test("an answer about a deleted account's photo stays with the story", async () => {
+  const story = await populateStory(server);
+  const { owner, editor, storyId } = story;
+  await addAnswer(story, 'The words of the narrator');
+  await deleteAccount(owner, false, [{ storyId, newOwnerId: editor.id }]);
+  expect(await findTraces('The words of the narrator', owner.id, `${story.ids.mediaId}.`)).toEqual([
+    'memory',
+  ]);
 });

@@ -102,37 +102,40 @@ test("concurrent requests cannot exceed a story's storage, and a purge frees it"
   expect(await addRecording()).toMatchObject({ status: 200 });
 });
 
-test("a story's text and revisions are limited, and a purge frees them", async () => {
-  const { storyId, memoryId } = await createMemory('voice');
-  const revisionBytes = 1024 * 1024;
-  const usedBytes = domain.MAX_STORY_TEXT_BYTES - revisionBytes;
-  // Copies of a stored text are not compressed again.
-  await pool.query(`
+test.each(['written', 'imported'])(
+  '%s stories have limited text, and a purge frees it',
+  async (origin) => {
+    const { storyId, memoryId } = await createMemory('voice');
+    const revisionBytes = 1024 * 1024;
+    const usedBytes = domain.MAX_STORY_TEXT_BYTES - revisionBytes;
+    // Copies of a stored text are not compressed again.
+    await pool.query(`
     INSERT INTO revision (story_id, entity, entity_id, field, text, created_at)
     VALUES ('${storyId}', 'memory', '${memoryId}', 'body', repeat('x', ${revisionBytes - domain.ROW_OVERHEAD_BYTES}), now());
     INSERT INTO revision (story_id, entity, entity_id, field, text, created_at)
     SELECT story_id, entity, entity_id, field, text, created_at
     FROM revision, generate_series(2, ${usedBytes / revisionBytes}) WHERE story_id = '${storyId}';
-    UPDATE story_counter SET text_bytes = text_bytes + ${usedBytes} WHERE story_id = '${storyId}';
+    UPDATE story_counter SET text_bytes = ${origin === 'imported' ? 0 : usedBytes} WHERE story_id = '${storyId}';
   `);
-  const transcript = '語'.repeat(domain.MAX_TRANSCRIPT_LENGTH);
-  const addTranscript = () =>
-    owner.push(storyId, buildCreate('memory', { type: 'voice', transcript }));
-  expect(await addTranscript()).toMatchObject([{ status: 200 }]);
-  expect(await addTranscript()).toMatchObject([
-    matchRefusal(`MAX_STORY_TEXT_BYTES (${domain.MAX_STORY_TEXT_BYTES})`),
-  ]);
+    const transcript = '語'.repeat(domain.MAX_TRANSCRIPT_LENGTH);
+    const addTranscript = () =>
+      owner.push(storyId, buildCreate('memory', { type: 'voice', transcript }));
+    expect(await addTranscript()).toMatchObject([{ status: 200 }]);
+    expect(await addTranscript()).toMatchObject([
+      matchRefusal(`MAX_STORY_TEXT_BYTES (${domain.MAX_STORY_TEXT_BYTES})`),
+    ]);
 
-  await owner.push(
-    storyId,
-    ...['delete', 'purge'].map((operation) => ({
-      entity: 'memory',
-      entityId: memoryId,
-      operation,
-    })),
-  );
-  expect(await addTranscript()).toMatchObject([{ status: 200 }]);
-});
+    await owner.push(
+      storyId,
+      ...['delete', 'purge'].map((operation) => ({
+        entity: 'memory',
+        entityId: memoryId,
+        operation,
+      })),
+    );
+    expect(await addTranscript()).toMatchObject([{ status: 200 }]);
+  },
+);
 
 test('a restore cannot exceed the pages of a document', async () => {
   const { storyId, memoryId } = await createMemory('document');

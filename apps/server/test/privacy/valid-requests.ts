@@ -45,7 +45,7 @@ function buildValue(schema, name: string, values: Values): unknown {
 }
 
 /** Builds one value that `schema` accepts for each of its variants. `values` is keyed by property. */
-export function buildValidValues(schema: z.ZodType, values: Values) {
+function buildValidValues(schema: z.ZodType, values: Values) {
   const jsonSchema = z.toJSONSchema(schema, { io: 'input', unrepresentable: 'any' });
   return (jsonSchema.oneOf ?? [jsonSchema]).map((variant) => {
     const value = buildValue(variant, '', { ...SAMPLE_VALUES, ...values });

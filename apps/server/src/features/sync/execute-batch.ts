@@ -1,4 +1,9 @@
-import { parseMutation, type MutationResult, type Role } from '@storytelling/domain';
+import {
+  MAX_STORY_TEXT_BYTES,
+  parseMutation,
+  type MutationResult,
+  type Role,
+} from '@storytelling/domain';
 import { defineStatement, type Connection, type TransactionBoundaries } from '../../database';
 import { createStoryNotFoundError } from '../../http';
 import {
@@ -76,7 +81,9 @@ export async function executeBatch(
   const role = isNewStory ? 'owner' : lock.role;
   if (role === null && !mutations.some(isProcessed)) throw createStoryNotFoundError();
 
-  const textQuota = createTextQuota(transaction, rows, { storyId, textBytes: lock.textBytes });
+  // An imported story has no estimate yet, so it counts as full until it is measured.
+  const textBytes = isNewStory ? 0 : lock.textBytes || MAX_STORY_TEXT_BYTES;
+  const textQuota = createTextQuota(transaction, rows, { storyId, textBytes });
   const batch: BatchState | null = role && {
     ...context,
     role,
