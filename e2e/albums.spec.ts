@@ -1,4 +1,5 @@
 import { createPhotoMemory, readFixture, uploadFile } from '@storytelling/server/test';
+import sharp from 'sharp';
 import { expect, test } from './support';
 
 let owner;
@@ -116,7 +117,9 @@ test('the viewer swipes, zooms, rotates and saves the photos of an album', async
   await expect.poll(() => owner.pullRow(storyId, mediaId)).toMatchObject({ rotationDegrees: 90 });
   const downloadEvent = page.waitForEvent('download');
   await page.getByRole('button', { name: 'Download' }).click();
-  expect((await downloadEvent).suggestedFilename()).toBe('Porch.jpg');
+  const download = await downloadEvent;
+  expect(download.suggestedFilename()).toBe('Porch.jpg');
+  expect(await sharp(await download.path()).metadata()).toMatchObject({ orientation: 6 });
   await page.keyboard.press('Escape');
   await expect(heading).toHaveText('Summer');
 });

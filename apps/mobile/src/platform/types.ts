@@ -5,7 +5,7 @@ import type {
   LocalFile,
   ReadonlyStore,
 } from '@storytelling/client';
-import type { PhotoMetadata } from '@storytelling/domain';
+import type { PhotoMetadata, RotationDegrees } from '@storytelling/domain';
 import type { ComponentType, Ref } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import type { PlaceSearch } from './map/place-search';
@@ -185,6 +185,8 @@ export interface SharedFile {
   mime: string;
   /** With its extension. Characters that file systems refuse are replaced. */
   fileName: string;
+  /** Rotates the copy. Only for a JPEG. */
+  rotationDegrees?: RotationDegrees;
 }
 
 export interface SharingService {

@@ -41,6 +41,7 @@ export type MediaVariant = (typeof MEDIA_VARIANTS)[number];
 
 export const ROTATION_DEGREES = [0, 90, 180, 270] as const;
 export type RotationDegrees = (typeof ROTATION_DEGREES)[number];
+export const EXIF_ORIENTATIONS: Record<RotationDegrees, number> = { 0: 1, 90: 6, 180: 3, 270: 8 };
 
 export const FEEDBACK_CATEGORIES = ['bug', 'idea', 'other'] as const;
 export type FeedbackCategory = (typeof FEEDBACK_CATEGORIES)[number];

@@ -44,7 +44,8 @@ export function useFileActions(memory: Memory, file: MediaFile): FileAction[] {
     if (!fullFile) return showToast({ message: t('fileUnavailable') });
     const pageSuffix = memory.type === 'document' ? ` ${file.pageIndex + 1}` : '';
     const fileName = `${memory.title ?? subjectName}${pageSuffix}.${getMimeExtension(fullFile.mime)}`;
-    await sharing[method]({ ...fullFile, fileName });
+    const rotationDegrees = fullFile.mime === 'image/jpeg' ? file.rotationDegrees : 0;
+    await sharing[method]({ ...fullFile, fileName, rotationDegrees });
   };
   const save = useAction(exportFile, { hasErrorToast: true });
   const share = useAction(exportFile, { hasErrorToast: true });

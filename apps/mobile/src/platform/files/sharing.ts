@@ -1,6 +1,7 @@
 import { File } from 'expo-file-system';
 import { shareAsync } from 'expo-sharing';
 import { Share } from 'react-native';
+import { rotateJpeg } from '../photos/jpeg-segments';
 import { createTemporaryFile, getStoredFile } from '../storage/phone-files';
 import { detectStorageFull } from '../storage/storage-full';
 import type { SharedFile, SharingService } from '../types';
@@ -17,7 +18,11 @@ async function shareCopy(
 }
 
 function shareFile(file: SharedFile): Promise<void> {
-  return shareCopy(file, (destination) => getStoredFile(file.path).copy(destination));
+  return shareCopy(file, async (destination) => {
+    const source = getStoredFile(file.path);
+    if (!file.rotationDegrees) return source.copy(destination);
+    destination.write(rotateJpeg(await source.bytes(), file.rotationDegrees));
+  });
 }
 
 export const sharing: SharingService = {

@@ -1,4 +1,5 @@
 import { clipboard } from '../device/clipboard';
+import { rotateJpeg } from '../photos/jpeg-segments';
 import { readBlob } from '../storage/browser-files';
 import type { SharedFile, SharingService } from '../types';
 import { sanitizeFileName } from './file-names';
@@ -26,10 +27,18 @@ function downloadFile(file: File): void {
   setTimeout(() => URL.revokeObjectURL(url), DOWNLOAD_URL_TTL_MS);
 }
 
-async function readSharedFile({ path, mime, fileName }: SharedFile): Promise<File> {
+async function readSharedFile({
+  path,
+  mime,
+  fileName,
+  rotationDegrees,
+}: SharedFile): Promise<File> {
   const blob = await readBlob(path);
   if (!blob) throw new Error(`No file at path ${path}`);
-  return new File([blob], sanitizeFileName(fileName), { type: mime });
+  const content = rotationDegrees
+    ? rotateJpeg(new Uint8Array(await blob.arrayBuffer()), rotationDegrees)
+    : blob;
+  return new File([content], sanitizeFileName(fileName), { type: mime });
 }
 
 export const sharing: SharingService = {

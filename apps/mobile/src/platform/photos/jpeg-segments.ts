@@ -1,4 +1,5 @@
-import { concatBytes } from '@noble/hashes/utils.js';
+import { concatBytes, hexToBytes } from '@noble/hashes/utils.js';
+import { EXIF_ORIENTATIONS, type RotationDegrees } from '@storytelling/domain';
 
 // Markers of ITU-T T.81, table B.1.
 const MARKER_PREFIX = 0xff;
@@ -6,6 +7,10 @@ const START_OF_SCAN = 0xda;
 const END_OF_IMAGE = 0xd9;
 // APP1 (Exif and XMP), APP13 (IPTC) and COM. The color profile in APP2 stays.
 const METADATA_MARKERS = new Set([0xe1, 0xed, 0xfe]);
+
+const START_OF_IMAGE_BYTES = 2;
+// SOI, APP1 of 34 bytes, "Exif", a big-endian TIFF header, and one SHORT field: Orientation.
+const ORIENTATION_PREFIX_HEX = 'ffd8ffe100224578696600004d4d002a0000000800010112000300000001';
 
 /** False for a stuffed zero, TEM, a restart marker, SOI and a fill byte. */
 function hasLengthField(marker: number): boolean {
@@ -43,4 +48,14 @@ export function stripJpegMetadata(bytes: Uint8Array): Uint8Array {
     offset = end;
   }
   return concatBytes(...parts, bytes.subarray(offset));
+}
+
+/** Rotates through the Exif orientation, so that the image data is not encoded again. */
+export function rotateJpeg(bytes: Uint8Array, rotationDegrees: RotationDegrees) {
+  return concatBytes(
+    hexToBytes(ORIENTATION_PREFIX_HEX),
+    // The value padded to 4 bytes, then a zero offset for the next directory.
+    Uint8Array.of(0, EXIF_ORIENTATIONS[rotationDegrees], 0, 0, 0, 0, 0, 0),
+    stripJpegMetadata(bytes).subarray(START_OF_IMAGE_BYTES),
+  );
 }

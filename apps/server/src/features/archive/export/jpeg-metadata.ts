@@ -1,4 +1,4 @@
-import type { DatePrecision, RotationDegrees } from '@storytelling/domain';
+import { EXIF_ORIENTATIONS, type DatePrecision, type RotationDegrees } from '@storytelling/domain';
 import { markup } from '../../../markup';
 
 export interface JpegMetadata {
@@ -30,7 +30,6 @@ const TAGS = {
   exifVersion: 0x9000,
   dateTimeOriginal: 0x9003,
 };
-const ORIENTATIONS: Record<RotationDegrees, number> = { 0: 1, 90: 6, 180: 3, 270: 8 };
 const ISO_DATE_LENGTHS: Record<DatePrecision, number> = { day: 10, month: 7, year: 4, decade: 4 };
 
 /** Returns `1968-06-15`, `1968-06` or `1968`. A decade gives its first year. */
@@ -77,7 +76,7 @@ function encodeExif({ caption, date, rotationDegrees }: JpegMetadata): Buffer {
         {
           tag: TAGS.orientation,
           type: 'short',
-          value: encodeInteger(ORIENTATIONS[rotationDegrees], 2),
+          value: encodeInteger(EXIF_ORIENTATIONS[rotationDegrees], 2),
         },
         { tag: TAGS.exifDirectory, type: 'long', value: encodeInteger(exifOffset, 4) },
       ],
