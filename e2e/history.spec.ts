@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { DAY_MS, MAX_MUTATIONS_PER_REQUEST } from '@storytelling/domain';
+import { createPhotoMemory } from '@storytelling/server/test';
 import { expect, test } from './support';
 import { createStoryFixture, getButton, saveMemory } from './support/memory-editor';
 
@@ -98,4 +99,21 @@ test("a relative's mass deletion appears live, and is restored at once", async (
   await getButton(page, 'Restore').click();
   await expect(page.getByText('101 items restored')).toBeVisible();
   expect(await listRows('memory')).toHaveLength(101);
+});
+
+test('Recently deleted shows the copy of a photo that the device holds', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, storyId, storyPath } = await createStoryFixture(server);
+  const { memoryId: entityId } = await createPhotoMemory(owner, storyId);
+  const page = await openApp(owner, `${storyPath}/memories`);
+  const getLargestImageWidth = () =>
+    page.evaluate(() => Math.max(...[...document.images].map((image) => image.naturalWidth)));
+  await expect.poll(getLargestImageWidth).toBeGreaterThan(100);
+
+  await owner.push(storyId, { entity: 'memory', entityId, operation: 'delete' });
+  await page.goto(`${storyPath}/deleted`);
+  await expect(page.getByRole('checkbox', { name: '30 days left' })).toBeVisible();
+  await expect.poll(getLargestImageWidth).toBeGreaterThan(100);
 });

@@ -163,6 +163,8 @@ export interface MediaCache {
   getUri: (file: MediaFile, variant: MediaVariant, signal?: AbortSignal) => Promise<string | null>;
   /** The result of an earlier `getUri`, for a first render without a placeholder. */
   peekUri: (file: MediaFile, variant: MediaVariant) => string | undefined;
+  /** The smallest copy of an image that this device holds, without a download. */
+  getStoredImageUri: (mediaId: string) => Promise<string | null>;
   /** As `getUri(file, 'full')`, but resolves to a signed URL while a long recording downloads. */
   getPlaybackUri: (file: MediaFile) => Promise<string | null>;
   /** The `full` variant as a file in the `FileStore`, for saving or sharing. */

@@ -54,7 +54,10 @@ export function createMediaCache(context: AccountContext, directory: string): Me
     storyCount = tables.stories.records.size;
   });
 
-  function getVariantFile({ id, mime }: MediaFile, variant: MediaVariant): StoredFile {
+  function getVariantFile(
+    { id, mime }: Pick<MediaFile, 'id' | 'mime'>,
+    variant: MediaVariant,
+  ): StoredFile {
     return getMediaKind(mime) === 'audio'
       ? { path: `${directory}/${id}-${variant}.m4a`, mime: 'audio/mp4' }
       : { path: `${directory}/${id}-${variant}.jpg`, mime: 'image/jpeg' };
@@ -63,9 +66,10 @@ export function createMediaCache(context: AccountContext, directory: string): Me
   /** Lists the files that make a download of `variant` unnecessary. */
   function listPreferredFiles(file: MediaFile, variant: MediaVariant): StoredFile[] {
     const ownFile = findOwnFile(tables, file.id)?.file;
+    // Only a JPEG can be saved or shared with its rotation.
+    const extensions = file.rotationDegrees ? ['jpg'] : PORTABLE_EXTENSIONS;
     const isOwnFilePreferred =
-      ownFile &&
-      (file.status !== 'ready' || PORTABLE_EXTENSIONS.includes(getMimeExtension(file.mime)));
+      ownFile && (file.status !== 'ready' || extensions.includes(getMimeExtension(file.mime)));
     return [...(isOwnFilePreferred ? [ownFile] : []), getVariantFile(file, variant)];
   }
 
@@ -122,6 +126,13 @@ export function createMediaCache(context: AccountContext, directory: string): Me
       listPreferredFiles(file, variant)
         .map(({ path }) => urisByPath.get(path))
         .find(Boolean),
+    async getStoredImageUri(id) {
+      const ownFile = findOwnFile(tables, id)?.file;
+      const variantFiles = FALLBACK_VARIANTS.map((variant) =>
+        getVariantFile({ id, mime: 'image/jpeg' }, variant),
+      ).reverse();
+      return (await findStoredFile([...variantFiles, ...(ownFile ? [ownFile] : [])]))?.uri ?? null;
+    },
     async getPlaybackUri(file) {
       const isStreamed =
         file.status === 'ready' &&

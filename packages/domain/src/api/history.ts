@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { MEMORY_TYPES } from '../entities';
+import { MEMORY_TYPES, ROTATION_DEGREES } from '../entities';
 import { idSchema, timestampSchema } from '../scalars';
 import { defineEndpoint, storyParamsSchema } from './endpoint';
 
@@ -11,7 +11,10 @@ const deletedItemSchema = z.object({
   memoryType: z.enum(MEMORY_TYPES).nullable(),
   /** The start of the item's title, name or text. */
   excerpt: z.string().nullable(),
-  thumbHash: z.string().nullable(),
+  /** The item's first image. No URL is issued for it, but a device may have it cached. */
+  image: z
+    .object({ id: idSchema, thumbHash: z.string(), rotationDegrees: z.literal(ROTATION_DEGREES) })
+    .nullable(),
   authorId: idSchema.nullable(),
   createdAt: timestampSchema,
   deletedAt: timestampSchema,

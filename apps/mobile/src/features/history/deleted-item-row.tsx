@@ -1,6 +1,7 @@
 import { DAY_MS, DELETED_ITEM_RETENTION_DAYS, type DeletedItem } from '@storytelling/domain';
+import { useEffect, useState } from 'react';
 import { useFormat, useMessages } from '../../i18n';
-import { useAccount, useMemberName } from '../../shell';
+import { useAccount, useMemberName, useServices } from '../../shell';
 import {
   Card,
   Column,
@@ -16,8 +17,27 @@ import {
 import { messages } from './messages';
 import { useItemKind } from './use-item-kind';
 
-const THUMBNAIL_SIZE = 48;
+const THUMBNAIL_SIZE = 72;
 const URGENT_DAYS_LEFT = 3;
+
+/** The device's own copy of the image if it has one, and else its ThumbHash. */
+function DeletedImage({ id, ...pictureProps }: NonNullable<DeletedItem['image']>) {
+  const { media } = useAccount();
+  const { reportError } = useServices();
+  const [uri, setUri] = useState<string | null>(null);
+  useEffect(() => {
+    media.getStoredImageUri(id).then(setUri, reportError);
+  }, [media, id, reportError]);
+  return (
+    <Picture
+      {...pictureProps}
+      uri={uri}
+      label={null}
+      recyclingKey={id}
+      style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.image }}
+    />
+  );
+}
 
 interface DeletedItemRowProps {
   item: DeletedItem;
@@ -42,16 +62,12 @@ export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowPro
         style={{ padding: spacing.lg, borderRadius: radii.card, outlineOffset: -2 }}
       >
         <Row gap="md">
-          {item.thumbHash ? (
-            <Picture
-              uri={null}
-              label={null}
-              recyclingKey={item.id}
-              thumbHash={item.thumbHash}
-              style={{ width: THUMBNAIL_SIZE, height: THUMBNAIL_SIZE, borderRadius: radii.image }}
-            />
+          {item.image ? (
+            <DeletedImage {...item.image} />
           ) : (
-            <IconCircle icon={kind.icon} size={THUMBNAIL_SIZE} />
+            <Column align="center" style={{ width: THUMBNAIL_SIZE }}>
+              <IconCircle icon={kind.icon} size={56} />
+            </Column>
           )}
           <Column gap="none" isFlexible>
             <Text variant="heading" numberOfLines={2}>

@@ -6,18 +6,20 @@ import type { ServerServices } from '../../services';
 
 const EXCERPT_LENGTH = 200;
 const REVISIONS_PER_PAGE = 50;
+const IMAGE_SQL = `CASE WHEN thumb_hash IS NOT NULL THEN
+  jsonb_build_object('id', child.id, 'thumbHash', thumb_hash, 'rotationDegrees', rotation_degrees) END`;
 
 // A file's permissions are those of its memory, so its row carries the memory's author.
 const selectDeletedItemsStatement = defineStatement<DeletedItem>(`
-  SELECT entity, id, type AS "memoryType", left(text, ${EXCERPT_LENGTH}) AS excerpt, thumb_hash AS "thumbHash",
+  SELECT entity, id, type AS "memoryType", left(text, ${EXCERPT_LENGTH}) AS excerpt, image,
     author_id AS "authorId", created_at AS "createdAt", deleted_at AS "deletedAt"
   FROM (
     SELECT 'memory' AS entity, story_id, id, author_id, created_at, deleted_at, type,
       coalesce(title, body, question, transcript) AS text,
       (
-        SELECT thumb_hash FROM media_file
+        SELECT ${IMAGE_SQL} FROM media_file AS child
         WHERE story_id = memory.story_id AND memory_id = memory.id ORDER BY page_index LIMIT 1
-      )
+      ) AS image
     FROM memory
     UNION ALL
     SELECT 'event', story_id, id, author_id, created_at, deleted_at, NULL, title, NULL FROM event
@@ -30,7 +32,7 @@ const selectDeletedItemsStatement = defineStatement<DeletedItem>(`
     WHERE memory.deleted_at IS NULL
     UNION ALL
     SELECT 'mediaFile', child.story_id, child.id, memory.author_id, child.created_at, child.deleted_at,
-      type, title, thumb_hash
+      type, title, ${IMAGE_SQL}
     FROM media_file AS child JOIN memory ON (memory.story_id, memory.id) = (child.story_id, memory_id)
     WHERE memory.deleted_at IS NULL AND status <> 'rejected'
   ) AS item
