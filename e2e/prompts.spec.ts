@@ -1,6 +1,11 @@
 import { getPromptText, listPrompts } from '@storytelling/domain/prompts';
 import { expect, test } from './support';
-import { createStoryFixture, getButton, saveMemory } from './support/memory-editor';
+import {
+  createStoryFixture,
+  getButton,
+  getRecordedSeconds,
+  saveMemory,
+} from './support/memory-editor';
 
 const [firstPrompt, secondPrompt] = listPrompts('childhood').map((prompt) => ({
   id: prompt.id,
@@ -71,4 +76,27 @@ test('a viewer reads the prompts and can neither answer nor mark them', async ({
   ]);
   await page.goto(`${storyPath}/memories/new?type=written`);
   await expect(page.getByText("You don't have permission")).toBeVisible();
+});
+
+test('a tapped prompt can be answered in writing, and Record on a prompt records at once', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, storyPath, listRows } = await createStoryFixture(server);
+  const page = await openApp(owner, `${storyPath}/prompts`);
+
+  await getButton(page, secondPrompt.text).click();
+  await getButton(page, 'Write instead').click();
+  await page.getByLabel('Your memory').fill('Her name was Ana.');
+  await saveMemory(page);
+  await expect
+    .poll(() => listRows('memory'))
+    .toMatchObject([{ type: 'written', promptId: secondPrompt.id }]);
+
+  await getButton(page, 'Record').click();
+  await expect.poll(() => getRecordedSeconds(page)).toBeGreaterThanOrEqual(1);
+  await expect(page).not.toHaveURL(/autoRecord/);
+  await getButton(page, 'Stop').click();
+  await saveMemory(page);
+  await expect(page.getByText('2 of 50 answered')).toBeVisible();
 });

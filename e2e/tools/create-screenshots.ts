@@ -58,8 +58,6 @@ try {
   await recordButton.waitFor();
   await captureScreen();
   await recordButton.click();
-  await page.getByRole('heading', { name: 'Voice memo' }).waitFor();
-  await recordButton.click();
   await page.getByText('0:07').waitFor();
   await captureScreen();
 

@@ -5,6 +5,9 @@ export const messages = defineMessages('shell', {
     pageNotFound: 'Page not found',
     pageNotFoundMessage: 'The link may be incomplete or out of date.',
     storyNotFoundMessage: 'It may have been deleted, or you may need an invite to see it.',
+    'reason.removed': 'Someone in the family deleted it.',
+    'reason.forbidden':
+      "Your role in this story doesn't allow this. Its owner can change your role.",
     goToStories: 'Go to my stories',
     crashTitle: 'Something went wrong',
     crashMessage: 'Everything you saved is still safe. Please try again.',
@@ -23,6 +26,8 @@ export const messages = defineMessages('shell', {
     pageNotFound: 'No se encontró la página',
     pageNotFoundMessage: 'Puede que el enlace esté incompleto o sea antiguo.',
     storyNotFoundMessage: 'Puede que se haya eliminado o que necesites una invitación para verla.',
+    'reason.removed': 'Alguien de la familia lo eliminó.',
+    'reason.forbidden': 'Tu rol en esta historia no lo permite. Su titular puede cambiarlo.',
     goToStories: 'Ir a mis historias',
     crashTitle: 'Algo salió mal',
     crashMessage: 'Todo lo que guardaste sigue a salvo. Inténtalo de nuevo.',

@@ -22,7 +22,8 @@ export function Text({
   style,
   ...textProps
 }: TextProps) {
-  const { colors, textScale } = useTheme();
+  const { colors, isNarrow, textScale } = useTheme();
+  const fittedVariant = isNarrow && variant === 'display' ? 'title' : variant;
   return (
     <NativeText
       // `textScale` already includes the system text size.
@@ -30,7 +31,7 @@ export function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
       style={[
-        getTextStyle(variant, Math.min(textScale, maxScale)),
+        getTextStyle(fittedVariant, Math.min(textScale, maxScale)),
         { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
         align === 'center' && BALANCED_STYLE,
         style,

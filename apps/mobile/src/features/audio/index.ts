@@ -1,4 +1,5 @@
 export { audioInputSchema } from './audio-input';
+export { LiveWaveform } from './live-waveform';
 export { RecorderControls } from './recorder-controls';
 export { RecorderDisplay, RecorderNotices } from './recorder-display';
 export { RecordingPreview } from './recording-preview';

@@ -1,10 +1,12 @@
 import { selectEventMemories, selectPlace } from '@storytelling/client';
 import { canAddContent, canEditItem, type StoryEvent } from '@storytelling/domain';
 import { useLocalSearchParams } from 'expo-router';
+import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
-import { ItemRemovedScreen, routes, useStory } from '../../shell';
+import { ItemRemovedScreen, routes, useOpenEditor, useStory } from '../../shell';
 import {
+  Button,
   Card,
   CATEGORY_ICONS,
   Column,
@@ -29,6 +31,18 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
   const { formatDate } = useFormat();
   const facts = useEventFacts(event);
   const canAdd = useStory((view) => canAddContent(view.actor));
+  const openEditor = useOpenEditor();
+  const addPhotosButton = canAdd && (
+    <Button
+      label={t('addPhotos')}
+      icon={ImagePlus}
+      variant="secondary"
+      isCompact
+      onPress={() =>
+        openEditor(routes.newMemory(event.storyId, { type: 'photo', eventId: event.id }))
+      }
+    />
+  );
   return (
     <Column style={{ paddingBottom: spacing.md }}>
       <Text variant="display" headingLevel={2} selectable>
@@ -51,18 +65,17 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
         </Text>
       )}
       {memoryCount > 0 ? (
-        <Text
-          variant="captionStrong"
-          color="textMuted"
-          headingLevel={3}
-          style={{ paddingTop: spacing.sm }}
-        >
-          {tShared('memoryCount', { count: memoryCount })}
-        </Text>
+        <Row isWrapping justify="space-between">
+          <Text variant="captionStrong" color="textMuted" headingLevel={3}>
+            {tShared('memoryCount', { count: memoryCount })}
+          </Text>
+          {addPhotosButton}
+        </Row>
       ) : (
         <Card tone="neutral">
           <Text variant="heading">{t('noMemories')}</Text>
           {canAdd && <Text color="textMuted">{t('noMemoriesHint')}</Text>}
+          {addPhotosButton}
         </Card>
       )}
     </Column>

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import { routes, useStoryId } from '../../shell';
-import { Banner, getContentColumnStyle, MAX_PINNED_TEXT_SCALE, spacing } from '../../ui';
+import { Banner, getContentColumnStyle, spacing } from '../../ui';
 import { DropTarget } from './drop-target';
 import { entryMessages } from './entry-messages';
 import { useImportStore, useOpenImport, type ImportRun } from './import-store';
@@ -23,7 +23,6 @@ function RunBanner({ run }: { run: ImportRun }) {
         tone={!stop && problem ? 'warning' : 'neutral'}
         icon={FolderUp}
         message={stop ? t('progress', { finishedCount, totalCount }) : problem || t('finished')}
-        maxTextScale={MAX_PINNED_TEXT_SCALE}
         action={{ label: t('review'), onPress: () => router.navigate(routes.import(storyId)) }}
       />
     </View>

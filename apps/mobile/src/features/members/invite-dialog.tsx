@@ -28,7 +28,7 @@ interface InviteDialogProps {
 function RoleChoices({ onCreate }: Pick<InviteDialogProps, 'onCreate'>) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { colors, textScale } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const account = useAccount();
   const storyId = useStoryId();
   const isStoryPending = useStory((view) => view.syncStates.has(storyId));
@@ -47,7 +47,7 @@ function RoleChoices({ onCreate }: Pick<InviteDialogProps, 'onCreate'>) {
       {ROLE_CHOICES.map(({ role, icon, isRecommended }) => (
         <Card key={role} label={null} onPress={() => create.run(role)}>
           <Row gap="md">
-            {textScale === 1 && <IconCircle icon={icon} size={44} />}
+            {!isNarrow && <IconCircle icon={icon} size={44} />}
             <Column gap="none" isFlexible>
               <Text variant="heading">{tShared(`role.${role}`)}</Text>
               <Text variant="caption" color="textMuted">
@@ -62,7 +62,7 @@ function RoleChoices({ onCreate }: Pick<InviteDialogProps, 'onCreate'>) {
             {create.isPending && role === chosenRole ? (
               <ActivityIndicator aria-label={tShared('loading')} color={colors.accent} />
             ) : (
-              <Icon icon={ChevronRight} color="textMuted" size={20} />
+              !isNarrow && <Icon icon={ChevronRight} color="textMuted" size={20} />
             )}
           </Row>
         </Card>

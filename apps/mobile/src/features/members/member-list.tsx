@@ -5,13 +5,25 @@ import { useState } from 'react';
 import { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useMemberName, useStory } from '../../shell';
-import { Avatar, Badge, Column, Icon, ListGroup, Row, spacing, Text, Touchable } from '../../ui';
+import {
+  Avatar,
+  Badge,
+  Column,
+  Icon,
+  ListGroup,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../ui';
 import { MemberDialog } from './member-dialog';
 import { messages } from './messages';
 
 function MemberRow({ member }: { member: Membership }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const actor = useStory((view) => view.actor);
   const name = useMemberName(member.userId);
   const [isDialogOpen, setIsDialogOpen] = useState(false);
@@ -20,7 +32,7 @@ function MemberRow({ member }: { member: Membership }) {
 
   const content = (
     <Row gap="md" style={{ padding: spacing.lg }}>
-      <Avatar name={name} size={44} />
+      {!isNarrow && <Avatar name={name} size={44} />}
       <Column gap="xs" isFlexible>
         <Row isWrapping>
           <Text variant="heading">{isCurrentUser ? t('you', { name }) : name}</Text>
@@ -33,7 +45,7 @@ function MemberRow({ member }: { member: Membership }) {
           {t(`role.${member.role}`)}
         </Text>
       </Column>
-      {isManageable && <Icon icon={ChevronRight} color="textMuted" size={20} />}
+      {isManageable && !isNarrow && <Icon icon={ChevronRight} color="textMuted" size={20} />}
     </Row>
   );
   if (!isManageable) return <View role="listitem">{content}</View>;

@@ -1,5 +1,6 @@
 import { selectActiveMembers } from '@storytelling/client';
 import { canManageStory, type Invite } from '@storytelling/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import Lock from 'lucide-react-native/icons/lock';
 import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
@@ -20,8 +21,15 @@ export function MembersScreen() {
   const subjectName = useStory((view) => view.story.subjectName);
   const isOwner = useStory((view) => canManageStory(view.actor));
   const isOnlyMember = useStory(selectActiveMembers).length === 1;
-  const [dialog, setDialog] = useState<{ invite: Invite | null } | null>(null);
+  const { action } = useLocalSearchParams();
+  const [dialog, setDialog] = useState<{ invite: Invite | null } | null>(
+    action === 'invite' ? { invite: null } : null,
+  );
   const showInvite = (invite: Invite | null) => setDialog({ invite });
+  const closeDialog = () => {
+    setDialog(null);
+    if (action) router.setParams({ action: undefined });
+  };
 
   return (
     <Screen
@@ -64,11 +72,7 @@ export function MembersScreen() {
         </>
       )}
       {isOwner && dialog && (
-        <InviteDialog
-          invite={dialog.invite}
-          onCreate={showInvite}
-          onClose={() => setDialog(null)}
-        />
+        <InviteDialog invite={dialog.invite} onCreate={showInvite} onClose={closeDialog} />
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import { routes, useAccount, useStoryId } from '../../shell';
-import { Banner, getContentColumnStyle, MAX_PINNED_TEXT_SCALE, spacing } from '../../ui';
+import { Banner, getContentColumnStyle, spacing } from '../../ui';
 import { messages } from './messages';
 
 /** Shows while the open story has items under "Not saved". */
@@ -22,7 +22,6 @@ export function NotSavedBanner() {
         icon={TriangleAlert}
         message={t('banner', { count })}
         action={{ label: t('review'), onPress: () => router.push(routes.notSaved) }}
-        maxTextScale={MAX_PINNED_TEXT_SCALE}
       />
     </View>
   );

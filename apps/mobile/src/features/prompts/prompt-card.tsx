@@ -17,7 +17,7 @@ interface PromptCardProps {
 export function PromptCard({ prompt, onShowAnswers }: PromptCardProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { isAnswered, memories, canAnswer, answerPrompt } = usePromptActions(prompt.id);
+  const { isAnswered, memories, canAnswer, openRecorder } = usePromptActions(prompt.id);
   const content = (
     <>
       <Column gap="xs" isFlexible>
@@ -42,7 +42,7 @@ export function PromptCard({ prompt, onShowAnswers }: PromptCardProps) {
         <Touchable
           label={null}
           style={[styles.content, hasMenu && { paddingRight: 0 }]}
-          onPress={() => (isAnswered ? onShowAnswers(prompt) : answerPrompt('voice'))}
+          onPress={() => (isAnswered ? onShowAnswers(prompt) : openRecorder())}
         >
           {content}
         </Touchable>

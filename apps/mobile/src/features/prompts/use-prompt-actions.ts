@@ -2,6 +2,7 @@ import { createId, selectAnsweredPrompts } from '@storytelling/client';
 import { canAddContent, canEditItem, type MemoryType } from '@storytelling/domain';
 import { sharedMessages, useMessages } from '../../i18n';
 import {
+  AUTO_RECORD_TOKEN,
   routes,
   useAction,
   useCommit,
@@ -61,7 +62,16 @@ export function usePromptActions(promptId: string) {
     // A prompt stays answered while a memory refers to it.
     canUnmark:
       memories.length === 0 && marks.length > 0 && marks.every((mark) => canEditItem(actor, mark)),
-    answerPrompt: (type: MemoryType) => openEditor(routes.newMemory(storyId, { type, promptId })),
+    openRecorder: () => openEditor(routes.newMemory(storyId, { type: 'voice', promptId })),
+    /** For `voice`, the recording starts at once. */
+    answerPrompt: (type: MemoryType) =>
+      openEditor(
+        routes.newMemory(storyId, {
+          type,
+          promptId,
+          autoRecord: type === 'voice' ? AUTO_RECORD_TOKEN : undefined,
+        }),
+      ),
     askPrompt: () => openEditor(routes.ask(storyId, { promptId })),
     markPrompt: createMark.run,
     unmarkPrompt: () => deleteMarks.run(marks.map(({ id }) => id)),

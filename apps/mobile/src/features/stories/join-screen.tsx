@@ -34,6 +34,7 @@ function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
     removeCodeSeparators(text).length < INVITE_CODE_LENGTH
       ? t('inviteCodeIncomplete', { count: INVITE_CODE_LENGTH })
       : tError('inviteInvalid');
+  const error = join.isSubmitted && code === null ? codeError : join.errorMessage;
   return (
     <Screen title={t('joinWithCode')} width="form">
       <Illustration name="letter" />
@@ -45,7 +46,7 @@ function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
         variant="code"
         value={text}
         onChangeText={setText}
-        error={join.isSubmitted && code === null ? codeError : join.errorMessage}
+        error={error}
         autoFocus={linkedCode === undefined}
         autoCapitalize="characters"
         autoComplete="off"
@@ -53,6 +54,7 @@ function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
         enterKeyHint="go"
         onSubmitEditing={() => join.run()}
       />
+      {error === tError('inviteInvalid') && <Text color="textMuted">{t('requestNewInvite')}</Text>}
       <Button label={t('join')} isBusy={join.isPending} onPress={join.run} />
     </Screen>
   );

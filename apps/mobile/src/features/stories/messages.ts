@@ -41,6 +41,7 @@ export const messages = defineMessages('stories', {
     joinMessage: 'Enter the code from your invite, or paste the whole link.',
     inviteCode: 'Invite code',
     inviteCodeIncomplete: 'An invite code has {{count}} letters and numbers. Please check it.',
+    requestNewInvite: 'Ask the person who invited you to send a new one.',
     join: 'Join',
   },
   es: {
@@ -83,6 +84,7 @@ export const messages = defineMessages('stories', {
     joinMessage: 'Escribe el código de tu invitación o pega el enlace completo.',
     inviteCode: 'Código de invitación',
     inviteCodeIncomplete: 'Un código de invitación tiene {{count}} letras y números. Revísalo.',
+    requestNewInvite: 'Pide una nueva a quien te invitó.',
     join: 'Unirse',
   },
 });

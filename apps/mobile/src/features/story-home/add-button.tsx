@@ -7,7 +7,16 @@ import { useState } from 'react';
 import type { StyleProp, ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useRequireWriteAccess, useStory, useStoryId } from '../../shell';
-import { Button, Dialog, IconCircle, ListGroup, ListRow, TYPE_ICONS } from '../../ui';
+import {
+  Button,
+  Dialog,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  PinnedTextScope,
+  TYPE_ICONS,
+  useTheme,
+} from '../../ui';
 import { AskRow } from '../ask';
 import { importMessages } from '../import';
 import { messages } from './messages';
@@ -18,6 +27,7 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const tImport = useMessages(importMessages);
+  const { isNarrow } = useTheme();
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
   const requireWriteAccess = useRequireWriteAccess();
@@ -32,19 +42,21 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
     openScreen(type === 'event' ? routes.newEvent(storyId) : routes.newMemory(storyId, { type }));
   return (
     <>
-      <Button
-        label={tShared('add')}
-        icon={Plus}
-        style={style}
-        onPress={() => setIsChooserOpen(requireWriteAccess())}
-      />
+      <PinnedTextScope>
+        <Button
+          label={tShared('add')}
+          icon={Plus}
+          style={style}
+          onPress={() => setIsChooserOpen(requireWriteAccess())}
+        />
+      </PinnedTextScope>
       <Dialog isOpen={isChooserOpen} title={t('addTitle')} onClose={() => setIsChooserOpen(false)}>
         <ListGroup>
           {ITEM_TYPES.map((type) => (
             <ListRow
               key={type}
               title={tShared(`type.${type}`)}
-              description={t(`hint.${type}`)}
+              description={isNarrow ? undefined : t(`hint.${type}`)}
               leading={<IconCircle icon={TYPE_ICONS[type]} size={44} />}
               onPress={() => openEditor(type)}
             />

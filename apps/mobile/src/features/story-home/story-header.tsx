@@ -1,12 +1,16 @@
 import type { Story } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import { useWindowDimensions } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes, useStory } from '../../shell';
 import { BackButton, getCircleStyle, Header, IconButton, spacing, useTheme } from '../../ui';
 import { StoryCover, useCoverFile } from '../stories';
 import { messages } from './messages';
 import { StoryMenu } from './story-menu';
+
+/** The window width from which the cover leaves room for the titles, at a text scale of 1. */
+const MIN_WIDTH_FOR_COVER = 375;
 
 function useBirthLabel({ subjectBirthDate: date, subjectBirthDatePrecision }: Story) {
   const t = useMessages(messages);
@@ -20,9 +24,10 @@ function useBirthLabel({ subjectBirthDate: date, subjectBirthDatePrecision }: St
 export function StoryHeader() {
   const t = useMessages(sharedMessages);
   const { isWide, textScale } = useTheme();
+  const hasCover = useWindowDimensions().width >= MIN_WIDTH_FOR_COVER * textScale;
   const story = useStory((view) => view.story);
   const coverFile = useCoverFile();
-  const birthLabel = useBirthLabel(story);
+  const birthLabel = useBirthLabel(story)?.replace(/ (?=\d)/, '\u00A0');
   return (
     <Header
       title={story.subjectName}
@@ -30,7 +35,7 @@ export function StoryHeader() {
       leading={
         <>
           {!isWide && <BackButton onPress={() => router.dismissTo(routes.stories)} />}
-          {(isWide || textScale === 1) && (
+          {hasCover && (
             <StoryCover
               subjectName={story.subjectName}
               file={coverFile}

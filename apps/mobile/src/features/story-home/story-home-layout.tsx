@@ -11,6 +11,7 @@ import {
   createStyles,
   FLOATING_SHADOW,
   getContentColumnStyle,
+  PinnedTextScope,
   ScreenBanner,
   ScreenFrame,
   spacing,
@@ -67,10 +68,12 @@ function StoryFrame({ children }: { children: ReactNode }) {
         <View style={styles.fill}>
           <StoryHeader />
           <ScreenBanner />
-          <NotSavedBanner />
-          {canAdd && <ImportActivity />}
-          <UploadProgress />
-          <DraftBanner storyId={storyId} style={styles.draftBanner} />
+          <PinnedTextScope>
+            <NotSavedBanner />
+            {canAdd && <ImportActivity />}
+            <UploadProgress />
+            <DraftBanner storyId={storyId} style={styles.draftBanner} />
+          </PinnedTextScope>
           <View style={styles.fill}>
             {!isWide && <AddButton style={styles.floatingButton} />}
             {children}

@@ -1,14 +1,6 @@
 import { useMessages } from '../../i18n';
 import { useSyncStatus } from '../../shell';
-import {
-  Column,
-  getContentColumnStyle,
-  MAX_PINNED_TEXT_SCALE,
-  ProgressBar,
-  Row,
-  spacing,
-  Text,
-} from '../../ui';
+import { Column, getContentColumnStyle, ProgressBar, Row, spacing, Text } from '../../ui';
 import { messages } from './messages';
 
 export function UploadProgress() {
@@ -20,7 +12,7 @@ export function UploadProgress() {
   const label = t('uploadProgress', { uploadedCount, count: totalCount });
   return (
     <Row gap="md" style={[getContentColumnStyle(), { paddingBottom: spacing.sm }]}>
-      <Text variant="caption" color="textMuted" maxScale={MAX_PINNED_TEXT_SCALE}>
+      <Text variant="caption" color="textMuted">
         {label}
       </Text>
       <Column isFlexible>

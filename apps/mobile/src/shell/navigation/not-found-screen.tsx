@@ -32,11 +32,12 @@ export function NotFoundScreen({ title, message }: { title?: string; message?: s
 
 function UnavailableScreen({ reason }: { reason: 'removed' | 'forbidden' }) {
   const title = useMessages(errorMessages)(reason);
+  const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const goBack = useGoBack();
   return (
     <Screen title={title} header="none">
-      <EmptyState illustration="search" title={title}>
+      <EmptyState illustration="search" title={title} message={t(`reason.${reason}`)}>
         <Button label={tShared('back')} onPress={goBack} />
       </EmptyState>
     </Screen>

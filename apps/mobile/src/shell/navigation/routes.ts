@@ -1,3 +1,4 @@
+import { createId } from '@storytelling/client';
 import type { EventCategory, MemoryType } from '@storytelling/domain';
 
 type Query = Readonly<Record<string, string | null | undefined>>;
@@ -17,6 +18,9 @@ function defineItemPath(collection: string, suffix = '') {
   return (storyId: string, itemId: string) =>
     `/stories/${storyId}/${collection}/${itemId}${suffix}`;
 }
+
+/** The value of `autoRecord`. It differs per launch, so no outside link can start the microphone. */
+export const AUTO_RECORD_TOKEN = createId();
 
 /** The path of every screen, for `router.push` and its like. */
 export const routes = {
@@ -43,6 +47,7 @@ export const routes = {
     eventId?: string;
     promptId?: string;
     albumId?: string;
+    autoRecord?: string;
   }>('/memories/new'),
   memory: defineItemPath('memories'),
   editMemory: defineItemPath('memories', '/edit'),
@@ -50,7 +55,7 @@ export const routes = {
   event: defineItemPath('events'),
   editEvent: defineItemPath('events', '/edit'),
   album: defineItemPath('albums'),
-  members: defineStoryPath('/members'),
+  members: defineStoryPath<{ action?: 'invite' }>('/members'),
   storySettings: defineStoryPath('/settings'),
   editStory: defineStoryPath('/edit'),
   search: defineStoryPath('/search'),

@@ -4,7 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { useMessages } from '../../i18n';
-import { Banner, MAX_PINNED_TEXT_SCALE, spacing } from '../../ui';
+import { Banner, spacing, useTheme } from '../../ui';
 import { useSyncStatus } from '../account/account-context';
 import { routes } from '../navigation/routes';
 import { useSession } from '../services';
@@ -12,6 +12,7 @@ import { messages } from './messages';
 
 function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const session = useSession();
   const pathname = usePathname();
   const { isOnline, storageProblem, heldItemCount } = useSyncStatus();
@@ -22,7 +23,7 @@ function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
     };
   }
   if (storageProblem) return { message: t(`storage.${storageProblem}`), icon: TriangleAlert };
-  if (!isOnline) return { message: t('offline'), icon: CloudOff };
+  if (!isOnline) return { message: t(isNarrow ? 'offlineShort' : 'offline'), icon: CloudOff };
   if (heldItemCount > 0 && pathname !== routes.paywall) {
     return {
       message: t('held', { count: heldItemCount }),
@@ -39,7 +40,7 @@ export function StatusBanner() {
   if (!notice || !isFocused) return null;
   return (
     <View style={{ paddingBottom: spacing.sm }}>
-      <Banner {...notice} maxTextScale={MAX_PINNED_TEXT_SCALE} />
+      <Banner {...notice} />
     </View>
   );
 }

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from '../icon';
 import { Text } from '../text';
-import { radii, spacing } from '../theme';
+import { radii, spacing, useTheme } from '../theme';
 import { Touchable } from './touchable';
 
 interface ListRowProps {
@@ -33,10 +33,13 @@ export function ListRow({
   isDestructive = false,
   isDisabled,
 }: ListRowProps) {
-  const hasChevron = trailing === undefined && onPress !== undefined && role === 'button';
+  const { isNarrow } = useTheme();
+  const hasChevron =
+    !isNarrow && trailing === undefined && onPress !== undefined && role === 'button';
   const content = (
     <>
-      {leading ?? (icon && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />)}
+      {leading ??
+        (icon && !isNarrow && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />)}
       <View style={styles.texts}>
         <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
         {description ? (

@@ -11,12 +11,10 @@ interface BannerProps {
   tone?: Tone;
   icon?: IconComponent;
   action?: { label: string; onPress: () => void };
-  /** For a banner that does not scroll away. */
-  maxTextScale?: number;
 }
 
-export function Banner({ message, tone = 'warning', icon, action, maxTextScale }: BannerProps) {
-  const { colors } = useTheme();
+export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
+  const { colors, isNarrow } = useTheme();
   const { foreground, background } = TONES[tone];
   const liveRegionProps = useLiveRegion(message, tone === 'danger' ? 'alert' : 'status');
   return (
@@ -26,8 +24,8 @@ export function Banner({ message, tone = 'warning', icon, action, maxTextScale }
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
       <Row gap="md" style={styles.message} {...liveRegionProps}>
-        {icon && <Icon icon={icon} color={foreground} size={20} />}
-        <Text variant="caption" color={foreground} maxScale={maxTextScale}>
+        {icon && !isNarrow && <Icon icon={icon} color={foreground} size={20} />}
+        <Text variant="caption" color={foreground}>
           {message}
         </Text>
       </Row>

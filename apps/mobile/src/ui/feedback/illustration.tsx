@@ -187,11 +187,14 @@ const DRAWINGS = {
 };
 export type IllustrationName = keyof typeof DRAWINGS;
 
+const REDUCED_WIDTH = 120;
+
 export function Illustration({ name, width = 240 }: { name: IllustrationName; width?: number }) {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
+  const fittedWidth = isNarrow ? REDUCED_WIDTH : width;
   return (
     <View aria-hidden style={{ alignItems: 'center' }}>
-      <Svg width={width} height={width * 0.7} viewBox="0 0 240 168">
+      <Svg width={fittedWidth} height={fittedWidth * 0.7} viewBox="0 0 240 168">
         <Path
           d="M22 96C12 46 62 4 124 6S232 40 224 98S160 166 112 163S30 138 22 96Z"
           fill={colors.accentSurface}

@@ -1,13 +1,13 @@
 import { NetworkError } from '@storytelling/client';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type DimensionValue } from 'react-native';
+import { View, type DimensionValue } from 'react-native';
 import { defineMessages, sharedMessages, useDescribeError, useMessages } from '../../i18n';
 import { Button } from '../controls/button';
 import { Card } from '../layout/card';
 import { Column } from '../layout/flex';
 import { Text } from '../text';
-import { radii, spacing, useTheme } from '../theme';
+import { createStyles, radii, spacing, useTheme } from '../theme';
 import { Illustration, type IllustrationName } from './illustration';
 
 const messages = defineMessages('states', {
@@ -25,6 +25,7 @@ interface EmptyStateProps {
 }
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
+  const styles = useStyles();
   return (
     <Column justify="center" style={styles.emptyState}>
       <Illustration name={illustration} />
@@ -87,14 +88,14 @@ export function LoadingState({ cardCount = 3 }: { cardCount?: number }) {
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({ isNarrow }) => ({
   emptyState: {
     flexGrow: 1,
     width: '100%',
     maxWidth: 400,
     marginHorizontal: 'auto',
-    paddingHorizontal: spacing.lg,
-    paddingVertical: spacing.xl,
+    paddingHorizontal: isNarrow ? spacing.xs : spacing.lg,
+    paddingVertical: isNarrow ? spacing.sm : spacing.xl,
   },
   actions: { paddingTop: spacing.sm },
-});
+}));

@@ -1,5 +1,5 @@
 import { countCodePoints } from '@storytelling/domain';
-import { useId, useState, type ReactNode, type Ref } from 'react';
+import { useId, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { defineMessages, useLocale, useMessages } from '../../i18n';
 import { Icon, type IconComponent } from '../icon';
@@ -57,6 +57,7 @@ export function TextField({
   trailing,
   onFocus,
   onBlur,
+  ref,
   ...inputProps
 }: TextFieldProps) {
   const t = useMessages(messages);
@@ -64,6 +65,8 @@ export function TextField({
   const { colors, textScale } = useTheme();
   const styles = useStyles();
   const descriptionId = useId();
+  const inputRef = useRef<TextInput>(null);
+  useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const [isFocused, setIsFocused] = useState(false);
 
   const length = countCodePoints(inputProps.value.trim());
@@ -93,6 +96,7 @@ export function TextField({
           </View>
         )}
         <TextInput
+          ref={inputRef}
           aria-label={label}
           aria-invalid={Boolean(shownError)}
           aria-describedby={shownError || hint ? descriptionId : undefined}
@@ -119,7 +123,7 @@ export function TextField({
       </View>
       {shownError || hint ? (
         <View id={descriptionId}>
-          <FieldError message={shownError} />
+          <FieldError message={shownError} focusControl={() => inputRef.current?.focus()} />
           {!shownError &&
             (typeof hint === 'string' ? (
               <Text variant="caption" color="textMuted">

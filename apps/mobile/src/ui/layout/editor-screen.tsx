@@ -1,10 +1,16 @@
 import X from 'lucide-react-native/icons/x';
-import type { ReactNode } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
 import { Button, IconButton } from '../controls/button';
-import { FieldError } from '../fields/field-error';
+import {
+  createSaveAttempt,
+  FieldError,
+  SaveAttemptContext,
+  type SaveAttempt,
+} from '../fields/field-error';
+import { useToast } from '../overlays/toast';
 import { createStyles, FLOATING_SHADOW, radii, spacing, useIsWide } from '../theme';
 import { Header } from './header';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
@@ -47,6 +53,10 @@ export function EditorScreen({
   const closeEditor = onClose ?? goBack;
   const containerRef = usePage(title, closeEditor);
   const hasFooter = Boolean(error || footer || onSave);
+  const [saveAttempt, setSaveAttempt] = useState<SaveAttempt | null>(null);
+  const showToast = useToast();
+  // The toast of the previous screen would cover the form.
+  useEffect(() => showToast(null), [showToast]);
 
   return (
     <View style={[styles.backdrop, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -72,7 +82,10 @@ export function EditorScreen({
                 {onSave && (
                   <Button
                     label={saveLabel ?? t('save')}
-                    onPress={onSave}
+                    onPress={() => {
+                      onSave();
+                      setSaveAttempt(createSaveAttempt());
+                    }}
                     isBusy={isSaving}
                     isDisabled={isSaveDisabled}
                   />
@@ -81,7 +94,7 @@ export function EditorScreen({
             )
           }
         >
-          {children}
+          <SaveAttemptContext value={saveAttempt}>{children}</SaveAttemptContext>
         </ScreenBody>
       </View>
     </View>

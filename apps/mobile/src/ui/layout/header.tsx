@@ -1,7 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import { Text } from '../text';
-import { createStyles, MAX_PINNED_TEXT_SCALE, spacing, type ColumnWidth } from '../theme';
+import { createStyles, MAX_PINNED_TEXT_SCALE, spacing, useTheme, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 
 interface HeaderProps {
@@ -15,6 +15,7 @@ interface HeaderProps {
 
 export function Header({ title, subtitle, leading, actions, width }: HeaderProps) {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   return (
     <View style={[getContentColumnStyle(width), styles.header]}>
       {leading}
@@ -27,11 +28,11 @@ export function Header({ title, subtitle, leading, actions, width }: HeaderProps
         >
           {title}
         </Text>
-        {subtitle ? (
+        {subtitle && !isNarrow ? (
           <Text
             variant="caption"
             color="textMuted"
-            numberOfLines={1}
+            numberOfLines={2}
             maxScale={MAX_PINNED_TEXT_SCALE}
           >
             {subtitle}

@@ -1,6 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, spacing, type ColumnWidth } from '../theme';
+import { createStyles, PinnedTextScope, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 
@@ -8,7 +8,11 @@ import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
 export function ScreenBanner({ width }: { width?: ColumnWidth }) {
-  return <View style={getContentColumnStyle(width)}>{use(ScreenBannerContext)}</View>;
+  return (
+    <View style={getContentColumnStyle(width)}>
+      <PinnedTextScope>{use(ScreenBannerContext)}</PinnedTextScope>
+    </View>
+  );
 }
 
 export interface ScreenBodyProps {
@@ -49,7 +53,7 @@ export function ScreenBody({
       {footer ? (
         <KeyboardFooter>
           <View style={[columnStyle, styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
-            {footer}
+            <PinnedTextScope>{footer}</PinnedTextScope>
           </View>
         </KeyboardFooter>
       ) : null}

@@ -1,6 +1,6 @@
 import X from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
 import { IconButton } from '../controls/button';
@@ -11,11 +11,13 @@ import {
   createStyles,
   FLOATING_SHADOW,
   MAX_PINNED_TEXT_SCALE,
+  PinnedTextScope,
   radii,
   spacing,
   useIsWide,
 } from '../theme';
 import { Entrance } from './entrance';
+import { Overlay } from './overlay';
 
 /** Closes an overlay on a press outside it. It is no focus stop: Escape and Close do the same. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
@@ -60,8 +62,7 @@ export function Dialog({
   const isWide = useIsWide();
   const { top, bottom } = useSafeAreaInsets();
   return (
-    <Modal
-      transparent
+    <Overlay
       statusBarTranslucent
       navigationBarTranslucent
       visible={isOpen}
@@ -80,7 +81,12 @@ export function Dialog({
           ]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text variant="title" headingLevel={2} maxScale={MAX_PINNED_TEXT_SCALE}>
+            <Text
+              variant="title"
+              headingLevel={2}
+              numberOfLines={4}
+              maxScale={MAX_PINNED_TEXT_SCALE}
+            >
               {title}
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
@@ -98,12 +104,12 @@ export function Dialog({
           )}
           {footer ? (
             <Column gap="md" style={styles.footer}>
-              {footer}
+              <PinnedTextScope>{footer}</PinnedTextScope>
             </Column>
           ) : null}
         </Entrance>
       </KeyboardAvoidingArea>
-    </Modal>
+    </Overlay>
   );
 }
 

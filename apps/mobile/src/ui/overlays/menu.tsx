@@ -1,12 +1,13 @@
 import EllipsisVertical from 'lucide-react-native/icons/ellipsis-vertical';
 import { useRef, useState } from 'react';
-import { Dimensions, Modal, Platform, ScrollView, View, type ViewStyle } from 'react-native';
+import { Dimensions, Platform, ScrollView, View, type ViewStyle } from 'react-native';
 import { IconButton } from '../controls/button';
 import { ListRow } from '../controls/list-row';
 import type { IconComponent } from '../icon';
 import { Card } from '../layout/card';
 import { FLOATING_SHADOW, spacing, useIsWide } from '../theme';
 import { Backdrop, Dialog } from './dialog';
+import { Overlay } from './overlay';
 
 const POPOVER_WIDTH = 320;
 
@@ -86,8 +87,7 @@ export function Menu({ label, items, icon = EllipsisVertical }: MenuProps) {
     <View ref={anchorRef} collapsable={false}>
       <IconButton icon={icon} label={label} aria-haspopup="menu" onPress={openMenu} />
       {isWide ? (
-        <Modal
-          transparent
+        <Overlay
           visible={isOpen}
           aria-label={label}
           onRequestClose={closeMenu}
@@ -97,7 +97,7 @@ export function Menu({ label, items, icon = EllipsisVertical }: MenuProps) {
           <Card isPadded={false} style={popoverStyle}>
             <ScrollView onAccessibilityEscape={closeMenu}>{rows}</ScrollView>
           </Card>
-        </Modal>
+        </Overlay>
       ) : (
         <Dialog isOpen={isOpen} title={label} onClose={closeMenu} onDismiss={runDeferredItem}>
           <Card isPadded={false}>{rows}</Card>

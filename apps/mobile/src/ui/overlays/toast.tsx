@@ -1,11 +1,22 @@
 import { SECOND_MS } from '@storytelling/domain';
+import X from 'lucide-react-native/icons/x';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { sharedMessages, useMessages } from '../../i18n';
 import { Touchable } from '../controls/touchable';
 import { useLiveRegion } from '../feedback/use-live-region';
+import { getCircleStyle, Icon } from '../icon';
+import { Row } from '../layout/flex';
 import { Text } from '../text';
-import { createStyles, FLOATING_SHADOW, MIN_TARGET_SIZE, radii, spacing } from '../theme';
+import {
+  createStyles,
+  FLOATING_SHADOW,
+  MIN_TARGET_SIZE,
+  PinnedTextScope,
+  radii,
+  spacing,
+} from '../theme';
 import { Entrance } from './entrance';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
@@ -19,6 +30,7 @@ interface Toast {
 const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
+  const t = useMessages(sharedMessages);
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
   const [toast, setToast] = useState<Toast | null>(null);
@@ -38,26 +50,38 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       <View {...liveRegionProps} style={[styles.region, { marginBottom: bottom }]}>
         {toast && (
-          <Entrance key={toast.message} style={styles.toast}>
-            <View style={styles.message}>
-              <Text color="background">{toast.message}</Text>
-            </View>
-            {toast.action && (
-              <Touchable
-                label={toast.action.label}
-                overlayColor="background"
-                style={styles.action}
-                onPress={() => {
-                  setToast(null);
-                  toast.action?.onPress();
-                }}
-              >
-                <Text variant="label" color="background" style={styles.actionLabel}>
-                  {toast.action.label}
-                </Text>
-              </Touchable>
-            )}
-          </Entrance>
+          <PinnedTextScope>
+            <Entrance key={toast.message} style={styles.toast}>
+              <View style={styles.message}>
+                <Text color="background">{toast.message}</Text>
+              </View>
+              <Row gap="none">
+                {toast.action && (
+                  <Touchable
+                    label={toast.action.label}
+                    overlayColor="background"
+                    style={styles.action}
+                    onPress={() => {
+                      setToast(null);
+                      toast.action?.onPress();
+                    }}
+                  >
+                    <Text variant="label" color="background" style={styles.actionLabel}>
+                      {toast.action.label}
+                    </Text>
+                  </Touchable>
+                )}
+                <Touchable
+                  label={t('dismiss')}
+                  overlayColor="background"
+                  style={getCircleStyle(MIN_TARGET_SIZE)}
+                  onPress={() => setToast(null)}
+                >
+                  <Icon icon={X} color="background" size={20} />
+                </Touchable>
+              </Row>
+            </Entrance>
+          </PinnedTextScope>
         )}
       </View>
     </ToastContext>
@@ -89,14 +113,14 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     maxWidth: 480,
     flexDirection: 'row',
     flexWrap: 'wrap',
-    alignItems: 'center',
     justifyContent: 'flex-end',
+    alignItems: 'center',
     padding: spacing.xs,
     borderRadius: radii.card,
     backgroundColor: colors.text,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 180, padding: spacing.md },
+  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: spacing.md, paddingRight: 0 },
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -1,12 +1,22 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
-import { darkColors, lightColors, MAX_TEXT_SCALE, WIDE_BREAKPOINT, type Colors } from './tokens';
+import {
+  darkColors,
+  lightColors,
+  MAX_PINNED_TEXT_SCALE,
+  MAX_TEXT_SCALE,
+  NARROW_BREAKPOINT,
+  WIDE_BREAKPOINT,
+  type Colors,
+} from './tokens';
 import { useSystemTextScale } from './use-system-text-scale';
 
 interface Theme {
   colors: Colors;
   isDark: boolean;
   isWide: boolean;
+  /** A line holds only two or three words, so decoration is omitted. */
+  isNarrow: boolean;
   isMotionReduced: boolean;
   /** The system text size times the user's preference, from 1 to MAX_TEXT_SCALE. */
   textScale: number;
@@ -16,6 +26,7 @@ const ThemeContext = createContext<Theme>({
   colors: lightColors,
   isDark: false,
   isWide: false,
+  isNarrow: false,
   isMotionReduced: false,
   textScale: 1,
 });
@@ -37,27 +48,43 @@ interface ThemeProviderProps {
 
 export function ThemeProvider({ preferredTextScale, children }: ThemeProviderProps) {
   const isDark = useColorScheme() === 'dark';
-  const isWide = useWindowDimensions().width >= WIDE_BREAKPOINT;
+  const { width } = useWindowDimensions();
+  const isWide = width >= WIDE_BREAKPOINT;
   const isMotionReduced = useIsMotionReduced();
   const textScale = Math.min(
     MAX_TEXT_SCALE,
     Math.max(1, useSystemTextScale()) * preferredTextScale,
   );
+  const isNarrow = width / textScale < NARROW_BREAKPOINT;
   const theme = useMemo(
     () => ({
       colors: isDark ? darkColors : lightColors,
       isDark,
       isWide,
+      isNarrow,
       isMotionReduced,
       textScale,
     }),
-    [isDark, isWide, isMotionReduced, textScale],
+    [isDark, isWide, isNarrow, isMotionReduced, textScale],
   );
   return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
   return use(ThemeContext);
+}
+
+/** Limits the text scale of controls that stay on screen, unless the window is wide. */
+export function PinnedTextScope({ children }: { children: ReactNode }) {
+  const theme = useTheme();
+  const pinnedTheme = useMemo(
+    () =>
+      theme.isWide || theme.textScale <= MAX_PINNED_TEXT_SCALE
+        ? theme
+        : { ...theme, textScale: MAX_PINNED_TEXT_SCALE },
+    [theme],
+  );
+  return <ThemeContext value={pinnedTheme}>{children}</ThemeContext>;
 }
 
 export function useIsWide(): boolean {

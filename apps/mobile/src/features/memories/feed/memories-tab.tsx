@@ -80,7 +80,11 @@ export function MemoriesTab() {
         ListHeaderComponent={
           <Column gap="none">
             <AuthorChips value={authorKey} onChange={setAuthorKey} />
-            <Row isWrapping justify="space-between" style={{ minHeight: MIN_TARGET_SIZE }}>
+            <Row
+              isWrapping
+              justify="space-between"
+              style={{ minHeight: MIN_TARGET_SIZE, alignContent: 'center' }}
+            >
               <Text variant="caption" color="textMuted" role="status">
                 {countText}
               </Text>

@@ -21,12 +21,14 @@ const MemoryCheckbox = memo(function MemoryCheckbox({
   const t = useMessages(messages);
   const { getTitle, getDateText } = useMemoryText();
   const authorName = useMemberName(memory.authorId, memory.creditName);
+  const title = getTitle(memory);
+  const detail = getDateText(memory) ?? t(`name.${memory.type}`);
   return (
     <Card isPadded={false}>
       <ListRow
         role="checkbox"
-        title={getTitle(memory)}
-        description={joinDetails(getDateText(memory) ?? t(`name.${memory.type}`), authorName)}
+        title={title}
+        description={detail === title ? authorName : joinDetails(detail, authorName)}
         leading={<MemoryThumbnail memory={memory} size={56} />}
         trailing={<SelectionMark shape="circle" isSelected={isSelected} />}
         isChecked={isSelected}

@@ -15,6 +15,7 @@ import {
   Text,
   Touchable,
   useLiveRegion,
+  useTheme,
   type ColumnWidth,
 } from '../../../ui';
 import { BulkActions } from './bulk-actions';
@@ -45,7 +46,9 @@ interface SelectionBarProps {
 /** Pinned above a list while its selection mode is active. */
 export function SelectionBar({ selection, isInAlbum = false, width }: SelectionBarProps) {
   const t = useMessages(messages);
-  const countText = t('selectedCount', { count: selection.selectedMemories.length });
+  const { isNarrow } = useTheme();
+  const count = selection.selectedMemories.length;
+  const countText = t('selectedCount', { count });
   const liveRegionProps = useLiveRegion(countText);
   return (
     <View style={[getContentColumnStyle(width), { gap: spacing.sm, paddingBottom: spacing.sm }]}>
@@ -54,7 +57,7 @@ export function SelectionBar({ selection, isInAlbum = false, width }: SelectionB
           <IconButton icon={X} label={t('stopSelecting')} onPress={selection.stopSelecting} />
           <Row isFlexible {...liveRegionProps}>
             <Text variant="label" maxScale={MAX_PINNED_TEXT_SCALE}>
-              {countText}
+              {isNarrow ? count : countText}
             </Text>
           </Row>
           <Touchable label={null} onPress={selection.toggleAll} style={styles.toggleAll}>

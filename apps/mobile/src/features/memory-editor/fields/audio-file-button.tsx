@@ -36,7 +36,7 @@ export function AudioFileButton({ editor: { draft } }: EditorProps) {
   useFileDrop(importAudio.run);
 
   return (
-    <Column gap="sm">
+    <Column gap="sm" style={{ maxWidth: '100%' }}>
       <Button
         label={t('importAudio')}
         icon={FileHeadphone}

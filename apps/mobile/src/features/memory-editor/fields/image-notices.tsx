@@ -1,5 +1,5 @@
 import { sharedMessages, useMessages } from '../../../i18n';
-import { Banner, FieldError, MAX_PINNED_TEXT_SCALE } from '../../../ui';
+import { Banner, FieldError } from '../../../ui';
 import { ImportStatus } from '../../capture';
 import { messages } from '../messages';
 import type { ImageList } from './use-image-list';
@@ -39,7 +39,6 @@ export function ImageActivity({ imageList }: { imageList: ImageList }) {
       <Banner
         tone="neutral"
         message={t('imageRemoved')}
-        maxTextScale={MAX_PINNED_TEXT_SCALE}
         action={{ label: tShared('undo'), onPress: undoRemoval }}
       />
     );

@@ -1,10 +1,22 @@
 import { selectMemoryFiles, type LocalFile } from '@storytelling/client';
 import { getMimeExtension } from '@storytelling/domain';
+import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
+import { useEffect, useEffectEvent } from 'react';
 import { useMessages } from '../../../i18n';
-import { useAccount, useAction, useServices, useStory } from '../../../shell';
-import { Button, Card, Column, MIN_TARGET_SIZE, spacing, TYPE_ICONS } from '../../../ui';
+import { AUTO_RECORD_TOKEN, useAccount, useAction, useServices, useStory } from '../../../shell';
 import {
+  Button,
+  Card,
+  Column,
+  MIN_TARGET_SIZE,
+  Row,
+  spacing,
+  TYPE_ICONS,
+  useTheme,
+} from '../../../ui';
+import {
+  LiveWaveform,
   RecorderControls,
   RecorderDisplay,
   RecorderNotices,
@@ -46,26 +58,74 @@ function DownloadButton({ file }: { file: LocalFile }) {
   );
 }
 
+/** Calls `onStart` once if a Record button opened the editor. */
+function useAutoRecord(onStart: () => void) {
+  const { autoRecord } = useLocalSearchParams();
+  const startRecording = useEffectEvent(onStart);
+  useEffect(() => {
+    if (autoRecord !== AUTO_RECORD_TOKEN) return;
+    router.setParams({ autoRecord: undefined });
+    startRecording();
+  }, [autoRecord]);
+}
+
 function NewVoiceForm({ editor }: EditorProps) {
   const t = useMessages(messages);
   const { draft, form } = editor;
   const recorder = useVoiceRecorder(useAccount(), draft);
   const file = form.audio?.file;
+  const { isNarrow } = useTheme();
+  useAutoRecord(() => {
+    if (form.audio === null) recorder.startRecording();
+  });
 
   if (!file) {
     return (
       <EditorFrame
         editor={editor}
         hasSaveButton={false}
-        footer={<RecorderControls recorder={recorder} />}
+        footer={
+          <>
+            {isNarrow && recorder.status !== 'idle' && (
+              <RecorderDisplay recorder={recorder} isCompact />
+            )}
+            <RecorderControls recorder={recorder} />
+          </>
+        }
       >
         <RecorderNotices recorder={recorder} />
-        <Column gap="xxl" justify="center" style={{ flexGrow: 1, paddingTop: spacing.lg }}>
+        <Column
+          gap={isNarrow ? 'sm' : 'xxl'}
+          justify="center"
+          style={{ flexGrow: 1, paddingTop: spacing.lg }}
+        >
           <Question editor={editor} fallback={t('voiceInvitation')} align="center" />
-          <RecorderDisplay recorder={recorder} />
-          <Column style={{ minHeight: MIN_TARGET_SIZE }}>
-            {form.audio === null && <AudioFileButton editor={editor} />}
-          </Column>
+          {isNarrow ? (
+            <LiveWaveform isActive={recorder.status === 'recording'} />
+          ) : (
+            <RecorderDisplay recorder={recorder} />
+          )}
+          <Row
+            isWrapping
+            gap="none"
+            align="flex-start"
+            justify="center"
+            style={{ minHeight: MIN_TARGET_SIZE }}
+          >
+            {form.audio === null && (
+              <>
+                <Button
+                  label={t('writeInstead')}
+                  icon={TYPE_ICONS.written}
+                  variant="text"
+                  isCompact
+                  isDisabled={recorder.status !== 'idle'}
+                  onPress={() => router.setParams({ type: 'written' })}
+                />
+                <AudioFileButton editor={editor} />
+              </>
+            )}
+          </Row>
         </Column>
       </EditorFrame>
     );

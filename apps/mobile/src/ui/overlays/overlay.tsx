@@ -1,0 +1,20 @@
+import { useEffect, useId } from 'react';
+import { Modal, type ModalProps } from 'react-native';
+import { createStore, useStore } from 'zustand';
+
+/** The ids of the visible overlays, the topmost last. */
+const overlayStack = createStore<{ ids: string[] }>(() => ({ ids: [] }));
+
+/** A transparent modal that is hidden from screen readers while another one covers it. */
+export function Overlay(modalProps: ModalProps & { visible: boolean }) {
+  const id = useId();
+  const { visible } = modalProps;
+  const isCovered = useStore(overlayStack, ({ ids }) => ids.includes(id) && ids.at(-1) !== id);
+  useEffect(() => {
+    if (!visible) return;
+    overlayStack.setState(({ ids }) => ({ ids: [...ids, id] }));
+    return () =>
+      overlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
+  }, [id, visible]);
+  return <Modal transparent aria-hidden={isCovered} {...modalProps} />;
+}
