@@ -1,6 +1,7 @@
 import { createHash } from 'node:crypto';
 import { CamelCasePlugin, Kysely, PostgresDialect, type PostgresPool } from 'kysely';
 import pg from 'pg';
+import { SQLSTATES } from './errors';
 import type { DB } from './schema.generated';
 
 const { builtins } = pg.types;
@@ -67,9 +68,13 @@ function createTypeParsers() {
   return types;
 }
 
-function createConnection(queryable: pg.Pool | pg.PoolClient, pool: PostgresPool): Connection {
+function createConnection(
+  queryable: pg.Pool | pg.PoolClient,
+  pool: PostgresPool,
+  onStatementError?: (error: unknown) => never,
+): Connection {
   const execute = async <R>({ name, text }: Statement<R>, values: unknown[]) =>
-    (await queryable.query({ name, text, values })).rows as R[];
+    (await queryable.query({ name, text, values }).catch(onStatementError)).rows as R[];
   return {
     db: new Kysely<DB>({
       dialect: new PostgresDialect({ pool }),
@@ -84,10 +89,21 @@ function createConnection(queryable: pg.Pool | pg.PoolClient, pool: PostgresPool
   };
 }
 
+class RolledBackError extends Error {}
+
+/** True for an error that only follows from an earlier one in the same transaction. */
+function isSecondaryError(error: unknown): boolean {
+  return (
+    error instanceof RolledBackError ||
+    (error instanceof pg.DatabaseError && error.code === SQLSTATES.inFailedTransaction)
+  );
+}
+
 async function commitTransaction(client: pg.PoolClient): Promise<void> {
   // COMMIT of an aborted transaction rolls back without an error.
   const { command } = await client.query('COMMIT');
-  if (command !== 'COMMIT') throw new Error(`Transaction ended with ${command} instead of COMMIT`);
+  if (command !== 'COMMIT')
+    throw new RolledBackError(`Transaction ended with ${command} instead of COMMIT`);
 }
 
 export function createDatabase(options: {
@@ -108,15 +124,23 @@ export function createDatabase(options: {
   pool.on('error', options.onError);
   pool.on('connect', (client) => client.on('error', options.onError));
   const transactionsByClient = new WeakMap<pg.PoolClient, Connection>();
+  const primaryErrorsByClient = new WeakMap<pg.PoolClient, unknown>();
 
   function getTransaction(client: pg.PoolClient): Connection {
     const transaction =
       transactionsByClient.get(client) ??
-      createConnection(client, {
-        connect: () =>
-          Promise.resolve({ query: client.query.bind(client), release: () => undefined }),
-        end: () => Promise.resolve(),
-      });
+      createConnection(
+        client,
+        {
+          connect: () =>
+            Promise.resolve({ query: client.query.bind(client), release: () => undefined }),
+          end: () => Promise.resolve(),
+        },
+        (error) => {
+          if (!isSecondaryError(error)) primaryErrorsByClient.set(client, error);
+          throw error;
+        },
+      );
     transactionsByClient.set(client, transaction);
     return transaction;
   }
@@ -135,8 +159,10 @@ export function createDatabase(options: {
       return result;
     } catch (error) {
       await client.query('ROLLBACK').catch(() => (isBroken = true));
-      throw error;
+      // Of several pipelined statements, a later one can reject `body` before the one that failed.
+      throw (isSecondaryError(error) && primaryErrorsByClient.get(client)) || error;
     } finally {
+      primaryErrorsByClient.delete(client);
       client.release(isBroken);
     }
   }

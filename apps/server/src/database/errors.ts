@@ -9,6 +9,7 @@ const CONNECTION_MESSAGE_PATTERN =
 export const SQLSTATES = {
   foreignKeyViolation: '23503',
   uniqueViolation: '23505',
+  inFailedTransaction: '25P02',
   insufficientPrivilege: '42501',
   diskFull: '53100',
 } as const;

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { membersApi } from '@storytelling/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { startServerForFile } from '../../test/server-for-file';
+import { defineStatement } from '../database';
 
 const server = await startServerForFile({ settings: { PROCESS_ROLE: 'api' } });
 const { pool } = server.database;
@@ -132,3 +133,14 @@ test('a write that loses a race with the deletion of its account gets 409', asyn
   );
   expect(statuses).toEqual([409]);
 });
+
+test.each(['statement', 'COMMIT'])(
+  'a pipelined %s does not hide the error before it',
+  async (successor) => {
+    const transaction = server.database.runPipelinedAsUser(owner.id, ({ execute }, { commit }) => {
+      execute(defineStatement('SELECT 1 / $1::integer'), [0]).catch(() => undefined);
+      return successor === 'COMMIT' ? commit() : execute(defineStatement('SELECT 1'), []);
+    });
+    await expect(transaction).rejects.toThrow('division by zero');
+  },
+);
