@@ -50,7 +50,7 @@ export interface Database extends Connection {
   pool: pg.Pool;
   /** Runs a transaction as the unprivileged role, under the row-level security of `userId`. */
   runAsUser: <T>(userId: string, body: TransactionBody<T>) => Promise<T>;
-  /** As `runAsUser`, with no round trips of their own for BEGIN and COMMIT. */
+  /** As `runAsUser`, but BEGIN and COMMIT take no round trips, and the notification follows COMMIT. */
   runPipelinedAsUser: <T>(userId: string, body: PipelinedBody<T>) => Promise<T>;
   /** As `runAsUser`, read-only on one snapshot. */
   readAsUser: <T>(userId: string, body: TransactionBody<T>) => Promise<T>;
@@ -69,12 +69,11 @@ function createTypeParsers() {
 }
 
 function createConnection(
-  queryable: pg.Pool | pg.PoolClient,
+  sendQuery: (query: pg.QueryConfig) => Promise<pg.QueryResult>,
   pool: PostgresPool,
-  onStatementError?: (error: unknown) => never,
 ): Connection {
   const execute = async <R>({ name, text }: Statement<R>, values: unknown[]) =>
-    (await queryable.query({ name, text, values }).catch(onStatementError)).rows as R[];
+    (await sendQuery({ name, text, values })).rows as R[];
   return {
     db: new Kysely<DB>({
       dialect: new PostgresDialect({ pool }),
@@ -99,9 +98,15 @@ function isSecondaryError(error: unknown): boolean {
   );
 }
 
-async function commitTransaction(client: pg.PoolClient): Promise<void> {
+/** Sends the statements that follow in this tick in one packet. */
+function coalesceWrites({ connection: { stream } }: pg.PoolClient): void {
+  stream.cork();
+  process.nextTick(() => stream.uncork());
+}
+
+async function commitTransaction(client: pg.PoolClient, commitSql: string): Promise<void> {
   // COMMIT of an aborted transaction rolls back without an error.
-  const { command } = await client.query('COMMIT');
+  const command = [await client.query(commitSql)].flat()[0]?.command;
   if (command !== 'COMMIT')
     throw new RolledBackError(`Transaction ended with ${command} instead of COMMIT`);
 }
@@ -130,26 +135,33 @@ export function createDatabase(options: {
     const transaction =
       transactionsByClient.get(client) ??
       createConnection(
-        client,
+        (query) => {
+          coalesceWrites(client);
+          return client.query(query).catch((error: unknown) => {
+            if (!isSecondaryError(error)) primaryErrorsByClient.set(client, error);
+            throw error;
+          });
+        },
         {
           connect: () =>
             Promise.resolve({ query: client.query.bind(client), release: () => undefined }),
           end: () => Promise.resolve(),
-        },
-        (error) => {
-          if (!isSecondaryError(error)) primaryErrorsByClient.set(client, error);
-          throw error;
         },
       );
     transactionsByClient.set(client, transaction);
     return transaction;
   }
 
-  async function runPipelined<T>(beginSql: string, body: PipelinedBody<T>): Promise<T> {
+  async function runPipelined<T>(
+    beginSql: string,
+    commitSql: string,
+    body: PipelinedBody<T>,
+  ): Promise<T> {
     const client = await pool.connect();
     let isBroken = false;
     let committed: Promise<void> | undefined;
-    const commit = () => (committed ??= commitTransaction(client));
+    const commit = () => (committed ??= commitTransaction(client, commitSql));
+    coalesceWrites(client);
     const begun = client.query(beginSql);
     // `body` may fail before it awaits this.
     begun.catch(() => undefined);
@@ -168,15 +180,22 @@ export function createDatabase(options: {
   }
 
   const runTransaction = <T>(beginSql: string, body: TransactionBody<T>) =>
-    runPipelined(beginSql, (transaction, { begun }) => begun.then(() => body(transaction)));
+    runPipelined(beginSql, 'COMMIT', (transaction, { begun }) =>
+      begun.then(() => body(transaction)),
+    );
   const getIdentitySql = (userId: string) =>
     `SET LOCAL ROLE storytelling_app; SET LOCAL app.user_id = ${pg.escapeLiteral(userId)}`;
 
   return {
-    ...createConnection(pool, pool),
+    ...createConnection((query) => pool.query(query), pool),
     pool,
     runAsUser: (userId, body) => runTransaction(`BEGIN; ${getIdentitySql(userId)}`, body),
-    runPipelinedAsUser: (userId, body) => runPipelined(`BEGIN; ${getIdentitySql(userId)}`, body),
+    runPipelinedAsUser: (userId, body) =>
+      runPipelined(
+        `BEGIN; ${getIdentitySql(userId)}; SET LOCAL app.deferred_event = 'requested'`,
+        'COMMIT; SELECT publish_deferred_event()',
+        body,
+      ),
     readAsUser: (userId, body) =>
       runTransaction(
         `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${getIdentitySql(userId)}`,

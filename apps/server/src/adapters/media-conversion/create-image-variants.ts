@@ -38,7 +38,11 @@ interface Bitmap {
 }
 
 const fitWithin = (image: Sharp, edgePx: number) =>
-  image.resize(edgePx, edgePx, { fit: 'inside', withoutEnlargement: true });
+  image.resize(edgePx, edgePx, {
+    fit: 'inside',
+    withoutEnlargement: true,
+    kernel: edgePx === MAX_IMAGE_EDGE_PX ? 'lanczos3' : 'cubic',
+  });
 const toBitmap = (image: Sharp) => image.raw().toBuffer({ resolveWithObject: true });
 const openBitmap = ({ data, info: { width, height, channels } }: Bitmap) =>
   sharp(data, { raw: { width, height, channels } });

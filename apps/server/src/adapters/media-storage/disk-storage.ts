@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { link, mkdir, open, readdir, rename, rm, rmdir, stat, writeFile } from 'node:fs/promises';
 import path from 'node:path';
+import { Readable } from 'node:stream';
 import {
   ObjectNotFoundError,
   StorageFullError,
@@ -9,6 +10,7 @@ import {
 } from './media-storage';
 
 const READ_CHUNK_BYTES = 256 * 1024;
+const DELETION_CONCURRENCY = 8;
 const MAX_RENAME_ATTEMPTS = 5;
 
 function hasErrorCode(error: unknown, ...codes: string[]): boolean {
@@ -126,9 +128,11 @@ export function createDiskStorage(rootDirectory: string): MediaStorage {
     },
 
     async deleteObjects(prefix) {
-      for (const { key } of await listEntries(prefix)) {
-        await rm(getPath(key), { recursive: true, force: true, maxRetries: 3 });
-      }
+      await Readable.from(await listEntries(prefix)).forEach(
+        ({ key }: { key: string }) =>
+          rm(getPath(key), { recursive: true, force: true, maxRetries: 3 }),
+        { concurrency: DELETION_CONCURRENCY },
+      );
       for (const directory of listParentDirectories(prefix)) {
         await rmdir(directory).catch((error: unknown) => {
           if (!hasErrorCode(error, 'ENOTEMPTY', 'EEXIST', 'ENOENT')) throw error;

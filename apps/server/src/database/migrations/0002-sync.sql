@@ -92,17 +92,35 @@ BEGIN
   RETURN next_sequence;
 END $$;
 
+-- A transaction that notifies commits under a lock of the whole cluster, so no two such commits
+-- share a flush. One that sets app.deferred_event to 'requested' keeps its event in that setting
+-- instead, and sends publish_deferred_event in the same message as its COMMIT.
 CREATE FUNCTION publish_story_write() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 DECLARE
-  story_write jsonb := get_story_writes() -> NEW.story_id::text;
+  story_writes jsonb := get_story_writes();
+  event jsonb := story_writes -> NEW.story_id::text
+    || jsonb_build_object('type', 'change', 'storyId', NEW.story_id);
 BEGIN
-  UPDATE story_counter SET head_sequence = (story_write -> 'sequence')::bigint
+  UPDATE story_counter SET head_sequence = (event -> 'sequence')::bigint
   WHERE story_id = NEW.story_id;
-  PERFORM
-    publish_event(story_write || jsonb_build_object('type', 'change', 'storyId', NEW.story_id)),
-    set_config('app.story_writes', (get_story_writes() - NEW.story_id::text)::text, true);
+  PERFORM set_config('app.story_writes', (story_writes - NEW.story_id::text)::text, true);
+  IF current_setting('app.deferred_event', true) = 'requested' THEN
+    PERFORM set_config('app.deferred_event', event::text, false);
+  ELSE
+    PERFORM publish_event(event);
+  END IF;
   RETURN NULL;
+END $$;
+
+CREATE FUNCTION publish_deferred_event() RETURNS void
+LANGUAGE plpgsql AS $$
+DECLARE
+  event text := current_setting('app.deferred_event', true);
+BEGIN
+  IF event <> '' THEN
+    PERFORM publish_event(event::jsonb), set_config('app.deferred_event', '', false);
+  END IF;
 END $$;
 
 CREATE CONSTRAINT TRIGGER publish_story_write
@@ -208,7 +226,8 @@ BEGIN
     ),
     'processedSequences', (
       SELECT coalesce(json_object_agg(mutation_id, sequence), '{}')
-      FROM unnest(mutation_ids) AS requested_id,
+      -- The subquery hides the array's length, for which every call would be planned anew.
+      FROM unnest((SELECT mutation_ids)) AS requested_id,
         LATERAL (
           SELECT mutation_id, sequence FROM processed_mutation
           WHERE story_id = target_story_id AND mutation_id = requested_id

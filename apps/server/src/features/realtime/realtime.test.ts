@@ -44,6 +44,22 @@ test('a member is notified from joining until removal, without any content', asy
   ]);
 });
 
+test('each of many concurrent pushes is notified once', async () => {
+  const storyId = await owner.createStory();
+  const { messages, waitForMessage } = await subscribeUser(owner);
+  await Promise.all(Array.from({ length: 20 }, () => addAlbum(storyId)));
+  // These write nothing, on connections that have just published an event.
+  await Promise.all(Array.from({ length: 5 }, () => owner.push(storyId, { entity: 'album' })));
+  await addAlbum(storyId);
+  await waitForMessage({ storyId, sequence: 23 });
+  const sequences = messages
+    .filter((message) => message.storyId === storyId && message.entityTypes.includes('album'))
+    .map(({ sequence }) => sequence);
+  expect(sequences.sort((first, second) => first - second)).toEqual(
+    Array.from({ length: 21 }, (_item, index) => index + 3),
+  );
+});
+
 test.each(['not JSON', '{}', '{"token":"unknown"}'])(
   'the first message %s closes the socket',
   async (message) => {

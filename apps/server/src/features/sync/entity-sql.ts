@@ -42,8 +42,9 @@ function createStatements(entity: EntityName) {
     `);
   return {
     // LIMIT 1 keeps the plan one index lookup per id, whatever the statistics say of the story.
+    // The subquery hides the array's length, for which every call would be planned anew.
     select: defineStatement<StoredRow & { id: string }>(`
-      SELECT requested_id AS id, stored.* FROM unnest($2::uuid[]) AS requested_id, LATERAL (
+      SELECT requested_id AS id, stored.* FROM unnest((SELECT $2::uuid[])) AS requested_id, LATERAL (
         SELECT CASE WHEN deleted_at IS NULL THEN 'live' ELSE 'deleted' END AS state, ${getRowJsonSql(entity)} AS row
         FROM ${table} WHERE story_id = $1 AND id = requested_id
         UNION ALL

@@ -98,14 +98,14 @@ async function readPartition(
   for (;;) {
     const values = [request.storyId, position.sequence, remainingBytes, count, index];
     const rows = await transaction.execute(selectChangesStatement, values);
-    for (const row of rows) {
-      changes.push(row);
-      position.sequence = row.sequence;
-      remainingBytes -= Buffer.byteLength(row.json);
-    }
-    if (remainingBytes <= 0) return { ...position, changes };
-    if (rows.length < ROWS_PER_QUERY)
+    const bytes = rows.reduce((sum, { json }) => sum + Buffer.byteLength(json), 0);
+    changes.push(...rows);
+    remainingBytes -= bytes;
+    if (remainingBytes > 0 && rows.length < ROWS_PER_QUERY)
       return { ...position, changes, sequence: position.headSequence };
+    position.sequence = rows.at(-1)?.sequence ?? position.sequence;
+    // A query builds all of its rows, also those that no longer fit.
+    if (remainingBytes < bytes) return { ...position, changes };
   }
 }
 

@@ -1,5 +1,4 @@
 import { Readable } from 'node:stream';
-import { buffer } from 'node:stream/consumers';
 import {
   countArchiveParts,
   getArchivePartRange,
@@ -39,7 +38,7 @@ export class UploadedArchiveReader extends RandomAccessReader {
       this.#cachedParts.get(partIndex) ??
       this.mediaStorage
         .getObject(getPartKey(this.upload.id, partIndex))
-        .then(buffer)
+        .then(async (content) => Buffer.concat((await content.toArray()) as Buffer[]))
         .catch((cause: unknown) => {
           throw new PartReadError(`Reading partIndex ${partIndex} failed`, { cause });
         });
