@@ -11,6 +11,7 @@ export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
 export const audioDevice = {
   mode: {},
   hasNotificationPermission: true,
+  isInCall: false,
   recorder: null,
   player: null,
 };
@@ -42,7 +43,9 @@ class SharedObject {
 }
 
 class AudioRecorder extends SharedObject {
+  /** What the system's recorder does. `getStatus` reports `isStarted`, the module's own state. */
   isRecording = false;
+  isStarted = false;
   durationMillis = 0;
 
   constructor(options) {
@@ -66,20 +69,20 @@ class AudioRecorder extends SharedObject {
   record() {
     const { allowsRecording, playsInSilentMode } = audioDevice.mode;
     if (!allowsRecording || !playsInSilentMode) throw new Error('Recording is not allowed');
-    if (this.isRecording) throw new Error('IllegalStateException');
-    this.isRecording = true;
+    if (this.isStarted) throw new Error('IllegalStateException');
+    Object.assign(this, { isStarted: true, isRecording: !audioDevice.isInCall });
   }
   /** Also what a call does on iOS. It emits no event. */
   pause() {
-    this.isRecording = false;
+    Object.assign(this, { isStarted: false, isRecording: false });
   }
   getStatus() {
     if (this.isReleased) throw new Error('The shared object was already released');
-    return { isRecording: this.isRecording, durationMillis: this.durationMillis, metering: -30 };
+    return { isRecording: this.isStarted, durationMillis: this.durationMillis, metering: -30 };
   }
   /** Reports no error, even when the file is empty. */
   async stop() {
-    Object.assign(this, { isRecording: false, durationMillis: 0 });
+    Object.assign(this, { isStarted: false, isRecording: false, durationMillis: 0 });
     this.emitStatus({ isFinished: true, hasError: false });
   }
   /** Appends 3.1 s of ADTS, or the first `byteCount` bytes of it. */

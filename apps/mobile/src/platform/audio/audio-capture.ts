@@ -83,7 +83,11 @@ const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
   return {
     getStatus() {
       const { isRecording, durationMillis, metering = -Infinity } = recorder.getStatus();
-      return { isCapturing: isRecording, durationSec: durationMillis / 1_000, levelDb: metering };
+      // On iOS the status holds the last command, also when the system has refused or undone it.
+      // `record` has no effect until a `pause` corrects that.
+      const isCapturing = recorder.isRecording;
+      if (isRecording && !isCapturing && Platform.OS === 'ios') recorder.pause();
+      return { isCapturing, durationSec: durationMillis / 1_000, levelDb: metering };
     },
     pause: () => recorder.pause(),
     // Preparing again would start a new file.

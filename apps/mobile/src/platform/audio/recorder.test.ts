@@ -39,7 +39,7 @@ setUpContainer();
 beforeEach(() => {
   jest.useFakeTimers();
   jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
-  audioDevice.hasNotificationPermission = true;
+  Object.assign(audioDevice, { hasNotificationPermission: true, isInCall: false });
   recorder = launchApp();
 });
 afterEach(() => {
@@ -94,6 +94,19 @@ test('records when notifications are denied', async () => {
   await recordAudio();
 
   expect((await recorder.stopRecording()).recording).toEqual(EXPECTED_RECORDING);
+});
+
+test('does not show a recording in progress when the system refuses to resume it', async () => {
+  await recordAudio();
+  audioDevice.recorder.pause();
+  audioDevice.isInCall = true;
+  recorder.resumeRecording();
+  expect(recorder.state.getState().status).toBe('interrupted');
+
+  audioDevice.isInCall = false;
+  recorder.resumeRecording();
+  expect(recorder.state.getState().status).toBe('recording');
+  expect(audioDevice.recorder.isRecording).toBe(true);
 });
 
 test('follows a call that pauses without an event, and resumes into the same file', async () => {
