@@ -2,7 +2,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { Directory } from 'expo-file-system';
 import type { FileKind, FilePicker, PickedFile } from '../types';
 import { isUserFile, sortByName } from './file-names';
-import { createUriFile } from './uri-file';
+import { createTemporaryUriFile, createUriFile } from './uri-file';
 
 const MIMES_BY_KIND: Record<FileKind, string[]> = {
   image: ['image/*'],
@@ -24,7 +24,7 @@ export const filePicker: FilePicker = {
   async pickFiles(kinds, { multiple }) {
     const type = kinds.flatMap((kind) => MIMES_BY_KIND[kind]);
     const { assets } = await getDocumentAsync({ type, multiple, copyToCacheDirectory: true });
-    return (assets ?? []).map(({ uri, name }) => createUriFile(uri, name));
+    return (assets ?? []).map(({ uri, name }) => createTemporaryUriFile(uri, name));
   },
   async pickDirectory() {
     try {

@@ -1,4 +1,5 @@
-import { File, FileMode } from 'expo-file-system';
+import { File, FileMode, Paths } from 'expo-file-system';
+import { createTemporaryFile } from '../storage/phone-files';
 import type { PickedFile } from '../types';
 
 /** A URI with no file behind it, which a failed iCloud download leaves, has a `size` of 0. */
@@ -24,4 +25,14 @@ export function createUriFile(uri: string, name?: string): PickedFile {
       }
     },
   };
+}
+
+/** The pickers and the scanner never delete their copies, so each becomes a temporary file. */
+export function createTemporaryUriFile(uri: string, name?: string): PickedFile {
+  const file = new File(uri);
+  // A file outside the app's container is the user's original.
+  const isCopy = file.exists && file.uri.startsWith(Paths.document.parentDirectory.uri);
+  const fileName = name ?? file.name;
+  if (isCopy) file.moveSync(createTemporaryFile('picked'));
+  return createUriFile(file.uri, fileName);
 }

@@ -1,6 +1,6 @@
 import DocumentScanner, { ResponseType } from 'react-native-document-scanner-plugin';
 import { permissions } from '../device/permissions';
-import { createUriFile } from '../files/uri-file';
+import { createTemporaryUriFile } from '../files/uri-file';
 import type { Camera } from '../types';
 import { openSystemCamera } from './image-picker';
 
@@ -24,6 +24,6 @@ export const camera: Camera = {
       maxNumDocuments: maxPageCount,
       responseType: ResponseType.ImageFilePath,
     });
-    return scannedImages.map((uri) => ({ ...createUriFile(uri), isCameraCapture: true }));
+    return scannedImages.map((uri) => ({ ...createTemporaryUriFile(uri), isCameraCapture: true }));
   },
 };

@@ -4,7 +4,7 @@ import {
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
-import { createUriFile } from '../files/uri-file';
+import { createTemporaryUriFile } from '../files/uri-file';
 import type { PickedFile } from '../types';
 
 // Any resizing or re-encoding by the picker drops the photo's date and coordinates.
@@ -19,7 +19,9 @@ const ORIGINAL_FILE_OPTIONS: OptionsCommon = {
 
 function readResponse({ assets = [], errorCode, errorMessage }: ImagePickerResponse) {
   if (errorCode) throw new Error(`The image picker failed with ${errorCode}: ${errorMessage}`);
-  return assets.flatMap(({ uri, fileName }) => (uri ? [createUriFile(uri, fileName)] : []));
+  return assets.flatMap(({ uri, fileName }) =>
+    uri ? [createTemporaryUriFile(uri, fileName)] : [],
+  );
 }
 
 export async function openPhotoLibrary(selectionLimit: number): Promise<PickedFile[]> {

@@ -11,6 +11,7 @@ import { File, Paths, setUpContainer, writeCacheFile } from '../../../test/devic
 import { readFixture } from '../../../test/device/fixtures';
 import { permissions } from '../device/permissions';
 import { createUriFile } from '../files/uri-file';
+import { deleteTemporaryFiles } from '../storage/phone-files';
 import { camera } from './camera';
 import { photos } from './photo-service';
 
@@ -140,14 +141,30 @@ test('picks original files, and returns a selection over the limit whole', async
 });
 
 test('gives no date to a photo or a scan from the camera', async () => {
-  const uri = writeCacheFile('capture.jpg', readFixture('photos/before-unix-epoch.jpg'));
-  launchCamera.mockResolvedValue({ assets: [{ uri }] });
-  DocumentScanner.scanDocument.mockResolvedValue({ scannedImages: [uri] });
+  const content = readFixture('photos/before-unix-epoch.jpg');
+  launchCamera.mockResolvedValue({ assets: [{ uri: writeCacheFile('capture.jpg', content) }] });
+  DocumentScanner.scanDocument.mockResolvedValue({
+    scannedImages: [writeCacheFile('scan.jpg', content)],
+  });
 
   const files = [await camera.takePhoto(), ...(await camera.scanDocument(30))];
   const results = await Promise.all(files.map(photos.preparePhoto));
 
   expect(results.map(({ photo }) => photo.metadata.date)).toEqual([null, null]);
+});
+
+test("the next launch deletes the picker's and the scanner's copies", async () => {
+  const scan = new File(Paths.document, 'DOCUMENT_SCAN_0.jpg');
+  scan.parentDirectory.create();
+  scan.write('scan');
+  DocumentScanner.scanDocument.mockResolvedValue({ scannedImages: [scan.uri] });
+  launchImageLibrary.mockResolvedValue({ assets: [{ uri: writeCacheFile('copy.jpg', 'photo') }] });
+
+  const files = [...(await camera.scanDocument(30)), ...(await photos.pickPhotos(1))];
+  expect(files.map(({ size }) => size)).toEqual([4, 5]);
+  deleteTemporaryFiles();
+
+  expect([...Paths.document.list(), ...Paths.cache.list()].map(({ name }) => name)).toEqual([]);
 });
 
 test('does not open the camera without the permission', async () => {

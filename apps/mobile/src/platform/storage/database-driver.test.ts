@@ -1,11 +1,18 @@
+import fs from 'node:fs';
+import path from 'node:path';
 import { expect, jest, test } from '@jest/globals';
 import { StorageFullError } from '@storytelling/client';
 import Database from 'better-sqlite3';
-import { openDatabaseAsync } from 'expo-sqlite';
+import { deleteDatabaseAsync, openDatabaseAsync } from 'expo-sqlite';
+import { disk, setUpContainer } from '../../../test/device/fake-file-system';
 import { createDatabaseDriver } from './database-driver';
 
 jest.mock('expo-file-system', () => jest.requireActual('../../../test/device/fake-file-system'));
-jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn() }));
+jest.mock('expo-sqlite', () => ({ openDatabaseAsync: jest.fn(), deleteDatabaseAsync: jest.fn() }));
+
+const getPath = (name) => path.join(disk.containerPath, name);
+
+setUpContainer();
 
 /** As in expo-sqlite, finalizing a failed statement throws an error that hides the first one. */
 function createStatement(statement) {
@@ -23,12 +30,16 @@ function createStatement(statement) {
 }
 
 async function openConnection() {
-  const database = new Database(':memory:');
-  const handle = {
-    execAsync: async (statements) => database.exec(statements),
-    prepareAsync: async (source) => createStatement(database.prepare(source)),
-  };
-  openDatabaseAsync.mockReset().mockResolvedValue(handle);
+  openDatabaseAsync.mockReset().mockImplementation(async (name) => {
+    const database = new Database(getPath(name));
+    return {
+      execAsync: async (statements) => database.exec(statements),
+      prepareAsync: async (source) => createStatement(database.prepare(source)),
+      closeAsync: async () => database.close(),
+    };
+  });
+  // As on a phone, it rejects a missing database and leaves the write-ahead log.
+  deleteDatabaseAsync.mockImplementation(async (name) => fs.rmSync(getPath(name)));
   const connection = await createDatabaseDriver().openDatabase('account.db');
   await connection.execute('CREATE TABLE note (body TEXT UNIQUE)');
   await connection.run('INSERT INTO note VALUES (?)', ['first']);
@@ -49,4 +60,18 @@ test('tells a full disk from other failures', async () => {
 
   await expect(insertNote('x'.repeat(100_000))).rejects.toThrow(StorageFullError);
   await expect(insertNote('first')).rejects.toMatchObject({ code: 'SQLITE_CONSTRAINT_UNIQUE' });
+});
+
+test("deletes a killed process's database with its log, and ignores a missing one", async () => {
+  const connection = await openConnection();
+  await connection.execute("PRAGMA journal_mode = WAL; INSERT INTO note VALUES ('private')");
+  for (const suffix of ['', '-wal']) {
+    fs.copyFileSync(getPath(`account.db${suffix}`), getPath(`killed.db${suffix}`));
+  }
+  await connection.close();
+
+  await createDatabaseDriver().deleteDatabase('killed.db');
+  expect(fs.readdirSync(disk.containerPath)).toEqual(['account.db']);
+  await createDatabaseDriver().deleteDatabase('killed.db');
+  expect(fs.readdirSync(disk.containerPath)).toEqual(['account.db']);
 });

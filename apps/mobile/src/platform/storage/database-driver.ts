@@ -53,11 +53,18 @@ async function openConnection(name: string): Promise<SqlConnection> {
   };
 }
 
+/** On a phone `deleteDatabaseAsync` rejects a missing file, and leaves a killed process's log. */
+async function deleteDatabase(name: string): Promise<void> {
+  const connection = await openConnection(name);
+  await connection.execute('PRAGMA journal_mode = DELETE').finally(connection.close);
+  await deleteDatabaseAsync(name);
+}
+
 export function createDatabaseDriver(): DatabaseDriver {
   // In a browser, concurrent first calls would each initialize the SQLite worker's file system.
   const mutex = new Mutex();
   return {
     openDatabase: (name) => mutex.runExclusive(() => openConnection(name)),
-    deleteDatabase: (name) => mutex.runExclusive(() => deleteDatabaseAsync(name)),
+    deleteDatabase: (name) => mutex.runExclusive(() => deleteDatabase(name)),
   };
 }
