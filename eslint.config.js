@@ -6,6 +6,37 @@ import typescript from 'typescript-eslint';
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/test/**', 'e2e/**'];
 const RAW_COLOR_PATTERN = '/^(#[0-9a-fA-F]{3,8}$|rgba?\\()/';
 
+const HERMES_MESSAGE = 'Not available on phones. Browser code goes in a .web or browser-* file.';
+const BROWSER_GLOBALS = [
+  'window',
+  'document',
+  'navigator',
+  'location',
+  'history',
+  'localStorage',
+  'sessionStorage',
+  'indexedDB',
+  'crypto',
+  'DOMParser',
+  'BroadcastChannel',
+  'Worker',
+  'OffscreenCanvas',
+  'createImageBitmap',
+  'Buffer',
+];
+const PROPERTIES_MISSING_FROM_HERMES = [
+  ...[
+    'DisplayNames',
+    'DurationFormat',
+    'ListFormat',
+    'Locale',
+    'RelativeTimeFormat',
+    'Segmenter',
+    'supportedValuesOf',
+  ].map((property) => ({ object: 'Intl', property })),
+  ...['toSorted', 'formatRange', 'throwIfAborted'].map((property) => ({ property })),
+];
+
 export default defineConfig(
   globalIgnores([
     '**/dist/',
@@ -70,6 +101,21 @@ export default defineConfig(
           selector: `Literal[value=${RAW_COLOR_PATTERN}]`,
           message: 'Use a color token from useTheme().',
         },
+      ],
+    },
+  },
+  // The ES2023 and DOM type libraries declare these, and Jest runs on Node, which has most of them.
+  {
+    files: ['apps/mobile/src/**', 'packages/*/src/**'],
+    ignores: [...TEST_FILES, '**/*.web.{ts,tsx}', '**/browser-*'],
+    rules: {
+      'no-restricted-globals': [
+        'error',
+        ...BROWSER_GLOBALS.map((name) => ({ name, message: HERMES_MESSAGE })),
+      ],
+      'no-restricted-properties': [
+        'error',
+        ...PROPERTIES_MISSING_FROM_HERMES.map((entry) => ({ ...entry, message: HERMES_MESSAGE })),
       ],
     },
   },

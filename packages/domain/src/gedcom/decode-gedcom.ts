@@ -1,28 +1,12 @@
 import { parseGedcom } from 'read-gedcom';
+import { decodeUtf16, joinCodeUnits } from '../decode-utf16';
 
 const HEADER_BYTES = 65_536;
-/** Bounds the argument count of `String.fromCharCode`. */
-const CHUNK_LENGTH = 8_192;
 const CHARSET_PATTERN = /^[ \t]*1[ \t]+CHAR(?:ACTER)?[ \t]+([\w -]*\w)/im;
 const LEGACY_CHARSET_PATTERN = /^(?:ANSEL|MACINTOSH|IBMPC|MSDOS)$/;
 const ANSI_ALIAS_PATTERN = /^(?:ANSI|ASCII|UNIX|(?:IBM )?WINDOWS|.*1252|.*8859-1|LATIN-?1)$/;
 /** A non-ASCII byte and the next character, to which an ANSEL accent applies. */
 const LEGACY_SEQUENCE_PATTERN = /[\x80-\xFF][ -~]?/g;
-
-function joinCodeUnits(codeUnits: Uint8Array | Uint16Array): string {
-  let text = '';
-  for (let offset = 0; offset < codeUnits.length; offset += CHUNK_LENGTH) {
-    text += String.fromCharCode(...codeUnits.subarray(offset, offset + CHUNK_LENGTH));
-  }
-  return text;
-}
-
-// Expo's TextDecoder supports UTF-8 only.
-function decodeUtf16(bytes: Uint8Array, isLittleEndian: boolean): string {
-  const view = new DataView(bytes.buffer, bytes.byteOffset, bytes.byteLength);
-  const codeUnits = new Uint16Array(Math.floor(bytes.length / 2));
-  return joinCodeUnits(codeUnits.map((_, index) => view.getUint16(index * 2, isLittleEndian)));
-}
 
 /** read-gedcom decodes well-formed files only, so it gets one with a note per byte sequence. */
 function decodeLegacyCharset(bytes: Uint8Array, charset: string): string {

@@ -1,5 +1,6 @@
 import { DOMParser, onErrorStopParsing } from '@xmldom/xmldom';
 import ExifReader, { type ExpandedTags } from 'exifreader';
+import { decodeUtf16 } from '../decode-utf16';
 
 export type EmbeddedTags = ExpandedTags;
 export type TagPath = `${'exif' | 'iptc' | 'xmp' | 'png'}.${string}`;
@@ -24,6 +25,10 @@ export function readEmbeddedTags(bytes: Uint8Array | ArrayBuffer): EmbeddedTags 
   }
 }
 
+function isByteArray(value: unknown): value is number[] {
+  return Array.isArray(value) && typeof value[0] === 'number';
+}
+
 /** Returns the trimmed text of a tag, or '' when it is absent. */
 export function getTagText(tags: EmbeddedTags, path: TagPath): string {
   const [group = '', name = ''] = path.split('.');
@@ -33,5 +38,10 @@ export function getTagText(tags: EmbeddedTags, path: TagPath): string {
     tag =
       translations.find(({ attributes }) => attributes?.lang === 'x-default') ?? translations[0];
   }
-  return typeof tag?.description === 'string' ? tag.description.replace(/\0.*/s, '').trim() : '';
+  // Without a UTF-16 TextDecoder, exifreader describes a Windows tag as a list of its byte values.
+  const text =
+    name.startsWith('XP') && isByteArray(tag?.value)
+      ? decodeUtf16(Uint8Array.from(tag.value), true)
+      : tag?.description;
+  return typeof text === 'string' ? text.replace(/\0.*/s, '').trim() : '';
 }
