@@ -22,3 +22,10 @@ export class NetworkError extends Error {
 export class StorageFullError extends Error {
   override name = 'StorageFullError';
 }
+
+/** False for an error that indicates a defect, and should be reported. */
+export function isExpectedError(error: unknown): boolean {
+  return [ApiError, NetworkError, StorageFullError].some(
+    (errorClass) => error instanceof errorClass,
+  );
+}

@@ -13,6 +13,11 @@ export function sanitizeText(text: string): string {
   return text.replaceAll('\0', '').replace(LONE_SURROGATE_PATTERN, '\uFFFD');
 }
 
+/** Removes accents and case, for matching what a user typed. */
+export function foldText(text: string): string {
+  return text.normalize('NFKD').replace(/\p{M}/gu, '').toLowerCase();
+}
+
 function createTextSchema(maxLength: number) {
   return z
     .string()

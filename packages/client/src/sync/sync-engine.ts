@@ -1,5 +1,5 @@
 import { SECOND_MS } from '@storytelling/domain';
-import { ApiError, NetworkError, StorageFullError } from '../errors';
+import { isExpectedError } from '../errors';
 import type { AccountContext } from '../replica';
 import { coalesceTask, createBackoffTimer, createRetrySchedule } from '../tasks';
 import { createUploadQueue, deleteExpiredFiles } from '../uploads';
@@ -9,7 +9,6 @@ import { createRealtime } from './realtime';
 import { createStorySynchronizer } from './story-synchronizer';
 
 const MAX_PROBE_DELAY_MS = 10 * SECOND_MS;
-const EXPECTED_ERRORS = [ApiError, NetworkError, StorageFullError];
 
 export type SyncEngine = ReturnType<typeof createSyncEngine>;
 
@@ -49,8 +48,7 @@ export function createSyncEngine(context: AccountContext) {
       await step();
       return true;
     } catch (error) {
-      const isExpected = EXPECTED_ERRORS.some((errorClass) => error instanceof errorClass);
-      if (!isExpected && !scope.isClosed()) services.reportError(error);
+      if (!isExpectedError(error) && !scope.isClosed()) services.reportError(error);
       scheduleProbe();
       return false;
     }

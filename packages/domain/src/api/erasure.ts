@@ -1,18 +1,12 @@
 import { z } from 'zod';
 import { idSchema } from '../scalars';
+import { foldText } from '../text';
 import { defineEndpoint, storyParamsSchema } from './endpoint';
 
 /** Compares a typed confirmation with `subjectName`, ignoring case, accents and spacing. */
 export function matchesSubjectName(typedName: string, subjectName: string): boolean {
   const normalizeName = (name: string) =>
-    name
-      .normalize('NFKD')
-      .replace(/[\u0300-\u036F]/g, '')
-      .replace(/[‘’]/g, "'")
-      .replace(/[“”]/g, '"')
-      .replace(/\s+/g, ' ')
-      .trim()
-      .toLowerCase();
+    foldText(name).replace(/[‘’]/g, "'").replace(/[“”]/g, '"').replace(/\s+/g, ' ').trim();
   return normalizeName(typedName) === normalizeName(subjectName);
 }
 

@@ -1,11 +1,15 @@
+import { foldText } from '../text';
 import { getText, listChildren, type GedcomNode } from './records';
 
 const NAME_PART_TAGS = ['GIVN', 'SURN', 'NICK', '_MARNM', '_AKA'];
 
 /** Splits `text` into words in lower case and without accents. */
 export function listSearchTerms(text: string): string[] {
-  const foldedText = text.normalize('NFKD').replace(/[\p{M}'’]/gu, '');
-  return foldedText.toLowerCase().match(/[\p{L}\p{N}]+/gu) ?? [];
+  return (
+    foldText(text)
+      .replace(/['’]/g, '')
+      .match(/[\p{L}\p{N}]+/gu) ?? []
+  );
 }
 
 /** Returns the preferred name of an individual's `record`, or null when it has none. */

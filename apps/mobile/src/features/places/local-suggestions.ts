@@ -1,4 +1,4 @@
-import { compareStrings, isKnownPosition, type Place } from '@storytelling/domain';
+import { compareStrings, foldText, isKnownPosition, type Place } from '@storytelling/domain';
 import { createPinInput, getPosition, type PlaceInput } from './place-input';
 
 const MAX_STORY_SUGGESTIONS = 3;
@@ -18,11 +18,7 @@ export function parseCoordinates(text: string): PlaceInput | null {
 
 /** Each word gets a leading space, so that `includes` matches only at the start of a word. */
 function normalizeWords(text: string): string {
-  const letters = text
-    .toLowerCase()
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '');
-  return ` ${letters}`.replace(/[\s,.-]+/g, ' ');
+  return ` ${foldText(text)}`.replace(/[\s,.-]+/g, ' ');
 }
 
 /** Returns a search over the story's own `places`, newest first. It works offline. */

@@ -1,10 +1,8 @@
-import { ApiError, NetworkError, StorageFullError } from '@storytelling/client';
+import { isExpectedError } from '@storytelling/client';
 import { useRef, useState } from 'react';
 import { useDescribeError } from '../../i18n';
 import { useToast } from '../../ui';
 import { useServices } from '../services';
-
-const EXPECTED_ERROR_CLASSES = [ApiError, NetworkError, StorageFullError];
 
 /**
  * Runs an asynchronous handler, such as Save, at most once at a time. A failure becomes
@@ -36,8 +34,7 @@ export function useAction<Parameters extends unknown[]>(
       () => finishAction(null),
       (error: unknown) => {
         finishAction(error);
-        if (!EXPECTED_ERROR_CLASSES.some((errorClass) => error instanceof errorClass))
-          reportError(error);
+        if (!isExpectedError(error)) reportError(error);
         if (hasErrorToast) showToast({ message: describeError(error) });
       },
     );

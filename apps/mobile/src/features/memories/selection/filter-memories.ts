@@ -1,10 +1,6 @@
-import type { Memory } from '@storytelling/domain';
+import { foldText, type Memory } from '@storytelling/domain';
 
 const searchTexts = new WeakMap<Memory, string>();
-
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
 
 function getSearchText(memory: Memory): string {
   const { title, body, quoteSpeaker, date } = memory;
