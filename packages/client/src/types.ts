@@ -58,8 +58,8 @@ export interface DraftStore {
   drafts: ReadonlyStore<ReadonlyMap<string, Draft>>;
   /** Can be called on every keystroke: writes to one key are coalesced. Resolves once durable. */
   saveDraft: (draft: Omit<Draft, 'updatedAt'>) => Promise<void>;
-  /** Also deletes the draft's files that nothing else retains. */
-  deleteDraft: (key: string) => Promise<void>;
+  /** Also deletes the files that nothing else retains: with `keepsFiles`, at the next start. */
+  deleteDraft: (key: string, options?: { keepsFiles: boolean }) => Promise<void>;
   /** Returns an unused path for a recorder to write to. Save it in a draft before writing. */
   createFilePath: (mime: string) => string;
   /** Copies `source` into the `FileStore`. The next start deletes it unless something retains it. */

@@ -54,13 +54,13 @@ export function createDraftStore({ database, table, files, clock }: DraftStoreOp
         table.put(transaction, draft.key, pendingWrites.get(draft.key) ?? draft),
       );
     },
-    async deleteDraft(key) {
+    async deleteDraft(key, options) {
       const paths = await writeDraft(key, null, (transaction) => {
         const filePaths = table.records.get(key)?.filePaths ?? [];
         table.delete(transaction, key);
         return filePaths;
       });
-      await files.deleteUnretainedFiles(paths);
+      if (!options?.keepsFiles) await files.deleteUnretainedFiles(paths);
     },
   };
 }

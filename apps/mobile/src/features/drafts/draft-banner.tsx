@@ -1,13 +1,23 @@
 import { router, useIsFocused } from 'expo-router';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import { useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useAccount } from '../../shell';
-import { Card, ConfirmProvider, Dialog, ListGroup, ListRow, TYPE_ICONS } from '../../ui';
+import {
+  Card,
+  ConfirmProvider,
+  Dialog,
+  IconButton,
+  ListGroup,
+  ListRow,
+  Row,
+  TYPE_ICONS,
+} from '../../ui';
+import { DraftContents } from './draft-contents';
 import { summarizeDrafts, type DraftSummary } from './draft-summary';
 import { messages } from './messages';
-import { OrphanDraft } from './orphan-draft';
 
 const EXCERPT_PATTERN = /^(.{1,36})([\s\S]?)/u;
 
@@ -15,24 +25,38 @@ interface DraftRowProps {
   draft: DraftSummary;
   description?: string;
   onPress: () => void;
+  onShowContents?: () => void;
 }
 
-function DraftRow({ draft: { kind, hasRecording, text }, description, onPress }: DraftRowProps) {
+function DraftRow({
+  draft: { kind, hasRecording, text },
+  description,
+  onPress,
+  onShowContents,
+}: DraftRowProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const isItem = kind !== 'story' && kind !== 'other';
   const [, excerpt, remainder] = EXCERPT_PATTERN.exec(text.trim()) ?? [];
   return (
-    <ListRow
-      icon={TYPE_ICONS[isItem ? kind : 'written']}
-      title={
-        hasRecording
-          ? t('recording')
-          : t('draft', { kind: isItem ? tShared(`type.${kind}`) : t(kind) })
-      }
-      description={description ?? (remainder ? `${excerpt}…` : (excerpt ?? t('continueHint')))}
-      onPress={onPress}
-    />
+    <Row gap="none">
+      <View style={{ flex: 1 }}>
+        <ListRow
+          icon={TYPE_ICONS[isItem ? kind : 'written']}
+          title={
+            hasRecording
+              ? t('recording')
+              : t('draft', { kind: isItem ? tShared(`type.${kind}`) : t(kind) })
+          }
+          description={description ?? (remainder ? `${excerpt}…` : (excerpt ?? t('continueHint')))}
+          trailing={onShowContents && null}
+          onPress={onPress}
+        />
+      </View>
+      {onShowContents && (
+        <IconButton icon={Ellipsis} label={t('showContents')} onPress={onShowContents} />
+      )}
+    </Row>
   );
 }
 
@@ -53,20 +77,28 @@ function DraftOffer({ storyId, style }: DraftBannerProps) {
   if (!firstDraft) return null;
 
   const closeDialog = () => setDialog(null);
+  const isStoryGone = (draft: DraftSummary) =>
+    draft.storyId !== null &&
+    !account.storyList.getState().summaries.some(({ story }) => story.id === draft.storyId);
   function openDraft(draft: DraftSummary) {
-    const { summaries } = account.storyList.getState();
-    if (draft.storyId !== null && !summaries.some(({ story }) => story.id === draft.storyId)) {
-      return setDialog(draft);
-    }
+    if (isStoryGone(draft)) return setDialog(draft);
     closeDialog();
     router.push(draft.path);
   }
+  const renderDraft = (draft: DraftSummary) => (
+    <DraftRow
+      key={draft.key}
+      draft={draft}
+      onPress={() => openDraft(draft)}
+      onShowContents={() => setDialog(draft)}
+    />
+  );
 
   return (
     <View style={style}>
       <Card tone="accent" isPadded={false}>
         {otherDrafts.length === 0 ? (
-          <DraftRow draft={firstDraft} onPress={() => openDraft(firstDraft)} />
+          renderDraft(firstDraft)
         ) : (
           <DraftRow
             draft={firstDraft}
@@ -77,14 +109,10 @@ function DraftOffer({ storyId, style }: DraftBannerProps) {
       </Card>
       <Dialog isOpen={dialog !== null} title={t('listTitle')} onClose={closeDialog}>
         {dialog === null || dialog === 'list' ? (
-          <ListGroup>
-            {drafts.map((draft) => (
-              <DraftRow key={draft.key} draft={draft} onPress={() => openDraft(draft)} />
-            ))}
-          </ListGroup>
+          <ListGroup>{drafts.map(renderDraft)}</ListGroup>
         ) : (
           <ConfirmProvider>
-            <OrphanDraft draft={dialog} onClose={closeDialog} />
+            <DraftContents draft={dialog} isStoryGone={isStoryGone(dialog)} onClose={closeDialog} />
           </ConfirmProvider>
         )}
       </Dialog>

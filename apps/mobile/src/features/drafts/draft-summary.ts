@@ -2,13 +2,24 @@ import type { Draft } from '@storytelling/client';
 import { MEMORY_TYPES } from '@storytelling/domain';
 import { z } from 'zod';
 
-const TEXT_FIELDS = ['title', 'subjectName', 'body', 'description', 'quoteContext', 'transcript'];
+const TEXT_FIELDS = [
+  'title',
+  'subjectName',
+  'body',
+  'description',
+  'quoteContext',
+  'transcript',
+  'message',
+];
 const KINDS_BY_KEY_PREFIX = ['event', 'story'] as const;
 
 /** The part of a `useDraft` record that is the same for every editor. */
 const storedDraftSchema = z.object({
   path: z.string(),
-  value: z.looseObject({ type: z.enum(MEMORY_TYPES).optional().catch(undefined) }),
+  value: z.looseObject({
+    type: z.enum(MEMORY_TYPES).optional().catch(undefined),
+    images: z.array(z.object({ caption: z.string() })).catch([]),
+  }),
 });
 
 export type DraftSummary = ReturnType<typeof summarizeDrafts>[number];
@@ -29,7 +40,9 @@ export function summarizeDrafts(drafts: Iterable<Draft>) {
         path,
         kind: value.type ?? keyKind ?? ('other' as const),
         hasRecording: value.type === 'voice' && draft.filePaths.length > 0,
-        text: texts.filter(Boolean).join('\n\n'),
+        text: [...texts, ...value.images.map(({ caption }) => caption)]
+          .filter(Boolean)
+          .join('\n\n'),
       };
     })
     .sort(

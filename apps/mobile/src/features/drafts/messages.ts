@@ -10,6 +10,7 @@ export const messages = defineMessages('drafts', {
     moreDrafts_one: 'And {{count}} more draft',
     moreDrafts_other: 'And {{count}} more drafts',
     listTitle: 'Unfinished drafts',
+    showContents: 'Show this draft',
     storyGone:
       'The story this was meant for is no longer available to you. You can keep a copy of what you made.',
     downloadFile: 'Download file {{number}}',
@@ -26,6 +27,7 @@ export const messages = defineMessages('drafts', {
     moreDrafts_one: 'Y {{count}} borrador más',
     moreDrafts_other: 'Y {{count}} borradores más',
     listTitle: 'Borradores sin terminar',
+    showContents: 'Ver este borrador',
     storyGone:
       'Ya no tienes acceso a la historia para la que era. Puedes quedarte con una copia de lo que hiciste.',
     downloadFile: 'Descargar el archivo {{number}}',

@@ -14,6 +14,24 @@ export interface DraftSessionOptions<Value> {
   onSaveError: (error: unknown) => void;
 }
 
+const fieldsSchema = z.record(z.string(), z.unknown());
+const storedDraftSchema = z.object({ initialValue: fieldsSchema, value: fieldsSchema });
+
+/** Parses field by field, since the draft can come from a version whose form had other fields. */
+function restoreFields<Value>(
+  schema: z.ZodType<Value>,
+  defaultValue: Value,
+  storedFields: Record<string, unknown>,
+): Value {
+  return (
+    schema.safeParse(storedFields).data ??
+    Object.entries(storedFields).reduce(
+      (value, [name, field]) => schema.safeParse({ ...value, [name]: field }).data ?? value,
+      defaultValue,
+    )
+  );
+}
+
 /**
  * One editor's state. The stored draft is `{initialValue, value, path}`. A restored edit is
  * compared with what the editor first opened with, so it never reverts a relative's later change.
@@ -28,16 +46,16 @@ export function createDraftSession<Value extends object>({
   getFilePaths = () => [],
   onSaveError,
 }: DraftSessionOptions<Value>) {
-  const restoredDraft = z
-    .object({ initialValue: schema, value: schema })
-    .safeParse(draftStore.drafts.getState().get(key)?.value).data;
+  const storedDraft = storedDraftSchema.safeParse(
+    draftStore.drafts.getState().get(key)?.value,
+  ).data;
   // Parsing orders the keys as the schema does.
   const serializeValue = (value: Value) => JSON.stringify(schema.safeParse(value).data ?? value);
-  const initialValue = restoredDraft?.initialValue ?? currentValue;
+  const initialValue = restoreFields(schema, currentValue, storedDraft?.initialValue ?? {});
   const initialJson = serializeValue(initialValue);
-  const isRestored = restoredDraft !== undefined;
+  const isRestored = storedDraft !== undefined;
   const state = createStore(() => ({
-    value: restoredDraft?.value ?? initialValue,
+    value: restoreFields(schema, initialValue, storedDraft?.value ?? {}),
     isDirty: isRestored,
   }));
   let lastWrite = Promise.resolve();
@@ -58,6 +76,7 @@ export function createDraftSession<Value extends object>({
       };
       const isDirty = serializeValue(value) !== initialJson;
       state.setState({ value, isDirty });
+      // The editor can still undo the removal of its last file.
       lastWrite = isDirty
         ? draftStore.saveDraft({
             key,
@@ -65,7 +84,7 @@ export function createDraftSession<Value extends object>({
             value: { initialValue, value, path },
             filePaths: getFilePaths(value),
           })
-        : draftStore.deleteDraft(key);
+        : draftStore.deleteDraft(key, { keepsFiles: true });
       lastWrite.catch(onSaveError);
     },
     /** Resolves once the last `update` is durable. */

@@ -1,5 +1,5 @@
 import { useEffect, useId } from 'react';
-import { Modal, type ModalProps } from 'react-native';
+import { Modal, Platform, type ModalProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
 
 /** The ids of the visible overlays, the topmost last. */
@@ -16,5 +16,6 @@ export function Overlay(modalProps: ModalProps & { visible: boolean }) {
     return () =>
       overlayStack.setState(({ ids }) => ({ ids: ids.filter((otherId) => otherId !== id) }));
   }, [id, visible]);
-  return <Modal transparent aria-hidden={isCovered} {...modalProps} />;
+  // On a phone the covering overlay is a descendant, and the system hides the covered one.
+  return <Modal transparent aria-hidden={Platform.OS === 'web' && isCovered} {...modalProps} />;
 }

@@ -5,13 +5,14 @@ import { Button, Card, FieldError, Text, useConfirm } from '../../ui';
 import type { DraftSummary } from './draft-summary';
 import { messages } from './messages';
 
-interface OrphanDraftProps {
+interface DraftContentsProps {
   draft: DraftSummary;
+  isStoryGone: boolean;
   onClose: () => void;
 }
 
-/** Gives access to a draft whose story is gone, and whose editor therefore cannot open. */
-export function OrphanDraft({ draft, onClose }: OrphanDraftProps) {
+/** Gives access to a draft without its editor, which a deletion or a new role can take away. */
+export function DraftContents({ draft, isStoryGone, onClose }: DraftContentsProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const account = useAccount();
@@ -34,7 +35,7 @@ export function OrphanDraft({ draft, onClose }: OrphanDraftProps) {
   });
   return (
     <>
-      <Text color="textMuted">{t('storyGone')}</Text>
+      {isStoryGone && <Text color="textMuted">{t('storyGone')}</Text>}
       {draft.text !== '' && (
         <Card>
           <Text variant="story" selectable>

@@ -1,0 +1,45 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import { router } from 'expo-router';
+import { renderApp, SAMPLE_IDS } from '../../../test/app';
+
+const STORY_PATH = `/stories/${SAMPLE_IDS.story}`;
+const BODY = 'It was April, and the truck broke down twice before the border.';
+
+/** Presses the last match, which is in the topmost dialog. */
+async function pressButton(name) {
+  const buttons = await screen.findAllByRole('button', { name });
+  await act(async () => fireEvent.press(buttons.at(-1)));
+}
+
+test('a comment can be read and discarded after its memory is deleted', async () => {
+  const { account } = await renderApp(`${STORY_PATH}/memories/${SAMPLE_IDS.written}`);
+  fireEvent.changeText(await screen.findByLabelText('Add a comment'), BODY);
+  const deletion = { entity: 'memory', entityId: SAMPLE_IDS.written, operation: 'delete' };
+  await act(() => account.commit(SAMPLE_IDS.story, { mutations: [deletion] }));
+  await act(async () => router.replace(STORY_PATH));
+
+  await pressButton('Show this draft');
+  expect(await screen.findByText(BODY)).toBeOnTheScreen();
+  await pressButton('Discard');
+  await screen.findByText('Discard this draft?');
+  await pressButton('Discard');
+  await waitFor(() => expect(account.drafts.getState().size).toBe(0));
+});
+
+test('a draft that an earlier version stored with other fields keeps its text', async () => {
+  const { account } = await renderApp(STORY_PATH);
+  await act(() =>
+    account.saveDraft({
+      key: `memory:new:written:${SAMPLE_IDS.story}:::`,
+      storyId: SAMPLE_IDS.story,
+      value: {
+        path: `${STORY_PATH}/memories/new?type=written`,
+        initialValue: { type: 'written', body: '', date: '' },
+        value: { type: 'written', body: BODY, date: '1974' },
+      },
+      filePaths: [],
+    }),
+  );
+  await pressButton(/^Unfinished: Written/);
+  expect(await screen.findByLabelText('Your memory')).toHaveDisplayValue(BODY);
+});
