@@ -11,6 +11,7 @@ CREATE TABLE story_export (
   file_id uuid,
   bytes bigint,
   missing_file_count integer NOT NULL DEFAULT 0,
+  unprintable_words text[] NOT NULL DEFAULT '{}',
   failure_reason text
     CHECK (failure_reason IN ('content_purged', 'storage_full', 'too_large', 'internal_error')),
   created_at timestamptz NOT NULL,
@@ -46,7 +47,7 @@ CREATE FUNCTION invalidate_exports() RETURNS trigger
 LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
 BEGIN
   UPDATE story_export
-  SET file_id = NULL, bytes = NULL, progress_percent = 0,
+  SET file_id = NULL, bytes = NULL, progress_percent = 0, unprintable_words = '{}',
     status = CASE status WHEN 'ready' THEN 'failed' ELSE status END,
     failure_reason = CASE status WHEN 'ready' THEN 'content_purged' END
   WHERE story_id = OLD.story_id AND file_id IS NOT NULL

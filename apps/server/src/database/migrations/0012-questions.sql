@@ -10,6 +10,7 @@ CREATE TABLE answer_link (
   language text NOT NULL CHECK (language IN ('en', 'es')),
   answer_count integer NOT NULL DEFAULT 0,
   answer_bytes bigint NOT NULL DEFAULT 0,
+  answer_file_ids uuid[] NOT NULL DEFAULT '{}',
   expires_at timestamptz NOT NULL,
   FOREIGN KEY (story_id, photo_memory_id) REFERENCES memory (story_id, id)
     ON DELETE SET NULL (photo_memory_id)
@@ -37,10 +38,38 @@ LANGUAGE sql SECURITY DEFINER SET search_path = public, pg_temp AS $$
   )
   UPDATE answer_link
   SET answer_count = answer_count + (SELECT count(*) FROM marked),
-    answer_bytes = answer_bytes + file_bytes * (SELECT count(*) FROM marked)
+    answer_bytes = answer_bytes + file_bytes * (SELECT count(*) FROM marked),
+    answer_file_ids = answer_file_ids || ARRAY(
+      SELECT file.id FROM marked
+      JOIN media_file AS file ON file.story_id = answer_link.story_id AND file.memory_id = marked.id
+    )
   WHERE id = link_id AND asker_id = get_user_id()
   RETURNING *;
 $$;
+
+-- A file that has not arrived when its link ends never will, and the answer page offers it as a
+-- download. Its memory is deleted too, unless a member has edited it or commented on it.
+CREATE FUNCTION delete_incomplete_answers() RETURNS trigger
+LANGUAGE plpgsql SECURITY DEFINER SET search_path = public, pg_temp AS $$
+DECLARE
+  memory_ids uuid[];
+BEGIN
+  WITH deleted AS (
+    DELETE FROM media_file
+    WHERE story_id = OLD.story_id AND id = ANY (OLD.answer_file_ids) AND status = 'pending'
+    RETURNING memory_id
+  )
+  SELECT array_agg(memory_id) INTO memory_ids FROM deleted;
+  DELETE FROM memory
+  WHERE story_id = OLD.story_id AND id = ANY (memory_ids) AND updated_at = created_at
+    AND NOT EXISTS (SELECT FROM comment WHERE story_id = OLD.story_id AND memory_id = memory.id)
+    AND NOT EXISTS (SELECT FROM media_file WHERE story_id = OLD.story_id AND memory_id = memory.id);
+  RETURN NULL;
+END $$;
+
+-- Whoever deletes a link locks its story first.
+CREATE TRIGGER delete_incomplete_answers AFTER DELETE ON answer_link
+FOR EACH ROW WHEN (OLD.answer_file_ids <> '{}') EXECUTE FUNCTION delete_incomplete_answers();
 
 CREATE TABLE question_schedule (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),

@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
 import { once } from 'node:events';
 import { answerLinksApi, API_PREFIX, DAY_MS, erasureApi, membersApi } from '@storytelling/domain';
-import { beforeEach, expect, test } from 'vitest';
+import { beforeEach, expect, test, vi } from 'vitest';
 import { WebSocket } from 'ws';
 import { createPhotoMemory, readFixture } from '../../../test';
 import { getAnswerToken } from '../../../test/received-mail';
@@ -164,11 +164,63 @@ test.each([
         body: { subjectName: 'Rosa Alvarez' },
       }),
   ],
-])('a link is invalid after %s', async (_name, invalidateLink) => {
+])(
+  'a link is invalid, and no answer waits for its file, after %s',
+  async (_name, invalidateLink) => {
+    const link = await createLink();
+    await addAnswer(link, describeRecording(Buffer.from('never uploaded')));
+    await invalidateLink(link);
+    await expect(getQuestion(link)).rejects.toMatchObject({ code: 'link_invalid' });
+    await expect(addAnswer(link)).rejects.toMatchObject({ code: 'link_invalid' });
+
+    await server.runJob('purge_expired_answer_links');
+    const memories = server.database.db
+      .selectFrom('memory')
+      .select('id')
+      .where('storyId', '=', storyId);
+    expect(await memories.execute()).toEqual([]);
+  },
+);
+
+test('revoking keeps an answer that arrived, and what members added to one that did not', async () => {
   const link = await createLink();
-  await invalidateLink(link);
-  await expect(getQuestion(link)).rejects.toMatchObject({ code: 'link_invalid' });
-  await expect(addAnswer(link)).rejects.toMatchObject({ code: 'link_invalid' });
+  const content = readFixture('audio/voice-memo.m4a');
+  const { uploadUrl } = await addAnswer(link, { ...describeRecording(content), title: 'uploaded' });
+  await fetch(uploadUrl, { method: 'PUT', body: content });
+  for (const title of ['commented', 'edited', 'empty'])
+    await addAnswer(link, { ...describeRecording(Buffer.from(title)), title });
+  const memories = await listRows('memory');
+  const getId = (title) => memories.find((memory) => memory.title === title).id;
+  await owner.createRow(storyId, 'comment', { memoryId: getId('commented'), body: 'I was there' });
+  await owner.push(storyId, {
+    entity: 'memory',
+    entityId: getId('edited'),
+    operation: 'update',
+    fields: { transcript: 'Told by phone' },
+  });
+
+  await revokeLink(owner, link);
+  expect((await listRows('memory')).map(({ title }) => title).sort()).toEqual([
+    'commented',
+    'edited',
+    'uploaded',
+  ]);
+  expect(await listRows('mediaFile')).toMatchObject([{ memoryId: getId('uploaded') }]);
+});
+
+test('an upload fails if its link is revoked just after its last byte', async () => {
+  const link = await createLink();
+  const content = readFixture('audio/voice-memo.m4a');
+  const { uploadUrl } = await addAnswer(link, describeRecording(content));
+  const { mediaStorage } = server.services;
+  const putObject = mediaStorage.putObject.bind(mediaStorage);
+  const spy = vi.spyOn(mediaStorage, 'putObject').mockImplementation(async (key, chunks) => {
+    await putObject(key, chunks);
+    if (key.includes(storyId)) await revokeLink(owner, link);
+  });
+  const { status } = await fetch(uploadUrl, { method: 'PUT', body: content });
+  spy.mockRestore();
+  expect(status).toBe(410);
 });
 
 test('only the asker and the owner see and revoke a link, and a viewer creates none', async () => {

@@ -15,6 +15,7 @@ import {
 } from '../../http';
 import type { ServerServices } from '../../services';
 import { createLink } from './create-link';
+import { deleteLink } from './delete-link';
 import { findLinkUrl } from './link-token';
 import { authorizeRecipient } from './recipients';
 import { requireWriteAccess, runAsMember } from './request-checks';
@@ -83,7 +84,7 @@ export function registerLinkRoutes(api: FastifyInstance, services: ServerService
           .where('id', '=', linkId)
           .executeTakeFirstOrThrow(() => new ProblemError('not_found', 'Link not found')),
       );
-      await database.db.deleteFrom('answerLink').where('id', '=', linkId).execute();
+      await deleteLink(database, { storyId, id: linkId });
     },
   );
 }

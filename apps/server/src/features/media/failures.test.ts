@@ -81,7 +81,7 @@ test.each([
   ['a conversion', 'story deletion', /preview/, deleteStory],
 ])(
   '%s that writes after a %s leaves no object',
-  async (_writer, _deletion, keyPattern, deleteRows) => {
+  async (writer, _deletion, keyPattern, deleteRows) => {
     const { storyId, memoryId } = await createMemory();
     const { putObject } = mediaStorage;
     const deleteObjects = vi.spyOn(mediaStorage, 'deleteObjects');
@@ -92,7 +92,9 @@ test.each([
       await vi.waitFor(() => expect(deleteObjects).toHaveResolved(), 20_000);
       await putObject(key, bytes);
     });
-    await uploadFile(owner, storyId, memoryId, photo, 'image/jpeg');
+    const { url } = await declareFile(owner, storyId, memoryId, photo, 'image/jpeg');
+    const { status } = await fetch(url, { method: 'PUT', body: photo });
+    expect(status).toBe(writer === 'an upload' ? 410 : 204);
     await vi.waitFor(async () => expect(await listKeysWhenIdle(storyId)).toEqual([]), 20_000);
   },
 );

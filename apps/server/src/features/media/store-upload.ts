@@ -12,6 +12,9 @@ import { verifyContent, type DeclaredContent } from './verify-content';
 
 export type DeclaredMediaFile = StoredMediaFile & DeclaredContent & Pick<MediaFile, 'status'>;
 
+export const createRemovedError = () =>
+  new ProblemError('item_removed', 'The media file was removed');
+
 /**
  * Verifies and durably stores the content of a committed row, and enqueues its conversion.
  * Rejects with a `ProblemError` for wrong content. Repeating it changes nothing.
@@ -42,10 +45,16 @@ export async function storeUpload(
     }
     throw error;
   }
-  await database.runAsSystem(async (transaction) => {
-    if (!(await advanceStatus(transaction, file, { from: 'pending', to: 'uploaded' }))) return;
-    const job = getMediaKind(file.mime) === 'image' ? convertImageJob : convertAudioJob;
+  const isPurged = await database.runAsSystem(async (transaction) => {
     const { storyId, memoryId, id } = file;
+    if (!(await advanceStatus(transaction, file, { from: 'pending', to: 'uploaded' }))) {
+      const query = transaction.db.selectFrom('mediaFile').select('id');
+      return !(await query.where((where) => where.and({ storyId, id })).executeTakeFirst());
+    }
+    const job = getMediaKind(file.mime) === 'image' ? convertImageJob : convertAudioJob;
     await enqueueJob(transaction, job, { storyId, memoryId, mediaId: id });
+    return false;
   });
+  // On success the sender deletes its copy.
+  if (isPurged) throw createRemovedError();
 }

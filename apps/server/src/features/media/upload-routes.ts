@@ -14,7 +14,7 @@ import { defineStatement } from '../../database';
 import { ProblemError, readBody, registerEndpoint, registerStreamingRoutes } from '../../http';
 import type { ServerServices } from '../../services';
 import { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
-import { storeUpload, type DeclaredMediaFile } from './store-upload';
+import { createRemovedError, storeUpload, type DeclaredMediaFile } from './store-upload';
 import { createLengthMismatchError } from './verify-content';
 
 const uploadEndpoint = defineEndpoint({
@@ -49,7 +49,6 @@ function listOwnFiles(
 }
 
 const getContentId = ({ bytes, sha256 }: DeclaredMediaFile) => `${bytes}-${sha256}`;
-const createRemovedError = () => new ProblemError('item_removed', 'The media file was removed');
 
 /** Resolves to signed PUT URLs by media id. */
 export async function createUploadUrls(services: ServerServices, request: UploadRequest) {
