@@ -27,6 +27,8 @@ const storyExportSchema = z.object({
   bytes: z.int().nullable(),
   /** The photos, pages and recordings that the export had to leave out. */
   missingFileCount: z.int(),
+  /** Examples of the words in a book with characters that no font has. */
+  unprintableWords: z.array(z.string()),
   failureReason: z
     .enum(['content_purged', 'storage_full', 'too_large', 'internal_error'])
     .nullable(),

@@ -171,3 +171,22 @@ test('missing and pending files are reported, and the rest still exports', async
   );
   expect(html).toContain('This file had not arrived from the device');
 });
+
+test('the page gives a decade no year, and marks an automatic transcript', async () => {
+  const storyId = await owner.createStory();
+  const id = await owner.createRow(storyId, 'memory', {
+    type: 'document',
+    title: 'Letter',
+    date: '1950-01-01',
+    datePrecision: 'decade',
+  });
+  await server.database.db
+    .updateTable('memory')
+    .set({ transcript: 'Dear Rosa', transcriptSource: 'automatic' })
+    .where('id', '=', id)
+    .execute();
+
+  const html = (await exportArchive(owner, storyId)).entries.get('index.html').toString();
+  expect(html).toContain('<p class="date">1950s</p>');
+  expect(html).toContain('<summary>Automatic transcript</summary>');
+});

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { exportsApi } from '@storytelling/domain';
+import { answerLinksApi, exportsApi } from '@storytelling/domain';
 import { listPrompts } from '@storytelling/domain/prompts';
 import jsQR from 'jsqr';
 import { PDFDocument } from 'pdf-lib';
@@ -13,6 +13,7 @@ import {
   readPdf,
   waitForExport,
 } from '../../../test';
+import { getAnswerToken } from '../../../test/received-mail';
 import { startServerForFile } from '../../../test/server-for-file';
 import { getVariantKey } from '../media';
 
@@ -151,7 +152,9 @@ test('every script prints in an embedded font, and markup prints as typed', asyn
   const body = [...Object.keys(fontByText), ...markup, 'x'.repeat(300)].join('\r\n');
   await owner.createRow(storyId, 'memory', { type: 'written', body });
 
-  const page = (await exportBook(storyId)).findPage('Бабушка');
+  const book = await exportBook(storyId);
+  expect(book.storyExport.unprintableWords).toEqual([]);
+  const page = book.findPage('Бабушка');
   const findItem = (text) => page.textItems.find(({ str }) => str.includes(text));
   for (const [text, fontName] of Object.entries(fontByText)) {
     expect(page.text).toContain(text);
@@ -162,6 +165,42 @@ test('every script prints in an embedded font, and markup prints as typed', asyn
   for (const line of markup) expect(page.text).toContain(line);
   expect(findItem('محمد').left).toBeGreaterThan(450);
   expect(Math.max(...page.textItems.map(({ left, width }) => left + width))).toBeLessThan(561);
+});
+
+test('words that no font can print are reported until their memory is purged', async () => {
+  const storyId = await owner.createStory();
+  // Private-use code points, since a font on the machine may cover any real script.
+  const words = ['Ana\u{10FF00}', '\u{10FF01}'];
+  const entityId = await owner.createRow(storyId, 'memory', {
+    type: 'written',
+    body: `“¡Sí!” — ${words.join(', ')}… ½ €`,
+  });
+  const { id: exportId, unprintableWords } = (await exportBook(storyId)).storyExport;
+  expect(unprintableWords).toEqual(words);
+
+  for (const operation of ['delete', 'purge'])
+    await owner.push(storyId, { entity: 'memory', entityId, operation });
+  expect((await waitForExport(owner, storyId, exportId)).unprintableWords).toEqual([]);
+});
+
+test('an answer about a photo follows that photo, and prints also when it is left out', async () => {
+  const storyId = await owner.createStory();
+  const date = { date: '1968-01-01', datePrecision: 'year' };
+  const { memoryId } = await createPhotoMemory(owner, storyId, { title: 'Harbour', ...date });
+  await createPhotoMemory(owner, storyId, { title: 'Orchard', ...date });
+  const { url } = await owner.call(answerLinksApi.createLink, {
+    params: { storyId },
+    body: { question: 'Where is this?', photoMemoryId: memoryId },
+  });
+  await server.call(answerLinksApi.addAnswer, {
+    params: { token: getAnswerToken(url) },
+    body: { type: 'written', body: 'Veracruz' },
+  });
+
+  const { text } = await exportBook(storyId);
+  expect(text).toMatch(/Harbour.*Where is this.*Veracruz.*Orchard/);
+  expect(text).not.toContain('Through the years');
+  expect((await exportBook(storyId, { excludedIds: [memoryId] })).text).toContain('Veracruz');
 });
 
 test('photos keep their proportions and rotation, and at least 200 pixels per inch', async () => {

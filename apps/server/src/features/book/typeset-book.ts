@@ -6,9 +6,15 @@ import { getPageGeometry } from './layout/page-geometry';
 import { spacePage } from './layout/space-page';
 import { preparePdf, type ImagePlacement, type PreparedPdf } from './pdf/prepare-pdf';
 import { createTypstCompiler } from './typst-compiler';
+import { findUnprintableWords } from './unprintable-words';
+
+export interface TypesetBook {
+  pdf: PreparedPdf;
+  unprintableWords: string[];
+}
 
 /** Measures every block, chooses the page breaks and photo sizes, and then sets the pages. */
-export function typesetBook(manuscript: Manuscript): Promise<PreparedPdf> {
+export async function typesetBook(manuscript: Manuscript): Promise<TypesetBook> {
   const geometry = getPageGeometry(manuscript.options.size);
   const { frontMatter, contents, body } = composeBook(manuscript);
   const compiler = createTypstCompiler({ geometry, language: manuscript.language });
@@ -21,7 +27,8 @@ export function typesetBook(manuscript: Manuscript): Promise<PreparedPdf> {
     );
   }
 
+  const unprintableWords = findUnprintableWords(compiler, { frontMatter, body });
   const pages = [...layOutPages(contents, true), ...layOutPages(body, false)];
   const book = compiler.compile<ImagePlacement>('book', { frontMatter, pages });
-  return preparePdf(book.renderPdf(), book.outputs, geometry);
+  return { pdf: await preparePdf(book.renderPdf(), book.outputs, geometry), unprintableWords };
 }

@@ -7,15 +7,15 @@ import { getVariantKey } from '../media';
 import { enforceContentLimits, enforceImageBytesLimit } from './book-limits';
 import { listMemories, type Manuscript } from './content/manuscript';
 import { selectChapters } from './content/select-chapters';
-import type { PreparedPdf } from './pdf/prepare-pdf';
 import { streamPdf } from './pdf/stream-pdf';
 import { readPrintImage } from './read-print-image';
+import type { TypesetBook } from './typeset-book';
 
 const STAT_CONCURRENCY = 16;
 const FILES_CHECKED_PROGRESS = 0.15;
 const TYPESET_PROGRESS = 0.65;
 
-const typesetBook = createProcessClient<Manuscript, PreparedPdf>('features/book/typeset', {
+const typesetBook = createProcessClient<Manuscript, TypesetBook>('features/book/typeset', {
   idleTimeoutMs: 0,
   callTimeoutMs: 10 * MINUTE_MS,
 });
@@ -57,7 +57,7 @@ export const writeBook: ExportWriter = async (
     publicUrl: config.PUBLIC_URL,
     createdAt: toTimestamp(clock.now()),
   };
-  const pdf = await typesetBook(manuscript, signal);
+  const { pdf, unprintableWords } = await typesetBook(manuscript, signal);
   reportProgress(TYPESET_PROGRESS);
 
   let missingFileCount = files.filter(({ id }) => !storedFiles.has(id)).length;
@@ -70,5 +70,5 @@ export const writeBook: ExportWriter = async (
     return image;
   });
   await mediaStorage.putObject(outputKey, chunks);
-  return { missingFileCount };
+  return { missingFileCount, unprintableWords };
 };

@@ -25,7 +25,7 @@ import { waitForConversions } from './wait-for-conversions';
 export type ExportWriter = (
   services: ServerServices,
   request: AttemptContext & { content: StoryContent; bookOptions: BookOptions; outputKey: string },
-) => Promise<{ missingFileCount: number }>;
+) => Promise<{ missingFileCount: number; unprintableWords?: string[] }>;
 
 /** Thrown by a writer for a story that exceeds its format's limit. The job is not retried. */
 export class ExportTooLargeError extends Error {
@@ -76,7 +76,7 @@ export function defineExportJob(format: ExportFormat, writeFile: ExportWriter) {
           status: 'ready',
           progressPercent: 100,
           bytes: (await mediaStorage.statObject(outputKey))?.bytes,
-          missingFileCount: result.missingFileCount,
+          ...result,
           expiresAt: getExpiryTimestamp(clock),
         });
         if (!isCurrent) await mediaStorage.deleteObjects(outputKey);

@@ -37,6 +37,7 @@ interface ExportRow extends Omit<StoryExport, 'url' | 'fileName'> {
 const selectExportsStatement = defineStatement<ExportRow>(`
   SELECT id, story_id AS "storyId", user_id AS "userId", format, status, file_id AS "fileId", bytes,
     progress_percent AS "progressPercent", missing_file_count AS "missingFileCount",
+    unprintable_words AS "unprintableWords",
     failure_reason AS "failureReason", created_at AS "createdAt", expires_at AS "expiresAt",
     (SELECT subject_name FROM story WHERE story.id = $1) AS "subjectName"
   FROM story_export WHERE story_id = $1 AND expires_at > $2 ORDER BY created_at DESC

@@ -35,9 +35,11 @@ export function renderMemoryDetails(site: SiteContext, memory: ContentMemory) {
 
 function renderAnnotations(site: SiteContext, memory: ContentMemory) {
   const { messages } = site;
+  const transcriptLabel =
+    memory.transcriptSource === 'automatic' ? messages.automaticTranscript : messages.transcript;
   const transcript =
     memory.transcript &&
-    markup`<details><summary>${messages.transcript}</summary>${renderText('prose', memory.transcript)}</details>`;
+    markup`<details><summary>${transcriptLabel}</summary>${renderText('prose', memory.transcript)}</details>`;
   const comments = memory.comments.map(
     ({ authorName, body }) =>
       markup`<li><b dir="auto">${authorName ?? messages.unknownAuthor}</b>${renderText('prose', body)}</li>`,

@@ -2,6 +2,7 @@ import { getAgeAtDate, truncateDate } from '@storytelling/domain';
 import type { ContentEvent, ContentMemory, TimelineEntry } from '../../story-content';
 import { groupBy } from '../../../group-by';
 import { markup, type Markup } from '../../../markup';
+import { formatYearRange } from '../../../year-range';
 import { formatRatioStyle, renderImage } from './render-files';
 import {
   getMemoryLabel,
@@ -36,9 +37,9 @@ function* renderEvent(site: SiteContext, event: ContentEvent) {
 
 /** The memories between two events, under their years. */
 function* renderGroup(site: SiteContext, memories: ContentMemory[]) {
-  if (memories.length === 0) return;
-  const years = new Set([memories[0], memories.at(-1)].map((memory) => memory?.date?.slice(0, 4)));
-  yield markup`<div class="event group"><p class="date">${[...years].join('–')}</p>`;
+  if (!memories[0]) return;
+  const label = formatYearRange(memories) || site.formatDate(memories[0]);
+  yield markup`<div class="event group"><p class="date">${label}</p>`;
   yield* renderMemories(site, memories);
   yield markup`</div>\n`;
 }

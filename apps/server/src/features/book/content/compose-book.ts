@@ -1,4 +1,4 @@
-import { getYear } from '@storytelling/domain';
+import { formatYearRange } from '../../../year-range';
 import type { ContentEvent, ContentMemory } from '../../story-content';
 import type { Block } from '../layout/blocks';
 import { toBookImage } from './book-image';
@@ -45,22 +45,7 @@ function createEventBlocks(event: ContentEvent, anchor: string, manuscript: Manu
 
 /** Shows that the memories after it do not belong to the event before it. */
 function createDivider(memories: ContentMemory[]): Block {
-  const years = memories
-    .flatMap(({ date, datePrecision }) =>
-      date && datePrecision !== 'decade' ? getYear({ date }) : [],
-    )
-    .sort();
-  const label = [...new Set([years[0], years.at(-1)])].join('–');
-  return { kind: 'divider', label, spaceBefore: 0, keepWithNext: true };
-}
-
-/** Moves the photos of each year ahead of its other memories, so that they can share pages. */
-function groupPhotos({ kind, memories }: Section): ContentMemory[] {
-  const getGroup = ({ date }: ContentMemory) => (kind === 'period' && date ? getYear({ date }) : 0);
-  const getRank = ({ type }: ContentMemory) => Number(type !== 'photo');
-  return memories.toSorted(
-    (left, right) => getGroup(left) - getGroup(right) || getRank(left) - getRank(right),
-  );
+  return { kind: 'divider', label: formatYearRange(memories), spaceBefore: 0, keepWithNext: true };
 }
 
 function createChapterBlocks(chapter: Chapter, number: number, manuscript: Manuscript): Block[] {
@@ -89,7 +74,13 @@ function createChapterBlocks(chapter: Chapter, number: number, manuscript: Manus
     keepWithNext: true,
   };
   const sectionBlocks = chapter.sections.flatMap((section, index) => {
-    const blocks = groupPhotos(section).flatMap((memory) => createMemoryBlocks(memory, manuscript));
+    const blocks = section.memories.flatMap((memory, memoryIndex, memories) =>
+      createMemoryBlocks(
+        memory,
+        manuscript,
+        memories[memoryIndex + 1]?.photoMemoryId === memory.id,
+      ),
+    );
     return groupBlocks(SECTION_SPACE, [
       ...createHeader(section, index),
       ...groupBlocks(18, blocks),

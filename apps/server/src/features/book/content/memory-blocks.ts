@@ -137,11 +137,18 @@ function createContentBlocks(memory: ContentMemory, manuscript: Manuscript): Blo
   }
 }
 
-export function createMemoryBlocks(memory: ContentMemory, manuscript: Manuscript): Block[] {
+/** A photo that `hasAnswers` after it shares no row, so that it is clear which one they are about. */
+export function createMemoryBlocks(
+  memory: ContentMemory,
+  manuscript: Manuscript,
+  hasAnswers: boolean,
+): Block[] {
   const isCentered = memory.type === 'photo' || memory.type === 'quote';
   return groupBlocks(MEMORY_SPACE, [
     ...createHeadingBlocks(isCentered ? 'centeredQuestion' : 'question', memory.questionText),
-    ...createContentBlocks(memory, manuscript),
+    ...createContentBlocks(memory, manuscript).map((block) =>
+      hasAnswers && block.kind === 'photo' ? { ...block, galleryKey: memory.id } : block,
+    ),
     ...createProseBlocks(memory, manuscript),
   ]);
 }

@@ -1,5 +1,6 @@
 import { createBookFilter, getBookDecade, type BookExclusions } from '@storytelling/domain';
 import type { ContentMemory, StoryContent } from '../../story-content';
+import { arrangeMemories } from './arrange-memories';
 import type { Chapter, Section } from './manuscript';
 import { bookMessages, type BookMessages } from './messages';
 
@@ -61,9 +62,7 @@ export function selectChapters(content: StoryContent, exclusions: BookExclusions
   }
   const undatedMemories = selectMemories(content.undatedMemories, null);
   sectionsByDecade.set(null, groupByTheme(undatedMemories, bookMessages[content.language]));
-  return [...sectionsByDecade]
-    .filter(([, sections]) => sections.length > 0)
-    .map(([decade, sections]) => ({ decade, sections }));
+  return arrangeMemories([...sectionsByDecade].map(([decade, sections]) => ({ decade, sections })));
 }
 
 /** OCR reads only print, which is legible on the scanned page itself. */
