@@ -35,7 +35,10 @@ export function summarizeStory(
       ? {
           type: 'type' in latest ? latest.type : 'event',
           authorId: latest.authorId,
-          authorName: latest.creditName ?? findMembership(latest.authorId)?.displayName ?? null,
+          authorName:
+            ('type' in latest && latest.isLinkAnswer ? latest.narratorName : latest.creditName) ??
+            findMembership(latest.authorId)?.displayName ??
+            null,
           createdAt: latest.createdAt,
         }
       : null,

@@ -134,7 +134,9 @@ describe('describeMatch', () => {
 
   test.each([
     ['kathe hat', ['Großmutter [Käthe]', 'comment', 'Her favourite [hat]']],
-    ['siutcase', [undefined, 'transcript', 'One [suitcase]']],
+    ['siutcase', [expect.stringContaining('kitchen'), 'transcript', 'One [suitcase]']],
+    ['jose', ['No doubts', 'speaker', 'Tío [José]']],
+    ['swim', [undefined, 'question', 'Who taught you to [swim]?']],
     ['北京大', [undefined, 'text', '奶奶1950年在[北京大]学教书']],
     ['北', [undefined, 'text', '奶奶1950年在[北]京大学教书']],
     ['احمد', [undefined, 'text', 'ذهب [أَحْمَد] إلى المدرسة بالقاهرة']],

@@ -5,6 +5,7 @@ import { iterateTokens, type Token } from './tokenize';
 const SNIPPET_LENGTH = 160;
 /** Short enough that the match is on the first or second line of a phone's row. */
 const LEADING_CONTEXT_LENGTH = 28;
+const IDENTIFYING_FIELD_NAMES: readonly SearchField['name'][] = ['text', 'question', 'place'];
 
 export interface TextSegment {
   text: string;
@@ -63,7 +64,7 @@ function createSegments(text: string, matchOffset: number, prefixes: QueryTerm):
 }
 
 /** Highlights the title, and excerpts the field that best explains what the title does not. */
-export function describeMatch(
+function describeFields(
   fields: readonly SearchField[],
   queryTerms: readonly QueryTerm[],
 ): MatchDescription {
@@ -89,4 +90,15 @@ export function describeMatch(
     title,
     snippet: text ? { fieldName: 'text', segments: createSegments(text, 0, prefixes) } : null,
   };
+}
+
+/** An untitled item whose snippet is not its text is headed by a field that identifies it. */
+export function describeMatch(
+  fields: readonly SearchField[],
+  queryTerms: readonly QueryTerm[],
+): MatchDescription {
+  const { title, snippet } = describeFields(fields, queryTerms);
+  const field = fields.find(({ name }) => IDENTIFYING_FIELD_NAMES.includes(name));
+  if (title || !field || field.name === snippet?.fieldName) return { title, snippet };
+  return { title: createSegments(field.text, 0, queryTerms.flat()), snippet };
 }
