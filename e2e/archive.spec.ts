@@ -4,6 +4,7 @@ import { pathToFileURL } from 'node:url';
 import { DAY_MS } from '@storytelling/domain';
 import { createPhotoMemory, createVoiceMemory, readZip } from '@storytelling/server/test';
 import { expect, test } from './support';
+import { declineUnload } from './support/unload';
 
 test('a viewer exports after the trial, the archive opens from disk, and a new user imports it', async ({
   server,
@@ -56,6 +57,9 @@ test('a viewer exports after the trial, the archive opens from disk, and a new u
   await page.route('**/import-parts/**', (route) => route.abort());
   await chooseFile(archive);
   await expect(page.getByText('The connection dropped')).toBeVisible();
+  await declineUnload(page);
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Keep uploading' }).click();
   await page.unroute('**/import-parts/**');
   await page.getByRole('button', { name: 'Open the story' }).click();
   await page.getByRole('tab', { name: 'Memories' }).click();

@@ -2,7 +2,8 @@ import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { createHash } from 'node:crypto';
 import { declareFile, downloadFile, readFixture } from '@storytelling/server/test';
-import { readQuadrantColors } from '../apps/server/test/media-tools';
+import sharp from 'sharp';
+import { generateAudio, readQuadrantColors } from '../apps/server/test/media-tools';
 import { expect, test } from './support';
 import { dropFiles } from './support/files';
 import {
@@ -13,6 +14,7 @@ import {
   openMemoryEditor,
   saveMemory,
 } from './support/memory-editor';
+import { declineUnload } from './support/unload';
 
 const { files: entries } = JSON.parse(readFixture('manifest.json').toString());
 const acceptedEntries = entries.filter(({ expected }) => expected.accepted);
@@ -43,6 +45,7 @@ test('every fixture gives its expected result, and a second drop adds none', asy
   }
 
   await importDirectory();
+  await declineUnload(page);
   await getButton(page, 'Back').click();
   await expect(
     page.getByText(`${rejectedEntries.length + 2} files could not be imported.`),
@@ -143,4 +146,37 @@ test('the photo editor hands the photos past its batch to the import', async ({
   await getButton(page, 'Done').click();
   await expect(getButton(page, 'Save 20 photos')).toBeVisible();
   expect((await waitForReadyFiles(2)).map(({ width }) => width).toSorted()).toEqual([120, 121]);
+});
+
+test('voice notes named like videos arrive, a WebP is upright, and no page is lost silently', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, storyPath, waitForReadyFiles } = await createStoryFixture(server);
+  const image = sharp({ create: { width: 60, height: 40, channels: 3, background: 'gray' } });
+  const png = await image.png().toBuffer();
+  const tone = '-f lavfi -i sine=d=1';
+  const contentByName = {
+    'WhatsApp Audio.mp4': await generateAudio(tone, 'mp4'),
+    'WhatsApp Audio.mpeg': readFixture('audio/interview.mp3'),
+    'clip.3gp': await generateAudio(`${tone} -f lavfi -i testsrc=d=1:s=qcif -c:a aac`, '3gp'),
+    'sideways.webp': await sharp(png).withMetadata({ orientation: 6 }).webp().toBuffer(),
+    'letter.tif': await sharp([png, png], { join: { animated: true } })
+      .tiff()
+      .toBuffer(),
+  };
+  const page = await openApp(owner, `${storyPath}/import`);
+  await chooseFiles(
+    page,
+    'Choose files',
+    Object.entries(contentByName).map(([name, buffer]) => ({ name, buffer, mimeType: '' })),
+  );
+  await getButton(page, 'Import 5 files').click();
+
+  await waitForHeading(page, '3 memories added');
+  await expect(page.getByText("“clip.3gp” wasn't added: stories don't hold videos")).toBeVisible();
+  await expect(page.getByText("“letter.tif” wasn't added: it holds several pages")).toBeVisible();
+  expect(await waitForReadyFiles(3)).toContainEqual(
+    expect.objectContaining({ width: 40, height: 60 }),
+  );
 });

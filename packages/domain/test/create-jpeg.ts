@@ -3,6 +3,7 @@ const TAG_IDS = {
   Make: 0x010f,
   Model: 0x0110,
   Software: 0x0131,
+  DateTime: 0x0132,
   ExposureTime: 0x829a,
   DateTimeOriginal: 0x9003,
   DateTimeDigitized: 0x9004,

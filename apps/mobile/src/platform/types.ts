@@ -108,7 +108,7 @@ export interface PreparedPhoto {
   metadata: PhotoMetadata;
 }
 
-export type PhotoFailureReason = 'empty' | 'corrupt' | 'unsupported' | 'tooLarge';
+export type PhotoFailureReason = 'empty' | 'corrupt' | 'unsupported' | 'tooLarge' | 'multiplePages';
 
 export type PreparePhotoResult =
   { ok: true; photo: PreparedPhoto } | { ok: false; reason: PhotoFailureReason };

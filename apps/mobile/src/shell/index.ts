@@ -3,6 +3,7 @@ export * from './account/use-endpoint';
 export * from './account/use-require-write-access';
 export * from './app-version';
 export * from './forms/local-file-schema';
+export * from './forms/unload-guard';
 export * from './forms/use-action';
 export * from './forms/use-draft';
 export * from './forms/use-leave-guard';

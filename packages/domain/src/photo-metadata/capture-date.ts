@@ -1,12 +1,12 @@
 import { createPartialDate, getYear, type PartialDate } from '../dates';
 import { DAY_MS, toTimestamp } from '../time';
+import { EPOCH_YEAR_PATTERN, MIN_SCAN_YEAR } from './device-dates';
 import { getTagText, type EmbeddedTags, type TagPath } from './embedded-tags';
+import { isScanFileName } from './file-name';
 import { readFileNameDate } from './file-name-date';
-import { hasScannerTags, isScanFileName } from './scanner';
+import { hasScannerTags } from './scanner';
 
 const MIN_CAPTURE_DATE = '1826-01-01';
-/** No household scanner wrote an earlier date, so a person did. */
-const MIN_SCAN_YEAR = 1990;
 
 const ORIGINAL_DATE_TAGS: readonly TagPath[] = [
   'exif.DateTimeOriginal',
@@ -14,10 +14,16 @@ const ORIGINAL_DATE_TAGS: readonly TagPath[] = [
   'xmp.DateCreated',
   'iptc.Date Created',
 ];
+const DIGITIZED_DATE_TAG: TagPath = 'exif.DateTimeDigitized';
 const TAG_DATE_PATTERN = /^(\d{4})(?:[:./-]?(\d\d)(?:[:./-]?(\d\d))?)?(?!\d|[:./-]\d)/;
 /** The values at which an unset clock starts, and the Unix epoch in any time zone. */
 const UNSET_CLOCK_PATTERN =
   /^(?:(?:1904|1970|1980|2000).01.01.00:|(?:1970.01.01.0\d|1969.12.31.\d\d):[03]0:00)/;
+
+/** The earliest epoch from which an unset clock plausibly ran for years. */
+const UNIX_EPOCH_YEAR = 1970;
+/** A time of day other than the midnight or noon with which a typed date is padded. */
+const CLOCK_TIME_PATTERN = /^.{10}[ T](?!(?:00|12):00(?::00|(?!:)))\d\d:/;
 
 function readTagDate(tags: EmbeddedTags, path: TagPath): PartialDate | null {
   const text = getTagText(tags, path);
@@ -27,7 +33,21 @@ function readTagDate(tags: EmbeddedTags, path: TagPath): PartialDate | null {
   return createPartialDate(year, month || undefined, day || undefined);
 }
 
-/** Devices write whole dates, and none before MIN_SCAN_YEAR. */
+/** Returns the date that a device wrote while its clock was counting from an epoch. */
+function findUnsetClockDate(tags: EmbeddedTags): string | undefined {
+  // A person's correction leaves the time of digitizing alone, or at least that of the last change.
+  const path = [DIGITIZED_DATE_TAG, ...ORIGINAL_DATE_TAGS].find((tag) => readTagDate(tags, tag));
+  const deviceDate = path && readTagDate(tags, path);
+  if (!deviceDate || !CLOCK_TIME_PATTERN.test(getTagText(tags, path))) return undefined;
+  const year = getYear(deviceDate);
+  const isUncorrected = deviceDate.date === readTagDate(tags, 'exif.DateTime')?.date;
+  const isUnset =
+    EPOCH_YEAR_PATTERN.test(deviceDate.date) ||
+    (isUncorrected && year >= UNIX_EPOCH_YEAR && year < MIN_SCAN_YEAR);
+  return isUnset ? deviceDate.date : undefined;
+}
+
+/** A device with a set clock writes whole dates, and none before MIN_SCAN_YEAR. */
 function isWrittenByPerson(partialDate: PartialDate): boolean {
   return partialDate.datePrecision !== 'day' || getYear(partialDate) < MIN_SCAN_YEAR;
 }
@@ -39,10 +59,14 @@ export function readCaptureDate(
   nowMs: number,
 ): PartialDate | null {
   const maxDate = toTimestamp(nowMs + DAY_MS);
+  const unsetClockDate = findUnsetClockDate(tags);
   const isPlausible = (candidate: PartialDate | null): candidate is PartialDate =>
-    candidate !== null && candidate.date >= MIN_CAPTURE_DATE && candidate.date <= maxDate;
+    candidate !== null &&
+    candidate.date >= MIN_CAPTURE_DATE &&
+    candidate.date <= maxDate &&
+    (candidate.datePrecision !== 'day' || candidate.date !== unsetClockDate);
   const tagDates = ORIGINAL_DATE_TAGS.map((path) => readTagDate(tags, path)).filter(isPlausible);
-  const digitizedDates = [readTagDate(tags, 'exif.DateTimeDigitized')].filter(isPlausible);
+  const digitizedDates = [readTagDate(tags, DIGITIZED_DATE_TAG)].filter(isPlausible);
   const nameDates = [readFileNameDate(fileName)].filter(isPlausible);
 
   // EXIF cannot hold "June 1968", so programs pad it there and keep the precision in XMP.
@@ -51,8 +75,7 @@ export function readCaptureDate(
     tagDates.find(isWrittenByPerson);
   if (correctedDate) return correctedDate;
 
-  const hasScanName = isScanFileName(fileName);
-  if (!hasScanName && !hasScannerTags(tags)) {
+  if (!isScanFileName(fileName) && !hasScannerTags(tags)) {
     // Only for a camera is the time of digitizing the time of capture.
     const cameraDates = tags.exif?.ExposureTime ? digitizedDates : [];
     return tagDates[0] ?? cameraDates[0] ?? nameDates[0] ?? null;
@@ -63,6 +86,6 @@ export function readCaptureDate(
     scanDate !== undefined && getYear(candidate) < getYear(scanDate) - 1;
   const isOriginalNameDate = (candidate: PartialDate) =>
     getYear(candidate) < MIN_SCAN_YEAR ||
-    (!hasScanName && (scanDate ? precedesScan(candidate) : isWrittenByPerson(candidate)));
+    (scanDate ? precedesScan(candidate) : isWrittenByPerson(candidate));
   return tagDates.find(precedesScan) ?? nameDates.find(isOriginalNameDate) ?? null;
 }

@@ -1,5 +1,6 @@
-import { createPartialDate, parseUnambiguousDate, type PartialDate } from '../dates';
-import { getFileStem, removeIdentifiers } from './file-name';
+import { createPartialDate, getYear, parseUnambiguousDate, type PartialDate } from '../dates';
+import { EPOCH_YEAR_PATTERN, MIN_SCAN_YEAR } from './device-dates';
+import { getFileStem, isScanFileName, removeIdentifiers } from './file-name';
 
 const YEAR_PATTERN = /(?<!\d)(?:1[89]|20)\d\d(?:['’]?s)?(?![\da-z])/gi;
 const YEAR_FIRST_PATTERNS = [
@@ -13,6 +14,8 @@ const TRAILING_MONTH_PATTERN = /^(?:-(\d\d)(?!\d|[-_.]\d)|[_.](\d\d)[ _-]+\p{L})
 const NAME_CONTEXT_PATTERN =
   /^(?:aunt|auntie|uncle|cousin|grandma|and|with|cape|t[ií][ao]|abuel[ao]|prim[ao]|y|con|[ae]l|del|&)$/i;
 const MAX_WORDS_BEFORE_YEAR = 4;
+/** Digits after a device's prefix, if any: "IMG_19800102_101500", "doc20210314". */
+const GENERATED_STEM_PATTERN = /^(?:[A-Z]{1,4}|[Dd]oc(?:umento?)?|[Ii]m(?:g|agen?))?\P{L}*$/u;
 
 /** Reads the day and month that end `prefix`, as in "Baptism 3 March". */
 function readLeadingParts(prefix: string, yearText: string): PartialDate | null {
@@ -29,8 +32,7 @@ function readLeadingParts(prefix: string, yearText: string): PartialDate | null 
   return null;
 }
 
-/** Returns the date that an app or a person put in `fileName`, or null. */
-export function readFileNameDate(fileName: string): PartialDate | null {
+function parseFileNameDate(fileName: string): PartialDate | null {
   const text = removeIdentifiers(getFileStem(fileName));
   for (const pattern of YEAR_FIRST_PATTERNS) {
     const [, year, , month, day] = pattern.exec(text)?.map(Number) ?? [];
@@ -50,4 +52,21 @@ export function readFileNameDate(fileName: string): PartialDate | null {
     (monthMatch && parseUnambiguousDate(`${yearText}-${monthMatch[1] ?? monthMatch[2]}`)) ??
     (isCode ? null : parseUnambiguousDate(yearText))
   );
+}
+
+/**
+ * Returns the date that an app or a person put in `fileName`, never that of a scanner or an unset
+ * clock. `isScan` is for a file that is a scan whatever its name, such as a PDF.
+ */
+export function readFileNameDate(fileName: string, { isScan = false } = {}): PartialDate | null {
+  const partialDate = parseFileNameDate(fileName);
+  if (!partialDate) return null;
+  const hasScanName = isScanFileName(fileName);
+  const isGenerated =
+    partialDate.datePrecision === 'day' &&
+    (hasScanName || GENERATED_STEM_PATTERN.test(getFileStem(fileName)));
+  if (isGenerated && EPOCH_YEAR_PATTERN.test(partialDate.date)) return null;
+  const isScanDate =
+    (hasScanName || (isScan && isGenerated)) && getYear(partialDate) >= MIN_SCAN_YEAR;
+  return isScanDate ? null : partialDate;
 }

@@ -91,6 +91,45 @@ describe('dates', () => {
     expect(readDateText({ ...device, DateTimeOriginal }, '2021-01-02.jpg')).toBe('14 March 2020');
   });
 
+  test.each([
+    '1969:12:31 19:04:51',
+    '1970:01:01 02:13:09',
+    '1970:01:03 14:22:10',
+    '1970:11:20 08:00:41',
+    '1980:01:01 09:12:10',
+    '1980:02:17 23:59:00',
+    '1904:01:02 10:11:12',
+  ])('ignores the unset clock %s, in tags and in names', (time) => {
+    const date = time.slice(0, 10).replaceAll(':', '-');
+    const xmp = `<photoshop:DateCreated>${date}</photoshop:DateCreated>`;
+    for (const device of [{ Make: 'EPSON' }, { Make: 'Canon', ExposureTime: [1, 60] }, {}]) {
+      const tags = { ...device, DateTimeOriginal: time };
+      expect(readDateText(tags)).toBe('none');
+      expect(readDateText({ ...tags, DateTimeDigitized: time, xmp }, `Photo ${date}.jpg`)).toBe(
+        'none',
+      );
+      expect(readDateText(tags, 'Wedding 1968.jpg')).toBe('1968');
+    }
+    for (const fileName of [`Scan ${date}.jpg`, `${date}_001.jpg`, `IMG_${date}_101500.jpg`])
+      expect(readDateText({}, fileName)).toBe('none');
+  });
+
+  test('tells a clock that ran unset for years from a correction', () => {
+    const time = '1973:06:15 14:22:10';
+    const scan = { Make: 'EPSON', DateTimeOriginal: time, DateTimeDigitized: time };
+    expect(readDateText({ ...scan, DateTime: time })).toBe('none');
+    expect(readDateText({ ...scan, DateTime: DateTimeOriginal })).toBe('15 June 1973');
+  });
+
+  test.each([
+    [{ DateTimeOriginal: '1970:01:03 12:00:00' }],
+    [{ DateTimeOriginal: '1970:01:03 14:22:10', DateTimeDigitized: DateTimeOriginal }],
+    [{ xmp: '<photoshop:DateCreated>1970-01-03</photoshop:DateCreated>' }],
+    [{}, '1970-01-03 baptism.jpg'],
+  ])("keeps a person's date in an epoch's year: %j", (tags, fileName = 'photo.jpg') => {
+    expect(readDateText({ Make: 'EPSON', ...tags }, fileName)).toBe('3 January 1970');
+  });
+
   test('keeps the date that a person gave to a scan', () => {
     const scan = { Make: 'EPSON', DateTimeOriginal, DateTimeDigitized: DateTimeOriginal };
     expect(readDateText(scan, '1998 graduation.jpg')).toBe('1998');

@@ -1,5 +1,4 @@
 import { getTagText, type EmbeddedTags, type TagPath } from './embedded-tags';
-import { getFileStem } from './file-name';
 
 const DEVICE_TAGS: readonly TagPath[] = [
   'exif.Make',
@@ -30,19 +29,6 @@ const SCANNER_MAKE_PATTERN =
 const SCANNED_SOURCE_PATTERN = /(?:negativeFilm|positiveFilm|print)$/i;
 /** The EXIF FileSource values of film and print scanners. */
 const SCANNER_FILE_SOURCES = [1, 2];
-const SCAN_FILE_NAME_PATTERNS = [
-  /(?<![a-z])(?:cam|photo|vue|my|hp|genius|swift|turbo|tiny|tap)?scan(?:s|ned|ner|snap|bot)?(?:image|photo|doc(?:ument)?)?(?![a-z])/i,
-  /esc[aá]ne[aor]|digitaliza|num[eé]ris|gescannt|scansione|photomyne|fastfoto|(?:office|microsoft)[ _]?lens/i,
-  // Default names of Epson, Brother and Konica Minolta scanners.
-  /^(?:epson|cc[ief]|skm(?:bt)?_c?)[ _]?\d|^br[nw][\da-f]{12}/i,
-  // Epson Scan 2, and Canon's utility, which has a counter where a phone has the time of day.
-  /^img\d{8}_\d{8}|^IMG_\d{8}_0\d{3}(?!\d)/,
-];
-
-export function isScanFileName(fileName: string): boolean {
-  const stem = getFileStem(fileName);
-  return SCAN_FILE_NAME_PATTERNS.some((pattern) => pattern.test(stem));
-}
 
 /** Decides whether a scanner or a scanning app wrote `tags`. */
 export function hasScannerTags(tags: EmbeddedTags): boolean {

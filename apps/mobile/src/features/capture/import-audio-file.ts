@@ -7,9 +7,7 @@ import {
 } from '@storytelling/domain';
 import type { PickedFile } from '../../platform';
 import type { ImportResult } from './import-result';
-import { inspectMp4File } from './inspect-mp4-file';
-
-const MP4_CONTAINER_MIMES = ['audio/mp4', 'audio/3gpp'];
+import { inspectMp4File, MP4_CONTAINER_MIMES } from './inspect-mp4-file';
 
 /**
  * Stores an audio file unless its headers show that it is unusable. It is never decoded here: the

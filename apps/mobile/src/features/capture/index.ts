@@ -2,6 +2,7 @@ export { importAudioFile } from './import-audio-file';
 export { importImage, type ImportedImage } from './import-images';
 export { createFailureResult, type ImportFailure } from './import-result';
 export { ImportStatus } from './import-status';
+export { hasMp4VideoTrack, MP4_CONTAINER_MIMES } from './inspect-mp4-file';
 export { renderPdfPages } from './pdf/pdf-renderer';
 export { PermissionNotice } from './permission-notice';
 export { useCamera } from './use-camera';

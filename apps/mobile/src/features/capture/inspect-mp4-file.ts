@@ -1,8 +1,14 @@
 import type { PickedFile } from '../../platform';
 
+export const MP4_CONTAINER_MIMES = ['audio/mp4', 'audio/3gpp'];
+
 /** Covers a box header and, in `moov`, the leading `mvhd` box up to its duration. */
 const BOX_PREFIX_BYTES = 56;
 const MAX_LEADING_BOX_COUNT = 64;
+/** Exceeds the index of the longest recording, so a video's track starts within it. */
+const MAX_MOVIE_BOX_BYTES = 16 * 1024 * 1024;
+/** The `hdlr` box of a video track, from its type to its handler type. */
+const VIDEO_HANDLER = new TextEncoder().encode(`hdlr${'\0'.repeat(8)}vide`);
 
 function readBoxType(view: DataView, boxOffset: number): string {
   return String.fromCharCode(...new Uint8Array(view.buffer, boxOffset + 4, 4));
@@ -28,7 +34,7 @@ function readMovieDuration(view: DataView, boxOffset: number): number | null {
  * its index or its media data, as an interrupted recording or transfer does.
  */
 export async function inspectMp4File(file: PickedFile) {
-  let movie: { durationSec: number | null } | null = null;
+  let movie: { durationSec: number | null; offset: number; boxBytes: number } | null = null;
   let hasMediaData = false;
   let offset = 0;
   for (let index = 0; index < MAX_LEADING_BOX_COUNT && offset < file.size; index++) {
@@ -42,9 +48,24 @@ export async function inspectMp4File(file: PickedFile) {
     const boxBytes = (hasLargeSize ? readUint64(view, 8) : view.getUint32(0)) || remainingBytes;
     const type = readBoxType(view, 0);
     if (type === 'mdat' && Math.min(boxBytes, remainingBytes) > headerBytes) hasMediaData = true;
-    if (type === 'moov') movie = { durationSec: readMovieDuration(view, headerBytes) };
+    if (type === 'moov')
+      movie = { durationSec: readMovieDuration(view, headerBytes), offset, boxBytes };
     if (movie && hasMediaData) return movie;
     offset += boxBytes;
   }
   return null;
+}
+
+export async function hasMp4VideoTrack(file: PickedFile): Promise<boolean> {
+  const movie = await inspectMp4File(file);
+  if (!movie) return false;
+  const bytes = await file.readBytes(
+    movie.offset,
+    movie.offset + Math.min(movie.boxBytes, MAX_MOVIE_BOX_BYTES),
+  );
+  return bytes.some(
+    (byte, offset) =>
+      byte === VIDEO_HANDLER[0] &&
+      VIDEO_HANDLER.every((expected, index) => bytes[offset + index] === expected),
+  );
 }

@@ -30,6 +30,8 @@ export const messages = defineMessages('capture', {
     'failure.corrupt': "“{{name}}” wasn't added: the file is damaged or incomplete.",
     'failure.unsupported': "“{{name}}” wasn't added: that kind of file can't be used here.",
     'failure.tooLarge': "“{{name}}” wasn't added: the file is too large.",
+    'failure.multiplePages':
+      "“{{name}}” wasn't added: it holds several pages. Save it as a PDF, or as one image per page.",
     'failure.encrypted': "“{{name}}” wasn't added: it is locked with a password.",
     'failure.storageFull': "“{{name}}” wasn't added: this device is out of space.",
     'failure.unreadable': "“{{name}}” wasn't added: we couldn't read it. Please try again.",
@@ -64,6 +66,8 @@ export const messages = defineMessages('capture', {
     'failure.corrupt': 'No se añadió «{{name}}»: el archivo está dañado o incompleto.',
     'failure.unsupported': 'No se añadió «{{name}}»: ese tipo de archivo no sirve aquí.',
     'failure.tooLarge': 'No se añadió «{{name}}»: el archivo es demasiado grande.',
+    'failure.multiplePages':
+      'No se añadió «{{name}}»: tiene varias páginas. Guárdalo como PDF o como una imagen por página.',
     'failure.encrypted': 'No se añadió «{{name}}»: está protegido con contraseña.',
     'failure.storageFull': 'No se añadió «{{name}}»: no queda espacio en este dispositivo.',
     'failure.unreadable': 'No se añadió «{{name}}»: no pudimos leerlo. Inténtalo de nuevo.',

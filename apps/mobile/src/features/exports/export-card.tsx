@@ -71,6 +71,12 @@ export function ExportCard({ storyExport, isLatest, refetchExports }: ExportCard
                 message={t('missingFiles', { count: missingFileCount })}
               />
             )}
+            {storyExport.unprintableWords.length > 0 && (
+              <Banner
+                icon={TriangleAlert}
+                message={t('unprintableWords', { words: storyExport.unprintableWords.join(', ') })}
+              />
+            )}
             <FieldError message={isOnline ? download.errorMessage : null} />
             <Button
               label={tShared('download')}

@@ -2,7 +2,7 @@ import { archiveImportsApi, type ArchiveImport } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import { sharedMessages, useMessages } from '../../i18n';
-import { routes, useAccount, useAction, useEndpointMutation } from '../../shell';
+import { routes, useAccount, useAction, useEndpointMutation, useLeaveGuard } from '../../shell';
 import { Banner, Button, Card, Column, EmptyState, Illustration, Screen, Text } from '../../ui';
 import { OnlineButton } from '../connection';
 import { JobProgress } from './job-progress';
@@ -56,6 +56,15 @@ function UploadCard({ percent, isRetrying, onCancel }: UploadProgress & { onCanc
 function ImportSteps() {
   const t = useMessages(importMessages);
   const { upload, uploadProgress, cancelUpload, latestImport, failureReason } = useArchiveImport();
+  useLeaveGuard({
+    isDirty: uploadProgress !== null,
+    dialogTexts: {
+      title: t('stopTitle'),
+      message: t('stopMessage'),
+      confirmLabel: t('stopUpload'),
+      cancelLabel: t('keepUploading'),
+    },
+  });
   if (latestImport?.storyId)
     return <ImportedStory {...latestImport} storyId={latestImport.storyId} />;
 

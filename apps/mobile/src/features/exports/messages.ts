@@ -26,6 +26,8 @@ export const exportMessages = defineMessages('exports', {
       "{{count}} file couldn't be included. It may still be on a relative's phone. Everything else is there.",
     missingFiles_other:
       "{{count}} files couldn't be included. They may still be on a relative's phone. Everything else is there.",
+    unprintableWords:
+      'Check before you print: our fonts lack some letters, so the book shows boxes for them, as in {{words}}.',
     'failure.content_purged':
       'Something in this export was deleted forever, so we removed it. Please make a new one.',
     'failure.storage_full':
@@ -60,6 +62,8 @@ export const exportMessages = defineMessages('exports', {
       'No se pudo incluir {{count}} archivo. Quizá siga en el teléfono de un familiar. Todo lo demás está.',
     missingFiles_other:
       'No se pudieron incluir {{count}} archivos. Quizá sigan en el teléfono de un familiar. Todo lo demás está.',
+    unprintableWords:
+      'Revisa antes de imprimir: a nuestras fuentes les faltan algunas letras y el libro muestra recuadros en su lugar, como en {{words}}.',
     'failure.content_purged':
       'Algo de esta exportación se eliminó para siempre, así que la retiramos. Crea una nueva.',
     'failure.storage_full':
@@ -79,6 +83,10 @@ export const importMessages = defineMessages('archiveImport', {
     chooseFile: 'Choose a ZIP file',
     uploading: 'Uploading… {{percent}}%',
     stayHere: 'Keep this screen open until the upload finishes.',
+    stopTitle: 'Stop the upload?',
+    stopMessage: 'If you leave now, nothing is imported and the upload has to start over.',
+    stopUpload: 'Stop and leave',
+    keepUploading: 'Keep uploading',
     reconnecting: 'The connection dropped. The upload will go on from here when it is back.',
     importing: 'Making the story… {{percent}}%',
     canLeave: 'You can leave this screen. The story will appear in your list.',
@@ -107,6 +115,10 @@ export const importMessages = defineMessages('archiveImport', {
     chooseFile: 'Elegir un archivo ZIP',
     uploading: 'Subiendo… {{percent}} %',
     stayHere: 'Mantén esta pantalla abierta hasta que termine de subir.',
+    stopTitle: '¿Detener la subida?',
+    stopMessage: 'Si sales ahora, no se importará nada y la subida tendrá que empezar de nuevo.',
+    stopUpload: 'Detener y salir',
+    keepUploading: 'Seguir subiendo',
     reconnecting: 'Se cortó la conexión. La subida seguirá desde aquí cuando vuelva.',
     importing: 'Creando la historia… {{percent}} %',
     canLeave: 'Puedes salir de esta pantalla. La historia aparecerá en tu lista.',

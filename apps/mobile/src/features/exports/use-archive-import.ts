@@ -1,6 +1,7 @@
 import { archiveImportsApi, MAX_ARCHIVE_BYTES, type ArchiveImport } from '@storytelling/domain';
 import { useEffect, useRef, useState } from 'react';
 import {
+  confirmBeforeUnload,
   useAccount,
   useAction,
   useEndpointQuery,
@@ -43,7 +44,8 @@ export function useArchiveImport() {
     if (failure) return;
     const { signal } = (controllerRef.current = new AbortController());
     const context = { api, fetch, scheduler, signal, onProgress: setProgress };
-    await uploadArchive(context, file).finally(query.refetch);
+    const allowUnload = confirmBeforeUnload();
+    await uploadArchive(context, file).finally(allowUnload).finally(query.refetch);
   });
   useEffect(() => () => controllerRef.current?.abort(), []);
 

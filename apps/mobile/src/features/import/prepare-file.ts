@@ -15,7 +15,14 @@ import {
 } from '@storytelling/domain';
 import type { PickedFile, PlatformServices } from '../../platform';
 import { hashBytes } from '../../platform/storage/hash-bytes';
-import { importAudioFile, importImage, renderPdfPages, type ImportedImage } from '../capture';
+import {
+  hasMp4VideoTrack,
+  importAudioFile,
+  importImage,
+  MP4_CONTAINER_MIMES,
+  renderPdfPages,
+  type ImportedImage,
+} from '../capture';
 import { getExcerpt } from '../memories';
 import type { FailureReason } from './import-store';
 
@@ -23,8 +30,9 @@ import type { FailureReason } from './import-store';
 const MAX_PDF_PAGES = 10 * MAX_DOCUMENT_PAGES;
 /** Leaves room for the part number of a split PDF. */
 const MAX_STEM_LENGTH = MAX_MEMORY_TITLE_LENGTH - 10;
-/** Most of these share a container, and so a signature, with an audio format. */
 const VIDEO_NAME_PATTERN = /\.(mp4|m4v|mov|mkv|avi|wmv|mpe?g)$/i;
+/** The containers besides MP4 that hold video too. */
+const VIDEO_CONTAINER_MIMES = ['audio/webm', 'audio/x-ms-wma'];
 
 interface PrepareOptions extends Pick<PlatformServices, 'photos'> {
   draftStore: Pick<DraftStore, 'importFile'>;
@@ -45,8 +53,11 @@ function createUpload({ file, width, height, sourceSha256 }: ImportedImage) {
   return { file, width, height, sourceSha256 };
 }
 
-function readNameFields({ name }: PickedFile) {
-  return { title: getExcerpt(getFileStem(name), MAX_STEM_LENGTH), ...readFileNameDate(name) };
+function readNameFields({ name }: PickedFile, options?: { isScan: boolean }) {
+  return {
+    title: getExcerpt(getFileStem(name), MAX_STEM_LENGTH),
+    ...readFileNameDate(name, options),
+  };
 }
 
 async function prepareAudio(options: PrepareOptions, source: PickedFile): Promise<PrepareResult> {
@@ -101,7 +112,7 @@ async function preparePdf(
     const isLastPage = page === pdf.pages.at(-1);
     uploads.push({ ...createUpload(result.image), ...(isLastPage && { sourceSha256: checksum }) });
   }
-  const { title, ...dateFields } = readNameFields(source);
+  const { title, ...dateFields } = readNameFields(source, { isScan: true });
   const partCount = Math.ceil(uploads.length / MAX_DOCUMENT_PAGES);
   const memories = Array.from({ length: partCount }, (_value, index): PreparedMemory => ({
     fields: {
@@ -115,14 +126,21 @@ async function preparePdf(
   return { ok: true, checksum, memories };
 }
 
+/** The content decides where it can, since messengers save voice notes as .mp4 and .mpeg. */
+async function isVideo(source: PickedFile, mime: string | null): Promise<boolean> {
+  if (mime === null || VIDEO_CONTAINER_MIMES.includes(mime))
+    return VIDEO_NAME_PATTERN.test(source.name);
+  return MP4_CONTAINER_MIMES.includes(mime) && hasMp4VideoTrack(source);
+}
+
 /** Stores `source` by its content's type, and returns the memories to create from it. */
 export async function prepareFile(
   options: PrepareOptions,
   source: PickedFile,
 ): Promise<PrepareResult> {
   if (source.size === 0) return { ok: false, reason: 'empty' };
-  if (VIDEO_NAME_PATTERN.test(source.name)) return { ok: false, reason: 'video' };
   const mime = detectMediaType(await source.readBytes(0, MEDIA_TYPE_HEAD_BYTES));
+  if (await isVideo(source, mime)) return { ok: false, reason: 'video' };
   if (mime === null) return { ok: false, reason: 'unsupported' };
   if (mime.startsWith('audio/')) return prepareAudio(options, source);
   if (source.size > MAX_IMAGE_BYTES) return { ok: false, reason: 'tooLarge' };

@@ -6,6 +6,7 @@ jest.mock('../memories', () => jest.requireActual('../memories/memory-text'));
 jest.mock('../capture', () => ({
   ...jest.requireActual('../capture/import-images'),
   ...jest.requireActual('../capture/import-result'),
+  ...jest.requireActual('../capture/inspect-mp4-file'),
   renderPdfPages: async ({ size: pageCount }, maxPageCount) => ({
     ok: true,
     pageCount,
@@ -96,4 +97,18 @@ test('a long PDF becomes several documents, and an excessive one is refused', as
     'Diary (2/2)',
     0,
   ]);
+});
+
+test.each([
+  ['Scan 2021-03-14.pdf', undefined],
+  ['2021_03_14_10_30_00.pdf', undefined],
+  ['doc20210314103000.pdf', undefined],
+  ['CCF19700103.pdf', undefined],
+  ['Scan of a letter 1975.pdf', '1975-01-01'],
+  ['Letter 2004-05-06.pdf', '2004-05-06'],
+])("%s is dated %s, never by the scanner's clock", async (name, expected) => {
+  const fixture = createFixture([createFile(name, '%PDF-')]);
+  await runImport(fixture);
+  const [[, { mutations }]] = fixture.account.commit.mock.calls;
+  expect(mutations[0].fields.date).toBe(expected);
 });

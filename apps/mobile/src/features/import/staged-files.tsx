@@ -6,6 +6,7 @@ import { useState } from 'react';
 import { useStore } from 'zustand';
 import { errorMessages, sharedMessages, useMessages } from '../../i18n';
 import {
+  confirmBeforeUnload,
   useAccount,
   useAction,
   useClient,
@@ -62,7 +63,10 @@ export function StagedFiles() {
       });
       store.setState({ albumId: entityId });
     }
-    runImport({ services, session, account, storyId, store }).catch(services.reportError);
+    const allowUnload = confirmBeforeUnload();
+    runImport({ services, session, account, storyId, store })
+      .finally(allowUnload)
+      .catch(services.reportError);
   });
   const chooseAlbum = (value: string | null) => {
     setNewAlbumName(value === NEW_ALBUM ? (newAlbumName ?? '') : null);

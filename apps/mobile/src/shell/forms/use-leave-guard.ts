@@ -14,9 +14,12 @@ import { useAction } from './use-action';
 export function useLeaveGuard({
   isDirty,
   discard,
+  dialogTexts,
 }: {
   isDirty: boolean;
   discard?: () => Promise<void>;
+  /** Replaces the question about discarding changes. */
+  dialogTexts?: Record<'title' | 'message' | 'confirmLabel' | 'cancelLabel', string>;
 }): (path?: string) => void {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
@@ -35,6 +38,7 @@ export function useLeaveGuard({
         message: t('discardMessage'),
         confirmLabel: tShared('discard'),
         cancelLabel: t('keepEditing'),
+        ...dialogTexts,
         isDestructive: true,
       });
       if (!isConfirmed) return;
