@@ -39,12 +39,12 @@ async function startApi(user) {
 
 function startWorkerProcess() {
   const worker = spawnServer({ ...settings, PROCESS_ROLE: 'worker' });
-  async function kill() {
+  async function killProcess() {
     worker.kill('SIGKILL');
     await worker;
   }
-  onTestFinished(kill);
-  return { kill };
+  onTestFinished(killProcess);
+  return { killProcess };
 }
 
 async function createMemory(type) {
@@ -115,7 +115,7 @@ test('a conversion whose worker is killed is finished by another', async () => {
     async () => (await setup.database.pool.query(lockedJobQuery)).rowCount,
     TIMEOUT_MS,
   );
-  await worker.kill();
+  await worker.killProcess();
   expect(await user.pullRow(storyId, mediaId)).toMatchObject({ status: 'uploaded' });
 
   startWorkerProcess();

@@ -27,7 +27,7 @@ async function overlapWrites(simulation, firstWriter) {
   for (const writer of [firstWriter, secondWriter]) {
     await writer.deliverAll();
     if (writer.hasStory()) await userSteps.createMemory(simulation, writer);
-    await writer.settle();
+    await writer.waitUntilIdle();
   }
   const deliveries = [];
   await database.runAsSystem(async ({ db }) => {

@@ -79,7 +79,7 @@ export async function runSimulation(server, steps) {
       const device = devices[step.deviceIndex];
       if (step.type in userSteps && !device.hasStory()) continue;
       await stepHandlers[step.type](simulation, device, step);
-      await device.settle();
+      await device.waitUntilIdle();
     }
     await endFaults(simulation);
     await expectSingleApplication(simulation);

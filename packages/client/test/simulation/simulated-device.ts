@@ -68,7 +68,7 @@ export async function createSimulatedDevice(server, { user, storyId, onResponse 
   }
 
   /** Lets the client run until it waits for the network, and restarts it if it has crashed. */
-  async function settle() {
+  async function waitUntilIdle() {
     await network.waitUntilIdle();
     if (statementsUntilCrash < 0) await restart();
   }
@@ -77,7 +77,7 @@ export async function createSimulatedDevice(server, { user, storyId, onResponse 
     if (pendingRequests.length === 0) return;
     const [request] = pendingRequests.splice(index % pendingRequests.length, 1);
     await deliveries[fault](request);
-    await settle();
+    await waitUntilIdle();
   }
 
   const device = {
@@ -89,7 +89,7 @@ export async function createSimulatedDevice(server, { user, storyId, onResponse 
     hasStory: () => testClient.account.getStoryStore(storyId).getState().status === 'ready',
     getView: () => testClient.getView(storyId),
     restart,
-    settle,
+    waitUntilIdle,
     deliverRequest,
     setClockOffset: (offsetMs) => (clockOffsetMs = offsetMs),
     scheduleCrash: (statementCount) => (statementsUntilCrash = statementCount),
@@ -104,7 +104,7 @@ export async function createSimulatedDevice(server, { user, storyId, onResponse 
     },
     async startSynchronization() {
       void testClient.account.synchronize();
-      await settle();
+      await waitUntilIdle();
     },
   };
   return device;
