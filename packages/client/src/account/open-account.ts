@@ -1,5 +1,6 @@
 import type { User } from '@storytelling/domain';
 import { createConnection } from '../api';
+import { StorageFullError } from '../errors';
 import { createMediaCache } from '../media';
 import {
   createReplica,
@@ -78,13 +79,20 @@ export async function openAccount(services: ClientServices, options: AccountOpti
   const { scope, connection, database, tables, files } = context;
   const { clock } = services;
   const engine = createSyncEngine(context);
+  const media = createMediaCache(context, `${getDirectory(options.storageId)}/cache`);
   const client: AccountClient = {
     ...createDraftStore({ database, table: tables.drafts, files, clock }),
     ...createAccountStores(context, engine),
     ...createStoryCommands(context, engine),
     api: connection.api,
     preferences: await loadPreferenceStore(database),
-    media: createMediaCache(context, `${getDirectory(options.storageId)}/cache`),
+    media,
+    importFile: (source, mime) =>
+      files.importFile(source, mime).catch(async (error: unknown) => {
+        if (!(error instanceof StorageFullError)) throw error;
+        await media.evictAllFiles();
+        return files.importFile(source, mime);
+      }),
     getEffectiveTime: () => Math.max(clock.now(), context.getAccount().lastServerTimeMs),
     synchronize: engine.synchronize,
     subscribeToRejections: context.rejections.subscribe,

@@ -68,6 +68,7 @@ export async function loadCacheIndex(
 
   return {
     flushIndex,
+    evictAllFiles: () => evictFiles(() => true),
     evictRemovedStories: () => evictFiles(isStoryRemoved),
     /** Marks `path` as the most recently used. Returns false when it is not cached. */
     touchFile: (path: string): boolean => {

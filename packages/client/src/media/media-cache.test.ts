@@ -1,7 +1,8 @@
-import { readFileSync } from 'node:fs';
+import { existsSync, readFileSync } from 'node:fs';
 import { detectMediaType, HOUR_MS } from '@storytelling/domain';
 import { readFixture } from '@storytelling/server/test';
 import { expect, test, vi } from 'vitest';
+import { observeStatements } from '../../test/observed-driver';
 import { startFixtureServer } from '../../test/story-fixture';
 import { createJpeg } from '../../test/test-content';
 import { NetworkError, StorageFullError } from '../errors';
@@ -133,4 +134,33 @@ test("a captive portal's page is not cached in place of a file", async () => {
   await expect(media.getUri(rows[0], 'full')).rejects.toThrow(NetworkError);
   const content = readFileSync(new URL(await media.getUri(rows[0], 'full')));
   expect(detectMediaType(content)).toBe('image/jpeg');
+});
+
+test("downloads give up their space to the user's own file", async () => {
+  const { reader, rows } = await createReadyFixture();
+  const cachedFile = new URL(await reader.account.media.getUri(rows[0], 'full'));
+  vi.spyOn(reader.services.fileStore, 'importFile').mockRejectedValueOnce(new StorageFullError());
+  const content = createJpeg();
+  expect(await reader.account.importFile({ content }, 'image/jpeg')).toMatchObject({
+    bytes: content.length,
+  });
+  expect(existsSync(cachedFile)).toBe(false);
+});
+
+test('downloads give up their space when a draft does not fit', async () => {
+  const { user, rows } = await createReadyFixture();
+  const beforeStatement = vi.fn();
+  const reader = await createDevice({
+    user,
+    overrideServices: ({ databaseDriver }) => ({
+      databaseDriver: observeStatements(databaseDriver, beforeStatement),
+    }),
+  });
+  const cachedFile = new URL(await reader.account.media.getUri(rows[0], 'full'));
+  await reader.network.waitUntilIdle();
+  beforeStatement.mockRejectedValueOnce(new StorageFullError());
+  const draft = { key: 'editor', storyId: null, value: 'Text', filePaths: [] };
+  await expect(reader.account.saveDraft(draft)).rejects.toThrow(StorageFullError);
+  await reader.network.waitUntilIdle();
+  expect(existsSync(cachedFile)).toBe(false);
 });

@@ -20,8 +20,11 @@ interface StoredFile {
   mime: string;
 }
 
-export function createMediaCache(context: AccountContext, directory: string): MediaCache {
-  const { services, scope, tables } = context;
+export function createMediaCache(
+  context: AccountContext,
+  directory: string,
+): MediaCache & { evictAllFiles: () => Promise<void> } {
+  const { services, scope, database, tables } = context;
   const urisByPath = new Map<string, string>();
   let indexPromise: Promise<CacheIndex> | null = null;
 
@@ -45,6 +48,12 @@ export function createMediaCache(context: AccountContext, directory: string): Me
   const { loadUrl, downloadVariant } = createDownloader(context, (path, { storyId }, bytes) =>
     updateIndex((index) => index.addFile(path, storyId, bytes)),
   );
+
+  // A download can be repeated, so it yields its space to the user's own work.
+  const evictAllFiles = () => updateIndex((index) => index.evictAllFiles());
+  database.isFull.subscribe((isFull) => {
+    if (isFull) scope.runInBackground(evictAllFiles());
+  });
 
   let storyCount = tables.stories.records.size;
   tables.stories.subscribe(() => {
@@ -121,6 +130,7 @@ export function createMediaCache(context: AccountContext, directory: string): Me
   };
 
   return {
+    evictAllFiles,
     getUri,
     peekUri: (file, variant) =>
       listPreferredFiles(file, variant)

@@ -99,6 +99,8 @@ test.each([
   ['a captive portal', () => new Response('<html>Log in</html>'), false],
   ['a proxy error', () => new Response('Bad Gateway', { status: 502 }), false],
   ["a proxy's 401", () => new Response('Unauthorized', { status: 401 }), true],
+  ["a proxy's 404", () => new Response('Not Found', { status: 404 }), true],
+  ["a proxy's 413", () => new Response('Too Large', { status: 413 }), true],
   ['a rate limit', () => createProblemResponse('rate_limited'), true],
 ])('%s loses neither the write nor the session', async (_name, createResponse, isOnline) => {
   const { device, network, saveText, getStatus, pullRow } = await createStoryFixture();

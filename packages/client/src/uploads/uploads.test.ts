@@ -298,3 +298,13 @@ test('a file that was deleted offline is kept for as long as the server can rest
   await device.synchronize();
   expect((await pullRow(mediaId)).status).not.toBe('pending');
 });
+
+test.each([200, 401, 403, 404, 413])("a proxy's %i leaves the file queued", async (status) => {
+  const { device, endFault, mediaId, pullRow, getStatus, listUnsavedItems } =
+    await createQueuedUploadFixture(() => new Response('<html>Proxy</html>', { status }));
+  expect(getStatus().pendingItemCount).toBe(1);
+  endFault();
+  await device.synchronize();
+  expect((await pullRow(mediaId)).status).not.toBe('pending');
+  expect(listUnsavedItems()).toEqual([]);
+});

@@ -48,7 +48,9 @@ function DraftRow({
               ? t('recording')
               : t('draft', { kind: isItem ? tShared(`type.${kind}`) : t(kind) })
           }
-          description={description ?? (remainder ? `${excerpt}…` : (excerpt ?? t('continueHint')))}
+          description={
+            description ?? (remainder ? `${excerpt?.trimEnd()}…` : (excerpt ?? t('continueHint')))
+          }
           trailing={onShowContents && null}
           onPress={onPress}
         />
