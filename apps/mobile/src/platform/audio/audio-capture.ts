@@ -86,7 +86,7 @@ const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
       // On iOS the status holds the last command, also when the system has refused or undone it.
       // `record` has no effect until a `pause` corrects that.
       const isCapturing = recorder.isRecording;
-      if (isRecording && !isCapturing && Platform.OS === 'ios') recorder.pause();
+      if (isRecording && !isCapturing) recorder.pause();
       return { isCapturing, durationSec: durationMillis / 1_000, levelDb: metering };
     },
     pause: () => recorder.pause(),
