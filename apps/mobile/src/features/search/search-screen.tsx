@@ -18,9 +18,9 @@ import {
   type ListRef,
 } from '../../ui';
 import { getExcerpt, joinDetails } from '../memories';
+import { useSearchIndex } from '../search-index';
 import { messages } from './messages';
 import { ResultRow } from './result-row';
-import { useSearchIndex } from './use-search-index';
 
 const PAGE_SIZE = 30;
 const MAX_QUOTED_QUERY_LENGTH = 40;

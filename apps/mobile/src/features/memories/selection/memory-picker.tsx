@@ -15,9 +15,9 @@ import {
   Text,
   TextField,
 } from '../../../ui';
+import { useSearchIndex } from '../../search-index';
 import { TypeChips } from '../feed/filter-chips';
 import { messages as memoryMessages } from '../messages';
-import { filterMemories } from './filter-memories';
 import { MemoryChecklist } from './memory-checklist';
 import { messages } from './messages';
 import { useSelection } from './use-selection';
@@ -32,6 +32,19 @@ interface MemoryPickerProps {
   error?: string | null;
   onConfirm: (memoryIds: string[]) => void;
   onClose: () => void;
+}
+
+/** The ids that the story's search finds for `query`. `matchingIds` is null without a query. */
+function useMatchingIds(query: string) {
+  const { searchItems, isComplete } = useSearchIndex({ isEnabled: query !== '' });
+  const matchingIds = useMemo(
+    () =>
+      query === ''
+        ? null
+        : new Set(searchItems(query, Infinity).results.map(({ item }) => item.id)),
+    [searchItems, query],
+  );
+  return { matchingIds, isSearching: query !== '' && !isComplete };
 }
 
 /** A dialog that picks any number of the open story's memories. Mount it to open it. */
@@ -52,13 +65,13 @@ export function MemoryPicker({
   const selection = useSelection(isSelectable, initialIds);
   const { selectedIds } = selection;
   const feed = useStory((view) => selectFeed(view, { type }));
-  const deferredQuery = useDeferredValue(query);
+  const { matchingIds, isSearching } = useMatchingIds(useDeferredValue(query.trim()));
   const memories = useMemo(() => {
     const initialIdSet = new Set(initialIds);
-    return filterMemories(feed, deferredQuery).filter(
-      (memory) => isSelectable(memory) || initialIdSet.has(memory.id),
-    );
-  }, [feed, deferredQuery, isSelectable, initialIds]);
+    return feed
+      .filter(({ id }) => matchingIds?.has(id) ?? true)
+      .filter((memory) => isSelectable(memory) || initialIdSet.has(memory.id));
+  }, [feed, matchingIds, isSelectable, initialIds]);
   const isFiltered = query !== '' || type !== null;
 
   return (
@@ -96,7 +109,7 @@ export function MemoryPicker({
         />
         {!isPhotosOnly && <TypeChips value={type} onChange={setType} />}
       </Column>
-      {memories.length > 0 ? (
+      {memories.length > 0 || isSearching ? (
         <MemoryChecklist
           key={type}
           memories={memories}

@@ -17,7 +17,7 @@ function getCachedIndex(actor: object, promptTextKey: string, createIndex: () =>
 }
 
 /** The open story's index. It outlives the screen, and catches up when the screen opens again. */
-export function useSearchIndex() {
+export function useSearchIndex({ isEnabled = true } = {}) {
   const services = useServices();
   const { language } = useLocale();
   const view = useStory((currentView) => currentView);
@@ -30,7 +30,7 @@ export function useSearchIndex() {
     }),
   );
   useEffect(() => {
-    if (!isCataloguePending) index.setView(view);
-  }, [index, view, isCataloguePending]);
+    if (isEnabled && !isCataloguePending) index.setView(view);
+  }, [index, view, isEnabled, isCataloguePending]);
   return useStore(index.state);
 }
