@@ -101,6 +101,49 @@ test('a long feed keeps its position when it changes behind another screen', asy
   expect(await cards.count()).toBeLessThan(30);
 });
 
+test('a feed of several pages keeps its position when a page is added, and reaches its end', async ({
+  openApp,
+}) => {
+  const createQuotes = async (body) => {
+    for (let batchIndex = 0; batchIndex < 5; batchIndex += 1) {
+      const mutations = Array.from({ length: 100 }, (_value, index) => ({
+        entity: 'memory',
+        entityId: randomUUID(),
+        operation: 'create',
+        fields: { type: 'quote', body: `${body} ${batchIndex}-${index}.` },
+      }));
+      await owner.push(storyId, ...mutations);
+    }
+  };
+  await createQuotes('Earlier');
+  const page = await openApp(owner, `/stories/${storyId}/memories`);
+  const cards = page.getByRole('button', { name: 'Earlier' });
+  await cards.first().hover();
+  const firstText = await cards.first().innerText();
+  await page.mouse.wheel(0, 3000);
+  await expect(page.getByText(firstText)).not.toBeInViewport();
+  const readCenterText = () =>
+    page.evaluate(
+      () =>
+        [400, 450, 500]
+          .map((y) => document.elementFromPoint(200, y).closest('button'))
+          .find(Boolean)?.innerText,
+    );
+  await expect.poll(readCenterText).toMatch(/Earlier/);
+  const centerText = await readCenterText();
+
+  await createQuotes('Later');
+  await expect(page.getByRole('status').filter({ hasText: '1,001 memories' })).toBeAttached();
+  await expect(page.getByText(centerText)).toBeInViewport();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 1_000_000);
+    await expect(page.getByRole('button', { name: 'Sunday soup' })).toBeInViewport({
+      timeout: 500,
+    });
+  }).toPass();
+});
+
 test('a deletion names the memory and can be undone', async ({ openApp }) => {
   const page = await openApp(owner, `/stories/${storyId}/memories/${memoryId}`);
   await page.getByRole('button', { name: 'Delete' }).click();

@@ -117,6 +117,7 @@ export function TimelineTab() {
         />
       )}
       estimatedItemSize={120}
+      recycleItems
       gap={0}
       ListHeaderComponent={FirstMilestoneCard}
     />

@@ -20,8 +20,8 @@ import { messages } from '../messages';
 import { MemoryChecklist } from '../selection/memory-checklist';
 import { SelectButton, SelectionBar } from '../selection/selection-bar';
 import { useBulkSelection } from '../selection/use-selection';
-import { useScrollAnchor } from '../use-scroll-anchor';
 import { AuthorChips, TypeChips } from './filter-chips';
+import { useFeedPages } from './use-feed-pages';
 
 const getMemoryId = (memory: Memory) => memory.id;
 const getMemoryType = (memory: Memory) => memory.type;
@@ -48,7 +48,7 @@ export function MemoriesTab() {
   const memories = useStory((view) => selectFeed(view, { type, authorKey }));
   const isStoryEmpty = useStory((view) => view.tables.memory.size === 0);
   const selection = useBulkSelection(memories);
-  const scrollAnchorProps = useScrollAnchor();
+  const pageProps = useFeedPages(memories);
   const countText = tShared('memoryCount', { count: memories.length });
   if (isStoryEmpty) return <EmptyFeed />;
   if (selection.isActive) {
@@ -71,12 +71,12 @@ export function MemoriesTab() {
       </View>
       <List
         key={type}
-        {...scrollAnchorProps}
-        data={memories}
+        {...pageProps}
         keyExtractor={getMemoryId}
         getItemType={getMemoryType}
         renderItem={renderCard}
         estimatedItemSize={280}
+        recycleItems
         ListHeaderComponent={
           <Column gap="none">
             <AuthorChips value={authorKey} onChange={setAuthorKey} />
