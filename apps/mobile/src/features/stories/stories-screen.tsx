@@ -35,6 +35,7 @@ import { DraftBanner } from '../drafts';
 import { TrialNotice } from '../subscription';
 import { messages } from './messages';
 import { StoryCard } from './story-card';
+import { usePreloadedStory } from './use-preloaded-story';
 
 function NotSavedEntry() {
   const t = useMessages(messages);
@@ -83,6 +84,7 @@ export function StoriesScreen() {
   const canPinButtons = textScale <= MAX_PINNED_TEXT_SCALE;
   const openEditor = useOpenEditor();
   const { isLoaded, summaries } = useStore(useAccount().storyList);
+  usePreloadedStory(summaries[0]?.story.id);
   const isEmpty = isLoaded && summaries.length === 0;
   const buttons = (
     <>
