@@ -1,22 +1,14 @@
 import type { RotationDegrees } from '@storytelling/domain';
-import { Image } from 'expo-image';
 import ImageIcon from 'lucide-react-native/icons/image';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
+import { PictureImage } from './picture-image';
+import type { PictureImageProps } from './picture-image-props';
 import { useTheme } from './theme';
 
-const FADE_DURATION_MS = 180;
-
-export interface PictureProps {
-  uri: string | null;
-  /** The text alternative. Null inside a control that has its own label. */
-  label: string | null;
-  /** Identifies the image, so that a recycled list row never shows the previous one. */
-  recyclingKey: string;
-  thumbHash?: string | null;
+export interface PictureProps extends Omit<PictureImageProps, 'onError'> {
   rotationDegrees?: RotationDegrees;
-  fit?: 'cover' | 'contain';
   /** Must give the frame its size, so that nothing shifts when the image arrives. */
   style?: StyleProp<ViewStyle>;
   /** Shown instead of the image. */
@@ -39,31 +31,16 @@ function RotatedFrame({ degrees, children }: { degrees: RotationDegrees; childre
 
 export function Picture({
   uri,
-  label,
-  recyclingKey,
-  thumbHash,
   rotationDegrees = 0,
   fit = 'cover',
   style,
   fallback,
+  ...imageProps
 }: PictureProps) {
-  const { colors, isMotionReduced } = useTheme();
+  const { colors } = useTheme();
   const [undecodableUri, setUndecodableUri] = useState<string | null>();
   const image = (
-    <Image
-      source={uri === null ? null : { uri }}
-      recyclingKey={recyclingKey}
-      placeholder={thumbHash ? { thumbhash: thumbHash } : null}
-      placeholderContentFit={fit}
-      contentFit={fit}
-      transition={isMotionReduced ? 0 : FADE_DURATION_MS}
-      // Every URI is already a local file.
-      cachePolicy="memory"
-      accessible={label !== null}
-      accessibilityLabel={label ?? ''}
-      onError={() => setUndecodableUri(uri)}
-      style={StyleSheet.absoluteFill}
-    />
+    <PictureImage {...imageProps} uri={uri} fit={fit} onError={() => setUndecodableUri(uri)} />
   );
   // Most browsers cannot decode HEIC or TIFF until the server has converted the file.
   const substitute =

@@ -22,7 +22,7 @@ export async function readChunks(path: string): Promise<FileChunk[]> {
 
 export async function readBlob(path: string): Promise<Blob | null> {
   const blobs = (await readChunks(path)).map((chunk) => chunk.blob);
-  return blobs[0] ? new Blob(blobs, { type: blobs[0].type }) : null;
+  return blobs.length > 1 ? new Blob(blobs, { type: blobs[0]?.type }) : (blobs[0] ?? null);
 }
 
 export function getObjectUrl(path: string): Promise<string | null> {

@@ -29,7 +29,8 @@ export function useMediaUri(file: MediaFile, variant: MediaVariant) {
         setResult({ fileId: file.id, uri: null, hasFailed: true });
       },
     );
-    return () => controller.abort();
+    // The default reason is an exception, whose stack trace would be captured for every list row.
+    return () => controller.abort('unmounted');
   }, [media, file, variant, isOnline, reportError]);
 
   const currentResult = result?.fileId === file.id ? result : undefined;
