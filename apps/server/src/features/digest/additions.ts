@@ -5,7 +5,8 @@ export type AdditionKind = MemoryType | 'answer' | 'event' | 'comment';
 
 /**
  * One row per subscribed member and item that someone else added to their story from $1 up to $2.
- * An answer through a link counts as its narrator's, so its asker is told too.
+ * An answer through a link counts as its narrator's, so its asker is told too. An item with a
+ * credit_name came from an archive, so nobody added it to this story.
  */
 export const ADDITIONS_SQL = `
   SELECT reader.user_id, item.*
@@ -14,11 +15,13 @@ export const ADDITIONS_SQL = `
       CASE WHEN is_link_answer THEN 'answer' ELSE type END AS kind,
       CASE WHEN NOT is_link_answer THEN author_id END AS author_id,
       CASE WHEN is_link_answer THEN narrator_name END AS narrator_name
-    FROM memory
+    FROM memory WHERE credit_name IS NULL
     UNION ALL
-    SELECT story_id, created_at, deleted_at, 'event', author_id, NULL FROM event
+    SELECT story_id, created_at, deleted_at, 'event', author_id, NULL
+    FROM event WHERE credit_name IS NULL
     UNION ALL
-    SELECT story_id, created_at, deleted_at, 'comment', author_id, NULL FROM comment
+    SELECT story_id, created_at, deleted_at, 'comment', author_id, NULL
+    FROM comment WHERE credit_name IS NULL
   ) AS item
   JOIN membership AS reader ON reader.story_id = item.story_id AND reader.removed_at IS NULL
   JOIN app_user ON app_user.id = reader.user_id AND is_digest_enabled

@@ -1,5 +1,6 @@
 import { accountApi, answerLinksApi, DAY_MS, membersApi } from '@storytelling/domain';
 import { beforeEach, expect, test } from 'vitest';
+import { exportStory, importArchive } from '../../../test';
 import {
   getAnswerToken,
   getUnsubscribeUrl,
@@ -58,6 +59,15 @@ test('the author and a removed member get none', async () => {
   await owner.call(membersApi.removeMember, { params: { storyId, userId: member.id } });
   expect(await advanceWeek()).toEqual([]);
   expect(await listMails(server, member.email)).toEqual([]);
+});
+
+test('an imported story is no news to its importer', async () => {
+  await addQuote(member);
+  const importer = await server.createUser();
+  const { status } = await importArchive(importer, (await exportStory(owner, storyId)).content);
+  expect(status).toBe('ready');
+  await advanceWeek();
+  expect(await listMails(server, importer.email)).toEqual([]);
 });
 
 test('one click unsubscribes, and opening the link does not', async () => {
