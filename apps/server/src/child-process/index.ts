@@ -1,2 +1,3 @@
+export * from './lower-priority';
 export * from './process-client';
 export * from './serve-requests';

@@ -1,5 +1,6 @@
 import { fork, type ChildProcess } from 'node:child_process';
 import { resolvePackagePath, resolveProcessEntry } from '../package-paths';
+import { lowerPriority } from './lower-priority';
 import type { RequestMessage, ResponseMessage } from './messages';
 
 interface ProcessOptions {
@@ -7,6 +8,7 @@ interface ProcessOptions {
   idleTimeoutMs: number;
   /** The process is killed when one call takes longer. */
   callTimeoutMs: number;
+  isLowPriority?: boolean;
   environment?: Record<string, string>;
 }
 
@@ -44,6 +46,7 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
       serialization: 'advanced',
       stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
     });
+    if (options.isLowPriority) lowerPriority(child);
     const running: RunningProcess<Output> = { child, callbacksById: new Map() };
     child.on('message', (response: ResponseMessage<Output>) =>
       running.callbacksById.get(response.id)?.(response),
@@ -56,7 +59,14 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
     return running;
   }
 
-  return (input: Input, signal?: AbortSignal) =>
+  function stopWhenIdle(running: RunningProcess<Output>): void {
+    if (running.callbacksById.size > 0) return;
+    clearTimeout(running.idleTimer);
+    running.idleTimer = setTimeout(() => stopProcess(running, 'idle'), options.idleTimeoutMs);
+    running.idleTimer.unref();
+  }
+
+  const callProcess = (input: Input, signal?: AbortSignal) =>
     new Promise<Output>((resolve, reject) => {
       signal?.throwIfAborted();
       const running = (current ??= startProcess());
@@ -72,13 +82,15 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
         clearTimeout(callTimer);
         signal?.removeEventListener('abort', abortCall);
         running.callbacksById.delete(request.id);
-        if (running.callbacksById.size === 0) {
-          running.idleTimer = setTimeout(() => stopProcess(running, 'idle'), options.idleTimeoutMs);
-          running.idleTimer.unref();
-        }
+        stopWhenIdle(running);
         if ('error' in response) reject(response.error);
         else resolve(response.output);
       });
       running.child.send(request);
     });
+
+  return Object.assign(callProcess, {
+    /** Starts the process ahead of a call that is expected soon. */
+    preloadProcess: () => stopWhenIdle((current ??= startProcess())),
+  });
 }

@@ -1,19 +1,25 @@
 import { availableParallelism } from 'node:os';
-import { MINUTE_MS } from '@storytelling/domain';
+import { MINUTE_MS, SECOND_MS } from '@storytelling/domain';
 import { createProcessClient } from '../../child-process';
 import type { ImageInput, ImageVariants } from './create-image-variants';
 import type { Rejection } from './rejection';
 
 /** Decoders run in a child process, where they can neither crash the API nor occupy its threads. */
-export const convertImage = createProcessClient<ImageInput, ImageVariants | Rejection>(
-  'adapters/media-conversion/image',
-  {
-    idleTimeoutMs: MINUTE_MS,
+const createImageConverter = (options: { idleTimeoutMs: number; isLowPriority?: boolean }) =>
+  createProcessClient<ImageInput, ImageVariants | Rejection>('adapters/media-conversion/image', {
+    ...options,
     callTimeoutMs: 10 * MINUTE_MS,
     environment: {
       UV_THREADPOOL_SIZE: String(Math.max(4, availableParallelism())),
       // With an arena per thread, glibc keeps every thread's freed bitmaps.
       MALLOC_ARENA_MAX: '1',
     },
-  },
-);
+  });
+
+export const convertImage = createImageConverter({ idleTimeoutMs: MINUTE_MS });
+
+/** Uses a process of its own, so that an import's thousands of images delay no request or upload. */
+export const convertImageAtLowPriority = createImageConverter({
+  idleTimeoutMs: 5 * SECOND_MS,
+  isLowPriority: true,
+});

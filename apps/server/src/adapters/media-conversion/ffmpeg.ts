@@ -1,7 +1,7 @@
-import { spawn, type ChildProcess } from 'node:child_process';
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
-import { constants, setPriority } from 'node:os';
 import { HOUR_MS, SECOND_MS } from '@storytelling/domain';
+import { lowerPriority } from '../../child-process';
 import { isSystemErrorMessage } from './rejection';
 
 /** A voice memo converts within this time, and so never waits behind a batch of photos. */
@@ -35,15 +35,6 @@ export function getInputArguments(filePath: string, mime: string): string[] {
 /** The program ran to its end on a healthy machine and refused its input. */
 export class InvalidInputError extends Error {
   override name = 'InvalidInputError';
-}
-
-function lowerPriority({ pid, exitCode, signalCode }: ChildProcess): void {
-  if (pid === undefined || exitCode !== null || signalCode !== null) return;
-  try {
-    setPriority(pid, constants.priority.PRIORITY_BELOW_NORMAL);
-  } catch {
-    // The process has just exited, or its priority is lower already.
-  }
 }
 
 /** Yields the standard output of `program`. A long run drops below the API's CPU priority. */

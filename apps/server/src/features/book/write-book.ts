@@ -18,6 +18,7 @@ const TYPESET_PROGRESS = 0.65;
 const typesetBook = createProcessClient<Manuscript, TypesetBook>('features/book/typeset', {
   idleTimeoutMs: 0,
   callTimeoutMs: 10 * MINUTE_MS,
+  isLowPriority: true,
 });
 
 /** Maps the id of each file that is in the store to the file and the size of its `full` variant. */

@@ -3,7 +3,7 @@ import { availableParallelism } from 'node:os';
 import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { getMediaKind, MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
-import { convertImage } from '../../adapters/media-conversion';
+import { convertImage, convertImageAtLowPriority } from '../../adapters/media-conversion';
 import { defineJob, type Job } from '../../jobs';
 import type { ServerServices } from '../../services';
 import { withTemporaryDirectory } from '../../temporary-directory';
@@ -13,15 +13,21 @@ import { advanceStatus, type MediaFileResult } from './media-file-status';
 import { getUploadKey, getVariantKey, type StoredMediaFile } from './storage-keys';
 import { detectContentMime } from './verify-content';
 
+interface ConversionOptions {
+  signal: AbortSignal;
+  isLowPriority?: boolean;
+}
+
 /** Stores the variants of `file`. A result without `rejectionReason` makes the row ready. */
 type VariantWriter = (
   services: ServerServices,
   file: StoredMediaFile,
-  source: { filePath: string; mime: string; signal: AbortSignal },
+  source: { filePath: string; mime: string } & ConversionOptions,
 ) => Promise<MediaFileResult>;
 
-const writeImageVariants: VariantWriter = async ({ mediaStorage }, file, { filePath, mime }) => {
-  const result = await convertImage({ filePath, mime });
+const writeImageVariants: VariantWriter = async ({ mediaStorage }, file, source) => {
+  const convert = source.isLowPriority ? convertImageAtLowPriority : convertImage;
+  const result = await convert({ filePath: source.filePath, mime: source.mime });
   if ('rejectionReason' in result) return result;
   const { thumbnail, preview, full, ...measurements } = result;
   const fullKey = getVariantKey(file, 'full');
@@ -51,7 +57,7 @@ const writeAudioVariant: VariantWriter = ({ audioConverter, mediaStorage }, file
 export function writeVariants(
   services: ServerServices,
   file: StoredMediaFile,
-  signal: AbortSignal,
+  options: ConversionOptions,
 ) {
   const write = getMediaKind(file.mime) === 'image' ? writeImageVariants : writeAudioVariant;
   return services.mediaStorage.withLocalFile(
@@ -62,7 +68,7 @@ export function writeVariants(
       );
       const mime = detectContentMime(headBytes, file.mime);
       if (!mime) return { rejectionReason: 'unsupported' };
-      return write(services, file, { filePath, mime, signal });
+      return write(services, file, { ...options, filePath, mime });
     },
   );
 }
@@ -73,7 +79,7 @@ const runConversion: Job<MediaPayload>['run'] = async (services, payload, contex
   if (!file) return deleteMediaObjectsJob.run(services, payload, context);
   if (file.status !== 'uploaded') return;
 
-  const result = await writeVariants(services, file, context.signal);
+  const result = await writeVariants(services, file, context);
   const status = result.rejectionReason ? 'rejected' : 'ready';
   await services.database.runAsSystem((transaction) =>
     advanceStatus(transaction, file, { from: 'uploaded', to: status, ...result }),

@@ -1,6 +1,7 @@
 import { Readable } from 'node:stream';
 import { finished } from 'node:stream/promises';
 import { getMediaKind, type MediaFile } from '@storytelling/domain';
+import { convertImage } from '../../adapters/media-conversion';
 import { StorageFullError } from '../../adapters/media-storage';
 import { ProblemError } from '../../http';
 import { enqueueJob } from '../../jobs';
@@ -20,12 +21,15 @@ export const createRemovedError = () =>
  * Rejects with a `ProblemError` for wrong content. Repeating it changes nothing.
  */
 export async function storeUpload(
-  { database, logger, mediaStorage }: ServerServices,
+  { config, database, logger, mediaStorage }: ServerServices,
   file: DeclaredMediaFile,
   content: AsyncIterable<Uint8Array>,
 ): Promise<void> {
   const verifiedContent = verifyContent(content, file);
   if (file.status !== 'pending') return finished(Readable.from(verifiedContent).resume());
+  const isImage = getMediaKind(file.mime) === 'image';
+  // The decoder starts while the content arrives.
+  if (isImage && config.PROCESS_ROLE === 'all') convertImage.preloadProcess();
   try {
     await mediaStorage.putObject(getUploadKey(file), verifiedContent);
   } catch (error) {
@@ -51,7 +55,7 @@ export async function storeUpload(
       const query = transaction.db.selectFrom('mediaFile').select('id');
       return !(await query.where((where) => where.and({ storyId, id })).executeTakeFirst());
     }
-    const job = getMediaKind(file.mime) === 'image' ? convertImageJob : convertAudioJob;
+    const job = isImage ? convertImageJob : convertAudioJob;
     await enqueueJob(transaction, job, { storyId, memoryId, mediaId: id });
     return false;
   });

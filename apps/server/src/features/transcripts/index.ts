@@ -9,6 +9,7 @@ import { transcriptPayloadSchema, updateTranscript } from './update-transcript';
 const recognizePage = createProcessClient<PageSource, string>('features/transcripts/ocr', {
   idleTimeoutMs: 15 * SECOND_MS,
   callTimeoutMs: 10 * MINUTE_MS,
+  isLowPriority: true,
 });
 
 const transcribeDocumentJob = defineJob({

@@ -1,6 +1,5 @@
 import { copyFile } from 'node:fs/promises';
 import { createRequire } from 'node:module';
-import { constants, getPriority, setPriority } from 'node:os';
 import path from 'node:path';
 import sharp from 'sharp';
 import tesseract from 'tesseract.js';
@@ -34,7 +33,6 @@ function createRecognizer() {
   });
 }
 
-setPriority(Math.max(getPriority(), constants.priority.PRIORITY_BELOW_NORMAL));
 sharp.cache(false);
 const recognizer = createRecognizer();
 

@@ -67,7 +67,7 @@ async function storeFile(context: ImportContext, { file, memoryId, source }: Imp
     await storeAudio(context, getVariantKey(row, 'full'), content);
     return { ...row, ...digest, status: 'ready' };
   }
-  const result = await writeVariants(services, row, signal);
+  const result = await writeVariants(services, row, { signal, isLowPriority: true });
   if (isImage && result.rejectionReason) {
     throw new ArchiveError('damaged', `The image is ${result.rejectionReason}`, source.path);
   }
