@@ -58,6 +58,8 @@ export interface DraftStore {
   drafts: ReadonlyStore<ReadonlyMap<string, Draft>>;
   /** Can be called on every keystroke: writes to one key are coalesced. Resolves once durable. */
   saveDraft: (draft: Omit<Draft, 'updatedAt'>) => Promise<void>;
+  /** Stores `drafts` in one transaction. Resolves once durable. */
+  saveDrafts: (drafts: readonly Omit<Draft, 'updatedAt'>[]) => Promise<void>;
   /** Also deletes the files that nothing else retains: with `keepsFiles`, at the next start. */
   deleteDraft: (key: string, options?: { keepsFiles: boolean }) => Promise<void>;
   /** Returns an unused path for a recorder to write to. Save it in a draft before writing. */

@@ -54,6 +54,11 @@ export function createDraftStore({ database, table, files, clock }: DraftStoreOp
         table.put(transaction, draft.key, pendingWrites.get(draft.key) ?? draft),
       );
     },
+    saveDrafts: (inputs) =>
+      database.transact((transaction) => {
+        const updatedAt = toTimestamp(clock.now());
+        for (const input of inputs) table.put(transaction, input.key, { ...input, updatedAt });
+      }),
     async deleteDraft(key, options) {
       const paths = await writeDraft(key, null, (transaction) => {
         const filePaths = table.records.get(key)?.filePaths ?? [];

@@ -32,6 +32,25 @@ test('keystrokes are coalesced, and the last draft survives a restart exactly', 
   expect(device.account.drafts.getState().get('editor').value).toBe(text);
 });
 
+test('saveDrafts stores all drafts or none', async () => {
+  let connection;
+  const { device } = await createStoryFixture({
+    overrideServices: ({ databaseDriver }) => ({
+      databaseDriver: observeStatements(databaseDriver, (_statement, used) => (connection = used)),
+    }),
+  });
+  const values = ['Short', 'a'.repeat(MAX_BODY_LENGTH)];
+  const drafts = values.map((value, index) => ({ ...createDraft(value), key: `draft:${index}` }));
+  const listValues = () => [...device.account.drafts.getState().values()].map(({ value }) => value);
+  await connection.execute('PRAGMA max_page_count = 1');
+  await expect(device.account.saveDrafts(drafts)).rejects.toThrow(StorageFullError);
+  await device.restart();
+  expect(listValues()).toEqual([]);
+  await device.account.saveDrafts(drafts);
+  await device.restart();
+  expect(listValues()).toEqual(values);
+});
+
 test('a saved or deleted draft shows as such before the write is durable', async () => {
   const { account } = (await createStoryFixture()).device;
   const save = account.saveDraft(createDraft('Typed'));

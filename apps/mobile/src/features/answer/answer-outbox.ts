@@ -1,8 +1,8 @@
-import { ApiError, createId, type Client } from '@storytelling/client';
+import { ApiError, type Client } from '@storytelling/client';
 import { answerLinksApi, MINUTE_MS, PROBLEM_STATUSES, SECOND_MS } from '@storytelling/domain';
 import { createStore } from 'zustand/vanilla';
 import type { PlatformServices } from '../../platform';
-import { listOutboxEntries, type LocalAnswer, type OutboxEntry } from './local-answer';
+import { listOutboxEntries, type OutboxEntry } from './local-answer';
 
 const RETRY_DELAY_STEP_MS = 3 * SECOND_MS;
 const MAX_RETRY_DELAY_MS = 30 * SECOND_MS;
@@ -102,16 +102,7 @@ export function createAnswerOutbox(
 
   return {
     state,
-    /** Resolves once `answer` is durable. */
-    enqueueAnswer: async (token: string, answer: LocalAnswer): Promise<void> => {
-      await anonymousDrafts.saveDraft({
-        key: `answerOutbox:${createId()}`,
-        storyId: null,
-        value: { token, answer },
-        filePaths: answer.type === 'written' ? [] : [answer.file.path],
-      });
-      void deliverEntries();
-    },
+    deliverEntries,
     /** Delivers and retries until the returned function is called. */
     startDelivery(): () => void {
       isStarted = true;

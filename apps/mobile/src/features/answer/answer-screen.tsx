@@ -34,8 +34,8 @@ function AnswerPage({ token, query }: { token: string; query: UseQueryResult<Lin
   const [hasSent, setHasSent] = useState(
     outbox.pendingEntries.some((entry) => entry.token === token),
   );
-  const form = useAnswerForm(token, async (answer) => {
-    await outbox.enqueueAnswer(token, answer);
+  const form = useAnswerForm(token, () => {
+    void outbox.deliverEntries();
     setHasSent(true);
   });
 

@@ -1,4 +1,4 @@
-import type { Draft } from '@storytelling/client';
+import { createId, type Draft } from '@storytelling/client';
 import { z } from 'zod';
 import { localFileSchema } from '../../shell';
 
@@ -12,6 +12,15 @@ export type LocalAnswer = z.infer<typeof localAnswerSchema>;
 const entrySchema = z.object({ token: z.string(), answer: localAnswerSchema });
 /** An answer that the user has sent and that the server does not have whole. */
 export type OutboxEntry = z.infer<typeof entrySchema> & { key: string };
+
+export function buildOutboxDraft(token: string, answer: LocalAnswer) {
+  return {
+    key: `answerOutbox:${createId()}`,
+    storyId: null,
+    value: { token, answer },
+    filePaths: answer.type === 'written' ? [] : [answer.file.path],
+  };
+}
 
 export function listOutboxEntries(drafts: ReadonlyMap<string, Draft>): OutboxEntry[] {
   return [...drafts.values()].flatMap(({ key, value }) => {

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { localFileSchema, useAction, useClient, useDraft } from '../../shell';
 import { audioInputSchema, useVoiceRecorder } from '../audio';
-import type { LocalAnswer } from './local-answer';
+import { buildOutboxDraft, type LocalAnswer } from './local-answer';
 
 const formSchema = z.object({
   audio: audioInputSchema.nullable(),
@@ -39,7 +39,7 @@ function getVisibleType({ audio, photo, isWriting }: FormValue): LocalAnswer['ty
 export type AnswerForm = ReturnType<typeof useAnswerForm>;
 
 /** The answer that is being recorded, written or picked. It is restored after a reload. */
-export function useAnswerForm(token: string, onSend: (answer: LocalAnswer) => Promise<void>) {
+export function useAnswerForm(token: string, onEnqueue: () => void) {
   const draft = useDraft(`answer:${token}`, formSchema, EMPTY_FORM, {
     getFilePaths: ({ audio, photo }) => [audio, photo].flatMap((file) => file?.path ?? []),
   });
@@ -51,9 +51,10 @@ export function useAnswerForm(token: string, onSend: (answer: LocalAnswer) => Pr
     const answer = answers.find((candidate) => candidate.type === type);
     setIsAnswerMissing(!answer);
     if (!answer || !linkAnswerSchema.safeParse(answer).success) return;
-    await onSend(answer);
     // Text that was typed before a recording or a photo is shown next, so that it is not forgotten.
-    draft.update(({ body }) => ({ isWriting: body.trim() !== '', ...EMPTY_FIELDS[type] }));
+    const changes = { isWriting: draft.value.body.trim() !== '', ...EMPTY_FIELDS[type] };
+    await draft.moveToDraft(buildOutboxDraft(token, answer), changes);
+    onEnqueue();
   });
   return { draft, recorder, type, answers, send, isAnswerMissing };
 }

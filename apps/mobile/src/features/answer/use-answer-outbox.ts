@@ -16,7 +16,7 @@ export function useAnswerOutbox() {
   const entries = listOutboxEntries(useStore(client.anonymousDrafts.drafts));
   return {
     ...progress,
-    enqueueAnswer: outbox.enqueueAnswer,
+    deliverEntries: outbox.deliverEntries,
     pendingEntries: entries.filter(({ key }) => !refusals.has(key)),
     refusedEntries: entries.flatMap((entry) => {
       const error = refusals.get(entry.key);

@@ -1,4 +1,4 @@
-import type { DraftStore } from '@storytelling/client';
+import type { Draft, DraftStore } from '@storytelling/client';
 import { z } from 'zod';
 import { createStore } from 'zustand/vanilla';
 
@@ -60,6 +60,29 @@ export function createDraftSession<Value extends object>({
   }));
   let lastWrite = Promise.resolve();
 
+  const buildDraft = (value: Value) => ({
+    key,
+    storyId,
+    value: { initialValue, value, path },
+    filePaths: getFilePaths(value),
+  });
+
+  /** Merges `changes` into the value and stores the draft. */
+  function update(changes: Partial<Value> | ((value: Value) => Partial<Value>)): void {
+    const previousValue = state.getState().value;
+    const value = {
+      ...previousValue,
+      ...(typeof changes === 'function' ? changes(previousValue) : changes),
+    };
+    const isDirty = serializeValue(value) !== initialJson;
+    state.setState({ value, isDirty });
+    // The editor can still undo the removal of its last file.
+    lastWrite = isDirty
+      ? draftStore.saveDraft(buildDraft(value))
+      : draftStore.deleteDraft(key, { keepsFiles: true });
+    lastWrite.catch(onSaveError);
+  }
+
   return {
     key,
     state,
@@ -67,25 +90,11 @@ export function createDraftSession<Value extends object>({
     isRestored,
     /** The latest value, for a handler that has awaited since its render. */
     getValue: () => state.getState().value,
-    /** Merges `changes` into the value and stores the draft. */
-    update: (changes: Partial<Value> | ((value: Value) => Partial<Value>)) => {
-      const previousValue = state.getState().value;
-      const value = {
-        ...previousValue,
-        ...(typeof changes === 'function' ? changes(previousValue) : changes),
-      };
-      const isDirty = serializeValue(value) !== initialJson;
-      state.setState({ value, isDirty });
-      // The editor can still undo the removal of its last file.
-      lastWrite = isDirty
-        ? draftStore.saveDraft({
-            key,
-            storyId,
-            value: { initialValue, value, path },
-            filePaths: getFilePaths(value),
-          })
-        : draftStore.deleteDraft(key, { keepsFiles: true });
-      lastWrite.catch(onSaveError);
+    update,
+    /** Applies `changes` in the transaction that stores `target`, so no crash leaves both or neither. */
+    moveToDraft: async (target: Omit<Draft, 'updatedAt'>, changes: Partial<Value>) => {
+      await draftStore.saveDrafts([target, buildDraft({ ...state.getState().value, ...changes })]);
+      update(changes);
     },
     /** Resolves once the last `update` is durable. */
     flush: () => lastWrite,
