@@ -176,7 +176,7 @@ test("a contributor's bulk edits change only their own memories", async ({ openA
 
   await applyToAll('Set date');
   await page.getByRole('textbox', { name: 'Date' }).fill('1970s');
-  await page.getByRole('button', { name: 'Save' }).click();
+  await page.keyboard.press('Enter');
   await expect
     .poll(() => owner.pullRow(storyId, quoteId))
     .toMatchObject({ date: '1970-01-01', datePrecision: 'decade' });

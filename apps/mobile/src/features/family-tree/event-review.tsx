@@ -16,6 +16,7 @@ import {
   SelectionMark,
   spacing,
   Text,
+  useTheme,
 } from '../../ui';
 import { capitalizeText, joinDetails } from '../memories';
 import { messages } from './messages';
@@ -30,9 +31,10 @@ interface OfferRowProps {
 function OfferRow({ offer, isSubmitted, onChange }: OfferRowProps) {
   const t = useMessages(messages);
   const { formatDate } = useFormat();
+  const { isNarrow } = useTheme();
   const { event, title, status, isSelected, dateInput } = offer;
   if (status === 'imported') {
-    const leading = <IconCircle icon={Check} tone="success" />;
+    const leading = !isNarrow && <IconCircle icon={Check} tone="success" />;
     return <ListRow title={title} description={t('alreadyImported')} leading={leading} />;
   }
   const isUndated = event.date === null;
@@ -48,7 +50,7 @@ function OfferRow({ offer, isSubmitted, onChange }: OfferRowProps) {
         isChecked={isSelected}
         title={title}
         description={lines.filter(Boolean).join('\n')}
-        leading={<IconCircle icon={CATEGORY_ICONS[event.category]} />}
+        leading={!isNarrow && <IconCircle icon={CATEGORY_ICONS[event.category]} />}
         trailing={<SelectionMark isSelected={isSelected} />}
         onPress={() => onChange({ isSelected: !isSelected })}
       />

@@ -22,6 +22,7 @@ interface DateFieldProps {
   isRequired?: boolean;
   /** True after an attempt to save: any problem then shows at once. */
   isSubmitted?: boolean;
+  onSubmitEditing?: () => void;
 }
 
 /** The app's one date field. `readDateInput(value, locale)` gives the date to save. */
@@ -31,6 +32,7 @@ export function DateField({
   onChange,
   isRequired = false,
   isSubmitted = false,
+  onSubmitEditing,
 }: DateFieldProps) {
   const t = useMessages(messages);
   const { locale } = useLocale();
@@ -58,6 +60,7 @@ export function DateField({
         onChangeText={(text) =>
           onChange({ text, precision: reading.date === null ? value.precision : null })
         }
+        onSubmitEditing={onSubmitEditing}
         autoCapitalize="none"
         autoComplete="off"
         autoCorrect={false}

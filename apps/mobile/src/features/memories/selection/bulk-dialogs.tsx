@@ -58,6 +58,7 @@ export function DateDialog({ memories, onApply, onClose }: BulkDialogProps) {
         onChange={setInput}
         isRequired
         isSubmitted={isSubmitted}
+        onSubmitEditing={applyDate}
       />
     </Dialog>
   );
