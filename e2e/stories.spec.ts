@@ -116,3 +116,11 @@ test('a non-member sees "Story not found"', async ({ server, openApp }) => {
   await page.getByRole('button', { name: 'Go to my stories' }).click();
   await expect(page).toHaveURL('/');
 });
+
+test('a phone in landscape shows a story without scrolling', async ({ server, openApp }) => {
+  const owner = await server.createUser();
+  await owner.createStory();
+  const page = await openApp(owner, '/', { viewport: { width: 844, height: 390 } });
+
+  await expect(page.getByText('Rosa Alvarez')).toBeInViewport({ ratio: 1 });
+});

@@ -4,7 +4,7 @@ import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import { View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import {
@@ -19,13 +19,11 @@ import {
   Banner,
   Button,
   Card,
-  createStyles,
   EmptyState,
   ErrorState,
   IconButton,
   ListRow,
   LoadingState,
-  MAX_PINNED_TEXT_SCALE,
   Row,
   Screen,
   spacing,
@@ -78,10 +76,11 @@ function FirstLoadState() {
 
 export function StoriesScreen() {
   const t = useMessages(messages);
-  const styles = useStyles();
-  const { isWide, textScale } = useTheme();
-  // Two pinned buttons with large text would cover a third of a phone's screen.
-  const canPinButtons = textScale <= MAX_PINNED_TEXT_SCALE;
+  const { isWide } = useTheme();
+  const { width, height } = useWindowDimensions();
+  // Two pinned buttons would cover a third of a phone in landscape.
+  const isPortrait = height > width;
+  const cellWidth = isWide ? '33.33%' : isPortrait ? '100%' : '50%';
   const openEditor = useOpenEditor();
   const { isLoaded, summaries } = useStore(useAccount().storyList);
   usePreloadedStory(summaries[0]?.story.id);
@@ -112,7 +111,7 @@ export function StoriesScreen() {
           />
         </Row>
       }
-      footer={!isWide && canPinButtons && buttons}
+      footer={!isWide && isPortrait && buttons}
     >
       <UpdateBanner />
       <NotSavedEntry />
@@ -126,7 +125,7 @@ export function StoriesScreen() {
       {summaries.length > 0 ? (
         <View style={styles.grid}>
           {summaries.map((summary) => (
-            <View key={summary.story.id} style={styles.cell}>
+            <View key={summary.story.id} style={[styles.cell, { width: cellWidth }]}>
               <StoryCard summary={summary} />
             </View>
           ))}
@@ -134,7 +133,7 @@ export function StoriesScreen() {
       ) : (
         !isLoaded && <FirstLoadState />
       )}
-      {!isWide && !canPinButtons && buttons}
+      {!isWide && !isPortrait && buttons}
       {isLoaded && (
         <Button
           label={t('importArchive')}
@@ -149,8 +148,8 @@ export function StoriesScreen() {
   );
 }
 
-const useStyles = createStyles(({ isWide }) => ({
+const styles = StyleSheet.create({
   importButton: { alignSelf: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
-  cell: { width: isWide ? '33.33%' : '100%', padding: spacing.sm },
-}));
+  cell: { padding: spacing.sm },
+});
