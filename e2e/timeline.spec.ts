@@ -1,4 +1,5 @@
 import { expect, test } from './support';
+import { chooseFiles, createPhotoFiles, getButton, saveMemory } from './support/memory-editor';
 
 const QUOTE = 'We had one suitcase and no doubts.';
 const WEDDING = {
@@ -122,4 +123,23 @@ test('deleting an event keeps its memories, and Undo attaches them again', async
   await expect(eventCard).toBeHidden();
   await page.getByRole('button', { name: 'Undo' }).click();
   await expect(eventCard).toContainText(QUOTE);
+});
+
+test('an event on the timeline shows that its photo is pending, then synced', async ({
+  openApp,
+}) => {
+  await owner.createRow(storyId, 'event', WEDDING);
+  const page = await openApp(owner, `/stories/${storyId}`);
+  await page.getByRole('button', { name: '1968 · Wedding' }).click();
+  await getButton(page, 'Add photos').click();
+  await chooseFiles(page, 'Choose photos', await createPhotoFiles(1));
+  await expect(getButton(page, 'Save')).toBeEnabled();
+  await page.context().setOffline(true);
+  await saveMemory(page);
+  await getButton(page, 'Back').click();
+
+  const timeline = page.getByRole('tabpanel');
+  await expect(timeline).toContainText('Pending');
+  await page.context().setOffline(false);
+  await expect(timeline).toContainText('Synced');
 });

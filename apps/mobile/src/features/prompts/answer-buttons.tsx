@@ -1,12 +1,16 @@
 import { useMessages } from '../../i18n';
-import { Button, Row, TYPE_ICONS, useTheme } from '../../ui';
+import { Button, Row, spacing, TYPE_ICONS, useTheme } from '../../ui';
 import { messages } from './messages';
 
-const MIN_BUTTON_WIDTH = 144;
+const MIN_BUTTON_WIDTH = 120;
 
 export function AnswerButtons({ onAnswer }: { onAnswer: (type: 'voice' | 'written') => void }) {
   const t = useMessages(messages);
-  const style = { flexGrow: 1, flexBasis: MIN_BUTTON_WIDTH * useTheme().textScale };
+  const style = {
+    flexGrow: 1,
+    flexBasis: MIN_BUTTON_WIDTH * useTheme().textScale,
+    paddingHorizontal: spacing.md,
+  };
   return (
     <Row isWrapping>
       <Button

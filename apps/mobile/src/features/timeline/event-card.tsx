@@ -134,7 +134,7 @@ export const EventCard = memo(function EventCard({ event, memories }: EventCardP
         <MemoryLines memories={others} />
       </Touchable>
       {voice && <MemoryPlayer memory={voice} />}
-      <StatusBadges item={event} />
+      <StatusBadges item={event} nestedItems={memories} />
     </Card>
   );
 });

@@ -17,14 +17,25 @@ const BADGE_PROPS: Record<SyncState, { tone: Tone; icon: IconComponent }> = {
   failed: { tone: 'danger', icon: RotateCw },
 };
 
+const UNSYNCED_STATES_BY_URGENCY = ['failed', 'uploading', 'local'] as const;
+
+interface SyncBadgeProps {
+  itemId: string;
+  /** Rows shown with the item that have no badge of their own. The most urgent state wins. */
+  nestedItems?: readonly { id: string }[];
+}
+
 /**
  * The sync state of a row of the open story. "Synced" shows only for a row that this badge has
  * seen pending. A failed badge is a button, so keep it outside other controls.
  */
-export function SyncBadge({ itemId }: { itemId: string }) {
+export function SyncBadge({ itemId, nestedItems = [] }: SyncBadgeProps) {
   const t = useMessages(messages);
   const synchronize = useSynchronize();
-  const syncState = useStory((view) => view.syncStates.get(itemId) ?? 'synced');
+  const syncState = useStory(({ syncStates }) => {
+    const states = [{ id: itemId }, ...nestedItems].map(({ id }) => syncStates.get(id));
+    return UNSYNCED_STATES_BY_URGENCY.find((state) => states.includes(state)) ?? 'synced';
+  });
   const [pendingItemId, setPendingItemId] = useState<string | null>(null);
   if (pendingItemId !== itemId) {
     if (syncState === 'synced') return null;

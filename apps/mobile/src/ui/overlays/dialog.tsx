@@ -10,6 +10,7 @@ import { Text } from '../text';
 import {
   createStyles,
   FLOATING_SHADOW,
+  FullTextScope,
   MAX_PINNED_TEXT_SCALE,
   PinnedTextScope,
   radii,
@@ -91,17 +92,19 @@ export function Dialog({
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          {isScrollable ? (
-            <ScrollView
-              key={contentKey}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fullHeight}>{children}</View>
-          )}
+          <FullTextScope>
+            {isScrollable ? (
+              <ScrollView
+                key={contentKey}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fullHeight}>{children}</View>
+            )}
+          </FullTextScope>
           {footer ? (
             <Column gap="md" style={styles.footer}>
               <PinnedTextScope>{footer}</PinnedTextScope>

@@ -22,14 +22,16 @@ interface Theme {
   textScale: number;
 }
 
-const ThemeContext = createContext<Theme>({
+const DEFAULT_THEME: Theme = {
   colors: lightColors,
   isDark: false,
   isWide: false,
   isNarrow: false,
   isMotionReduced: false,
   textScale: 1,
-});
+};
+const ThemeContext = createContext(DEFAULT_THEME);
+const RootThemeContext = createContext(DEFAULT_THEME);
 
 function useIsMotionReduced(): boolean {
   const [isReduced, setIsReduced] = useState(false);
@@ -67,7 +69,11 @@ export function ThemeProvider({ preferredTextScale, children }: ThemeProviderPro
     }),
     [isDark, isWide, isNarrow, isMotionReduced, textScale],
   );
-  return <ThemeContext value={theme}>{children}</ThemeContext>;
+  return (
+    <RootThemeContext value={theme}>
+      <FullTextScope>{children}</FullTextScope>
+    </RootThemeContext>
+  );
 }
 
 export function useTheme(): Theme {
@@ -85,6 +91,11 @@ export function PinnedTextScope({ children }: { children: ReactNode }) {
     [theme],
   );
   return <ThemeContext value={pinnedTheme}>{children}</ThemeContext>;
+}
+
+/** Lifts the limit of an enclosing `PinnedTextScope`, as for a dialog that a footer opens. */
+export function FullTextScope({ children }: { children: ReactNode }) {
+  return <ThemeContext value={use(RootThemeContext)}>{children}</ThemeContext>;
 }
 
 export function useIsWide(): boolean {

@@ -5,12 +5,17 @@ import { Avatar, Badge, Column, Row, Text } from '../../../ui';
 import { joinDetails } from '../memory-text';
 import { messages } from '../messages';
 
-export function StatusBadges({ item }: { item: Memory | StoryEvent }) {
+interface StatusBadgesProps {
+  item: Memory | StoryEvent;
+  nestedItems?: readonly Memory[];
+}
+
+export function StatusBadges({ item, nestedItems }: StatusBadgesProps) {
   const tShared = useMessages(sharedMessages);
   return (
     <>
       {useIsNew(item) && <Badge label={tShared('new')} />}
-      <SyncBadge itemId={item.id} />
+      <SyncBadge itemId={item.id} nestedItems={nestedItems} />
     </>
   );
 }

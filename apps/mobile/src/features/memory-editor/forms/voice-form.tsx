@@ -3,6 +3,7 @@ import { getMimeExtension } from '@storytelling/domain';
 import { router, useLocalSearchParams } from 'expo-router';
 import Download from 'lucide-react-native/icons/download';
 import { useEffect, useEffectEvent } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { useMessages } from '../../../i18n';
 import { AUTO_RECORD_TOKEN, useAccount, useAction, useServices, useStory } from '../../../shell';
 import {
@@ -30,6 +31,9 @@ import { DetailsFields } from '../fields/details-fields';
 import { MemoryTextField } from '../fields/memory-text-field';
 import { messages } from '../messages';
 import type { EditorProps } from '../use-memory-editor';
+
+/** The window height that fits a long question above the large timer, at a text scale of 1. */
+const MIN_HEIGHT_FOR_TIMER = 660;
 
 function VoiceFields({ editor }: EditorProps) {
   const t = useMessages(messages);
@@ -74,7 +78,8 @@ function NewVoiceForm({ editor }: EditorProps) {
   const { draft, form } = editor;
   const recorder = useVoiceRecorder(useAccount(), draft);
   const file = form.audio?.file;
-  const { isNarrow } = useTheme();
+  const { textScale } = useTheme();
+  const isTimerPinned = useWindowDimensions().height < MIN_HEIGHT_FOR_TIMER * textScale;
   useAutoRecord(() => {
     if (form.audio === null) recorder.startRecording();
   });
@@ -86,7 +91,7 @@ function NewVoiceForm({ editor }: EditorProps) {
         hasSaveButton={false}
         footer={
           <>
-            {isNarrow && recorder.status !== 'idle' && (
+            {isTimerPinned && recorder.status !== 'idle' && (
               <RecorderDisplay recorder={recorder} isCompact />
             )}
             <RecorderControls recorder={recorder} />
@@ -95,12 +100,12 @@ function NewVoiceForm({ editor }: EditorProps) {
       >
         <RecorderNotices recorder={recorder} />
         <Column
-          gap={isNarrow ? 'sm' : 'xxl'}
+          gap={isTimerPinned ? 'sm' : 'xxl'}
           justify="center"
           style={{ flexGrow: 1, paddingTop: spacing.lg }}
         >
           <Question editor={editor} fallback={t('voiceInvitation')} align="center" />
-          {isNarrow ? (
+          {isTimerPinned ? (
             <LiveWaveform isActive={recorder.status === 'recording'} />
           ) : (
             <RecorderDisplay recorder={recorder} />
