@@ -37,6 +37,7 @@ interface Bitmap {
   info: OutputInfo;
 }
 
+// The cubic kernel is faster, and only `full` needs the sharpness of Lanczos.
 const fitWithin = (image: Sharp, edgePx: number) =>
   image.resize(edgePx, edgePx, {
     fit: 'inside',
