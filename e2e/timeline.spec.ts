@@ -34,6 +34,8 @@ test('acceptance 3: an event shows on the timeline with its attached quote', asy
   await page.getByRole('textbox', { name: 'Date' }).fill('1968');
   await expect(page.getByRole('radio', { name: 'Year' })).toBeChecked();
   await page.getByRole('button', { name: 'Attach memories' }).click();
+  await page.getByRole('textbox', { name: 'Search' }).fill('sundya');
+  await expect(page.getByRole('checkbox')).toHaveText([/Sunday soup/]);
   await page.getByRole('textbox', { name: 'Search' }).fill('SUÍTCASE');
   await expect(page.getByRole('checkbox')).toHaveCount(1);
   await page.getByRole('checkbox', { name: QUOTE }).click();
