@@ -21,9 +21,10 @@ export function useMediaUnavailableReason({ status, authorId, memoryId }: MediaF
     return memory?.isLinkAnswer ? memory.narratorName : null;
   });
   const name = useMemberName(authorId, narratorName);
+  const isOwnFile = useStory((view) => view.actor.userId === authorId) && narratorName === null;
   switch (status) {
     case 'pending':
-      return t('mediaWaiting', { name });
+      return isOwnFile ? t('mediaWaitingOwn') : t('mediaWaiting', { name });
     case 'uploaded':
       return t('mediaProcessing');
     case 'ready':
