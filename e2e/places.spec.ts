@@ -33,6 +33,8 @@ test.describe('with the real gazetteer', () => {
     serverOptions: async ({ serverOptions }, use) =>
       use({ ...serverOptions, templateName: await getGazetteerTemplate() }),
   });
+  // The first test of a run to use the gazetteer also loads it.
+  test.slow();
 
   gazetteerTest(
     'acceptance 9: a searched address becomes a pin that opens the memory',
