@@ -33,8 +33,8 @@ function PhotoPreview({ memoryId }: { memoryId: string }) {
 function AskEditor() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { form, updateForm, isDirty, isValid, photoMemoryId, submit, link } = useAskForm();
-  const leaveEditor = useLeaveGuard({ isDirty });
+  const { form, updateForm, discard, isDirty, isValid, photoMemoryId, submit, link } = useAskForm();
+  const leaveEditor = useLeaveGuard({ isDirty, discard });
   const { isSubmitted } = submit;
   const isEmail = form.channel === 'email';
 

@@ -3,7 +3,14 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 import { createTranslate, useLocale } from '../../i18n';
-import { useAccount, useAction, useEndpointMutation, useServices, useStory } from '../../shell';
+import {
+  useAccount,
+  useAction,
+  useDraft,
+  useEndpointMutation,
+  useServices,
+  useStory,
+} from '../../shell';
 import { messages } from './messages';
 
 const recipientSchema = z.object({
@@ -13,10 +20,11 @@ const recipientSchema = z.object({
   email: z.string(),
 });
 
-interface AskForm extends z.infer<typeof recipientSchema> {
-  promptId: string | null;
-  question: string;
-}
+const formSchema = recipientSchema.extend({
+  promptId: z.string().nullable(),
+  question: z.string(),
+});
+type AskForm = z.infer<typeof formSchema>;
 
 /** The form starts with the story's previous recipient, since a family mostly asks one person. */
 export function useAskForm() {
@@ -34,7 +42,12 @@ export function useAskForm() {
       .catch({ narratorName: subjectName, language, channel: 'link', email: '' })
       .parse(preferences.values.getState()[preferenceKey]),
   );
-  const [changes, setChanges] = useState<Partial<AskForm>>({});
+  const draft = useDraft(
+    `ask:${storyId}:${photoMemoryId ?? promptId ?? ''}`,
+    formSchema.partial(),
+    {},
+  );
+  const changes = draft.value;
   const recipient = { ...previousRecipient, ...changes };
   const tRecipient = createTranslate(messages, recipient.language, formatNumber);
   const form: AskForm = {
@@ -59,13 +72,14 @@ export function useAskForm() {
     await createLink.mutateAsync({ params: { storyId }, body });
     const usedRecipient = recipientSchema.parse({ ...form, email: body.recipientEmail ?? '' });
     preferences.setValue(preferenceKey, usedRecipient).catch(reportError);
+    await draft.discard();
   });
 
   return {
     form,
-    updateForm: (fields: Partial<AskForm>) =>
-      setChanges((previous) => ({ ...previous, ...fields })),
-    isDirty: Boolean(changes.question) && !createLink.data,
+    updateForm: draft.update,
+    discard: draft.discard,
+    isDirty: draft.isDirty && !createLink.data,
     isValid,
     photoMemoryId,
     submit,

@@ -10,6 +10,7 @@ const TEXT_FIELDS = [
   'quoteContext',
   'transcript',
   'message',
+  'question',
 ];
 const KINDS_BY_KEY_PREFIX = ['event', 'story'] as const;
 

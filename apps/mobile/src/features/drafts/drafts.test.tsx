@@ -43,3 +43,14 @@ test('a draft that an earlier version stored with other fields keeps its text', 
   await pressButton(/^Unfinished: Written/);
   expect(await screen.findByLabelText('Your memory')).toHaveDisplayValue(BODY);
 });
+
+test('a question that is typed on the Ask screen is stored as a draft', async () => {
+  const question = 'Who taught you to bake?';
+  const { account } = await renderApp(`${STORY_PATH}/ask`);
+  fireEvent.changeText(await screen.findByLabelText('Your question'), question);
+  await waitFor(() =>
+    expect([...account.drafts.getState().values()]).toMatchObject([
+      { value: { value: { question } } },
+    ]),
+  );
+});
