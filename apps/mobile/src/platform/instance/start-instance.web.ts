@@ -2,6 +2,7 @@ import type { DatabaseDriver } from '@storytelling/client';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '../report-error';
 import type { AppInstance, Recorder } from '../types';
+import { keepFileSystemAlive } from './browser-file-system-keep-alive';
 import { activateDownloadedUpdate, registerServiceWorker } from './browser-service-worker';
 import { acquireTabLock } from './browser-tab-lock';
 import { createDatabaseActivity } from './database-activity';
@@ -64,6 +65,7 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
   function enableOfflineUse() {
     sessionStorage.removeItem(OPEN_RETRY_COUNT_KEY);
     navigator.storage.persist().catch(reportError);
+    keepFileSystemAlive();
     registerServiceWorker(() => isUpdateAvailable.setState(true)).catch(reportError);
   }
 
