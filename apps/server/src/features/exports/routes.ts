@@ -10,7 +10,7 @@ import type { FastifyInstance } from 'fastify';
 import { defineStatement } from '../../database';
 import { ProblemError, registerEndpoint } from '../../http';
 import type { ServerServices } from '../../services';
-import { createSignedUrl, sendStoredObject, signedQuerySchema, verifySignedUrl } from '../media';
+import { createSignedUrl, sendStoredObject, signedQuerySchema, verifyDownloadUrl } from '../media';
 import { createExport } from './create-export';
 import { getExportKey } from './deletion-jobs';
 import { toSafeFileName } from './file-name';
@@ -76,8 +76,12 @@ export function registerExportRoutes(api: FastifyInstance, services: ServerServi
     return row;
   }
 
-  function toResponse(row: ExportRow): StoryExport {
-    const claims = { params: { storyId: row.storyId, exportId: row.id }, userId: row.userId };
+  function toResponse(row: ExportRow, sessionId: string): StoryExport {
+    const claims = {
+      params: { storyId: row.storyId, exportId: row.id },
+      userId: row.userId,
+      sessionId,
+    };
     return {
       ...row,
       fileName: getFileName(row),
@@ -93,19 +97,21 @@ export function registerExportRoutes(api: FastifyInstance, services: ServerServi
     { bodyLimit: MAX_EXPORT_REQUEST_BYTES },
   );
 
-  registerEndpoint(api, exportsApi.listExports, async ({ actor, params }) => ({
-    exports: (await listExports(actor.userId, params.storyId)).map(toResponse),
+  registerEndpoint(api, exportsApi.listExports, async ({ session, actor, params }) => ({
+    exports: (await listExports(actor.userId, params.storyId)).map((row) =>
+      toResponse(row, session.id),
+    ),
   }));
 
-  registerEndpoint(api, exportsApi.getExport, async ({ actor, params }) =>
-    toResponse(await getExport(actor.userId, params)),
+  registerEndpoint(api, exportsApi.getExport, async ({ session, actor, params }) =>
+    toResponse(await getExport(actor.userId, params), session.id),
   );
 
   registerEndpoint(
     api,
     downloadEndpoint,
     async ({ params, query, reply }) => {
-      const userId = verifySignedUrl(services, downloadEndpoint, { params, query });
+      const userId = await verifyDownloadUrl(services, downloadEndpoint, { params, query });
       const row = await getExport(userId, params);
       if (row.status !== 'ready' || row.fileId === null) throw createNotFoundError();
       await sendStoredObject(services.mediaStorage, reply, {

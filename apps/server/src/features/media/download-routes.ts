@@ -5,7 +5,7 @@ import { defineStatement } from '../../database';
 import { registerEndpoint } from '../../http';
 import type { ServerServices } from '../../services';
 import { createFileNotFoundError, sendStoredObject } from './send-stored-object';
-import { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
+import { createSignedUrl, signedQuerySchema, verifyDownloadUrl } from './signed-url';
 import {
   getMediaPrefix,
   getVariantFileName,
@@ -37,12 +37,16 @@ export function registerDownloadRoutes(api: FastifyInstance, services: ServerSer
   registerEndpoint(
     api,
     mediaApi.createDownloadUrls,
-    async ({ actor: { userId }, params: { storyId }, body: { mediaIds, variant } }) => {
+    async ({ session, actor: { userId }, params: { storyId }, body: { mediaIds, variant } }) => {
       const urls: Record<string, string> = {};
       for (const { id, mime } of await listReadyFiles(userId, storyId, mediaIds)) {
         if (!hasVariant(mime, variant)) continue;
         const params = { storyId, mediaId: id, fileName: getVariantFileName(mime, variant) };
-        urls[id] = createSignedUrl(services, downloadEndpoint, { params, userId });
+        urls[id] = createSignedUrl(services, downloadEndpoint, {
+          params,
+          userId,
+          sessionId: session.id,
+        });
       }
       return { urls };
     },
@@ -52,7 +56,7 @@ export function registerDownloadRoutes(api: FastifyInstance, services: ServerSer
     api,
     downloadEndpoint,
     async ({ params, query, reply }) => {
-      const userId = verifySignedUrl(services, downloadEndpoint, { params, query });
+      const userId = await verifyDownloadUrl(services, downloadEndpoint, { params, query });
       const [file] = await listReadyFiles(userId, params.storyId, [params.mediaId]);
       if (!file) throw createFileNotFoundError();
       await sendStoredObject(services.mediaStorage, reply, {

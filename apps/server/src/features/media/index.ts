@@ -10,7 +10,12 @@ import { registerUploadRoutes } from './upload-routes';
 
 export { writeVariants } from './conversion-jobs';
 export { sendStoredObject } from './send-stored-object';
-export { createSignedUrl, signedQuerySchema, verifySignedUrl } from './signed-url';
+export {
+  createSignedUrl,
+  signedQuerySchema,
+  verifyDownloadUrl,
+  verifySignedUrl,
+} from './signed-url';
 export {
   getStoryPrefix,
   getUploadKey,

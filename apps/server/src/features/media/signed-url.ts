@@ -1,6 +1,7 @@
 import { timingSafeEqual } from 'node:crypto';
 import { API_PREFIX, MINUTE_MS, SIGNED_URL_TTL_MINUTES, type Endpoint } from '@storytelling/domain';
 import { z } from 'zod';
+import { defineStatement } from '../../database';
 import { ProblemError } from '../../http';
 import { computeKeyedHash } from '../../keyed-hash';
 import type { ServerServices } from '../../services';
@@ -8,9 +9,12 @@ import type { ServerServices } from '../../services';
 /** The `query` of a signed endpoint. A missing or malformed value fails as an invalid signature. */
 export const signedQuerySchema = z.object({
   userId: z.string().default(''),
+  sessionId: z.string().optional(),
   expires: z.string().default(''),
   signature: z.string().default(''),
 });
+
+const selectSessionStatement = defineStatement<object>('SELECT FROM session WHERE id = $1');
 
 type SignedQuery = z.infer<typeof signedQuerySchema>;
 type SigningServices = Pick<ServerServices, 'config' | 'clock'>;
@@ -24,23 +28,28 @@ function computeSignature(
   { config }: SigningServices,
   endpoint: Endpoint,
   params: PathParams,
-  { userId, expires }: Omit<SignedQuery, 'signature'>,
+  { userId, sessionId = '', expires }: Omit<SignedQuery, 'signature'>,
 ): string {
-  const values = [endpoint.method, formatPath(endpoint, params), userId, expires];
+  const values = [endpoint.method, formatPath(endpoint, params), userId, sessionId, expires];
   return computeKeyedHash(config, 'signed-url', ...values).toString('base64url');
 }
 
-/** Signs the method, every path parameter, the user and the expiry. `params` must be URL-safe. */
+/** Signs the method, every path parameter, the claims and the expiry. `params` must be URL-safe. */
 export function createSignedUrl(
   services: SigningServices,
   endpoint: Endpoint,
   {
     params,
     userId,
+    sessionId,
     ttlMs = SIGNED_URL_TTL_MINUTES * MINUTE_MS,
-  }: { params: PathParams; userId: string; ttlMs?: number },
+  }: { params: PathParams; userId: string; sessionId?: string; ttlMs?: number },
 ): string {
-  const claims = { userId, expires: String(Math.floor(services.clock.now() + ttlMs)) };
+  const claims = {
+    userId,
+    ...(sessionId && { sessionId }),
+    expires: String(Math.floor(services.clock.now() + ttlMs)),
+  };
   const signature = computeSignature(services, endpoint, params, claims);
   const query = new URLSearchParams({ ...claims, signature }).toString();
   return `${services.config.PUBLIC_URL}${API_PREFIX}${formatPath(endpoint, params)}?${query}`;
@@ -61,4 +70,19 @@ export function verifySignedUrl(
     throw new ProblemError('url_expired', 'The signed URL has expired');
   }
   return query.userId;
+}
+
+/** As `verifySignedUrl`, for a URL that was signed with a `sessionId` and ends with that session. */
+export async function verifyDownloadUrl(
+  services: ServerServices,
+  endpoint: Endpoint,
+  request: { params: PathParams; query: SignedQuery },
+): Promise<string> {
+  const userId = verifySignedUrl(services, endpoint, request);
+  const sessions = await services.database.execute(selectSessionStatement, [
+    request.query.sessionId,
+  ]);
+  if (sessions.length === 0)
+    throw new ProblemError('url_expired', 'The session of the signed URL has ended');
+  return userId;
 }

@@ -146,6 +146,17 @@ test("a member's URLs stop working on removal", async () => {
   expect(await getDownloadUrl(member, await member.createStory(), mediaId)).toBeUndefined();
 });
 
+test('a download URL stops working when its session is signed out', async () => {
+  const member = await server.createMember(owner, storyId, 'viewer');
+  const { mediaId } = await createPhotoMemory(owner, storyId);
+  const url = new URL(await getDownloadUrl(member, storyId, mediaId));
+  expect(await fetchOutcome(url)).toBe(200);
+  await member.request('DELETE', '/auth/sessions/current');
+  expect(await fetchOutcome(url)).toBe('403 url_expired');
+  url.searchParams.delete('sessionId');
+  expect(await fetchOutcome(url)).toBe('403 invalid_signature');
+});
+
 test("a deleted memory's file uploads but is served only after a restore", async () => {
   const { url, memoryId, mediaId } = await declarePhoto();
   await changeMemory(memoryId, 'delete');
