@@ -55,7 +55,7 @@ test.for(BOOK_SIZES)(
             ...fields,
           }) as ContentMemory,
       );
-    const pdf = await typesetBook({
+    const { pdf } = await typesetBook({
       language: 'en',
       story: { subjectName: 'Rosa' } as Story,
       cover: null,
