@@ -35,7 +35,7 @@ test('a recording cut off by a reload, and then by a closed tab, is offered and 
   await page.getByRole('tab', { name: 'Prompts' }).click();
   await getButton(page, 'Record').click();
   await expect(page.getByRole('timer')).toBeVisible();
-  await recordAudio(page, 4);
+  await expect.poll(() => getRecordedSeconds(page)).toBeGreaterThanOrEqual(4);
   const secondsAtClose = await getRecordedSeconds(page);
   await page.close();
   const nextPage = await page.context().newPage();
