@@ -43,21 +43,21 @@ async function pushAll(user, storyId, mutations) {
   }
 }
 
-/** Lists the tables and indexes that were read too often since the last call. */
-async function listExcessiveReads({ pool }) {
+/** Lists the tables and indexes that were read too often since `previousCounts`, which it updates. */
+async function listExcessiveReads({ pool }, previousCounts) {
   const clients = await Promise.all(Array.from({ length: pool.totalCount }, () => pool.connect()));
   for (const client of clients)
     await client.query('SELECT pg_stat_force_next_flush()').finally(client.release);
-  const { rows } = await pool.query(
-    `SELECT * FROM (
-      SELECT indexrelname AS name, idx_tup_read AS count FROM pg_stat_user_indexes WHERE schemaname = 'public'
-      UNION ALL
-      SELECT relname, seq_tup_read FROM pg_stat_user_tables WHERE schemaname = 'public'
-    ) AS reads WHERE count > $1`,
-    [MEMORY_COUNT * MAX_ENTRIES_PER_MEMORY],
-  );
-  await pool.query('SELECT pg_stat_reset()');
-  return rows.map(({ name, count }) => `${name}: ${count}`);
+  const { rows } = await pool.query(`
+    SELECT indexrelname AS name, idx_tup_read AS count FROM pg_stat_user_indexes WHERE schemaname = 'public'
+    UNION ALL
+    SELECT relname, seq_tup_read FROM pg_stat_user_tables WHERE schemaname = 'public'
+  `);
+  return rows.flatMap(({ name, count }) => {
+    const readCount = count - (previousCounts.get(name) ?? 0);
+    previousCounts.set(name, count);
+    return readCount > MEMORY_COUNT * MAX_ENTRIES_PER_MEMORY ? [`${name}: ${readCount}`] : [];
+  });
 }
 
 test.for([0, 1, 10])(
@@ -103,9 +103,10 @@ test.for([0, 1, 10])(
           body: { subjectName: 'Rosa Alvarez' },
         }),
     };
+    const previousCounts = new Map();
     for (const [name, runStep] of Object.entries(steps)) {
       await runStep();
-      expect.soft(await listExcessiveReads(server.database), name).toEqual([]);
+      expect.soft(await listExcessiveReads(server.database, previousCounts), name).toEqual([]);
     }
   },
 );
