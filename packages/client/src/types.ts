@@ -191,7 +191,7 @@ export interface AccountClient extends DraftStore {
   getStoryStore: (storyId: string) => ReadonlyStore<StoryState>;
   /** Holds the story in memory until the returned function is called. */
   retainStory: (storyId: string) => () => void;
-  /** Records a visit, and resolves to the server time of the previous one. */
+  /** Records a visit, and resolves to the latest `createdAt` that the previous one covered. */
   markStoryVisited: (storyId: string) => Promise<string | null>;
   /**
    * Validates the mutations and stores them with their uploads in one transaction. Resolves once

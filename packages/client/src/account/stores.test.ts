@@ -91,6 +91,14 @@ test('the story list opens without reading rows, and a cached story without a re
   expect(device.account.storyList.getState().summaries[0].newMemoryCount).toBe(0);
 });
 
+test('a memory that had not reached the device during a visit is new afterwards', async () => {
+  const { device, owner, storyId } = await createStoryFixture();
+  await owner.createRow(storyId, 'memory', { type: 'written' });
+  await device.account.markStoryVisited(storyId);
+  await device.synchronize();
+  expect(device.account.storyList.getState().summaries[0].newMemoryCount).toBe(1);
+});
+
 test('an interrupted first pull shows its pages, and resumes after them', async () => {
   const { device, network, user } = await createStoryFixture();
   const storyId = await user.createStory();

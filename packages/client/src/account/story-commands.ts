@@ -91,8 +91,9 @@ export function createStoryCommands(context: AccountContext, engine: SyncEngine)
     markStoryVisited: (storyId: string): Promise<string | null> =>
       replica.updateStory(storyId, (story) => {
         const previousVisitedAt = story.getRecord()?.visitedAt ?? null;
-        // The estimate of the server time can lag behind a memory that is already on screen.
-        let visitedAt = toTimestamp(story.serverTimeMs);
+        // A visit covers the memories that the device has, so one that arrives later is new
+        // whatever the estimate of the server time.
+        let visitedAt = previousVisitedAt ?? toTimestamp(0);
         for (const { createdAt } of story.getRows().confirmed.memory.values()) {
           if (createdAt > visitedAt) visitedAt = createdAt;
         }
