@@ -30,6 +30,7 @@ test('a quote is checked, never cut, and saved with its details', async ({ serve
   await getButton(page, 'Events Link to an event').click();
   await page.getByRole('checkbox', { name: '1968 · Wedding' }).click();
   await getButton(page, 'Done').click();
+  await expect(page.getByRole('dialog', { name: 'Events' })).toBeHidden();
   await getButton(page, 'Close').click();
   await getButton(page, 'Keep editing').click();
   await saveMemory(page);
