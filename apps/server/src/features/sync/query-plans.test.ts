@@ -48,8 +48,12 @@ async function listExcessiveReads({ pool }, previousCounts) {
   const clients = await Promise.all(Array.from({ length: pool.totalCount }, () => pool.connect()));
   for (const client of clients)
     await client.query('SELECT pg_stat_force_next_flush()').finally(client.release);
+  // Every write replaces the story's one counter row. How many of its dead versions the index still
+  // holds depends on other sessions' transactions, so only live rows count there.
   const { rows } = await pool.query(`
-    SELECT indexrelname AS name, idx_tup_read AS count FROM pg_stat_user_indexes WHERE schemaname = 'public'
+    SELECT indexrelname AS name,
+      CASE relname WHEN 'story_counter' THEN idx_tup_fetch ELSE idx_tup_read END AS count
+    FROM pg_stat_user_indexes WHERE schemaname = 'public'
     UNION ALL
     SELECT relname, seq_tup_read FROM pg_stat_user_tables WHERE schemaname = 'public'
   `);
