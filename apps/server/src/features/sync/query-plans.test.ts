@@ -64,11 +64,21 @@ async function listExcessiveReads({ pool }, previousCounts) {
   });
 }
 
+/** Autovacuum would replace the statistics under test at a moment that no test controls. */
+async function disableAutovacuum({ pool }) {
+  const { rows } = await pool.query(`
+    SELECT format('ALTER TABLE %I SET (autovacuum_enabled = off)', tablename) AS statement
+    FROM pg_tables WHERE schemaname = 'public'
+  `);
+  await pool.query(rows.map(({ statement }) => statement).join(';'));
+}
+
 test.for([0, 1, 10])(
   'reads grow with the changed rows only, when the statistics describe %i small stories',
   async (otherStoryCount) => {
     const server = await startTestServer({ settings: { PROCESS_ROLE: 'api' } });
     onTestFinished(server.stop);
+    await disableAutovacuum(server.database);
     for (let index = 0; index < otherStoryCount; index += 1) {
       const user = await server.createUser();
       await pushAll(user, await user.createStory(), buildMemoryWithChildren());
