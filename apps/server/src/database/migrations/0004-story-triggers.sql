@@ -136,16 +136,19 @@ DECLARE
   has_live_referrer boolean;
 BEGIN
   FOREACH target_place_id IN ARRAY array_remove(place_ids, NULL) LOOP
-    -- Null when no row refers to the place. A live referrer sorts first.
+    -- Null when no row refers to the place. IS NOT DISTINCT FROM rules out the primary key, which
+    -- a plan made without statistics could use to scan the story. A live referrer sorts first.
     SELECT bool_or(deleted_at IS NULL) INTO has_live_referrer
     FROM (
       (
-        SELECT deleted_at FROM memory WHERE story_id = target_story_id AND place_id = target_place_id
+        SELECT deleted_at FROM memory
+      WHERE place_id = target_place_id AND story_id IS NOT DISTINCT FROM target_story_id
         ORDER BY deleted_at DESC LIMIT 1
       )
       UNION ALL
       (
-        SELECT deleted_at FROM event WHERE story_id = target_story_id AND place_id = target_place_id
+        SELECT deleted_at FROM event
+      WHERE place_id = target_place_id AND story_id IS NOT DISTINCT FROM target_story_id
         ORDER BY deleted_at DESC LIMIT 1
       )
     ) AS referrer;

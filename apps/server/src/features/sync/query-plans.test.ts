@@ -98,7 +98,15 @@ test.for([0, 1, 10])(
         memories.map((memory) => ({ ...memory, operation, fields })),
       );
     const steps = {
-      create: () => pushAll(owner, storyId, creates),
+      async create() {
+        const splitIndex = creates.length - 4 * BATCH_LENGTH;
+        await pushAll(owner, storyId, creates.slice(0, splitIndex));
+        // A GRANT invalidates the cached plans, so they are made again for the grown tables.
+        await server.database.pool.query(
+          'GRANT SELECT ON ALL TABLES IN SCHEMA public TO CURRENT_USER',
+        );
+        await pushAll(owner, storyId, creates.slice(splitIndex));
+      },
       pull: () => owner.pull(storyId),
       delete: () => mutateMemories('delete'),
       restore: () => mutateMemories('restore'),
