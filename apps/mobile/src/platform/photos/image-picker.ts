@@ -17,10 +17,13 @@ const ORIGINAL_FILE_OPTIONS: OptionsCommon = {
   includeExtra: false,
 };
 
+/** Android's picker names a photo by its row id, and "1968.jpg" would be read as a year. */
+const ROW_ID_NAME_PATTERN = /^\d+(?=\.\w+$)/;
+
 function readResponse({ assets = [], errorCode, errorMessage }: ImagePickerResponse) {
   if (errorCode) throw new Error(`The image picker failed with ${errorCode}: ${errorMessage}`);
   return assets.flatMap(({ uri, fileName }) =>
-    uri ? [createTemporaryUriFile(uri, fileName)] : [],
+    uri ? [createTemporaryUriFile(uri, fileName?.replace(ROW_ID_NAME_PATTERN, '#$&'))] : [],
   );
 }
 

@@ -140,6 +140,19 @@ test('picks original files, and returns a selection over the limit whole', async
   });
 });
 
+test("reads no year from the row id that Android's picker uses as a name", async () => {
+  const content = await sharp(readFixture('photos/orientation-1.jpg')).toBuffer();
+  const assets = ['1968.jpg', 'Wedding 1968.jpg'].map((fileName) => ({
+    fileName,
+    uri: writeCacheFile(fileName, content),
+  }));
+  launchImageLibrary.mockResolvedValueOnce({ assets });
+
+  const results = await Promise.all((await photos.pickPhotos(2)).map(photos.preparePhoto));
+
+  expect(results.map(({ photo }) => photo.metadata.date)).toEqual([null, '1968-01-01']);
+});
+
 test('gives no date to a photo or a scan from the camera', async () => {
   const content = readFixture('photos/before-unix-epoch.jpg');
   launchCamera.mockResolvedValue({ assets: [{ uri: writeCacheFile('capture.jpg', content) }] });
