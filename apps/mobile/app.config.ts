@@ -50,7 +50,7 @@ const config: ExpoConfig = {
       foregroundImage: './assets/adaptive-icon.png',
       monochromeImage: './assets/monochrome-icon.png',
     },
-    // The system's backup would copy the family's stories to a third party's servers.
+    // The cloud backup holds at most 25 MB. From Android 12 on, a transfer to a new phone ignores this.
     allowBackup: false,
     // Expo's template and libraries request these by default.
     blockedPermissions: [

@@ -32,6 +32,9 @@ export interface UploadOptions {
   onProgress: (sentBytes: number) => void;
 }
 
+/** A directory of this name holds downloads, which the system may delete between launches. */
+export const MEDIA_CACHE_DIRECTORY_NAME = 'cache';
+
 /**
  * Durable app-owned file storage. Every `path` is relative and `/`-separated, since the iOS
  * container moves on update. A write is atomic and rejects with `StorageFullError` on a full disk.

@@ -1,13 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { appendFileSync } from 'node:fs';
+import { appendFileSync, readFileSync, writeFileSync } from 'node:fs';
 import { Platform } from 'react-native';
 import { File, Paths } from './fake-file-system';
-import { readFixture } from './fixtures';
+import { AUDIO_BYTES, buildRecordingFile } from './recording-files';
 
-// expo-audio, with the faults that its Swift and Kotlin sources show.
+// expo-audio, with the faults that its sources and its issue tracker show.
+
+const EMPTY_FILE = buildRecordingFile(Buffer.alloc(0));
 
 export const AudioQuality = { HIGH: 96 };
-export const IOSOutputFormat = { MPEG4AAC: 'aac ' };
+export const IOSOutputFormat = { LINEARPCM: 'lpcm' };
 export const audioDevice = {
   mode: {},
   hasNotificationPermission: true,
@@ -59,22 +61,19 @@ class AudioRecorder extends SharedObject {
     if (Platform.OS === 'android' && mode.allowsBackgroundRecording && !hasNotificationPermission) {
       throw new Error('POST_NOTIFICATIONS has not been granted');
     }
+    if (audioDevice.isInCall) throw new Error('Failed to configure audio session');
     const { directory = 'cache', extension } = this.options;
     const subdirectory = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
     const file = new File(Paths[directory], subdirectory, `recording-${randomUUID()}${extension}`);
     file.parentDirectory.create();
-    file.write('');
+    file.write(EMPTY_FILE);
     this.uri = file.uri;
   }
   record() {
     const { allowsRecording, playsInSilentMode } = audioDevice.mode;
     if (!allowsRecording || !playsInSilentMode) throw new Error('Recording is not allowed');
     if (this.isStarted) throw new Error('IllegalStateException');
-    Object.assign(this, { isStarted: true, isRecording: !audioDevice.isInCall });
-  }
-  /** Also what a call does on iOS. It emits no event. */
-  pause() {
-    Object.assign(this, { isStarted: false, isRecording: false });
+    Object.assign(this, { isStarted: true, isRecording: true });
   }
   getStatus() {
     if (this.isReleased) throw new Error('The shared object was already released');
@@ -82,17 +81,34 @@ class AudioRecorder extends SharedObject {
   }
   /** Reports no error, even when the file is empty. */
   async stop() {
+    const { path } = new File(this.uri);
+    writeFileSync(path, buildRecordingFile(readFileSync(path).subarray(EMPTY_FILE.length)));
     Object.assign(this, { isStarted: false, isRecording: false, durationMillis: 0 });
     this.emitStatus({ isFinished: true, hasError: false });
   }
-  /** Appends 3.1 s of ADTS, or the first `byteCount` bytes of it. */
+  /** Appends AUDIO_BYTES, or the first `byteCount` of them, and leaves the header as it is. */
   captureAudio(byteCount) {
-    appendFileSync(new File(this.uri).path, readFixture('audio/adts.aac').subarray(0, byteCount));
+    appendFileSync(new File(this.uri).path, AUDIO_BYTES.subarray(0, byteCount));
     this.durationMillis += 3_100;
   }
 }
 
 export const AudioModule = { AudioRecorder };
+
+/** The system pauses the recorder without an event. */
+export function beginCall() {
+  audioDevice.isInCall = true;
+  audioDevice.recorder.isRecording = false;
+}
+
+/** The module resumes a recorder that was not stopped, which starts its file again. */
+export function endCall() {
+  const { recorder } = audioDevice;
+  audioDevice.isInCall = false;
+  if (!recorder.isStarted) return;
+  new File(recorder.uri).write(EMPTY_FILE);
+  recorder.isRecording = true;
+}
 
 class AudioPlayer extends SharedObject {
   isLoaded = false;

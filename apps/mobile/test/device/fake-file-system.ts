@@ -7,7 +7,7 @@ import { afterEach, beforeEach, jest } from '@jest/globals';
 // expo-file-system over a temporary directory, which stands for the app's container.
 
 export const disk = { containerPath: '', availableBytes: Infinity, fullMessage: '' };
-export const FileMode = { ReadOnly: 'r' };
+export const FileMode = { ReadOnly: 'r', ReadWrite: 'r+' };
 export const network = { upload: jest.fn(), download: jest.fn() };
 
 export function setUpContainer() {
@@ -84,13 +84,21 @@ export class File extends Entry {
     fs.renameSync(this.path, destination.path);
     this.path = destination.path;
   }
-  open() {
-    const descriptor = fs.openSync(this.path, 'r');
+  open(mode) {
+    const descriptor = fs.openSync(this.path, mode);
     return {
       offset: 0,
       readBytes(length) {
         const bytes = new Uint8Array(length);
         return bytes.subarray(0, fs.readSync(descriptor, bytes, 0, length, this.offset));
+      },
+      /** Only the bytes past the end of the file need space. */
+      writeBytes(bytes) {
+        const { size } = fs.fstatSync(descriptor);
+        const byteCount = Math.min(bytes.length, size - this.offset + disk.availableBytes);
+        this.offset += fs.writeSync(descriptor, bytes, 0, byteCount, this.offset);
+        disk.availableBytes -= Math.max(0, this.offset - size);
+        if (byteCount < bytes.length) throw new Error(disk.fullMessage);
       },
       close: () => fs.closeSync(descriptor),
     };

@@ -8,7 +8,7 @@ import {
   loadAccountTables,
   type AccountContext,
 } from '../replica';
-import type { ClientServices } from '../services';
+import { MEDIA_CACHE_DIRECTORY_NAME, type ClientServices } from '../services';
 import {
   ACCOUNT_MIGRATIONS,
   createDraftStore,
@@ -79,7 +79,8 @@ export async function openAccount(services: ClientServices, options: AccountOpti
   const { scope, connection, database, tables, files } = context;
   const { clock } = services;
   const engine = createSyncEngine(context);
-  const media = createMediaCache(context, `${getDirectory(options.storageId)}/cache`);
+  const cacheDirectory = `${getDirectory(options.storageId)}/${MEDIA_CACHE_DIRECTORY_NAME}`;
+  const media = createMediaCache(context, cacheDirectory);
   const client: AccountClient = {
     ...createDraftStore({ database, table: tables.drafts, files, clock }),
     ...createAccountStores(context, engine),

@@ -1,9 +1,9 @@
-import { readdirSync, rmSync } from 'node:fs';
+import { cpSync, readdirSync, rmSync } from 'node:fs';
 import { join } from 'node:path';
 import { accountApi, authApi, HOUR_MS, MINUTE_MS } from '@storytelling/domain';
 import { expect, test, vi } from 'vitest';
 import { startFixtureServer } from '../../test/story-fixture';
-import { revokeSessions } from '../../test/test-content';
+import { buildDelete, buildUpdate, revokeSessions } from '../../test/test-content';
 
 const { server, createDevice, createStoryFixture } = await startFixtureServer();
 const getSessionStatus = (device) => device.client.session.getState().status;
@@ -105,6 +105,51 @@ test('a token that outlived an uninstall is deleted', async () => {
   await device.restart();
   expect(getSessionStatus(device)).toBe('signedOut');
   expect(await device.services.secureStorage.getItem('session')).toBeNull();
+});
+
+/** Copies the databases and files, as a phone's backup does, but not the secure storage. */
+async function restoreToNewDevice({ directory }) {
+  const newDevice = await createDevice();
+  await newDevice.client.close();
+  rmSync(newDevice.directory, { recursive: true });
+  cpSync(directory, newDevice.directory, { recursive: true });
+  await newDevice.restart();
+  return newDevice;
+}
+
+test("a restored device asks for sign-in, and then sends the lost device's work", async () => {
+  const { device, network, user, saveFiles, pullRow } = await createStoryFixture();
+  network.disconnect();
+  const { mediaIds } = await saveFiles();
+
+  const newDevice = await restoreToNewDevice(device);
+  expect(getSessionStatus(newDevice)).toBe('expired');
+  await newDevice.signInAs(await server.createUser('Marco', user.email));
+
+  expect((await pullRow(mediaIds[0])).status).toMatch(/uploaded|ready/);
+});
+
+test('a restored device repeats nothing that the old device sent after the backup', async () => {
+  const { device, network, user, storyId, commit, saveText, saveFiles, pullRow } =
+    await createStoryFixture();
+  const reconnect = network.disconnect();
+  const sentPhoto = await saveFiles({ title: 'First title' });
+  const deletedId = await saveText('Deleted after the backup');
+  const newDevice = await restoreToNewDevice(device);
+  reconnect();
+  await device.synchronize();
+  await commit(buildUpdate('memory', sentPhoto.memoryId, { title: 'Second title' }));
+  await commit(buildDelete('memory', deletedId));
+  await device.synchronize();
+
+  await newDevice.signInAs(await server.createUser('Marco', user.email));
+  await newDevice.synchronize();
+
+  const { view } = await newDevice.openStory(storyId);
+  expect([...view.tables.memory.values()]).toMatchObject([{ title: 'Second title' }]);
+  expect(await pullRow(deletedId)).toBeNull();
+  expect(newDevice.account.syncStatus.getState().pendingItemCount).toBe(0);
+  expect(newDevice.account.unsavedItems.getState()).toEqual([]);
 });
 
 test('a locked keychain keeps the session and the queue', async () => {

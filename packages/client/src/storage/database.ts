@@ -5,8 +5,14 @@ import type { DatabaseDriver, SqlConnection } from '../services';
 import { createEmitter } from '../tasks';
 import type { ReadonlyStore } from '../types';
 
-// Large pages make loading a story a short sequential read. FULL syncs the log at every commit.
-const PRAGMAS = 'PRAGMA page_size = 16384; PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL';
+const PRAGMAS = [
+  // Large pages make loading a story a short sequential read.
+  'PRAGMA page_size = 16384',
+  'PRAGMA journal_mode = WAL',
+  // Every commit syncs the log. On iOS a plain fsync leaves the data in the drive's cache.
+  'PRAGMA synchronous = FULL',
+  'PRAGMA fullfsync = ON',
+].join(';');
 
 export interface Transaction extends Pick<SqlConnection, 'run' | 'selectAll'> {
   beforeCommit: (callback: () => Promise<void>) => void;

@@ -1,123 +1,87 @@
 import { StorageFullError } from '@storytelling/client';
-import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
-import {
-  AudioModule,
-  AudioQuality,
-  IOSOutputFormat,
-  requestNotificationPermissionsAsync,
-  type AudioRecorder,
-  type RecordingOptions,
-} from 'expo-audio';
-import { File } from 'expo-file-system';
-import { Platform } from 'react-native';
+import { Mutex } from 'async-mutex';
 import { reportError } from '../report-error';
 import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
-import type { RecordingStopReason } from '../types';
-import { measureAdtsDuration } from './adts';
-import { RECORDING_BITS_PER_SECOND, type AudioCapture } from './audio-drivers';
-import { setAudioMode } from './audio-mode';
-import { markPendingRecording, storePendingRecordings } from './pending-recordings';
+import { detectStorageFull } from '../storage/storage-full';
+import type { AudioCapture } from './audio-drivers';
+import { enterPlaybackMode, enterRecordingMode } from './audio-mode';
+import { storePendingSegments } from './pending-segments';
+import { RECORDING_FORMAT } from './recording-format';
+import { startSegment, type Segment } from './start-segment';
 
-const FULL_RECORDING_BYTES = (MAX_RECORDING_DURATION_SEC * RECORDING_BITS_PER_SECOND) / 8;
-
-// ADTS needs no finalization, so the file of a killed app plays. An .m4a file would not.
-const RECORDING_OPTIONS: RecordingOptions = {
-  directory: 'document',
-  extension: '.aac',
-  sampleRate: 44_100,
-  numberOfChannels: 1,
-  bitRate: RECORDING_BITS_PER_SECOND,
-  isMeteringEnabled: true,
-  android: {
-    outputFormat: 'aac_adts',
-    audioEncoder: 'aac',
-    // Enforces the duration limit in the background, where JavaScript timers do not run.
-    maxFileSize: Math.round(FULL_RECORDING_BYTES * 1.05),
-  },
-  ios: { outputFormat: IOSOutputFormat.MPEG4AAC, audioQuality: AudioQuality.HIGH },
-  web: {},
-};
-
-/** From Android 13 on, background recording throws without the notification permission. */
-async function requestBackgroundRecording(): Promise<boolean> {
-  if (Platform.OS !== 'android' || Platform.Version < 33) return true;
-  return (await requestNotificationPermissionsAsync()).granted;
+function finalizeRecording(path: string): Promise<number> {
+  return detectStorageFull(async () => {
+    storePendingSegments(path);
+    const file = getStoredFile(path);
+    return file.exists ? RECORDING_FORMAT.finalizeFile(file) : 0;
+  });
 }
 
-function getEndReason(outputFile: File): RecordingStopReason {
-  if (!hasSpaceFor(0)) return 'storageFull';
-  return outputFile.size >= FULL_RECORDING_BYTES ? 'durationLimit' : 'interrupted';
-}
-
-async function releaseRecorder(recorder: AudioRecorder): Promise<void> {
-  recorder.release();
-  await setAudioMode('playback').catch(reportError);
-}
-
-async function startRecorder(recorder: AudioRecorder, path: string): Promise<File> {
-  try {
-    await recorder.prepareToRecordAsync();
-    if (!recorder.uri) throw new Error('The prepared recorder has no uri');
-    const outputFile = new File(recorder.uri);
-    markPendingRecording(outputFile, path);
-    recorder.record();
-    return outputFile;
-  } catch (error) {
-    await releaseRecorder(recorder);
-    throw error;
-  }
-}
-
+/**
+ * Each pause ends a segment, and no native recorder is ever resumed: after a call, the one of iOS
+ * can start its file again and erase the audio in it.
+ */
 const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
   if (!hasSpaceFor(0)) throw new StorageFullError(`No space to record to path ${path}`);
-  const isBackgroundAllowed = await requestBackgroundRecording();
-  await setAudioMode(isBackgroundAllowed ? 'backgroundRecording' : 'foregroundRecording');
-  // `useAudioRecorder` would release the recorder when its component unmounts. Unlike that hook,
-  // the constructor reads the platform's options from the top level.
-  const platformOptions = RECORDING_OPTIONS[Platform.OS === 'ios' ? 'ios' : 'android'];
-  const recorder = new AudioModule.AudioRecorder({ ...RECORDING_OPTIONS, ...platformOptions });
-  const outputFile = await startRecorder(recorder, path);
-  const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
-    if (isFinished) onEnd(getEndReason(outputFile));
+  await enterRecordingMode();
+  let segment: Segment | null = await startSegment(path, onEnd).catch(async (error: unknown) => {
+    await enterPlaybackMode();
+    throw error;
   });
+  const transitionMutex = new Mutex();
+  let isResuming = false;
+  let hasStoreFailed = false;
+  let storedDurationSec = 0;
+  let durationSec = 0;
+
+  async function storeSegment({ stop }: Segment): Promise<void> {
+    try {
+      await stop();
+      durationSec = storedDurationSec = await finalizeRecording(path);
+    } catch (error) {
+      hasStoreFailed = true;
+      onEnd(error instanceof StorageFullError ? 'storageFull' : 'writeFailed');
+    }
+  }
+
+  function pause(): void {
+    const endedSegment = segment;
+    segment = null;
+    if (endedSegment) void transitionMutex.runExclusive(() => storeSegment(endedSegment));
+  }
+
   return {
     getStatus() {
-      const { isRecording, durationMillis, metering = -Infinity } = recorder.getStatus();
-      // On iOS the status holds the last command, also when the system has refused or undone it.
-      // `record` has no effect until a `pause` corrects that.
-      const isCapturing = recorder.isRecording;
-      if (isRecording && !isCapturing) recorder.pause();
-      return { isCapturing, durationSec: durationMillis / 1_000, levelDb: metering };
-    },
-    pause: () => recorder.pause(),
-    // Preparing again would start a new file.
-    resume: () => recorder.record(),
-    async stop() {
-      subscription.remove();
-      try {
-        await recorder.stop();
-      } finally {
-        await releaseRecorder(recorder);
+      const status = segment?.getStatus();
+      if (status?.isCapturing) {
+        durationSec = storedDurationSec + status.durationSec;
+        return { ...status, durationSec };
       }
+      // expo-audio would resume a recorder that the system has paused.
+      pause();
+      return { isCapturing: isResuming, durationSec, levelDb: -Infinity };
     },
+    pause,
+    resume() {
+      isResuming = true;
+      void transitionMutex.runExclusive(async () => {
+        // During a call the start fails, and the session stays paused.
+        if (!hasStoreFailed) segment ??= await startSegment(path, onEnd).catch(() => null);
+        isResuming = false;
+      });
+    },
+    stop: () =>
+      transitionMutex.runExclusive(async () => segment?.stop()).finally(enterPlaybackMode),
   };
 };
 
 export function createAudioCapture(): AudioCapture {
-  setAudioMode('playback').catch(reportError);
+  void enterPlaybackMode();
   try {
-    storePendingRecordings();
+    storePendingSegments();
   } catch (error) {
-    // The marker remains, and `measureDuration` tries again.
+    // The marker remains, and `finalizeRecording` tries again.
     reportError(error);
   }
-  return {
-    mime: 'audio/aac',
-    startCapture,
-    async measureDuration(path) {
-      storePendingRecordings(path);
-      const file = getStoredFile(path);
-      return file.exists ? measureAdtsDuration(await file.bytes()) : 0;
-    },
-  };
+  return { mime: RECORDING_FORMAT.mime, startCapture, finalizeRecording };
 }

@@ -107,6 +107,6 @@ export function createAudioCapture(): AudioCapture {
         throw error;
       }
     },
-    measureDuration: async (path) => (await readChunks(path)).at(-1)?.durationSec ?? 0,
+    finalizeRecording: async (path) => (await readChunks(path)).at(-1)?.durationSec ?? 0,
   };
 }

@@ -20,8 +20,8 @@ export interface AudioCapture {
     path: string,
     onEnd: (reason: RecordingStopReason) => void,
   ) => Promise<CaptureSession>;
-  /** Returns the seconds of audio stored at `path`, which is 0 for a missing file. */
-  measureDuration: (path: string) => Promise<number>;
+  /** Completes the file at `path`, and resolves to its seconds of audio: 0 if it is missing. */
+  finalizeRecording: (path: string) => Promise<number>;
 }
 
 export interface Playback {

@@ -32,7 +32,7 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
   let pendingStart = Promise.resolve();
 
   async function readRecording(path: string): Promise<Recording | null> {
-    const durationSec = await capture.measureDuration(path);
+    const durationSec = await capture.finalizeRecording(path);
     const digest = durationSec > 0 ? await fileStore.digestFile(path) : null;
     return digest && { ...digest, path, mime: capture.mime, durationSec };
   }
@@ -43,7 +43,7 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
     try {
       command?.(active);
       const { isCapturing, durationSec, levelDb } = active.session.getStatus();
-      // A return to the foreground, or the end of a call, also undoes the user's own pause.
+      // Checked on every poll, since in a browser the end of a call undoes the user's pause.
       if (isCapturing && active.isPausedByUser) active.session.pause();
       const status = active.isPausedByUser ? 'paused' : isCapturing ? 'recording' : 'interrupted';
       const level = Math.min(1, Math.max(0, 1 - levelDb / SILENCE_LEVEL_DB));

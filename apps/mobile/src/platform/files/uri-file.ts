@@ -1,11 +1,11 @@
-import { File, FileMode, Paths } from 'expo-file-system';
-import { createTemporaryFile } from '../storage/phone-files';
+import { File, Paths } from 'expo-file-system';
+import { createTemporaryFile, getFileSize, readFileRange } from '../storage/phone-files';
 import type { PickedFile } from '../types';
 
 /** A URI with no file behind it, which a failed iCloud download leaves, has a `size` of 0. */
 export function createUriFile(uri: string, name?: string): PickedFile {
   const file = new File(uri);
-  const size = file.exists ? file.size : 0;
+  const size = getFileSize(file);
   return {
     name: name ?? file.name,
     size,
@@ -16,13 +16,7 @@ export function createUriFile(uri: string, name?: string): PickedFile {
       if (byteCount === size) return file.bytes();
       // A partial read is synchronous, so a loop over a large file has to yield to input events.
       await new Promise((resolve) => setTimeout(resolve, 0));
-      const handle = file.open(FileMode.ReadOnly);
-      try {
-        handle.offset = start;
-        return handle.readBytes(byteCount);
-      } finally {
-        handle.close();
-      }
+      return readFileRange(file, start, byteCount);
     },
   };
 }

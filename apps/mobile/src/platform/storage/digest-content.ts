@@ -4,8 +4,9 @@ import type { FileDigest } from '@storytelling/client';
 import type { PickedFile } from '../types';
 import { hashBytes } from './hash-bytes';
 
-// The system's SHA-256 is much faster than JavaScript's, but needs its whole input in memory.
-const MAX_BUFFERED_BYTES = 32 * 1024 * 1024;
+// The system's SHA-256 is much faster than JavaScript's, but needs its whole input in memory. The
+// limit covers the longest iOS recording.
+const MAX_BUFFERED_BYTES = 48 * 1024 * 1024;
 const CHUNK_BYTES = 512 * 1024;
 
 export async function digestContent({ size, readBytes }: PickedFile): Promise<FileDigest> {

@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { expect, jest, test } from '@jest/globals';
 import { StorageFullError } from '@storytelling/client';
+import { Platform } from 'react-native';
 import { getSha256 } from '../../../test/device/fake-crypto';
 import {
   disk,
@@ -52,8 +53,22 @@ test('lists and deletes by directory, and ignores what is missing', async () => 
   expect(await fileStore.listFiles('account-2')).toEqual(['account-2/photo.jpg']);
 });
 
+test("keeps downloads out of the iOS backup, and erases them with the account's files", async () => {
+  const downloadPath = 'account/cache/photo.jpg';
+  const fileStore = createFileStore();
+  await fileStore.importFile({ content }, PATH);
+  await fileStore.importFile({ content }, downloadPath);
+  const expectedRoot = Platform.OS === 'ios' ? Paths.cache : Paths.document;
+  expect(await fileStore.getUri(downloadPath)).toContain(expectedRoot.uri);
+  expect((await fileStore.listFiles('account')).sort()).toEqual([downloadPath, PATH]);
+
+  await fileStore.deleteDirectory('account');
+
+  expect(await fileStore.getUri(downloadPath)).toBeNull();
+});
+
 test('hashes a large file without reading it whole', async () => {
-  const largeContent = randomBytes(32 * 1024 * 1024 + 1);
+  const largeContent = randomBytes(48 * 1024 * 1024 + 1);
   const fileStore = createFileStore();
   await fileStore.importFile({ content: largeContent }, PATH);
   const readWholeFile = jest.spyOn(File.prototype, 'bytes');

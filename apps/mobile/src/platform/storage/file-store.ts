@@ -6,8 +6,8 @@ import { reportError } from '../report-error';
 import {
   deleteIfExists,
   deleteTemporaryFiles,
-  getStoredDirectory,
   getStoredFile,
+  listStoredDirectories,
   moveIntoStore,
   withTemporaryFile,
 } from './phone-files';
@@ -30,11 +30,10 @@ function writeAtomically(path: string, byteCount: number, write: (file: File) =>
   return detectStorageFull(() => withTemporaryFile('partial', writeAndMove), byteCount);
 }
 
-function listPaths(directoryPath: string): string[] {
-  const directory = getStoredDirectory(directoryPath);
-  return (directory.exists ? directory.list() : []).flatMap((entry) => {
+function listPaths(directory: Directory, directoryPath: string): string[] {
+  return directory.list().flatMap((entry) => {
     const path = `${directoryPath}/${entry.name}`;
-    return entry instanceof Directory ? listPaths(path) : [path];
+    return entry instanceof Directory ? listPaths(entry, path) : [path];
   });
 }
 
@@ -60,10 +59,13 @@ export function createFileStore(): FileStore {
         const file = getStoredFile(path);
         return file.exists ? file.uri : null;
       }),
-    listFiles: (directory) => runAsPromise(() => listPaths(directory)),
+    listFiles: (path) =>
+      runAsPromise(() =>
+        listStoredDirectories(path).flatMap((directory) => listPaths(directory, path)),
+      ),
     deleteFile: (path) => runAsPromise(() => deleteIfExists(getStoredFile(path))),
-    deleteDirectory: (directory) =>
-      runAsPromise(() => deleteIfExists(getStoredDirectory(directory))),
+    deleteDirectory: (path) =>
+      runAsPromise(() => listStoredDirectories(path).forEach(deleteIfExists)),
     async uploadFile(path, url, { mime, signal, onProgress }) {
       const { status, body } = await getStoredFile(path).upload(url, {
         httpMethod: 'PUT',

@@ -3,16 +3,16 @@ import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { secureStorage } from './secure-storage';
 
 jest.mock('expo-secure-store', () => ({
-  AFTER_FIRST_UNLOCK: 'afterFirstUnlock',
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY: 'afterFirstUnlockThisDeviceOnly',
   getItemAsync: jest.fn(),
   setItemAsync: jest.fn(),
 }));
 
-test('writes items that stay readable while the phone is locked', async () => {
+test('writes items that are readable while the phone is locked, and on no other phone', async () => {
   await secureStorage.setItem('key', 'value');
 
   expect(setItemAsync).toHaveBeenCalledWith('key', 'value', {
-    keychainAccessible: 'afterFirstUnlock',
+    keychainAccessible: 'afterFirstUnlockThisDeviceOnly',
   });
 });
 

@@ -1,8 +1,13 @@
 import type { SecureStorage } from '@storytelling/client';
-import { AFTER_FIRST_UNLOCK, deleteItemAsync, getItemAsync, setItemAsync } from 'expo-secure-store';
+import {
+  AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY,
+  deleteItemAsync,
+  getItemAsync,
+  setItemAsync,
+} from 'expo-secure-store';
 
-// The default makes a read fail while the phone is locked, and an overwrite cannot change it.
-const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK };
+// By default a read fails while the phone is locked, and a backup restores the item to another phone.
+const OPTIONS = { keychainAccessible: AFTER_FIRST_UNLOCK_THIS_DEVICE_ONLY };
 
 export const secureStorage: SecureStorage = {
   getItem: (key) => getItemAsync(key, OPTIONS),
