@@ -22,7 +22,8 @@ export function getSiblingDatabaseUrl(databaseName: string): string {
 }
 
 async function executeStatement(databaseUrl: string, statement: string): Promise<void> {
-  if (!URL.canParse(databaseUrl)) throw new OperatorError('DATABASE_URL is not a postgres:// URL.');
+  if (!URL.canParse(databaseUrl))
+    throw new OperatorError('DATABASE_URL is not a valid URL. Percent-encode its password.');
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
@@ -33,7 +34,7 @@ async function executeStatement(databaseUrl: string, statement: string): Promise
   } catch (error) {
     const { message, code } = error as NodeJS.ErrnoException;
     throw new OperatorError(
-      `Cannot use PostgreSQL at ${client.host}:${client.port} as ${client.user} (${message || code}). Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/${DEVELOPMENT_DATABASE_NAME}`,
+      `Cannot use PostgreSQL at ${client.host}:${client.port} as ${client.user} (${message || code}). Start it, or set DATABASE_URL=postgres://USER:PASSWORD@HOST:PORT/${DEVELOPMENT_DATABASE_NAME} with the password percent-encoded.`,
       { cause: error },
     );
   } finally {
@@ -57,5 +58,6 @@ export async function createDatabaseIfMissing(): Promise<void> {
     await executeMaintenanceStatement(
       `CREATE DATABASE ${pg.escapeIdentifier(databaseName)} ENCODING 'UTF8' TEMPLATE template0`,
     );
+    console.log(`Created the database ${databaseName}. Loading the place names.`);
   }
 }
