@@ -34,7 +34,9 @@ const config: ExpoConfig = {
   version: '0.1.0',
   userInterfaceStyle: 'automatic',
   icon: './assets/icon.png',
-  locales: { en: { ios: PERMISSION_TEXTS.en }, es: { ios: PERMISSION_TEXTS.es } },
+  locales: Object.fromEntries(
+    Object.entries(PERMISSION_TEXTS).map(([language, ios]) => [language, { ios }]),
+  ),
   ios: {
     bundleIdentifier: APP_IDENTIFIER,
     buildNumber: '1',

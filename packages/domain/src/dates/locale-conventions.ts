@@ -1,4 +1,4 @@
-import type { Language } from '../scalars';
+import { LANGUAGES, type Language } from '../scalars';
 
 interface LocaleConventions {
   language: Language;
@@ -27,7 +27,7 @@ function resolveConventions(locale: string): LocaleConventions {
   const isWrittenMonthFirst = !formatSample('long').startsWith('23');
   const firstNumber = /\d+/.exec(formatSample('numeric'))?.[0];
   return {
-    language: language === 'es' ? 'es' : 'en',
+    language: LANGUAGES.find((code) => code === language) ?? 'en',
     isWrittenMonthFirst,
     // A year-first locale (en-CA, en-ZA) has no year-last format, so its written order decides.
     isNumericMonthFirst: firstNumber === '2000' ? isWrittenMonthFirst : firstNumber === '11',
