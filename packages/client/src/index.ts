@@ -4,4 +4,5 @@ export * from './errors';
 export * from './mutation-builders';
 export * from './selectors';
 export * from './services';
+export { createEmitter } from './tasks';
 export type * from './types';

@@ -1,4 +1,4 @@
-import { StorageFullError, type FileStore } from '@storytelling/client';
+import { createEmitter, StorageFullError, type FileStore } from '@storytelling/client';
 import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '../report-error';
@@ -27,7 +27,7 @@ interface ActiveRecording {
 
 export function createRecorder(capture: AudioCapture, fileStore: FileStore): Recorder {
   const state = createStore(() => IDLE_STATE);
-  const resultListeners = new Set<(result: RecordingResult) => void>();
+  const results = createEmitter<RecordingResult>();
   let active: ActiveRecording | null = null;
   let pendingStart = Promise.resolve();
 
@@ -87,7 +87,7 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
     result.recording = await readRecording(path).catch(handleFailure);
     active = null;
     state.setState(IDLE_STATE);
-    for (const listener of [...resultListeners]) listener(result);
+    results.emit(result);
     return result;
   }
 
@@ -119,10 +119,7 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
         if (!recording.session.getStatus().isCapturing) recording.session.resume();
       }),
     stopRecording,
-    subscribeToResults(listener) {
-      resultListeners.add(listener);
-      return () => resultListeners.delete(listener);
-    },
+    subscribeToResults: results.subscribe,
     async recoverRecording(path) {
       // The digest of a file that is still growing would not match its upload.
       if (state.getState().path === path) await stopRecording('interrupted');
