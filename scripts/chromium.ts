@@ -8,6 +8,25 @@ const APPLICATION_PATHS = [
   'C:\\Program Files\\Google\\Chrome\\Application\\chrome.exe',
 ];
 
+const DISABLED_FEATURES = [
+  // The address bar's popups start a renderer process for every browser context.
+  'WebUIOmniboxPopup',
+  'WebUIOmniboxAimPopup',
+  // `--disable-features` replaces Playwright's own list, so this repeats what applies from it.
+  'AimEnabled',
+  'AvoidCorsURLLoaderRestartOnRedirect',
+  'AvoidUnnecessaryBeforeUnloadCheckSync',
+  'DestroyProfileOnBrowserClose',
+  'HttpsFirstBalancedModeAutoEnable',
+  'HttpsUpgrades',
+  'LensOverlay',
+  'MediaRouter',
+  'NetworkTimeServiceQuerying',
+  'OptimizationHints',
+  'PaintHolding',
+  'PreconnectToSearch',
+];
+
 /** Returns CHROMIUM_PATH if it is set, or else the path of an installed Chromium or Chrome. */
 export function findChromium(): string | undefined {
   const { CHROMIUM_PATH } = process.env;
@@ -27,5 +46,6 @@ export const chromiumLaunchOptions = {
     '--use-fake-device-for-media-stream',
     '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     '--disable-quic',
+    `--disable-features=${DISABLED_FEATURES.join()}`,
   ],
 };
