@@ -22,7 +22,7 @@ const config = JSON.parse(output);
 const { infoPlist, entitlements } = config._internal.modResults.ios;
 const { manifest } = config._internal.modResults.android.manifest;
 
-test('explains only the iOS permissions that the app uses, in both languages', () => {
+test('explains the iOS permissions that the app, its share sheet and its libraries need, in both languages', () => {
   const usageKeys = Object.keys(infoPlist)
     .filter((key) => key.endsWith('UsageDescription'))
     .sort();
@@ -31,6 +31,8 @@ test('explains only the iOS permissions that the app uses, in both languages', (
     'NSCameraUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
+    'NSMotionUsageDescription',
+    'NSPhotoLibraryAddUsageDescription',
     'NSPhotoLibraryUsageDescription',
   ]);
   expect(infoPlist).toMatchObject(config.locales.en.ios);
@@ -56,6 +58,14 @@ test('requests only the Android permissions that the app uses', () => {
     'POST_NOTIFICATIONS',
     'RECORD_AUDIO',
   ]);
+});
+
+test("turns Android's cloud backup off, whatever a library's manifest declares", () => {
+  expect(manifest.$).toHaveProperty(['xmlns:tools']);
+  expect(manifest.application[0].$).toMatchObject({
+    'android:allowBackup': 'false',
+    'tools:replace': 'android:allowBackup',
+  });
 });
 
 test("opens the server's invite links", () => {

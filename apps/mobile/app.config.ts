@@ -1,8 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
+import { AndroidConfig, withAndroidManifest, type ConfigPlugin } from 'expo/config-plugins';
 
 const APP_IDENTIFIER = process.env.APP_IDENTIFIER ?? 'com.example.familystorytelling';
 const BACKGROUND_COLORS = { light: '#FAF6EF', dark: '#1C1815' };
 
+// App Store Connect refuses a build without the motion text, since expo-location links CoreMotion.
 const PERMISSION_TEXTS = {
   en: {
     NSCameraUsageDescription:
@@ -10,6 +12,8 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Your location shows where you are on the map, so you can add a place nearby.',
     NSMicrophoneUsageDescription: 'The microphone lets you record memories in your own voice.',
+    NSMotionUsageDescription: 'This app does not read your motion or fitness activity.',
+    NSPhotoLibraryAddUsageDescription: 'Save photos from your family’s story to your library.',
     NSPhotoLibraryUsageDescription: 'Choose the photos you want to add to your family’s story.',
   },
   es: {
@@ -18,6 +22,8 @@ const PERMISSION_TEXTS = {
     NSLocationWhenInUseUsageDescription:
       'Tu ubicación muestra dónde estás en el mapa, para que puedas añadir un lugar cercano.',
     NSMicrophoneUsageDescription: 'El micrófono te permite grabar recuerdos con tu propia voz.',
+    NSMotionUsageDescription: 'Esta aplicación no lee tu movimiento ni tu actividad física.',
+    NSPhotoLibraryAddUsageDescription: 'Guarda en tu fototeca fotos de la historia de tu familia.',
     NSPhotoLibraryUsageDescription:
       'Elige las fotos que quieres añadir a la historia de tu familia.',
   },
@@ -77,11 +83,7 @@ const config: ExpoConfig = {
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
     [
       'expo-location',
-      {
-        locationAlwaysAndWhenInUsePermission: false,
-        locationAlwaysPermission: false,
-        motionUsagePermission: false,
-      },
+      { locationAlwaysAndWhenInUsePermission: false, locationAlwaysPermission: false },
     ],
     ['expo-secure-store', { faceIDPermission: false, configureAndroidBackup: false }],
     [
@@ -97,4 +99,12 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+/** A dependency of react-native-compressor declares `allowBackup="true"`, which fails the merge. */
+const withAllowBackupOverride: ConfigPlugin = (baseConfig) =>
+  withAndroidManifest(baseConfig, (manifestConfig) => {
+    const application = AndroidConfig.Manifest.getMainApplicationOrThrow(manifestConfig.modResults);
+    application.$['tools:replace'] = 'android:allowBackup';
+    return manifestConfig;
+  });
+
+export default withAllowBackupOverride(config);
