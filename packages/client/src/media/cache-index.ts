@@ -1,12 +1,13 @@
-import { HOUR_MS } from '@storytelling/domain';
+import { HOUR_MS, SECOND_MS } from '@storytelling/domain';
 import type { AccountContext } from '../replica';
-import { loadRecordTable } from '../storage';
-import { coalesceTask } from '../tasks';
+import { loadRecordTable, type Transaction } from '../storage';
 
 const DEFAULT_MAX_CACHE_BYTES = 500 * 1024 * 1024;
 /** An eviction frees a tenth of the cache, so that its scan is rare. */
 const EVICTION_TARGET_RATIO = 0.9;
 const ACCESS_TIME_RESOLUTION_MS = HOUR_MS;
+/** A file that a process downloads in its last interval can be deleted at the next start. */
+const MIN_FLUSH_INTERVAL_MS = SECOND_MS;
 
 interface CachedFile {
   storyId: string;
@@ -18,7 +19,7 @@ export type CacheIndex = Awaited<ReturnType<typeof loadCacheIndex>>;
 
 /** Tracks the downloaded files under `directory` by path, and evicts the least recently used. */
 export async function loadCacheIndex(
-  { services, database, tables }: AccountContext,
+  { services, scope, database, tables }: AccountContext,
   directory: string,
   onEvict: (path: string) => void,
 ) {
@@ -32,16 +33,26 @@ export async function loadCacheIndex(
   const dirtyPaths = new Set<string>();
   let totalBytes = [...files.values()].reduce((sum, { bytes }) => sum + bytes, 0);
 
-  const flushIndex = coalesceTask(() =>
-    database.transact((transaction) => {
-      for (const path of dirtyPaths) {
-        const file = files.get(path);
-        if (file) table.put(transaction, path, file);
-        else table.delete(transaction, path);
-      }
-      dirtyPaths.clear();
-    }),
-  );
+  let isFlushThrottled = false;
+
+  function writeDirtyEntries(transaction: Transaction): void {
+    for (const path of dirtyPaths) {
+      const file = files.get(path);
+      if (file) table.put(transaction, path, file);
+      else table.delete(transaction, path);
+    }
+    dirtyPaths.clear();
+  }
+
+  function flushIndex(): void {
+    if (isFlushThrottled || dirtyPaths.size === 0) return;
+    isFlushThrottled = true;
+    scope.runInBackground(database.transact(writeDirtyEntries));
+    scope.schedule(() => {
+      isFlushThrottled = false;
+      flushIndex();
+    }, MIN_FLUSH_INTERVAL_MS);
+  }
 
   function removeEntry(path: string): void {
     totalBytes -= files.get(path)?.bytes ?? 0;

@@ -1,5 +1,5 @@
 import { existsSync, readFileSync } from 'node:fs';
-import { detectMediaType, HOUR_MS } from '@storytelling/domain';
+import { detectMediaType, HOUR_MS, SECOND_MS } from '@storytelling/domain';
 import { readFixture } from '@storytelling/server/test';
 import { expect, test, vi } from 'vitest';
 import { observeStatements } from '../../test/observed-driver';
@@ -74,6 +74,27 @@ test('what was seen once opens offline after a restart, in place of larger varia
   expect(media.peekUri(rows[0], 'full')).toBeUndefined();
   await expect(media.getFullFile(rows[0])).rejects.toThrow(NetworkError);
   await expect(media.getUri(rows[1], 'thumbnail')).rejects.toThrow(NetworkError);
+});
+
+test('consecutive downloads share one write of the index, and all open offline after it', async () => {
+  const { user, rows } = await createReadyFixture(createDocument(4));
+  const beforeStatement = vi.fn();
+  const reader = await createDevice({
+    user,
+    overrideServices: ({ databaseDriver }) => ({
+      databaseDriver: observeStatements(databaseDriver, beforeStatement),
+    }),
+  });
+  const uris = [];
+  for (const row of rows) uris.push(await reader.account.media.getUri(row, 'thumbnail'));
+  await reader.advanceTime(SECOND_MS);
+  const indexWrites = beforeStatement.mock.calls.filter(([sql]) => /INTO cached_media/.test(sql));
+  expect(indexWrites).toHaveLength(2);
+
+  reader.network.disconnect();
+  await reader.restart();
+  const { media } = reader.account;
+  expect(await Promise.all(rows.map((row) => media.getUri(row, 'thumbnail')))).toEqual(uris);
 });
 
 test('the cache evicts the least recently used file', async () => {

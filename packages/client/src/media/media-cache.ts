@@ -41,7 +41,7 @@ export function createMediaCache(
   async function updateIndex<T>(update: (index: CacheIndex) => T | Promise<T>): Promise<T> {
     const index = await getIndex();
     const result = await update(index);
-    scope.runInBackground(index.flushIndex());
+    index.flushIndex();
     return result;
   }
 

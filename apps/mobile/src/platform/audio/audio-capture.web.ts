@@ -1,5 +1,6 @@
 import { stopStream } from '../device/browser-media-streams';
-import { addChunk, readChunks } from '../storage/browser-files';
+import { readChunks } from '../storage/browser-blobs';
+import { addChunk } from '../storage/browser-files';
 import type { RecordingStopReason } from '../types';
 import { RECORDING_BITS_PER_SECOND, type AudioCapture, type CaptureSession } from './audio-drivers';
 

@@ -1,6 +1,6 @@
 import { clipboard } from '../device/clipboard';
 import { rotateJpeg } from '../photos/jpeg-segments';
-import { readBlob } from '../storage/browser-files';
+import { readBlob } from '../storage/browser-blobs';
 import type { SharedFile, SharingService } from '../types';
 import { sanitizeFileName } from './file-names';
 

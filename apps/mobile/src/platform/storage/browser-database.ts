@@ -1,5 +1,4 @@
 import { openDB, type DBSchema, type IDBPDatabase, type IDBPObjectStore } from 'idb';
-import { detectStorageFull } from './storage-full';
 
 /** A file is the concatenation of its chunks. Only a recording has more than one. */
 export interface FileChunk {
@@ -33,14 +32,12 @@ export function getBrowserDatabase(): Promise<IDBPDatabase<Schema>> {
 }
 
 /** Runs the requests in one transaction. With `strict`, resolves once it is flushed to disk. */
-export function writeToStore<Name extends 'fileChunks' | 'secrets'>(
+export async function writeToStore<Name extends 'fileChunks' | 'secrets'>(
   storeName: Name,
   createRequests: (store: IDBPObjectStore<Schema, [Name], Name, 'readwrite'>) => Promise<unknown>[],
   durability: IDBTransactionDurability = 'strict',
 ): Promise<void> {
-  return detectStorageFull(async () => {
-    const database = await getBrowserDatabase();
-    const transaction = database.transaction(storeName, 'readwrite', { durability });
-    await Promise.all([transaction.done, ...createRequests(transaction.objectStore(storeName))]);
-  });
+  const database = await getBrowserDatabase();
+  const transaction = database.transaction(storeName, 'readwrite', { durability });
+  await Promise.all([transaction.done, ...createRequests(transaction.objectStore(storeName))]);
 }

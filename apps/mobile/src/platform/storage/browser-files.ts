@@ -1,11 +1,12 @@
+import type { FileStore } from '@storytelling/client';
+import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
+import { createObjectUrl, getFileRange, replaceBlob } from './browser-blobs';
 import { getBrowserDatabase, writeToStore, type FileChunk } from './browser-database';
+import { callFileWorker } from './browser-file-worker';
+import { detectStorageFull } from './storage-full';
 
-// At most one URL per stored file, revoked when the file changes. The blobs stay on disk.
+// At most one URL per stored file, revoked when the file changes.
 const objectUrls = new Map<string, Promise<string | null>>();
-
-function getFileRange(path: string): IDBKeyRange {
-  return IDBKeyRange.bound([path, 0], [path, Infinity]);
-}
 
 function getPrefixRange(prefix: string): IDBKeyRange {
   return IDBKeyRange.bound([prefix], [`${prefix}\uffff`]);
@@ -16,45 +17,47 @@ function revokeObjectUrl(path: string): void {
   objectUrls.delete(path);
 }
 
-export async function readChunks(path: string): Promise<FileChunk[]> {
-  return (await getBrowserDatabase()).getAll('fileChunks', getFileRange(path));
-}
-
-export async function readBlob(path: string): Promise<Blob | null> {
-  const blobs = (await readChunks(path)).map((chunk) => chunk.blob);
-  return blobs.length > 1 ? new Blob(blobs, { type: blobs[0]?.type }) : (blobs[0] ?? null);
-}
-
 export function getObjectUrl(path: string): Promise<string | null> {
   const url =
     objectUrls.get(path) ??
-    readBlob(path).then(
-      (blob) => blob && URL.createObjectURL(blob),
-      (error: unknown) => {
+    callFileWorker((worker) => worker.createObjectUrl(path))
+      // Offline, the worker's script loads only once the service worker has it.
+      .catch(() => createObjectUrl(path))
+      .catch((error: unknown) => {
         objectUrls.delete(path);
         throw error;
-      },
-    );
+      });
   objectUrls.set(path, url);
   return url;
 }
 
-export async function writeBlob(
-  path: string,
-  blob: Blob,
-  durability: IDBTransactionDurability,
-): Promise<void> {
-  await writeToStore(
-    'fileChunks',
-    (store) => [store.delete(getFileRange(path)), store.put({ blob }, [path, 0])],
-    durability,
-  );
+export async function writeBlob(path: string, blob: Blob): Promise<void> {
+  await detectStorageFull(() => replaceBlob(path, blob, 'strict'));
   revokeObjectUrl(path);
 }
 
+export const downloadFile: FileStore['downloadFile'] = async (url, path, signal) => {
+  signal.throwIfAborted();
+  const { objectUrl, ...result } = await detectStorageFull(() =>
+    callFileWorker((worker) => {
+      signal.addEventListener('abort', () => void worker.abortDownload(path));
+      return worker.downloadBlob(url, path, MEDIA_TYPE_HEAD_BYTES);
+    }),
+  );
+  if (objectUrl === undefined) return result;
+  revokeObjectUrl(path);
+  objectUrls.set(path, Promise.resolve(objectUrl));
+  // The abort of a sign-out can reach the worker after its write has begun.
+  if (signal.aborted) await deleteFile(path);
+  signal.throwIfAborted();
+  return result;
+};
+
 /** Rejects instead of overwriting a chunk that exists. */
 export async function addChunk(path: string, chunkIndex: number, chunk: FileChunk): Promise<void> {
-  await writeToStore('fileChunks', (store) => [store.add(chunk, [path, chunkIndex])]);
+  await detectStorageFull(() =>
+    writeToStore('fileChunks', (store) => [store.add(chunk, [path, chunkIndex])]),
+  );
   revokeObjectUrl(path);
 }
 

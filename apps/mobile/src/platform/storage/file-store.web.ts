@@ -1,12 +1,12 @@
 import type { FileSource, FileStore, UploadOptions } from '@storytelling/client';
-import { MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import { createBlobFile } from '../files/blob-file';
+import { readBlob } from './browser-blobs';
 import {
   deleteDirectory,
   deleteFile,
+  downloadFile,
   getObjectUrl,
   listFiles,
-  readBlob,
   writeBlob,
 } from './browser-files';
 import { digestContent } from './digest-content';
@@ -38,7 +38,7 @@ function uploadBlob(blob: Blob, url: string, { mime, signal, onProgress }: Uploa
 
 export function createFileStore(): FileStore {
   return {
-    importFile: async (source, path) => writeBlob(path, await readSource(source), 'strict'),
+    importFile: async (source, path) => writeBlob(path, await readSource(source)),
     async digestFile(path) {
       const blob = await readBlob(path);
       return blob && digestContent(createBlobFile(blob, path));
@@ -52,15 +52,6 @@ export function createFileStore(): FileStore {
       if (!blob) throw new Error(`No file at path ${path}`);
       return uploadBlob(blob, url, options);
     },
-    async downloadFile(url, path, signal) {
-      // A copy in the HTTP cache would outlive sign-out.
-      const response = await fetch(url, { signal, cache: 'no-store' });
-      if (response.status !== 200) return { status: response.status, bytes: 0 };
-      const blob = await response.blob();
-      // A download can be repeated, so it does not wait for a flush.
-      await writeBlob(path, blob, 'relaxed');
-      const headBytes = await createBlobFile(blob, path).readBytes(0, MEDIA_TYPE_HEAD_BYTES);
-      return { status: 200, bytes: blob.size, headBytes };
-    },
+    downloadFile,
   };
 }
