@@ -80,12 +80,11 @@ export function createTranslate<M extends Messages>(
 ): Translate<M> {
   return (key: string, parameters: Record<string, string | number> = {}) => {
     const count = typeof parameters.count === 'number' ? parameters.count : undefined;
-    const template = i18next.t(key, {
-      lng: language,
-      ns: namespace,
-      count,
-      skipInterpolation: true,
-    });
+    // Only a plural form needs `t`, which is many times slower than a lookup.
+    const template =
+      count === undefined
+        ? String(i18next.getResource(language, namespace, key))
+        : i18next.t(key, { lng: language, ns: namespace, count, skipInterpolation: true });
     // One pass over the template: i18next's own interpolation rescans the inserted user text.
     return template.replace(PLACEHOLDER_PATTERN, (_placeholder, name: string) =>
       name === 'count' && count !== undefined ? formatCount(count) : String(parameters[name]),

@@ -1,3 +1,4 @@
+import { memo } from 'react';
 import { View } from 'react-native';
 import { getCircleStyle } from './icon';
 import { Text } from './text';
@@ -17,16 +18,13 @@ export function getInitial(name: string): string {
 }
 
 /** Decorative: show `name` as text beside it. */
-export function Avatar({ name, size = 28 }: { name: string; size?: number }) {
+export const Avatar = memo(function Avatar({ name, size = 28 }: { name: string; size?: number }) {
   const { colors } = useTheme();
   return (
-    <View
-      aria-hidden
-      style={[getCircleStyle(size), { backgroundColor: colors[getNameTone(name)] }]}
-    >
+    <View aria-hidden style={getCircleStyle(size, colors[getNameTone(name)])}>
       <Text variant="label" color="surface" style={{ fontSize: size * 0.45, lineHeight: size }}>
         {getInitial(name)}
       </Text>
     </View>
   );
-}
+});

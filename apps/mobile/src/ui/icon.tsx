@@ -1,5 +1,6 @@
-import type { ComponentType } from 'react';
+import { memo, type ComponentType } from 'react';
 import { View } from 'react-native';
+import { createStaticStyle } from './static-style';
 import { TONES, useTheme, type ColorName, type Tone } from './theme';
 
 /** The default export of `lucide-react-native/icons/<name>`. */
@@ -18,7 +19,12 @@ interface IconProps {
 }
 
 /** Decorative: the text or the control beside it carries the label. */
-export function Icon({ icon: Glyph, color = 'text', size = 24, isFilled = false }: IconProps) {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'text',
+  size = 24,
+  isFilled = false,
+}: IconProps) {
   const { colors } = useTheme();
   return (
     <View aria-hidden>
@@ -30,7 +36,7 @@ export function Icon({ icon: Glyph, color = 'text', size = 24, isFilled = false 
       />
     </View>
   );
-}
+});
 
 interface IconCircleProps {
   icon: IconComponent;
@@ -42,18 +48,17 @@ export function IconCircle({ icon, tone = 'accent', size = 40 }: IconCircleProps
   const { colors } = useTheme();
   const { foreground, background } = TONES[tone];
   return (
-    <View style={[getCircleStyle(size), { backgroundColor: colors[background] }]}>
+    <View style={getCircleStyle(size, colors[background])}>
       <Icon icon={icon} color={foreground} size={size / 2} />
     </View>
   );
 }
 
-export function getCircleStyle(size: number) {
-  return {
-    width: size,
-    height: size,
-    borderRadius: size / 2,
-    alignItems: 'center',
-    justifyContent: 'center',
-  } as const;
-}
+export const getCircleStyle = createStaticStyle((size: number, backgroundColor?: string) => ({
+  width: size,
+  height: size,
+  borderRadius: size / 2,
+  alignItems: 'center',
+  justifyContent: 'center',
+  ...(backgroundColor && { backgroundColor }),
+}));

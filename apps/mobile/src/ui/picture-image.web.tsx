@@ -1,13 +1,34 @@
-import { useEffect, useState, type SyntheticEvent } from 'react';
+import { useEffect, useLayoutEffect, useRef, type SyntheticEvent } from 'react';
 import { thumbHashToDataURL } from 'thumbhash';
 import type { PictureImageProps } from './picture-image-props';
 import { useTheme } from './theme/theme';
 
-/** An image that is on the device, or near the viewport on a fast connection, loads sooner. */
+/** An image that is on the device loads sooner. */
 const PLACEHOLDER_DELAY_MS = 150;
 const FADE_DURATION_MS = 200;
+const LAYER_STYLE = { position: 'absolute', width: '100%', height: '100%', inset: 0 } as const;
 
-/** In a browser expo-image forces a layout at each render, which drops frames in a list. */
+/** Calls `onVisible` once `element` is on screen, after PLACEHOLDER_DELAY_MS at the earliest. */
+function observeVisibility(element: Element, onVisible: () => void): () => void {
+  let observer: IntersectionObserver | undefined;
+  const timer = setTimeout(() => {
+    observer = new IntersectionObserver((entries) => {
+      if (!entries.some(({ isIntersecting }) => isIntersecting)) return;
+      observer?.disconnect();
+      onVisible();
+    });
+    observer.observe(element);
+  }, PLACEHOLDER_DELAY_MS);
+  return () => {
+    clearTimeout(timer);
+    observer?.disconnect();
+  };
+}
+
+/**
+ * In a browser expo-image forces a layout at each render, which drops frames in a list. For the same
+ * reason the placeholder is set without a render.
+ */
 export function PictureImage({
   uri,
   label,
@@ -17,47 +38,45 @@ export function PictureImage({
   onError,
 }: PictureImageProps) {
   const { isMotionReduced } = useTheme();
-  const [placeholder, setPlaceholder] = useState<{ thumbHash: string; uri: string }>();
+  const placeholderRef = useRef<HTMLDivElement>(null);
   const isWaiting = uri === null;
-  useEffect(() => {
-    if (!thumbHash || !isWaiting) return;
-    const timer = setTimeout(() => {
-      const bytes = Array.from(atob(thumbHash), (byte) => byte.charCodeAt(0));
-      setPlaceholder({ thumbHash, uri: thumbHashToDataURL(bytes) });
-    }, PLACEHOLDER_DELAY_MS);
-    return () => clearTimeout(timer);
-  }, [thumbHash, isWaiting]);
-  const placeholderUri = placeholder?.thumbHash === thumbHash ? placeholder?.uri : undefined;
 
-  function fadeInImage({ currentTarget }: SyntheticEvent<HTMLImageElement>) {
-    const animation = currentTarget.animate(
-      { opacity: [0, 1] },
-      isMotionReduced ? 0 : FADE_DURATION_MS,
-    );
-    animation.onfinish = () =>
-      setPlaceholder((current) => (current === placeholder ? undefined : current));
+  useLayoutEffect(() => {
+    placeholderRef.current?.style.removeProperty('background');
+  }, [recyclingKey]);
+
+  useEffect(() => {
+    const placeholder = placeholderRef.current;
+    if (!placeholder || !thumbHash || !isWaiting) return;
+    return observeVisibility(placeholder, () => {
+      const bytes = Array.from(atob(thumbHash), (byte) => byte.charCodeAt(0));
+      placeholder.style.background = `url(${thumbHashToDataURL(bytes)}) center / ${fit} no-repeat`;
+    });
+  }, [recyclingKey, thumbHash, fit, isWaiting]);
+
+  function fadeInImage({ currentTarget: image }: SyntheticEvent<HTMLImageElement>) {
+    const placeholder = placeholderRef.current;
+    if (!placeholder?.style.background) return;
+    image.animate({ opacity: [0, 1] }, isMotionReduced ? 0 : FADE_DURATION_MS).onfinish = () => {
+      if (image.isConnected) placeholder.style.removeProperty('background');
+    };
   }
 
-  const style = {
-    position: 'absolute',
-    inset: 0,
-    width: '100%',
-    height: '100%',
-    objectFit: fit,
-  } as const;
   return (
     <>
-      {placeholderUri && (
-        <img src={placeholderUri} alt={isWaiting ? (label ?? '') : ''} style={style} />
-      )}
+      <div
+        ref={placeholderRef}
+        {...(isWaiting && label !== null && { role: 'img', 'aria-label': label })}
+        style={LAYER_STYLE}
+      />
       {!isWaiting && (
         <img
           key={recyclingKey}
           src={uri}
           alt={label ?? ''}
-          onLoad={placeholderUri ? fadeInImage : undefined}
+          onLoad={fadeInImage}
           onError={onError}
-          style={style}
+          style={{ ...LAYER_STYLE, objectFit: fit }}
         />
       )}
     </>

@@ -5,6 +5,7 @@ import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Icon } from './icon';
 import { PictureImage } from './picture-image';
 import type { PictureImageProps } from './picture-image-props';
+import { createStaticStyle } from './static-style';
 import { useTheme } from './theme';
 
 export interface PictureProps extends Omit<PictureImageProps, 'onError'> {
@@ -15,13 +16,20 @@ export interface PictureProps extends Omit<PictureImageProps, 'onError'> {
   fallback?: ReactNode;
 }
 
+const getFrameStyle = createStaticStyle((backgroundColor?: string) => ({
+  overflow: 'hidden',
+  alignItems: 'center',
+  justifyContent: 'center',
+  backgroundColor,
+}));
+
 /** Fills its parent with `children` rotated. A quarter turn swaps their width and height. */
 function RotatedFrame({ degrees, children }: { degrees: RotationDegrees; children: ReactNode }) {
   const [{ width, height }, setSize] = useState({ width: 0, height: 0 });
   const size = degrees % 180 === 0 ? { width, height } : { width: height, height: width };
   return (
     <View
-      style={[StyleSheet.absoluteFill, styles.frame]}
+      style={[StyleSheet.absoluteFill, getFrameStyle()]}
       onLayout={(event) => setSize(event.nativeEvent.layout)}
     >
       <View style={[size, { transform: [{ rotate: `${degrees}deg` }] }]}>{children}</View>
@@ -47,7 +55,7 @@ export function Picture({
     fallback ?? (uri === undecodableUri ? <Icon icon={ImageIcon} color="textMuted" /> : null);
   const hasBackground = fit === 'cover' || substitute !== null;
   return (
-    <View style={[styles.frame, hasBackground && { backgroundColor: colors.surfaceMuted }, style]}>
+    <View style={[getFrameStyle(hasBackground ? colors.surfaceMuted : undefined), style]}>
       {substitute ??
         (rotationDegrees === 0 ? (
           image
@@ -57,7 +65,3 @@ export function Picture({
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  frame: { overflow: 'hidden', alignItems: 'center', justifyContent: 'center' },
-});

@@ -1,4 +1,5 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { createStaticStyle } from './static-style';
 import { getTextStyle, MAX_TEXT_SCALE, useTheme, type ColorName, type TextVariant } from './theme';
 
 const BALANCED_STYLE: object | undefined = Platform.select({ web: { textWrapStyle: 'balance' } });
@@ -12,6 +13,18 @@ interface TextProps extends NativeTextProps {
   /** Limits the growth of text in bars of a fixed width. */
   maxScale?: number;
 }
+
+const getStyle = createStaticStyle(
+  (variant: TextVariant, textScale: number, color: string, align: TextProps['align']) => ({
+    ...getTextStyle(variant, textScale),
+    ...(align === 'center' && BALANCED_STYLE),
+    color,
+    textAlign: align,
+    flexShrink: 1,
+    minWidth: 0,
+    maxWidth: '100%',
+  }),
+);
 
 export function Text({
   variant = 'body',
@@ -30,12 +43,7 @@ export function Text({
       allowFontScaling={false}
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
-      style={[
-        getTextStyle(fittedVariant, Math.min(textScale, maxScale)),
-        { color: colors[color], textAlign: align, flexShrink: 1, minWidth: 0, maxWidth: '100%' },
-        align === 'center' && BALANCED_STYLE,
-        style,
-      ]}
+      style={[getStyle(fittedVariant, Math.min(textScale, maxScale), colors[color], align), style]}
     />
   );
 }

@@ -3,6 +3,8 @@ import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../shell';
 
+type UriStatus = 'idle' | 'loading' | 'offline' | 'failed';
+
 export interface PlaybackSource {
   id: string;
   durationSec: number | null;
@@ -14,7 +16,11 @@ export interface PlaybackSource {
 export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
   const { player, reportError } = useServices();
   const trackState = useStore(player.state, (state) => (state.trackId === id ? state : null));
-  const [uriStatus, setUriStatus] = useState<'idle' | 'loading' | 'offline' | 'failed'>('idle');
+  // A recycled list row keeps this state when its `id` changes.
+  const [uriState, setUriState] = useState<{ id: string; status: UriStatus }>();
+  if (uriState && uriState.id !== id) setUriState(undefined);
+  const uriStatus = uriState?.status ?? 'idle';
+  const setUriStatus = (status: UriStatus) => setUriState({ id, status });
   const latestRequestRef = useRef<object | null>(null);
 
   useEffect(

@@ -25,7 +25,6 @@ export function VoicePlayer({ file, ...appearance }: PlayerAppearance & { file: 
   return (
     <PlayerControls
       {...appearance}
-      key={file.id}
       source={{
         id: file.id,
         durationSec: file.durationSec,

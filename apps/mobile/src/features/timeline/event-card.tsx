@@ -49,7 +49,7 @@ function ThumbnailRow({ memories }: { memories: readonly Memory[] }) {
       {Array.from({ length: cellCount }, (_value, index) => {
         const memory = memories[index];
         return (
-          <View key={memory?.id ?? index} style={styles.cell}>
+          <View key={index} style={styles.cell}>
             {memory && <MemoryThumbnail memory={memory} isLarge={memories.length === 1} />}
             {index === cellCount - 1 && memories.length > cellCount && (
               <View style={[StyleSheet.absoluteFill, styles.overflow]}>
@@ -71,8 +71,8 @@ function MemoryLines({ memories }: { memories: readonly Memory[] }) {
   const hiddenCount = memories.length - MAX_LISTED_MEMORIES;
   return (
     <>
-      {memories.slice(0, MAX_LISTED_MEMORIES).map((memory) => (
-        <Row key={memory.id}>
+      {memories.slice(0, MAX_LISTED_MEMORIES).map((memory, index) => (
+        <Row key={index}>
           <Icon icon={TYPE_ICONS[memory.type]} color="accent" size={18} />
           <Text variant="caption" numberOfLines={1}>
             {getTitle(memory)}

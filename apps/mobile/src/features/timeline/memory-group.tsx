@@ -3,6 +3,7 @@ import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { StyleSheet } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
+import { SyncBadge } from '../../shell';
 import { Column, Icon, MIN_TARGET_SIZE, radii, spacing, Text, Touchable, useTheme } from '../../ui';
 import { MemoryThumbnail, useMemoryText } from '../memories';
 
@@ -31,19 +32,23 @@ export function MemoryGroup({ memories, isExpanded, onToggle }: MemoryGroupProps
   const tShared = useMessages(sharedMessages);
   const { isWide, textScale } = useTheme();
   const thumbnailCount = Math.floor((isWide ? 6 : 2.5) / textScale);
+  const [firstMemory] = memories;
   return (
-    <Touchable label={null} aria-expanded={isExpanded} onPress={onToggle} style={styles.group}>
-      {memories.slice(0, thumbnailCount).map((memory) => (
-        <MemoryThumbnail key={memory.id} memory={memory} size={MIN_TARGET_SIZE} />
-      ))}
-      <Column gap="none" isFlexible style={styles.texts}>
-        <Text variant="captionStrong">{usePeriodText(memories)}</Text>
-        <Text variant="caption" color="textMuted">
-          {tShared('memoryCount', { count: memories.length })}
-        </Text>
-      </Column>
-      <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={20} />
-    </Touchable>
+    <Column gap="xs">
+      <Touchable label={null} aria-expanded={isExpanded} onPress={onToggle} style={styles.group}>
+        {memories.slice(0, thumbnailCount).map((memory, index) => (
+          <MemoryThumbnail key={index} memory={memory} size={MIN_TARGET_SIZE} />
+        ))}
+        <Column gap="none" isFlexible style={styles.texts}>
+          <Text variant="captionStrong">{usePeriodText(memories)}</Text>
+          <Text variant="caption" color="textMuted">
+            {tShared('memoryCount', { count: memories.length })}
+          </Text>
+        </Column>
+        <Icon icon={isExpanded ? ChevronUp : ChevronDown} color="textMuted" size={20} />
+      </Touchable>
+      {firstMemory && !isExpanded && <SyncBadge itemId={firstMemory.id} nestedItems={memories} />}
+    </Column>
   );
 }
 

@@ -3,17 +3,26 @@ import { groupIntoBlocks, type MemoryBlock } from '../memories';
 
 const UNDATED_PREVIEW_COUNT = 30;
 
-export type TimelineRow =
+type RowContent =
   | TimelineItem
   /** `dot` marks a memory that stands on the rail by itself. */
   | { kind: 'block'; key: string; block: MemoryBlock; rail: 'dot' | 'line' | 'none' }
   | { kind: 'more'; key: string; groupKey: string; hiddenCount: number };
 
-function buildRows(item: TimelineItem, isExpanded: boolean): TimelineRow[] {
+/** The list recycles a row for another of its `type`. */
+export type TimelineRow = RowContent & { type: string };
+
+function getRowType(row: RowContent): string {
+  if (row.kind === 'block') return row.block.kind === 'card' ? row.block.memory.type : 'photos';
+  const hasPlayer = row.kind === 'event' && row.memories.some(({ type }) => type === 'voice');
+  return hasPlayer ? 'eventWithPlayer' : row.kind;
+}
+
+function buildRows(item: TimelineItem, isExpanded: boolean): RowContent[] {
   if (item.kind === 'decade' || item.kind === 'event') return [item];
   const { key: groupKey, memories } = item;
   const buildBlockRows = (rail: 'dot' | 'line' | 'none', count = memories.length) =>
-    groupIntoBlocks(memories.slice(0, count)).map((block): TimelineRow => ({
+    groupIntoBlocks(memories.slice(0, count)).map((block): RowContent => ({
       kind: 'block',
       key: block.key,
       block,
@@ -43,7 +52,7 @@ export function listTimelineRows(
     const isExpanded = expandedKeys.includes(item.key);
     const cached = rowCache.get(item);
     if (cached?.isExpanded === isExpanded) return cached.rows;
-    const rows = buildRows(item, isExpanded);
+    const rows = buildRows(item, isExpanded).map((row) => ({ ...row, type: getRowType(row) }));
     rowCache.set(item, { isExpanded, rows });
     return rows;
   });

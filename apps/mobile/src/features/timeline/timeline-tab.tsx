@@ -3,7 +3,8 @@ import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { Button, CATEGORY_ICONS, List, Row, spacing, Text } from '../../ui';
+import { Button, CATEGORY_ICONS, Row, spacing, Text } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { capitalizeText, MemoryBlockView, useScrollAnchor } from '../memories';
 import { EventCard } from './event-card';
 import { EmptyTimeline, FirstMilestoneCard } from './first-milestone';
@@ -14,7 +15,7 @@ import { listTimelineRows, type TimelineRow } from './timeline-rows';
 import { useScrollToSavedEvent } from './use-scroll-to-saved-event';
 
 const getRowKey = (row: TimelineRow) => row.key;
-const getRowType = (row: TimelineRow) => (row.kind === 'block' ? row.block.kind : row.kind);
+const getRowType = (row: TimelineRow) => row.type;
 
 function SectionHeader({ title, details }: { title: string; details?: string }) {
   return (

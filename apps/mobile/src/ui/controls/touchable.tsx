@@ -8,6 +8,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { createStaticStyle } from '../static-style';
 import { useTheme, type ColorName } from '../theme';
 
 const PRESSED_OPACITY = 0.14;
@@ -15,6 +16,11 @@ const HOVERED_OPACITY = 0.06;
 const DISABLED_OPACITY = 0.45;
 /** react-native-web activates only buttons with the space bar. */
 const SPACE_ACTIVATED_ROLES = new Set(['checkbox', 'radio', 'switch', 'tab', 'menuitem']);
+
+const getOutlineStyle = createStaticStyle((outlineColor: string) => ({
+  outlineColor,
+  outlineOffset: 2,
+}));
 
 interface TouchableProps extends Omit<
   PressableProps,
@@ -57,11 +63,7 @@ export function Touchable({
       aria-label={label ?? undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
-      style={[
-        { outlineColor: colors.accent, outlineOffset: 2 },
-        style,
-        isDisabled && { opacity: DISABLED_OPACITY },
-      ]}
+      style={[getOutlineStyle(colors.accent), style, isDisabled && { opacity: DISABLED_OPACITY }]}
       {...keyboardProps}
       {...pressableProps}
     >

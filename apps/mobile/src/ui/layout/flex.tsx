@@ -1,4 +1,5 @@
 import { View, type ViewProps, type ViewStyle } from 'react-native';
+import { createStaticStyle } from '../static-style';
 import { COLUMN_WIDTHS, spacing, type ColumnWidth } from '../theme';
 
 interface FlexProps extends ViewProps {
@@ -9,38 +10,41 @@ interface FlexProps extends ViewProps {
   isFlexible?: boolean;
 }
 
-export function Column({
-  gap = 'lg',
-  align,
-  justify,
-  isFlexible = false,
-  style,
-  ...viewProps
-}: FlexProps) {
+const getFlexStyle = createStaticStyle(
+  (
+    flow: 'column' | 'row' | 'wrappingRow',
+    gap: NonNullable<FlexProps['gap']>,
+    alignItems: FlexProps['align'],
+    justifyContent: FlexProps['justify'],
+    isFlexible: boolean | undefined,
+  ): ViewStyle => ({
+    gap: gap === 'none' ? 0 : spacing[gap],
+    alignItems,
+    justifyContent,
+    ...(flow !== 'column' && { flexDirection: 'row' }),
+    ...(flow === 'wrappingRow' && { flexWrap: 'wrap' }),
+    ...(isFlexible && { flex: 1 }),
+  }),
+);
+
+export function Column({ gap = 'lg', align, justify, isFlexible, style, ...viewProps }: FlexProps) {
   return (
-    <View
-      {...viewProps}
-      style={[
-        { gap: gap === 'none' ? 0 : spacing[gap], alignItems: align, justifyContent: justify },
-        isFlexible && { flex: 1 },
-        style,
-      ]}
-    />
+    <View {...viewProps} style={[getFlexStyle('column', gap, align, justify, isFlexible), style]} />
   );
 }
 
 export function Row({
   isWrapping = false,
+  gap = 'sm',
+  align = 'center',
+  justify,
+  isFlexible,
   style,
-  ...flexProps
+  ...viewProps
 }: FlexProps & { isWrapping?: boolean }) {
+  const flow = isWrapping ? 'wrappingRow' : 'row';
   return (
-    <Column
-      gap="sm"
-      align="center"
-      {...flexProps}
-      style={[{ flexDirection: 'row', flexWrap: isWrapping ? 'wrap' : 'nowrap' }, style]}
-    />
+    <View {...viewProps} style={[getFlexStyle(flow, gap, align, justify, isFlexible), style]} />
   );
 }
 

@@ -1,11 +1,18 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
 import { useMemo, type ReactNode, type Ref } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 
 export type ListRef = LegendListRef;
 
-const LIST_STYLE = { flex: 1, minHeight: 0 };
+/** Far enough ahead for a row's images to load before it shows. */
+const DRAW_DISTANCE = 500;
+/** In a browser, containment keeps the layout of a changed row from reaching the list's ancestors. */
+const LIST_STYLE: object = {
+  ...StyleSheet.absoluteFill,
+  ...Platform.select({ web: { contain: 'strict' } }),
+};
 
 type ListProps<Item> = Omit<
   LegendListProps<Item>,
@@ -35,11 +42,16 @@ export function List<Item>({ width, gap = spacing.md, ...listProps }: ListProps<
     [width, gap],
   );
   return (
-    <LegendList
-      recycleItems={false}
-      {...listProps}
-      style={LIST_STYLE}
-      contentContainerStyle={contentContainerStyle}
-    />
+    <View style={styles.frame}>
+      <LegendList
+        recycleItems={false}
+        drawDistance={DRAW_DISTANCE}
+        {...listProps}
+        style={LIST_STYLE}
+        contentContainerStyle={contentContainerStyle}
+      />
+    </View>
   );
 }
+
+const styles = StyleSheet.create({ frame: { flex: 1 } });

@@ -1,8 +1,7 @@
 import type { Memory } from '@storytelling/domain';
-import { Column, Row } from '../../../ui';
 import { useOpenMemory } from '../use-open-memory';
 import { MemoryCard } from './memory-card';
-import { PhotoTile } from './photo-tile';
+import { PhotoRow } from './photo-row';
 
 const PHOTOS_PER_ROW = 3;
 
@@ -38,15 +37,11 @@ export function MemoryBlockView({ block, onPressTile }: MemoryBlockViewProps) {
   const openMemory = useOpenMemory();
   if (block.kind === 'card') return <MemoryCard memory={block.memory} />;
   return (
-    <Row>
-      {Array.from({ length: PHOTOS_PER_ROW }, (_value, index) => {
-        const photo = block.photos[index];
-        return (
-          <Column key={photo?.id ?? index} isFlexible>
-            {photo && <PhotoTile memory={photo} onPress={onPressTile ?? openMemory} />}
-          </Column>
-        );
-      })}
-    </Row>
+    <PhotoRow
+      photos={block.photos}
+      columnCount={PHOTOS_PER_ROW}
+      gap="sm"
+      getTileProps={(memory) => ({ memory, onPress: onPressTile ?? openMemory })}
+    />
   );
 }

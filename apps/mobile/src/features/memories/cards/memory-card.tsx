@@ -20,7 +20,7 @@ const MIN_VISIBLE_FRACTION = 0.85;
 function CardPhoto({ memory }: { memory: Memory }) {
   const label = useMessages(messages)('name.photo');
   const { colors, isWide } = useTheme();
-  const minAspectRatio = isWide ? 1.3 : 0.85;
+  const minAspectRatio = isWide ? 1.5 : 0.85;
   const file = useFirstFile(memory);
   if (!file)
     return (

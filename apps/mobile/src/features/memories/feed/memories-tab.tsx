@@ -9,11 +9,11 @@ import {
   Column,
   EmptyState,
   getContentColumnStyle,
-  List,
   MIN_TARGET_SIZE,
   Row,
   Text,
 } from '../../../ui';
+import { List } from '../../../ui/layout/list';
 import { MemoryCard } from '../cards/memory-card';
 import { EmptyTab } from '../empty-tab';
 import { messages } from '../messages';
