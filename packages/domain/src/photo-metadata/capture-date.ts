@@ -34,13 +34,14 @@ function readTagDate(tags: EmbeddedTags, path: TagPath): PartialDate | null {
 }
 
 /** Returns the date that a device wrote while its clock was counting from an epoch. */
-function findUnsetClockDate(tags: EmbeddedTags): string | undefined {
+function findUnsetClockDate(tags: EmbeddedTags, isScan: boolean): string | undefined {
   // A person's correction leaves the time of digitizing alone, or at least that of the last change.
   const path = [DIGITIZED_DATE_TAG, ...ORIGINAL_DATE_TAGS].find((tag) => readTagDate(tags, tag));
   const deviceDate = path && readTagDate(tags, path);
   if (!deviceDate || !CLOCK_TIME_PATTERN.test(getTagText(tags, path))) return undefined;
   const year = getYear(deviceDate);
-  const isUncorrected = deviceDate.date === readTagDate(tags, 'exif.DateTime')?.date;
+  const modifiedDate = readTagDate(tags, 'exif.DateTime');
+  const isUncorrected = modifiedDate ? modifiedDate.date === deviceDate.date : isScan;
   const isUnset =
     EPOCH_YEAR_PATTERN.test(deviceDate.date) ||
     (isUncorrected && year >= UNIX_EPOCH_YEAR && year < MIN_SCAN_YEAR);
@@ -59,7 +60,8 @@ export function readCaptureDate(
   nowMs: number,
 ): PartialDate | null {
   const maxDate = toTimestamp(nowMs + DAY_MS);
-  const unsetClockDate = findUnsetClockDate(tags);
+  const isScan = isScanFileName(fileName) || hasScannerTags(tags);
+  const unsetClockDate = findUnsetClockDate(tags, isScan);
   const isPlausible = (candidate: PartialDate | null): candidate is PartialDate =>
     candidate !== null &&
     candidate.date >= MIN_CAPTURE_DATE &&
@@ -75,7 +77,7 @@ export function readCaptureDate(
     tagDates.find(isWrittenByPerson);
   if (correctedDate) return correctedDate;
 
-  if (!isScanFileName(fileName) && !hasScannerTags(tags)) {
+  if (!isScan) {
     // Only for a camera is the time of digitizing the time of capture.
     const cameraDates = tags.exif?.ExposureTime ? digitizedDates : [];
     return tagDates[0] ?? cameraDates[0] ?? nameDates[0] ?? null;

@@ -118,6 +118,9 @@ describe('dates', () => {
     const time = '1973:06:15 14:22:10';
     const scan = { Make: 'EPSON', DateTimeOriginal: time, DateTimeDigitized: time };
     expect(readDateText({ ...scan, DateTime: time })).toBe('none');
+    expect(readDateText(scan)).toBe('none');
+    expect(readDateText({ DateTimeOriginal: time }, 'Scan 12.jpg')).toBe('none');
+    expect(readDateText({ DateTimeOriginal: time })).toBe('15 June 1973');
     expect(readDateText({ ...scan, DateTime: DateTimeOriginal })).toBe('15 June 1973');
   });
 
