@@ -69,7 +69,7 @@ test('only ticked events leave the device, and a second import adds no duplicate
       datePrecision: 'year',
       placeId: null,
       description:
-        'Date in the family tree: ABT 1962\nPlace in the family tree: Xyzzyville Academy',
+        'Date in the family tree: about 1962\nPlace in the family tree: Xyzzyville Academy',
     },
     { title: 'Work: Piano tuner', category: 'career', datePrecision: 'month' },
     { title: 'Birth of Inés Okafor', category: 'child', description: null },

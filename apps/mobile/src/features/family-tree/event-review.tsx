@@ -19,6 +19,7 @@ import {
   useTheme,
 } from '../../ui';
 import { capitalizeText, joinDetails } from '../memories';
+import { spellOutDateKeywords } from './event-text';
 import { messages } from './messages';
 import { useEventReview, type EventChoice, type EventOffer } from './use-event-review';
 
@@ -40,7 +41,9 @@ function OfferRow({ offer, isSubmitted, onChange }: OfferRowProps) {
   const isUndated = event.date === null;
   const dateLine = joinDetails(
     isUndated ? t('needsDate') : capitalizeText(formatDate(event)),
-    (isUndated || event.isApproximate) && event.dateText && `“${event.dateText}”`,
+    (isUndated || event.isApproximate) &&
+      event.dateText &&
+      `“${spellOutDateKeywords(t, event.dateText)}”`,
   );
   const lines = [dateLine, event.place, status === 'similar' && t('similarEvent')];
   return (

@@ -5,6 +5,18 @@ import type { messages } from './messages';
 
 type TranslateTree = Translate<typeof messages>;
 
+const DATE_KEYWORDS = ['ABT', 'CAL', 'EST', 'BEF', 'AFT', 'BET', 'AND', 'FROM', 'TO'] as const;
+/** A word that precedes a date. */
+const DATE_PREFIX_PATTERN = /\b([a-z]+)\.?(?= (?:[a-z]{3} )?\d)/gi;
+
+/** Replaces GEDCOM's keywords: "about 1947" for "ABT 1947". */
+export function spellOutDateKeywords(t: TranslateTree, dateText: string): string {
+  return dateText.replace(DATE_PREFIX_PATTERN, (prefix, word: string) => {
+    const keyword = DATE_KEYWORDS.find((candidate) => candidate === word.toUpperCase());
+    return keyword ? t(`keyword.${keyword}`) : prefix;
+  });
+}
+
 /** The smallest jurisdiction: "Lyon" for "Lyon, Rhône, France". */
 export function getPlaceName(placeText: string): string {
   return placeText.replace(/,.*/s, '');
@@ -42,7 +54,9 @@ export function getEventDescription(
   const { date, dateText, isApproximate, place, detail, relatedName } = event;
   const title = getEventTitle(t, event);
   const lines = [
-    dateText && (isApproximate || date === null) && t('dateNote', { text: dateText }),
+    dateText &&
+      (isApproximate || date === null) &&
+      t('dateNote', { text: spellOutDateKeywords(t, dateText) }),
     place && !isPlaceExact && t('placeNote', { text: place }),
     ...[relatedName, detail].filter((text) => text && !title.includes(text)),
   ];
