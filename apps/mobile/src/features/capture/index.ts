@@ -9,3 +9,4 @@ export { useCamera } from './use-camera';
 export { useFileDrop } from './use-file-drop';
 export { useImageImport } from './use-image-import';
 export { usePermission } from './use-permission';
+export { usePickPhotosForEditor, useReceivePickedPhotos } from './use-picked-photos';

@@ -4,7 +4,7 @@ import { useLocalSearchParams } from 'expo-router';
 import ImagePlus from 'lucide-react-native/icons/image-plus';
 import { useMemo } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
-import { ItemRemovedScreen, routes, useOpenEditor, useStory } from '../../shell';
+import { ItemRemovedScreen, routes, useStory } from '../../shell';
 import {
   Button,
   Card,
@@ -17,6 +17,7 @@ import {
   spacing,
   Text,
 } from '../../ui';
+import { usePickPhotosForEditor } from '../capture';
 import { EarlierVersions } from '../history';
 import { Byline, capitalizeText, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';
 import { PlaceMap } from '../places';
@@ -31,16 +32,16 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
   const { formatDate } = useFormat();
   const facts = useEventFacts(event);
   const canAdd = useStory((view) => canAddContent(view.actor));
-  const openEditor = useOpenEditor();
+  const pickPhotos = usePickPhotosForEditor(
+    routes.newMemory(event.storyId, { type: 'photo', eventId: event.id }),
+  );
   const addPhotosButton = canAdd && (
     <Button
       label={t('addPhotos')}
       icon={ImagePlus}
       variant="secondary"
       isCompact
-      onPress={() =>
-        openEditor(routes.newMemory(event.storyId, { type: 'photo', eventId: event.id }))
-      }
+      onPress={pickPhotos}
     />
   );
   return (

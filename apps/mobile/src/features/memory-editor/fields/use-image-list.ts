@@ -51,6 +51,8 @@ export function useImageList({ draft, form }: EditorProps['editor'], type: 'phot
     maxCount,
     remainingCount,
     isImporting,
+    /** False until the first image is on its way. */
+    hasActivity: isImporting || removal !== null || form.images.length > 0,
     updateImages,
     updateImage,
     moveImage,

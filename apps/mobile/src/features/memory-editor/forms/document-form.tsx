@@ -20,7 +20,7 @@ export function DocumentForm({ editor }: EditorProps) {
     <EditorFrame
       editor={editor}
       hasSaveButton={hasPages || !editor.isNew}
-      footer={<ImageActivity imageList={imageList} />}
+      footer={imageList.hasActivity && <ImageActivity imageList={imageList} />}
       isImporting={imageList.isImporting}
     >
       <Question editor={editor} />

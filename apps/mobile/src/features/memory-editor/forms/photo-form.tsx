@@ -2,6 +2,7 @@ import type { StoryView } from '@storytelling/client';
 import { useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
 import { Banner, Column } from '../../../ui';
+import { useReceivePickedPhotos } from '../../capture';
 import { collectChecksums } from '../../import';
 import { EditorFrame, Question } from '../editor-frame';
 import { DetailsFields } from '../fields/details-fields';
@@ -20,6 +21,7 @@ function PhotoBatchForm({ editor }: EditorProps) {
   const t = useMessages(messages);
   const imageList = useImageList(editor, 'photo');
   const { images, isImporting, updateImages } = imageList;
+  useReceivePickedPhotos(imageList.importFiles);
   const storyChecksums = useStory(collectPhotoChecksums);
   const batchChecksums = images.map(({ upload }) => upload?.sourceSha256);
   const duplicates = images.filter(
@@ -35,7 +37,7 @@ function PhotoBatchForm({ editor }: EditorProps) {
       editor={editor}
       hasSaveButton={hasPhotos}
       saveLabel={images.length > 1 ? t('savePhotos', { count: images.length }) : undefined}
-      footer={<ImageActivity imageList={imageList} />}
+      footer={imageList.hasActivity && <ImageActivity imageList={imageList} />}
       isImporting={isImporting}
     >
       <Question editor={editor} />
