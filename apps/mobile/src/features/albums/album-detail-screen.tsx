@@ -15,6 +15,7 @@ import {
   Text,
   useGoBack,
 } from '../../ui';
+import { useEarlierVersions } from '../history';
 import { EmptyTab, PhotoGrid, SelectButton, SelectionBar, useBulkSelection } from '../memories';
 import { useDeleteItems } from '../undo';
 import { useOpenViewer } from '../viewer';
@@ -28,6 +29,7 @@ function AlbumMenu({ album, photoCount }: { album: Album; photoCount: number }) 
   const deleteItems = useDeleteItems();
   const goBack = useGoBack();
   const [isRenaming, setIsRenaming] = useState(false);
+  const versions = useEarlierVersions({ entity: 'album', entityId: album.id });
   const deleteAlbum = () =>
     deleteItems({
       entity: 'album',
@@ -43,10 +45,12 @@ function AlbumMenu({ album, photoCount }: { album: Album; photoCount: number }) 
         label={t('menu')}
         items={[
           { label: t('rename'), icon: Pencil, onPress: () => setIsRenaming(requireWriteAccess()) },
+          versions.action,
           { label: t('delete'), icon: Trash, isDestructive: true, onPress: deleteAlbum },
         ]}
       />
       <AlbumNameDialog album={album} isOpen={isRenaming} onClose={() => setIsRenaming(false)} />
+      {versions.dialog}
     </>
   );
 }
@@ -74,6 +78,7 @@ function AlbumDetail({ album }: { album: Album }) {
     >
       {photos.length === 0 ? (
         <EmptyTab
+          hasAddButton={false}
           illustration="photos"
           title={t('noPhotosTitle')}
           message={canAdd ? t('noPhotosMessage') : undefined}

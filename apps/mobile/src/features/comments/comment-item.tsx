@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { SyncBadge, useAccount, useRequireWriteAccess, useStory, useMemberName } from '../../shell';
 import { Avatar, Card, Column, Menu, Row, Text } from '../../ui';
+import { useEarlierVersions } from '../history';
 import { useDeleteItems } from '../undo';
 import { CommentForm, getCommentDraftKey } from './comment-form';
 import { messages } from './messages';
@@ -21,6 +22,7 @@ export function CommentItem({ comment }: { comment: MemoryComment }) {
   const [isEditing, setIsEditing] = useState(() =>
     drafts.getState().has(getCommentDraftKey(comment.memoryId, comment)),
   );
+  const versions = useEarlierVersions({ entity: 'comment', entityId: comment.id });
   const canDelete = canEditItem(actor, comment);
   // A comment carries its author's name, so an editor can delete it but not reword it.
   const canEdit = canDelete && comment.authorId === actor.userId;
@@ -52,6 +54,7 @@ export function CommentItem({ comment }: { comment: MemoryComment }) {
               icon: Pencil,
               onPress: () => setIsEditing(requireWriteAccess()),
             },
+            canEdit && !isEditing && versions.action,
             canDelete &&
               !isEditing && {
                 label: tShared('delete'),
@@ -74,6 +77,7 @@ export function CommentItem({ comment }: { comment: MemoryComment }) {
         </Text>
       )}
       <SyncBadge itemId={comment.id} />
+      {versions.dialog}
     </Card>
   );
 }

@@ -71,30 +71,33 @@ function RevisionList({ rows, onClose }: { rows: readonly RevisedRow[]; onClose:
   );
 }
 
-/** For those who can edit `item`: a button that opens its superseded texts, and its place's. */
-export function EarlierVersions({ item }: { item: Memory | StoryEvent }) {
-  const t = useMessages(messages);
-  const actor = useStory((view) => view.actor);
-  const place = useStory((view) => view.tables.place.get(item.placeId ?? ''));
+/** Returns the dialog of the superseded texts of `rows`, and the props of a control that opens it. */
+export function useEarlierVersions(...rows: RevisedRow[]) {
+  const title = useMessages(messages)('versionsTitle');
   const [isOpen, setIsOpen] = useState(false);
-  if (!canEditItem(actor, item)) return null;
-
-  const rows: RevisedRow[] = [{ entity: 'type' in item ? 'memory' : 'event', entityId: item.id }];
-  if (place && canEditItem(actor, place)) rows.push({ entity: 'place', entityId: place.id });
   const closeDialog = () => setIsOpen(false);
-  return (
-    <>
-      <Button
-        label={t('versionsTitle')}
-        icon={History}
-        variant="text"
-        isCompact
-        style={{ alignSelf: 'center' }}
-        onPress={() => setIsOpen(true)}
-      />
-      <Dialog isOpen={isOpen} title={t('versionsTitle')} onClose={closeDialog}>
+  return {
+    action: { label: title, icon: History, onPress: () => setIsOpen(true) },
+    dialog: (
+      <Dialog isOpen={isOpen} title={title} onClose={closeDialog}>
         <RevisionList rows={rows} onClose={closeDialog} />
       </Dialog>
+    ),
+  };
+}
+
+/** For those who can edit `item`: a button that opens its superseded texts, and its place's. */
+export function EarlierVersions({ item }: { item: Memory | StoryEvent }) {
+  const actor = useStory((view) => view.actor);
+  const place = useStory((view) => view.tables.place.get(item.placeId ?? ''));
+  const rows: RevisedRow[] = [{ entity: 'type' in item ? 'memory' : 'event', entityId: item.id }];
+  if (place && canEditItem(actor, place)) rows.push({ entity: 'place', entityId: place.id });
+  const { action, dialog } = useEarlierVersions(...rows);
+  if (!canEditItem(actor, item)) return null;
+  return (
+    <>
+      <Button {...action} variant="text" isCompact style={{ alignSelf: 'center' }} />
+      {dialog}
     </>
   );
 }

@@ -1,4 +1,4 @@
-export { EarlierVersions } from './earlier-versions';
+export { EarlierVersions, useEarlierVersions } from './earlier-versions';
 export { ExpandableText } from './expandable-text';
 export { RecentlyDeletedScreen } from './recently-deleted-screen';
 export { useItemKind } from './use-item-kind';

@@ -4,7 +4,7 @@ import { useAccount, useStory, useStoryId } from '../../shell';
 import { useIsOnline, useRefetchOnChange } from '../connection';
 
 export interface RevisedRow {
-  entity: 'memory' | 'event' | 'place';
+  entity: 'story' | 'memory' | 'event' | 'album' | 'place' | 'comment';
   entityId: string;
 }
 

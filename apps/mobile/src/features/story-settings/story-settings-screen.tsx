@@ -11,6 +11,7 @@ import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useMemberName, useOpenEditor, useStory, useStoryId } from '../../shell';
 import { Column, getCircleStyle, ListGroup, ListRow, Screen, spacing, Text } from '../../ui';
 import { OfflineNote, useIsOnline } from '../connection';
+import { useEarlierVersions } from '../history';
 import { LeaveStoryRow, TransferOwnershipRow } from '../members';
 import { StoryCover, useCoverFile } from '../stories';
 import { DeleteStoryDialog } from './delete-story-dialog';
@@ -48,6 +49,7 @@ export function StorySettingsScreen() {
   const ownerName = useMemberName(useStory((view) => view.story.ownerId));
   const memberCount = useStory(selectActiveMembers).length;
   const [isDeleteDialogOpen, setIsDeleteDialogOpen] = useState(false);
+  const versions = useEarlierVersions({ entity: 'story', entityId: storyId });
   const isOwner = canManageStory(actor);
 
   return (
@@ -82,6 +84,14 @@ export function StorySettingsScreen() {
             onPress={() => router.push(routes.deleted(storyId))}
           />
         )}
+        {isOwner && (
+          <ListRow
+            icon={versions.action.icon}
+            title={versions.action.label}
+            description={t('versionsHint')}
+            onPress={versions.action.onPress}
+          />
+        )}
       </ListGroup>
       <ListGroup>
         {isOwner ? <TransferOwnershipRow /> : <LeaveStoryRow />}
@@ -101,6 +111,7 @@ export function StorySettingsScreen() {
           {t('ownerOnly', { name: ownerName })}
         </Text>
       )}
+      {versions.dialog}
       {isDeleteDialogOpen && <DeleteStoryDialog onClose={() => setIsDeleteDialogOpen(false)} />}
     </Screen>
   );
