@@ -51,6 +51,7 @@ test('an owner creates, fills, renames and deletes an album, and the photos stay
 
   await clickButton('Album options');
   await page.getByRole('menuitem', { name: 'Rename album' }).click();
+  await expect(page.getByRole('textbox', { name: 'Album name' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Album name' }).fill('Home');
   await clickButton('Save');
   await clickButton('Album options');

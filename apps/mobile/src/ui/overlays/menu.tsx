@@ -60,9 +60,10 @@ export function Menu({ label, items, icon = EllipsisVertical }: MenuProps) {
   const closeMenu = () => setIsOpen(false);
   const selectItem = (item: MenuItem) => {
     closeMenu();
-    // iOS cannot present a dialog or a share sheet until the menu is dismissed.
-    if (Platform.OS === 'ios') deferredItemRef.current = item;
-    else item.onPress();
+    // Until the menu is dismissed, iOS cannot present a dialog, and a browser would take the focus
+    // back from one. Android has no `onDismiss`.
+    if (Platform.OS === 'android') item.onPress();
+    else deferredItemRef.current = item;
   };
   const runDeferredItem = () => {
     deferredItemRef.current?.onPress();
