@@ -133,8 +133,7 @@ test('an event on the timeline shows that its photo is pending, then synced', as
   await owner.createRow(storyId, 'event', WEDDING);
   const page = await openApp(owner, `/stories/${storyId}`);
   await page.getByRole('button', { name: '1968 · Wedding' }).click();
-  await getButton(page, 'Add photos').click();
-  await chooseFiles(page, 'Choose photos', await createPhotoFiles(1));
+  await chooseFiles(page, 'Add photos', await createPhotoFiles(1));
   await expect(getButton(page, 'Save')).toBeEnabled();
   await page.context().setOffline(true);
   await saveMemory(page);
@@ -144,4 +143,7 @@ test('an event on the timeline shows that its photo is pending, then synced', as
   await expect(timeline).toContainText('Pending');
   await page.context().setOffline(false);
   await expect(timeline).toContainText('Synced');
+  await page.getByRole('button', { name: '1968 · Wedding' }).click();
+  await getButton(page, 'Back').click();
+  await expect(timeline).not.toContainText('Synced');
 });

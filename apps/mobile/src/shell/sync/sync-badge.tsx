@@ -1,9 +1,10 @@
 import type { SyncState } from '@storytelling/client';
+import { useFocusEffect } from 'expo-router';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Clock from 'lucide-react-native/icons/clock';
 import CloudUpload from 'lucide-react-native/icons/cloud-upload';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { Badge, MIN_TARGET_SIZE, radii, Touchable, type IconComponent, type Tone } from '../../ui';
 import { useStory } from '../story/story-context';
@@ -19,6 +20,12 @@ const BADGE_PROPS: Record<SyncState, { tone: Tone; icon: IconComponent }> = {
 
 const UNSYNCED_STATES_BY_URGENCY = ['failed', 'uploading', 'local'] as const;
 
+/** Calls `onBlur` when the user leaves the screen, so that no row shifts in front of them. */
+function SyncedBadge({ onBlur }: { onBlur: () => void }) {
+  useFocusEffect(useCallback(() => onBlur, [onBlur]));
+  return <Badge label={useMessages(messages)('state.synced')} {...BADGE_PROPS.synced} />;
+}
+
 interface SyncBadgeProps {
   itemId: string;
   /** Rows shown with the item that have no badge of their own. The most urgent state wins. */
@@ -27,7 +34,8 @@ interface SyncBadgeProps {
 
 /**
  * The sync state of a row of the open story. "Synced" shows only for a row that this badge has
- * seen pending. A failed badge is a button, so keep it outside other controls.
+ * seen pending, until the screen loses the focus. A failed badge is a button, so keep it outside
+ * other controls.
  */
 export function SyncBadge({ itemId, nestedItems = [] }: SyncBadgeProps) {
   const t = useMessages(messages);
@@ -37,11 +45,13 @@ export function SyncBadge({ itemId, nestedItems = [] }: SyncBadgeProps) {
     return UNSYNCED_STATES_BY_URGENCY.find((state) => states.includes(state)) ?? 'synced';
   });
   const [pendingItemId, setPendingItemId] = useState<string | null>(null);
+  const hideBadge = useCallback(() => setPendingItemId(null), []);
   if (pendingItemId !== itemId) {
     if (syncState === 'synced') return null;
     setPendingItemId(itemId);
   }
 
+  if (syncState === 'synced') return <SyncedBadge onBlur={hideBadge} />;
   const badge = <Badge label={t(`state.${syncState}`)} {...BADGE_PROPS[syncState]} />;
   if (syncState !== 'failed') return badge;
   return (
