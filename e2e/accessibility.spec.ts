@@ -3,7 +3,12 @@ import AxeBuilder from '@axe-core/playwright';
 import { answerLinksApi, weeklyQuestionsApi } from '@storytelling/domain';
 import { createSampleStory } from '../apps/server/dev/seed/sample-story';
 import { expect, signIn, test } from './support';
-import { createPhotoFiles, getButton, getRecordedSeconds } from './support/memory-editor';
+import {
+  createPhotoFiles,
+  getButton,
+  getRecordedSeconds,
+  openMemoryEditor,
+} from './support/memory-editor';
 
 const STORY = '/stories/[storyId]';
 const MAX_TAB_PRESS_COUNT = 60;
@@ -210,8 +215,7 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await activateControl('Save');
 
   await activateControl('Add');
-  await activateControl(/^Voice/);
-  await activateControl('Record');
+  await activateControl('Record now');
   await expect.poll(() => getRecordedSeconds(page)).toBeGreaterThanOrEqual(2);
   await activateControl('Stop');
   await typeText('Title (optional)', 'The dance');
@@ -229,9 +233,8 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await activateControl('Save');
 
   await activateControl(/^1968 · Wedding/);
-  await activateControl('Add photos');
   const fileChooser = page.waitForEvent('filechooser');
-  await activateControl('Choose photos');
+  await activateControl('Add photos');
   await (await fileChooser).setFiles(await createPhotoFiles(1));
   await activateControl('Save');
   await expect(page.getByRole('heading', { name: '2 memories' })).toBeVisible();
@@ -260,5 +263,32 @@ test('each refused save scrolls to the first field error', async ({ server, open
     await expect(titleError).not.toBeInViewport();
     await getButton(page, 'Save').click();
     await expect(titleError).toBeInViewport({ ratio: 1 });
+  }
+});
+
+test('at 320 px and 200% text, pinned controls grow and cover no other control', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.createUser();
+  const page = await openApp(owner, `/stories/${await owner.createStory()}/prompts`, {
+    viewport: { width: 320, height: 568 },
+  });
+  await expect(getButton(page, 'Ask someone')).toBeVisible();
+  await expect(getButton(page, 'Add')).toBeHidden();
+
+  const devTools = await page.context().newCDPSession(page);
+  await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
+  await page.reload();
+  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await openMemoryEditor(page, 'Quote');
+  await page.getByLabel('What was said').fill('Eat first.');
+  await getButton(page, 'Add details').click();
+  await expect(page.getByRole('textbox', { name: 'Date' })).toBeInViewport({ ratio: 1 });
+  for (const name of ['Save', 'View']) {
+    const label = getButton(page, name).getByText(name);
+    await expect(label).toHaveCSS('font-size', '34px');
+    await expect(label).toBeInViewport({ ratio: 1 });
+    await label.click();
   }
 });

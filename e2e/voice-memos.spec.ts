@@ -160,6 +160,8 @@ test('a relative sees whose device a recording is waiting on, and plays it once 
 
   const viewerPage = await openApp(viewer, `${storyPath}/memories`);
   await expect(viewerPage.getByText("Waiting on Elena's device")).toBeVisible();
+  const otherDevicePage = await openApp(owner, `${storyPath}/memories`);
+  await expect(otherDevicePage.getByText('Waiting on your other device')).toBeVisible();
   await (await uploadRoute).continue();
   await viewerPage.getByRole('button', { name: /^Play/ }).click();
   await expect(viewerPage.getByRole('slider')).not.toHaveAttribute('aria-valuenow', '0');

@@ -27,6 +27,7 @@ export * from './layout/list';
 export * from './layout/screen';
 export { ScreenBanner, ScreenBannerContext } from './layout/screen-body';
 export * from './layout/use-go-back';
+export * from './layout/use-scroll-into-view';
 export * from './overlays/confirm';
 export { Dialog } from './overlays/dialog';
 export * from './overlays/menu';

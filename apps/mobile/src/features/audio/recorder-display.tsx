@@ -2,7 +2,7 @@ import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
 import { useStore } from 'zustand';
 import { formatDuration, useFormat, useMessages } from '../../i18n';
 import { useServices } from '../../shell';
-import { Banner, Column, MAX_PINNED_TEXT_SCALE, Text, useLiveRegion } from '../../ui';
+import { Banner, Column, Row, Text, useLiveRegion, useTheme } from '../../ui';
 import { PermissionNotice } from '../capture';
 import { LiveWaveform } from './live-waveform';
 import { messages } from './messages';
@@ -45,29 +45,32 @@ export function RecorderDisplay({ recorder: { status }, isCompact = false }: Rec
   const remainingSec = MAX_RECORDING_DURATION_SEC - durationSec;
   const statusText = t(`status.${status}`, LIMIT_PARAMETERS);
   const liveRegionProps = useLiveRegion(statusText);
-  const color = remainingSec <= WARNING_THRESHOLD_SEC ? 'danger' : 'textMuted';
-  const hasTimeLeft = status === 'recording' || status === 'paused';
-  const maxScale = isCompact ? MAX_PINNED_TEXT_SCALE : undefined;
+  const isNearLimit = remainingSec <= WARNING_THRESHOLD_SEC;
+  const color = isNearLimit ? 'danger' : 'textMuted';
+  const isSingleLine = useTheme().isNarrow && isCompact;
+  const hasTimeLeft =
+    (status === 'recording' || status === 'paused') && (isNearLimit || !isSingleLine);
+  const Layout = isSingleLine ? Row : Column;
+  const textProps = { color, variant: isSingleLine ? 'small' : 'body' } as const;
   return (
     <Column gap="xl" align="center">
       {!isCompact && <LiveWaveform isActive={status === 'recording'} />}
-      <Column gap="none" align="center">
+      <Layout gap={isSingleLine ? 'md' : 'none'} align="center" style={{ maxWidth: '100%' }}>
         <Text
           variant={isCompact ? 'code' : 'timer'}
-          maxScale={maxScale}
           role="timer"
           aria-label={formatSpokenDuration(durationSec)}
-          style={{ fontVariant: ['tabular-nums'] }}
+          style={{ fontVariant: ['tabular-nums'], flexShrink: 0 }}
         >
           {formatDuration(durationSec)}
         </Text>
-        <Text color={color} maxScale={maxScale} align="center">
-          <Text color={color} maxScale={maxScale} {...liveRegionProps}>
+        <Text {...textProps} align="center">
+          <Text {...textProps} {...liveRegionProps}>
             {statusText}
           </Text>
           {hasTimeLeft && ` · ${t('timeLeft', { duration: formatDuration(remainingSec) })}`}
         </Text>
-      </Column>
+      </Layout>
     </Column>
   );
 }

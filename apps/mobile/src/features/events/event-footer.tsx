@@ -10,7 +10,7 @@ import { Button, Dialog, IconCircle, ListGroup, ListRow, Row, spacing, TYPE_ICON
 import { buildLinkMutations, MemoryPicker } from '../memories';
 import { messages } from './messages';
 
-const BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: spacing.lg };
+const BUTTON_STYLE = { flexGrow: 1, paddingHorizontal: spacing.sm };
 
 interface EventDialogProps {
   event: StoryEvent;

@@ -8,17 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import {
-  Avatar,
-  Card,
-  Column,
-  getContentColumnStyle,
-  List,
-  ListRow,
-  spacing,
-  Text,
-  TextField,
-} from '../../ui';
+import { Avatar, Card, Column, List, ListRow, spacing, Text, TextField } from '../../ui';
 import { joinDetails } from '../memories';
 import { messages } from './messages';
 
@@ -38,43 +28,44 @@ export function SubjectPicker({ tree, onSelect }: SubjectPickerProps) {
     () => filterIndividuals(rankedIndividuals, query),
     [rankedIndividuals, query],
   );
-  return (
-    <>
-      <Column gap="md" style={[getContentColumnStyle(), { paddingVertical: spacing.sm }]}>
-        <Text variant="question" headingLevel={2}>
-          {t('subjectQuestion', { name: story.subjectName })}
-        </Text>
-        <TextField
-          label={t('searchPeople')}
-          isLabelHidden
-          placeholder={t('searchPeople')}
-          icon={Search}
-          autoCorrect={false}
-          value={text}
-          onChangeText={setText}
-        />
-        {individuals.length === 0 && <Text color="textMuted">{t('noPeople')}</Text>}
-      </Column>
-      <List
-        data={individuals}
-        gap={spacing.sm}
-        estimatedItemSize={72}
-        keyboardShouldPersistTaps="handled"
-        keyExtractor={({ xref }) => xref}
-        renderItem={({ item }) => (
-          <Card isPadded={false}>
-            <ListRow
-              title={item.name ?? t('unnamed')}
-              description={joinDetails(
-                item.birthYear !== null && t('born', { year: item.birthYear }),
-                item.deathYear !== null && t('died', { year: item.deathYear }),
-              )}
-              leading={<Avatar name={item.name ?? '?'} size={40} />}
-              onPress={() => onSelect(item)}
-            />
-          </Card>
-        )}
+  const header = (
+    <Column gap="md" style={{ paddingBottom: spacing.md }}>
+      <Text variant="question" headingLevel={2}>
+        {t('subjectQuestion', { name: story.subjectName })}
+      </Text>
+      <TextField
+        label={t('searchPeople')}
+        isLabelHidden
+        placeholder={t('searchPeople')}
+        icon={Search}
+        autoCorrect={false}
+        value={text}
+        onChangeText={setText}
       />
-    </>
+      {individuals.length === 0 && <Text color="textMuted">{t('noPeople')}</Text>}
+    </Column>
+  );
+  return (
+    <List
+      ListHeaderComponent={header}
+      data={individuals}
+      gap={spacing.sm}
+      estimatedItemSize={72}
+      keyboardShouldPersistTaps="handled"
+      keyExtractor={({ xref }) => xref}
+      renderItem={({ item }) => (
+        <Card isPadded={false}>
+          <ListRow
+            title={item.name ?? t('unnamed')}
+            description={joinDetails(
+              item.birthYear !== null && t('born', { year: item.birthYear }),
+              item.deathYear !== null && t('died', { year: item.deathYear }),
+            )}
+            leading={<Avatar name={item.name ?? '?'} size={40} />}
+            onPress={() => onSelect(item)}
+          />
+        </Card>
+      )}
+    />
   );
 }

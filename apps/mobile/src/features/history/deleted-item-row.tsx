@@ -13,6 +13,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useTheme,
 } from '../../ui';
 import { messages } from './messages';
 import { useItemKind } from './use-item-kind';
@@ -48,10 +49,27 @@ interface DeletedItemRowProps {
 export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowProps) {
   const t = useMessages(messages);
   const { formatTimestamp } = useFormat();
+  const { isNarrow } = useTheme();
   const kind = useItemKind(item.entity, item.memoryType);
   const name = useMemberName(item.authorId);
   const elapsedMs = Math.max(0, useAccount().getEffectiveTime() - Date.parse(item.deletedAt));
   const daysLeft = Math.max(0, Math.ceil(DELETED_ITEM_RETENTION_DAYS - elapsedMs / DAY_MS));
+  const texts = (
+    <Column gap="none" isFlexible={!isNarrow}>
+      <Text variant="heading" numberOfLines={2}>
+        {item.excerpt ?? kind.label}
+      </Text>
+      <Text variant="caption" color="textMuted">
+        {item.excerpt !== null && `${kind.label} · `}
+        <Text variant="captionStrong" color={daysLeft <= URGENT_DAYS_LEFT ? 'danger' : 'textMuted'}>
+          {t('daysLeft', { count: daysLeft })}
+        </Text>
+      </Text>
+      <Text variant="small" color="textMuted">
+        {t('addedBy', { name, date: formatTimestamp(item.createdAt) })}
+      </Text>
+    </Column>
+  );
   return (
     <Card isPadded={false}>
       <Touchable
@@ -61,7 +79,7 @@ export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowPro
         onPress={onToggle}
         style={{ padding: spacing.lg, borderRadius: radii.card, outlineOffset: -2 }}
       >
-        <Row gap="md">
+        <Row gap="md" justify="space-between">
           {item.image ? (
             <DeletedImage {...item.image} />
           ) : (
@@ -69,25 +87,10 @@ export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowPro
               <IconCircle icon={kind.icon} size={56} />
             </Column>
           )}
-          <Column gap="none" isFlexible>
-            <Text variant="heading" numberOfLines={2}>
-              {item.excerpt ?? kind.label}
-            </Text>
-            <Text variant="caption" color="textMuted">
-              {item.excerpt !== null && `${kind.label} · `}
-              <Text
-                variant="captionStrong"
-                color={daysLeft <= URGENT_DAYS_LEFT ? 'danger' : 'textMuted'}
-              >
-                {t('daysLeft', { count: daysLeft })}
-              </Text>
-            </Text>
-            <Text variant="small" color="textMuted">
-              {t('addedBy', { name, date: formatTimestamp(item.createdAt) })}
-            </Text>
-          </Column>
+          {!isNarrow && texts}
           <SelectionMark isSelected={isSelected} />
         </Row>
+        {isNarrow && texts}
       </Touchable>
     </Card>
   );

@@ -11,11 +11,11 @@ import {
   FieldError,
   List,
   LoadingState,
-  MAX_PINNED_TEXT_SCALE,
   Row,
   Screen,
   spacing,
   Text,
+  useTheme,
 } from '../../ui';
 import { OfflineNote, useIsOnline } from '../connection';
 import { DeletedItemRow } from './deleted-item-row';
@@ -25,6 +25,7 @@ import { useDeletedItems } from './use-deleted-items';
 export function RecentlyDeletedScreen() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const isOnline = useIsOnline();
   const header = { title: t('deletedTitle'), subtitle: useStory((view) => view.story.subjectName) };
   const isLimitedToOwnItems = useStory((view) => !canEditAllContent(view.actor));
@@ -61,8 +62,8 @@ export function RecentlyDeletedScreen() {
       footer={
         <>
           <Row justify="space-between" style={{ marginVertical: -spacing.sm }}>
-            <Text variant="captionStrong" color="textMuted" maxScale={MAX_PINNED_TEXT_SCALE}>
-              {t('selected', { count: selectedItems.length })}
+            <Text variant="captionStrong" color="textMuted">
+              {isNarrow ? selectedItems.length : t('selected', { count: selectedItems.length })}
             </Text>
             <Button
               label={t(areAllSelected ? 'selectNone' : 'selectAll')}
@@ -75,25 +76,27 @@ export function RecentlyDeletedScreen() {
           </Row>
           <OfflineNote />
           <FieldError message={restore.errorMessage ?? purge.errorMessage} />
-          <Row isWrapping>
-            <Button
-              label={t('deleteForever')}
-              variant="dangerText"
-              isCompact
-              isDisabled={isDisabled || restore.isPending}
-              isBusy={purge.isPending}
-              style={{ flexGrow: 1 }}
-              onPress={() => purge.run(selectedItems)}
-            />
-            <Button
-              label={tShared('restore')}
-              icon={ArchiveRestore}
-              isDisabled={isDisabled || purge.isPending}
-              isBusy={restore.isPending}
-              style={{ flexGrow: 3 }}
-              onPress={() => restore.run(selectedItems)}
-            />
-          </Row>
+          {(!isNarrow || selectedItems.length > 0) && (
+            <Row isWrapping>
+              <Button
+                label={t('deleteForever')}
+                variant="dangerText"
+                isCompact
+                isDisabled={isDisabled || restore.isPending}
+                isBusy={purge.isPending}
+                style={{ flexGrow: 1 }}
+                onPress={() => purge.run(selectedItems)}
+              />
+              <Button
+                label={tShared('restore')}
+                icon={ArchiveRestore}
+                isDisabled={isDisabled || purge.isPending}
+                isBusy={restore.isPending}
+                style={{ flexGrow: 3 }}
+                onPress={() => restore.run(selectedItems)}
+              />
+            </Row>
+          )}
         </>
       }
     >

@@ -19,6 +19,7 @@ import {
   Text,
   useGoBack,
   useLiveRegion,
+  useTheme,
 } from '../../ui';
 import { ImportStatus } from '../capture';
 import { joinDetails } from '../memories';
@@ -49,6 +50,7 @@ function ReportRowView({ row }: { row: ReportRow }) {
 function RunSummary({ run }: { run: ImportRun }) {
   const t = useMessages(messages);
   const { stop, finishedCount, totalCount, duplicateCount, addedFiles } = run;
+  const { isNarrow } = useTheme();
   const addPlaces = useAddPlaces();
   const stagedCount = useStore(useImportStore(), (state) => state.stagedFiles.length);
   const offerCount = useStory((view) =>
@@ -67,11 +69,13 @@ function RunSummary({ run }: { run: ImportRun }) {
     <Column gap="sm">
       <Card>
         <Row gap="lg">
-          <IconCircle
-            icon={isSuccess ? Check : FolderUp}
-            tone={isSuccess ? 'success' : 'accent'}
-            size={48}
-          />
+          {!isNarrow && (
+            <IconCircle
+              icon={isSuccess ? Check : FolderUp}
+              tone={isSuccess ? 'success' : 'accent'}
+              size={48}
+            />
+          )}
           <Column gap="none" isFlexible {...liveRegionProps} aria-busy={stop !== null}>
             <Text variant="heading" headingLevel={2}>
               {stop ? progressText : addedText}

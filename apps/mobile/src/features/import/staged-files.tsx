@@ -27,6 +27,7 @@ import {
   Screen,
   Text,
   TextField,
+  useTheme,
 } from '../../ui';
 import { entryMessages } from './entry-messages';
 import { useImportStore } from './import-store';
@@ -41,6 +42,7 @@ export function StagedFiles() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const tError = useMessages(errorMessages);
+  const { isNarrow } = useTheme();
   const services = useServices();
   const { session } = useClient();
   const account = useAccount();
@@ -101,7 +103,7 @@ export function StagedFiles() {
       {run?.isDeviceFull && <Banner message={tError('deviceFull')} />}
       <Card>
         <Row gap="lg" align="flex-start">
-          <IconCircle icon={FolderUp} size={48} />
+          {!isNarrow && <IconCircle icon={FolderUp} size={48} />}
           <Column gap="xs" isFlexible>
             <Text variant="heading" headingLevel={2}>
               {t('stagedCount', { count })}

@@ -1,7 +1,7 @@
 import Check from 'lucide-react-native/icons/check';
 import { useEffect, useState } from 'react';
 import { useMessages } from '../../i18n';
-import { Icon, MAX_PINNED_TEXT_SCALE, Row, spacing, Text } from '../../ui';
+import { Icon, MAX_PINNED_TEXT_SCALE, Row, spacing, Text, useTheme } from '../../ui';
 import { messages } from './messages';
 import type { MemoryForm } from './model/memory-form';
 import type { EditorProps } from './use-memory-editor';
@@ -9,6 +9,7 @@ import type { EditorProps } from './use-memory-editor';
 /** Appears once the draft is durable, is busy during a later write, and goes if a write fails. */
 export function DraftIndicator({ editor }: EditorProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const { value, isDirty, flush } = editor.draft;
   const [storedValue, setStoredValue] = useState<MemoryForm | null>(null);
   useEffect(() => {
@@ -18,7 +19,7 @@ export function DraftIndicator({ editor }: EditorProps) {
     );
   }, [flush, value, isDirty]);
 
-  if (storedValue === null) return null;
+  if (storedValue === null || isNarrow) return null;
   return (
     <Row
       accessible

@@ -18,6 +18,7 @@ import {
   Text,
   useConfirm,
   useToast,
+  useTheme,
 } from '../../ui';
 import { ExpandableText, useItemKind } from '../history';
 import { getItemTexts, listItemFiles } from './item-content';
@@ -58,6 +59,7 @@ export function UnsavedItemCard({ item, onSave }: { item: UnsavedItem; onSave: (
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { formatRelativeTime } = useFormat();
+  const { isNarrow } = useTheme();
   const memoryType = MEMORY_TYPES.find((type) => type === item.fields.type);
   const kind = useItemKind(item.entity, memoryType);
   const { heading, paragraphs, fullText } = getItemTexts(item);
@@ -69,7 +71,7 @@ export function UnsavedItemCard({ item, onSave }: { item: UnsavedItem; onSave: (
     <View role="article" aria-label={name}>
       <Card style={{ gap: spacing.md }}>
         <Row gap="md">
-          <IconCircle icon={kind.icon} size={44} />
+          {!isNarrow && <IconCircle icon={kind.icon} size={44} />}
           <Column gap="none" isFlexible>
             <Text variant="heading" headingLevel={2}>
               {name}
@@ -84,7 +86,7 @@ export function UnsavedItemCard({ item, onSave }: { item: UnsavedItem; onSave: (
           <ExpandableText key={text} text={text} />
         ))}
         <Row>
-          <Icon icon={Info} color="warning" size={20} />
+          {!isNarrow && <Icon icon={Info} color="warning" size={20} />}
           <Text variant="caption" color="warning">
             {t(`reason.${item.reason}`)}
           </Text>

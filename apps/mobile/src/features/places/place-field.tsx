@@ -17,6 +17,7 @@ import {
   TextField,
   spacing,
   useLiveRegion,
+  useTheme,
 } from '../../ui';
 import { LocationNotice } from './location-notice';
 import { MapFrame } from './map-frame';
@@ -34,16 +35,17 @@ interface ChosenPlaceProps {
 
 function ChosenPlace({ value, isRequired, onClear }: ChosenPlaceProps) {
   const t = useMessages(messages);
+  const { isCompact } = useTheme();
   const address = value.address ?? formatCoordinates(value);
   const liveRegionProps = useLiveRegion(address);
   return (
     <Card isPadded={false}>
       <Row gap="md" style={styles.chosenPlace}>
-        <Icon icon={MapPin} color="accent" />
+        {!isCompact && <Icon icon={MapPin} color="accent" />}
         <Text style={styles.address} {...liveRegionProps}>
           {address}
         </Text>
-        {isRequired ? (
+        {isRequired && !isCompact ? (
           <Button
             label={t('change')}
             accessibilityLabel={t('changePlace')}
@@ -52,7 +54,11 @@ function ChosenPlace({ value, isRequired, onClear }: ChosenPlaceProps) {
             onPress={onClear}
           />
         ) : (
-          <IconButton label={t('removePlace')} icon={X} onPress={onClear} />
+          <IconButton
+            label={t(isRequired ? 'changePlace' : 'removePlace')}
+            icon={X}
+            onPress={onClear}
+          />
         )}
       </Row>
     </Card>

@@ -8,12 +8,13 @@ import { View } from 'react-native';
 import { useMessages } from '../../i18n';
 import { useStory, useSyncStatus } from '../../shell';
 import {
-  Column,
   ListGroup,
   ListRow,
+  spacing,
   Text,
   TextField,
   useLiveRegion,
+  useScrollIntoView,
   type IconComponent,
 } from '../../ui';
 import { createStoryPlaceSearch, parseCoordinates } from './local-suggestions';
@@ -78,6 +79,11 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
   const [submittedText, setSubmittedText] = useState<string>();
   const { status, suggestions, attribution } = useSuggestions(text.trim());
 
+  const [viewRef, scrollIntoView] = useScrollIntoView();
+  useEffect(() => {
+    if (text !== '') scrollIntoView();
+  }, [text, status, suggestions.length, scrollIntoView]);
+
   // Enter chooses the only suggestion, once the search for the submitted text is complete.
   const isChosen = submittedText === text && status !== 'searching' && suggestions.length === 1;
   const selectFirst = useEffectEvent(() => suggestions[0] && onSelect(suggestions[0]));
@@ -96,7 +102,7 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
   const liveRegionProps = useLiveRegion(status === 'idle' ? null : statusMessage);
 
   return (
-    <Column gap="sm">
+    <View ref={viewRef} style={{ gap: spacing.sm }}>
       <TextField
         label={t('searchLabel')}
         placeholder={t('searchPlaceholder')}
@@ -140,6 +146,6 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
           {t('attribution', { attribution })}
         </Text>
       )}
-    </Column>
+    </View>
   );
 }

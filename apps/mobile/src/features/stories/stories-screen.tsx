@@ -76,7 +76,7 @@ function FirstLoadState() {
 
 export function StoriesScreen() {
   const t = useMessages(messages);
-  const { isWide } = useTheme();
+  const { isWide, isNarrow } = useTheme();
   const { width, height } = useWindowDimensions();
   // Two pinned buttons would cover a third of a phone in landscape.
   const isPortrait = height > width;
@@ -85,14 +85,18 @@ export function StoriesScreen() {
   const { isLoaded, summaries } = useStore(useAccount().storyList);
   usePreloadedStory(summaries[0]?.story.id);
   const isEmpty = isLoaded && summaries.length === 0;
+  const joinButton = (
+    <Button
+      label={t('joinWithCode')}
+      variant="secondary"
+      onPress={() => router.navigate(routes.join)}
+    />
+  );
+  const isJoinInContent = isNarrow && !isEmpty;
   const buttons = (
     <>
       <Button label={t('newStory')} icon={Plus} onPress={() => openEditor(routes.newStory)} />
-      <Button
-        label={t('joinWithCode')}
-        variant="secondary"
-        onPress={() => router.navigate(routes.join)}
-      />
+      {!isJoinInContent && joinButton}
     </>
   );
 
@@ -134,13 +138,14 @@ export function StoriesScreen() {
         !isLoaded && <FirstLoadState />
       )}
       {!isWide && !isPortrait && buttons}
+      {isJoinInContent && joinButton}
       {isLoaded && (
         <Button
           label={t('importArchive')}
           icon={Archive}
           variant="text"
           isCompact
-          style={styles.importButton}
+          style={{ alignSelf: isWide && !isEmpty ? 'flex-start' : 'center' }}
           onPress={() => openEditor(routes.importArchive)}
         />
       )}
@@ -149,7 +154,6 @@ export function StoriesScreen() {
 }
 
 const styles = StyleSheet.create({
-  importButton: { alignSelf: 'center' },
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.sm },
   cell: { padding: spacing.sm },
 });

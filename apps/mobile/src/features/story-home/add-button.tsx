@@ -4,18 +4,27 @@ import FolderUp from 'lucide-react-native/icons/folder-up';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
-import { routes, useRequireWriteAccess, useStory, useStoryId } from '../../shell';
+import {
+  AUTO_RECORD_TOKEN,
+  routes,
+  useRequireWriteAccess,
+  useStory,
+  useStoryId,
+} from '../../shell';
 import {
   Button,
   Dialog,
+  IconButton,
   IconCircle,
   ListGroup,
   ListRow,
-  PinnedTextScope,
+  Row,
+  spacing,
   TYPE_ICONS,
   useTheme,
+  useToast,
 } from '../../ui';
 import { AskRow } from '../ask';
 import { importMessages } from '../import';
@@ -27,7 +36,8 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const tImport = useMessages(importMessages);
-  const { isNarrow } = useTheme();
+  const { isCompact, isNarrow } = useTheme();
+  const showToast = useToast();
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
   const requireWriteAccess = useRequireWriteAccess();
@@ -36,43 +46,59 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
 
   const openScreen = (path: string) => {
     setIsChooserOpen(false);
+    showToast(null);
     router.push(path);
   };
   const openEditor = (type: (typeof ITEM_TYPES)[number]) =>
     openScreen(type === 'event' ? routes.newEvent(storyId) : routes.newMemory(storyId, { type }));
+  const renderTypeRow = (type: (typeof ITEM_TYPES)[number]) => (
+    <ListRow
+      key={type}
+      title={tShared(`type.${type}`)}
+      description={isCompact ? undefined : t(`hint.${type}`)}
+      leading={<IconCircle icon={TYPE_ICONS[type]} size={44} />}
+      trailing={type === 'voice' ? null : undefined}
+      onPress={() => openEditor(type)}
+    />
+  );
+  const recordProps = {
+    label: t('recordNow'),
+    onPress: () =>
+      openScreen(routes.newMemory(storyId, { type: 'voice', autoRecord: AUTO_RECORD_TOKEN })),
+  };
+  const voiceRow = (
+    <Row key="voice" gap="none" style={{ paddingRight: spacing.md }}>
+      <View style={{ flex: 1 }}>{renderTypeRow('voice')}</View>
+      {isNarrow ? (
+        <IconButton {...recordProps} icon={TYPE_ICONS.voice} variant="primary" />
+      ) : (
+        <Button {...recordProps} isCompact />
+      )}
+    </Row>
+  );
   return (
     <>
-      <PinnedTextScope>
-        <Button
-          label={tShared('add')}
-          icon={Plus}
-          style={style}
-          onPress={() => setIsChooserOpen(requireWriteAccess())}
-        />
-      </PinnedTextScope>
+      <Button
+        label={tShared('add')}
+        icon={Plus}
+        style={style}
+        onPress={() => setIsChooserOpen(requireWriteAccess())}
+      />
       <Dialog isOpen={isChooserOpen} title={t('addTitle')} onClose={() => setIsChooserOpen(false)}>
         <ListGroup>
-          {ITEM_TYPES.map((type) => (
-            <ListRow
-              key={type}
-              title={tShared(`type.${type}`)}
-              description={isNarrow ? undefined : t(`hint.${type}`)}
-              leading={<IconCircle icon={TYPE_ICONS[type]} size={44} />}
-              onPress={() => openEditor(type)}
-            />
-          ))}
+          {ITEM_TYPES.map((type) => (type === 'voice' ? voiceRow : renderTypeRow(type)))}
           <AskRow onOpen={() => setIsChooserOpen(false)} />
         </ListGroup>
         <ListGroup>
           <ListRow
             title={tImport('importPhotos')}
-            description={tImport('importPhotosHint')}
+            description={isNarrow ? undefined : tImport('importPhotosHint')}
             leading={<IconCircle icon={FolderUp} tone="success" size={44} />}
             onPress={() => openScreen(routes.import(storyId))}
           />
           <ListRow
             title={tImport('importFamilyTree')}
-            description={tImport('importFamilyTreeHint')}
+            description={isNarrow ? undefined : tImport('importFamilyTreeHint')}
             leading={<IconCircle icon={Network} tone="success" size={44} />}
             onPress={() => openScreen(routes.familyTree(storyId))}
           />

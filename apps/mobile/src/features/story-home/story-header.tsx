@@ -23,15 +23,16 @@ function useBirthLabel({ subjectBirthDate: date, subjectBirthDatePrecision }: St
 
 export function StoryHeader() {
   const t = useMessages(sharedMessages);
-  const { isWide, textScale } = useTheme();
+  const { isWide, isCompact, textScale } = useTheme();
   const hasCover = useWindowDimensions().width >= MIN_WIDTH_FOR_COVER * textScale;
   const story = useStory((view) => view.story);
   const coverFile = useCoverFile();
   const birthLabel = useBirthLabel(story)?.replace(/ (?=\d)/, '\u00A0');
+  const details = [story.relationLabel, birthLabel].filter(Boolean);
   return (
     <Header
       title={story.subjectName}
-      subtitle={[story.relationLabel, birthLabel].filter(Boolean).join(' · ')}
+      subtitle={details.slice(0, isCompact ? 1 : undefined).join(' · ')}
       leading={
         <>
           {!isWide && <BackButton onPress={() => router.dismissTo(routes.stories)} />}

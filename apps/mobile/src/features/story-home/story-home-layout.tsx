@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
 import { createContext, use, type ReactNode } from 'react';
-import { Platform, ScrollView, View } from 'react-native';
+import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n';
 import { routes, useStory, useStoryId } from '../../shell';
 import {
@@ -11,11 +11,11 @@ import {
   createStyles,
   FLOATING_SHADOW,
   getContentColumnStyle,
-  PinnedTextScope,
   ScreenBanner,
   ScreenFrame,
   spacing,
   useIsWide,
+  useTheme,
 } from '../../ui';
 import { DraftBanner } from '../drafts';
 import { ImportActivity } from '../import';
@@ -29,6 +29,9 @@ import { UploadProgress } from './upload-progress';
 /** In a browser an inactive tab keeps its layout and scroll offset, but leaves the focus order. */
 const INACTIVE_TAB_STYLE: object | undefined = Platform.select({ web: { visibility: 'hidden' } });
 
+/** The window height that fits the suggested prompt above the Add button, at a text scale of 1. */
+const MIN_HEIGHT_FOR_PROMPT = 720;
+
 const ActiveRouteContext = createContext<string | undefined>(undefined);
 
 function TabPanel({ routeName, children }: { routeName: string; children: ReactNode }) {
@@ -38,6 +41,14 @@ function TabPanel({ routeName, children }: { routeName: string; children: ReactN
       {children}
     </View>
   );
+}
+
+function FloatingAddButton() {
+  const styles = useStyles();
+  const { textScale } = useTheme();
+  const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_PROMPT * textScale;
+  if (isShort && use(ActiveRouteContext) === 'prompts') return null;
+  return <AddButton style={styles.floatingButton} />;
 }
 
 function StoryFrame({ children }: { children: ReactNode }) {
@@ -67,18 +78,19 @@ function StoryFrame({ children }: { children: ReactNode }) {
         )}
         <View style={styles.fill}>
           <StoryHeader />
-          <ScreenBanner />
-          <PinnedTextScope>
+          <ScreenBanner>
             <NotSavedBanner />
             {canAdd && <ImportActivity />}
             <UploadProgress />
             <DraftBanner storyId={storyId} style={styles.draftBanner} />
-          </PinnedTextScope>
-          <View style={styles.fill}>
-            {!isWide && <AddButton style={styles.floatingButton} />}
-            {children}
+          </ScreenBanner>
+          <View style={styles.tabsAndContent}>
+            {!isWide && tabs}
+            <View style={styles.fill}>
+              {!isWide && <FloatingAddButton />}
+              {children}
+            </View>
           </View>
-          {!isWide && tabs}
         </View>
       </View>
     </ScreenFrame>
@@ -104,6 +116,8 @@ export function StoryHomeLayout() {
 const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
+  // The tab bar precedes the tab's long list in the focus order.
+  tabsAndContent: { flex: 1, flexDirection: 'column-reverse' },
   rail: {
     width: 240,
     flexGrow: 0,

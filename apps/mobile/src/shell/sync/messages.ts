@@ -3,7 +3,7 @@ import { defineMessages } from '../../i18n';
 export const messages = defineMessages('sync', {
   en: {
     offline: "You're offline. What you add is kept on this device and will upload later.",
-    offlineShort: "You're offline. Your work is kept here.",
+    offlineShort: 'Offline. Your work is safe.',
     sessionExpired: 'Sign in again to keep sharing. Everything on this device is safe.',
     signIn: 'Sign in',
     held_one: '{{count}} item is kept on this device and will upload when you subscribe.',
@@ -27,7 +27,7 @@ export const messages = defineMessages('sync', {
   },
   es: {
     offline: 'No tienes conexión. Lo que añadas se guarda en este dispositivo y se subirá después.',
-    offlineShort: 'Sin conexión. Todo se guarda aquí.',
+    offlineShort: 'Sin conexión. Todo se guarda.',
     sessionExpired:
       'Vuelve a iniciar sesión para seguir compartiendo. Todo lo de este dispositivo está a salvo.',
     signIn: 'Iniciar sesión',

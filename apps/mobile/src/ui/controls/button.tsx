@@ -61,7 +61,7 @@ export function Button({
   isDisabled,
   style,
 }: ButtonProps) {
-  const { colors } = useTheme();
+  const { colors, isNarrow } = useTheme();
   const { foreground, colorStyle } = useButtonColors(variant);
   return (
     <Touchable
@@ -72,12 +72,18 @@ export function Button({
         if (!isBusy) onPress();
       }}
       overlayColor={foreground}
-      style={[styles.button, isCompact && styles.compact, colorStyle, style]}
+      style={[
+        styles.button,
+        isCompact && styles.compact,
+        isNarrow && styles.narrow,
+        colorStyle,
+        style,
+      ]}
     >
       {isBusy ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon icon={icon} color={foreground} size={22} />
+        icon && !isNarrow && <Icon icon={icon} color={foreground} size={22} />
       )}
       <Text variant={isCompact ? 'captionStrong' : 'label'} color={foreground} align="center">
         {label}
@@ -131,4 +137,5 @@ const styles = StyleSheet.create({
     borderRadius: 28,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
+  narrow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

@@ -57,14 +57,15 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isCompact }) => ({
   chip: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
-    paddingHorizontal: spacing.lg,
+    paddingHorizontal: isCompact ? spacing.md : spacing.lg,
+    paddingVertical: spacing.sm,
     borderRadius: MIN_TARGET_SIZE / 2,
     borderWidth: 1,
     borderColor: colors.border,

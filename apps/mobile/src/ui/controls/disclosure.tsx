@@ -1,10 +1,11 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import { useState, type ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import { Icon } from '../icon';
 import { Column } from '../layout/flex';
+import { useScrollIntoView } from '../layout/use-scroll-into-view';
 import { Text } from '../text';
 import { MIN_TARGET_SIZE, radii, spacing } from '../theme';
 import { Touchable } from './touchable';
@@ -26,13 +27,17 @@ export function Disclosure({
 }: DisclosureProps) {
   const t = useMessages(sharedMessages);
   const [isOpen, setIsOpen] = useState(isInitiallyOpen);
+  const [viewRef, scrollIntoView] = useScrollIntoView();
   if (hasError && !isOpen) setIsOpen(true);
   return (
-    <Column gap="sm">
+    <View ref={viewRef} style={{ gap: spacing.sm }}>
       <Touchable
         label={null}
         aria-expanded={isOpen}
-        onPress={() => setIsOpen(!isOpen)}
+        onPress={() => {
+          setIsOpen(!isOpen);
+          scrollIntoView();
+        }}
         style={styles.toggle}
       >
         <Text variant="label" color="accent">
@@ -41,7 +46,7 @@ export function Disclosure({
         <Icon icon={isOpen ? ChevronUp : ChevronDown} color="accent" size={20} />
       </Touchable>
       {isOpen && <Column>{children}</Column>}
-    </Column>
+    </View>
   );
 }
 

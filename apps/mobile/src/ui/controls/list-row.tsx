@@ -36,22 +36,29 @@ export function ListRow({
   const { isNarrow } = useTheme();
   const hasChevron =
     !isNarrow && trailing === undefined && onPress !== undefined && role === 'button';
+  // Between two marks, a narrow row has no room for a whole word.
+  const isStacked = isNarrow && Boolean(leading) && Boolean(trailing);
+  const rowStyle = [styles.row, isStacked && styles.stackedRow];
+  const texts = (
+    <View style={isStacked ? styles.stackedTexts : styles.texts}>
+      <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
+      {description ? (
+        <Text variant="caption" color="textMuted">
+          {description}
+        </Text>
+      ) : null}
+    </View>
+  );
   const content = (
     <>
       {leading ??
         (icon && !isNarrow && <Icon icon={icon} color={isDestructive ? 'danger' : 'accent'} />)}
-      <View style={styles.texts}>
-        <Text color={isDestructive ? 'danger' : 'text'}>{title}</Text>
-        {description ? (
-          <Text variant="caption" color="textMuted">
-            {description}
-          </Text>
-        ) : null}
-      </View>
+      {!isStacked && texts}
       {hasChevron ? <Icon icon={ChevronRight} color="textMuted" size={20} /> : trailing}
+      {isStacked && texts}
     </>
   );
-  if (!onPress) return <View style={styles.row}>{content}</View>;
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     <Touchable
       label={null}
@@ -59,7 +66,7 @@ export function ListRow({
       aria-checked={isChecked}
       isDisabled={isDisabled}
       onPress={onPress}
-      style={styles.row}
+      style={rowStyle}
     >
       {content}
     </Touchable>
@@ -78,4 +85,6 @@ const styles = StyleSheet.create({
     outlineOffset: -2,
   },
   texts: { flex: 1 },
+  stackedRow: { flexWrap: 'wrap', justifyContent: 'space-between', rowGap: spacing.xs },
+  stackedTexts: { width: '100%' },
 });

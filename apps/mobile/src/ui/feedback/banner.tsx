@@ -14,7 +14,7 @@ interface BannerProps {
 }
 
 export function Banner({ message, tone = 'warning', icon, action }: BannerProps) {
-  const { colors, isNarrow } = useTheme();
+  const { colors, isNarrow, textScale } = useTheme();
   const { foreground, background } = TONES[tone];
   const liveRegionProps = useLiveRegion(message, tone === 'danger' ? 'alert' : 'status');
   return (
@@ -23,7 +23,7 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
       justify="flex-end"
       style={[styles.banner, { backgroundColor: colors[background] }]}
     >
-      <Row gap="md" style={styles.message} {...liveRegionProps}>
+      <Row gap="md" style={[styles.message, { flexBasis: 200 * textScale }]} {...liveRegionProps}>
         {icon && !isNarrow && <Icon icon={icon} color={foreground} size={20} />}
         <Text variant="caption" color={foreground}>
           {message}
@@ -36,5 +36,5 @@ export function Banner({ message, tone = 'warning', icon, action }: BannerProps)
 
 const styles = StyleSheet.create({
   banner: { padding: spacing.md, borderRadius: radii.control },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 200 },
+  message: { flexGrow: 1, flexShrink: 1 },
 });

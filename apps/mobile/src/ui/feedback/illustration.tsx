@@ -190,8 +190,8 @@ export type IllustrationName = keyof typeof DRAWINGS;
 const REDUCED_WIDTH = 120;
 
 export function Illustration({ name, width = 240 }: { name: IllustrationName; width?: number }) {
-  const { colors, isNarrow } = useTheme();
-  const fittedWidth = isNarrow ? REDUCED_WIDTH : width;
+  const { colors, isCompact } = useTheme();
+  const fittedWidth = isCompact ? REDUCED_WIDTH : width;
   return (
     <View aria-hidden style={{ alignItems: 'center' }}>
       <Svg width={fittedWidth} height={fittedWidth * 0.7} viewBox="0 0 240 168">

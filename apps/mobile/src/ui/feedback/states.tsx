@@ -88,14 +88,14 @@ export function LoadingState({ cardCount = 3 }: { cardCount?: number }) {
   );
 }
 
-const useStyles = createStyles(({ isNarrow }) => ({
+const useStyles = createStyles(({ isCompact }) => ({
   emptyState: {
     flexGrow: 1,
     width: '100%',
     maxWidth: 400,
     marginHorizontal: 'auto',
-    paddingHorizontal: isNarrow ? spacing.xs : spacing.lg,
-    paddingVertical: isNarrow ? spacing.sm : spacing.xl,
+    paddingHorizontal: isCompact ? spacing.xs : spacing.lg,
+    paddingVertical: isCompact ? spacing.sm : spacing.xl,
   },
   actions: { paddingTop: spacing.sm },
 }));

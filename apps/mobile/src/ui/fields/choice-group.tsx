@@ -5,6 +5,7 @@ import type { IconComponent } from '../icon';
 import { ListGroup } from '../layout/card';
 import { Column, Row } from '../layout/flex';
 import { Text } from '../text';
+import { useTheme } from '../theme';
 
 interface ChoiceGroupProps<Value> {
   label: string;
@@ -25,11 +26,12 @@ export function ChoiceGroup<Value extends string | number | null>({
   onChange,
   layout = 'chips',
 }: ChoiceGroupProps<Value>) {
+  const { isCompact } = useTheme();
   return (
     <Column gap="sm" role="radiogroup" aria-label={label}>
       {!isLabelHidden && <Text variant="captionStrong">{label}</Text>}
       {layout === 'chips' ? (
-        <Row isWrapping>
+        <Row isWrapping gap={isCompact ? 'xs' : 'sm'}>
           {options.map((option) => (
             <Chip
               key={String(option.value)}

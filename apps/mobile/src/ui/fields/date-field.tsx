@@ -2,11 +2,14 @@ import { DATE_PRECISIONS, MIN_YEAR } from '@storytelling/domain';
 import Calendar from 'lucide-react-native/icons/calendar';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { useEffect, useState } from 'react';
+import { View } from 'react-native';
 import { useFormat, useLocale, useMessages } from '../../i18n';
 import { useLiveRegion } from '../feedback/use-live-region';
 import { Icon } from '../icon';
-import { Column, Row } from '../layout/flex';
+import { Row } from '../layout/flex';
+import { useScrollIntoView } from '../layout/use-scroll-into-view';
 import { Text } from '../text';
+import { spacing } from '../theme';
 import { ChoiceGroup } from './choice-group';
 import { messages } from './date-field-messages';
 import { readDateInput, type DateInput } from './date-input';
@@ -37,6 +40,7 @@ export function DateField({
   const t = useMessages(messages);
   const { locale } = useLocale();
   const { formatDate } = useFormat();
+  const [viewRef, scrollIntoView] = useScrollIntoView();
   const [settledText, setSettledText] = useState(value.text);
   useEffect(() => {
     const timer = setTimeout(() => setSettledText(value.text), ERROR_DELAY_MS);
@@ -51,15 +55,16 @@ export function DateField({
   const isProblemShown = problem !== null && (isSubmitted || settledText === value.text);
 
   return (
-    <Column gap="sm">
+    <View ref={viewRef} style={{ gap: spacing.sm }}>
       <TextField
         label={label}
         icon={Calendar}
         value={value.text}
         // A choice that waits for more of the date stays. Otherwise the new text decides.
-        onChangeText={(text) =>
-          onChange({ text, precision: reading.date === null ? value.precision : null })
-        }
+        onChangeText={(text) => {
+          onChange({ text, precision: reading.date === null ? value.precision : null });
+          scrollIntoView();
+        }}
         onSubmitEditing={onSubmitEditing}
         autoCapitalize="none"
         autoComplete="off"
@@ -87,6 +92,6 @@ export function DateField({
         value={value.precision ?? reading.datePrecision}
         onChange={(precision) => onChange({ ...value, precision })}
       />
-    </Column>
+    </View>
   );
 }

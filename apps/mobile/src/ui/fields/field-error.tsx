@@ -1,9 +1,10 @@
 import CircleAlert from 'lucide-react-native/icons/circle-alert';
-import { createContext, use, useEffect, useEffectEvent, useRef } from 'react';
-import { Platform, View } from 'react-native';
+import { createContext, use, useEffect, useEffectEvent } from 'react';
+import { View } from 'react-native';
 import { useLiveRegion } from '../feedback/use-live-region';
 import { Icon } from '../icon';
 import { Row } from '../layout/flex';
+import { useScrollIntoView } from '../layout/use-scroll-into-view';
 import { Text } from '../text';
 
 /** One press of Save. `claimFocus` returns true once, so the first error in tree order gets it. */
@@ -24,7 +25,7 @@ interface FieldErrorProps {
 /** An announced error beside the control that it concerns. */
 export function FieldError({ message, focusControl }: FieldErrorProps) {
   const liveRegionProps = useLiveRegion(message, 'alert');
-  const elementRef = useRef<View & HTMLElement>(null);
+  const [viewRef, scrollIntoView] = useScrollIntoView();
   const saveAttempt = use(SaveAttemptContext);
   const hasMessage = Boolean(message);
 
@@ -32,7 +33,7 @@ export function FieldError({ message, focusControl }: FieldErrorProps) {
   const revealError = useEffectEvent(() => {
     if (saveAttempt && !saveAttempt.claimFocus()) return;
     if (saveAttempt) focusControl?.();
-    if (Platform.OS === 'web') elementRef.current?.scrollIntoView({ block: 'nearest' });
+    scrollIntoView();
   });
   useEffect(() => {
     if (hasMessage) revealError();
@@ -40,7 +41,7 @@ export function FieldError({ message, focusControl }: FieldErrorProps) {
 
   if (!message) return null;
   return (
-    <View ref={elementRef} {...liveRegionProps}>
+    <View ref={viewRef} {...liveRegionProps}>
       <Row>
         <Icon icon={CircleAlert} color="danger" size={18} />
         <Text variant="caption" color="danger">

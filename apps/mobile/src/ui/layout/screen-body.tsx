@@ -1,17 +1,20 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
-import { createStyles, PinnedTextScope, spacing, type ColumnWidth } from '../theme';
+import { createStyles, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
+import { PinnedArea } from './pinned-area';
 
 /** The account-wide notices, such as being offline, that every screen shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
 
-export function ScreenBanner({ width }: { width?: ColumnWidth }) {
+/** `children` are the screen's own notices. */
+export function ScreenBanner({ width, children }: { width?: ColumnWidth; children?: ReactNode }) {
   return (
-    <View style={getContentColumnStyle(width)}>
-      <PinnedTextScope>{use(ScreenBannerContext)}</PinnedTextScope>
-    </View>
+    <PinnedArea kind="notices">
+      <View style={getContentColumnStyle(width)}>{use(ScreenBannerContext)}</View>
+      {children}
+    </PinnedArea>
   );
 }
 
@@ -52,8 +55,10 @@ export function ScreenBody({
       )}
       {footer ? (
         <KeyboardFooter>
-          <View style={[columnStyle, styles.footer, { paddingBottom: spacing.lg + bottomInset }]}>
-            <PinnedTextScope>{footer}</PinnedTextScope>
+          <View style={[styles.footer, { paddingBottom: bottomInset }]}>
+            <PinnedArea kind="actions" contentStyle={[columnStyle, styles.footerContent]}>
+              {footer}
+            </PinnedArea>
           </View>
         </KeyboardFooter>
       ) : null}
@@ -61,9 +66,15 @@ export function ScreenBody({
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
+const useStyles = createStyles(({ colors, isCompact }) => ({
   scrollView: { flexGrow: 1, flexShrink: 1 },
   content: { flexGrow: 1, gap: spacing.lg, paddingTop: spacing.sm },
   fixedContent: { flex: 1 },
-  footer: { gap: spacing.md, paddingTop: spacing.md, backgroundColor: colors.background },
+  // Content nearly always continues under the footer of a compact window.
+  footer: {
+    borderTopWidth: isCompact ? 1 : 0,
+    borderColor: colors.border,
+    backgroundColor: colors.background,
+  },
+  footerContent: { gap: spacing.md, paddingTop: spacing.md, paddingBottom: spacing.lg },
 }));

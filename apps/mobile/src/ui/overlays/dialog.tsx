@@ -4,15 +4,14 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
 import { IconButton } from '../controls/button';
-import { Column, Row } from '../layout/flex';
+import { Row } from '../layout/flex';
 import { KeyboardAvoidingArea } from '../layout/keyboard';
+import { PinnedArea } from '../layout/pinned-area';
 import { Text } from '../text';
 import {
   createStyles,
   FLOATING_SHADOW,
-  FullTextScope,
   MAX_PINNED_TEXT_SCALE,
-  PinnedTextScope,
   radii,
   spacing,
   useIsWide,
@@ -92,23 +91,21 @@ export function Dialog({
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          <FullTextScope>
-            {isScrollable ? (
-              <ScrollView
-                key={contentKey}
-                keyboardShouldPersistTaps="handled"
-                contentContainerStyle={styles.content}
-              >
-                {children}
-              </ScrollView>
-            ) : (
-              <View style={styles.fullHeight}>{children}</View>
-            )}
-          </FullTextScope>
+          {isScrollable ? (
+            <ScrollView
+              key={contentKey}
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}
+            >
+              {children}
+            </ScrollView>
+          ) : (
+            <View style={styles.fullHeight}>{children}</View>
+          )}
           {footer ? (
-            <Column gap="md" style={styles.footer}>
-              <PinnedTextScope>{footer}</PinnedTextScope>
-            </Column>
+            <PinnedArea kind="actions" contentStyle={styles.footer}>
+              {footer}
+            </PinnedArea>
           ) : null}
         </Entrance>
       </KeyboardAvoidingArea>
@@ -147,5 +144,5 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     paddingBottom: spacing.xs,
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { padding: spacing.lg, paddingTop: spacing.sm },
+  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
 }));

@@ -8,15 +8,9 @@ import { Touchable } from '../controls/touchable';
 import { useLiveRegion } from '../feedback/use-live-region';
 import { getCircleStyle, Icon } from '../icon';
 import { Row } from '../layout/flex';
+import { PinnedArea } from '../layout/pinned-area';
 import { Text } from '../text';
-import {
-  createStyles,
-  FLOATING_SHADOW,
-  MIN_TARGET_SIZE,
-  PinnedTextScope,
-  radii,
-  spacing,
-} from '../theme';
+import { createStyles, FLOATING_SHADOW, MIN_TARGET_SIZE, radii, spacing } from '../theme';
 import { Entrance } from './entrance';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
@@ -50,38 +44,38 @@ export function ToastProvider({ children }: { children: ReactNode }) {
       {children}
       <View {...liveRegionProps} style={[styles.region, { marginBottom: bottom }]}>
         {toast && (
-          <PinnedTextScope>
-            <Entrance key={toast.message} style={styles.toast}>
-              <View style={styles.message}>
+          <Entrance key={toast.message} style={styles.toast}>
+            <View style={styles.message}>
+              <PinnedArea kind="notices">
                 <Text color="background">{toast.message}</Text>
-              </View>
-              <Row gap="none">
-                {toast.action && (
-                  <Touchable
-                    label={toast.action.label}
-                    overlayColor="background"
-                    style={styles.action}
-                    onPress={() => {
-                      setToast(null);
-                      toast.action?.onPress();
-                    }}
-                  >
-                    <Text variant="label" color="background" style={styles.actionLabel}>
-                      {toast.action.label}
-                    </Text>
-                  </Touchable>
-                )}
+              </PinnedArea>
+            </View>
+            <Row gap="none">
+              {toast.action && (
                 <Touchable
-                  label={t('dismiss')}
+                  label={toast.action.label}
                   overlayColor="background"
-                  style={getCircleStyle(MIN_TARGET_SIZE)}
-                  onPress={() => setToast(null)}
+                  style={styles.action}
+                  onPress={() => {
+                    setToast(null);
+                    toast.action?.onPress();
+                  }}
                 >
-                  <Icon icon={X} color="background" size={20} />
+                  <Text variant="label" color="background" style={styles.actionLabel}>
+                    {toast.action.label}
+                  </Text>
                 </Touchable>
-              </Row>
-            </Entrance>
-          </PinnedTextScope>
+              )}
+              <Touchable
+                label={t('dismiss')}
+                overlayColor="background"
+                style={getCircleStyle(MIN_TARGET_SIZE)}
+                onPress={() => setToast(null)}
+              >
+                <Icon icon={X} color="background" size={20} />
+              </Touchable>
+            </Row>
+          </Entrance>
         )}
       </View>
     </ToastContext>
@@ -98,13 +92,13 @@ export function useToast(): (toast: Toast | null) => void {
   return showToast;
 }
 
-const useStyles = createStyles(({ colors, isWide }) => ({
+const useStyles = createStyles(({ colors, isWide, textScale }) => ({
   // On a phone it clears the tab bar and the Add button.
   region: {
     position: 'absolute',
     left: spacing.lg,
     right: spacing.lg,
-    bottom: isWide ? spacing.xxl : 156,
+    bottom: isWide ? spacing.xxl : 140 + 16 * textScale,
     alignItems: 'center',
     pointerEvents: 'box-none',
   },
@@ -120,7 +114,13 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     backgroundColor: colors.text,
     boxShadow: FLOATING_SHADOW,
   },
-  message: { flexGrow: 1, flexShrink: 1, flexBasis: 150, padding: spacing.md, paddingRight: 0 },
+  message: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexBasis: 130 * textScale,
+    padding: spacing.md,
+    paddingRight: 0,
+  },
   action: {
     minHeight: MIN_TARGET_SIZE,
     justifyContent: 'center',

@@ -1,9 +1,9 @@
 import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
 import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
 import {
+  COMPACT_BREAKPOINT,
   darkColors,
   lightColors,
-  MAX_PINNED_TEXT_SCALE,
   MAX_TEXT_SCALE,
   NARROW_BREAKPOINT,
   WIDE_BREAKPOINT,
@@ -15,6 +15,8 @@ interface Theme {
   colors: Colors;
   isDark: boolean;
   isWide: boolean;
+  /** A small phone, or large text on any phone. True whenever `isNarrow` is. */
+  isCompact: boolean;
   /** A line holds only two or three words, so decoration is omitted. */
   isNarrow: boolean;
   isMotionReduced: boolean;
@@ -26,12 +28,12 @@ const DEFAULT_THEME: Theme = {
   colors: lightColors,
   isDark: false,
   isWide: false,
+  isCompact: false,
   isNarrow: false,
   isMotionReduced: false,
   textScale: 1,
 };
 const ThemeContext = createContext(DEFAULT_THEME);
-const RootThemeContext = createContext(DEFAULT_THEME);
 
 function useIsMotionReduced(): boolean {
   const [isReduced, setIsReduced] = useState(false);
@@ -57,45 +59,25 @@ export function ThemeProvider({ preferredTextScale, children }: ThemeProviderPro
     MAX_TEXT_SCALE,
     Math.max(1, useSystemTextScale()) * preferredTextScale,
   );
+  const isCompact = width / textScale < COMPACT_BREAKPOINT;
   const isNarrow = width / textScale < NARROW_BREAKPOINT;
   const theme = useMemo(
     () => ({
       colors: isDark ? darkColors : lightColors,
       isDark,
       isWide,
+      isCompact,
       isNarrow,
       isMotionReduced,
       textScale,
     }),
-    [isDark, isWide, isNarrow, isMotionReduced, textScale],
+    [isDark, isWide, isCompact, isNarrow, isMotionReduced, textScale],
   );
-  return (
-    <RootThemeContext value={theme}>
-      <FullTextScope>{children}</FullTextScope>
-    </RootThemeContext>
-  );
+  return <ThemeContext value={theme}>{children}</ThemeContext>;
 }
 
 export function useTheme(): Theme {
   return use(ThemeContext);
-}
-
-/** Limits the text scale of controls that stay on screen, unless the window is wide. */
-export function PinnedTextScope({ children }: { children: ReactNode }) {
-  const theme = useTheme();
-  const pinnedTheme = useMemo(
-    () =>
-      theme.isWide || theme.textScale <= MAX_PINNED_TEXT_SCALE
-        ? theme
-        : { ...theme, textScale: MAX_PINNED_TEXT_SCALE },
-    [theme],
-  );
-  return <ThemeContext value={pinnedTheme}>{children}</ThemeContext>;
-}
-
-/** Lifts the limit of an enclosing `PinnedTextScope`, as for a dialog that a footer opens. */
-export function FullTextScope({ children }: { children: ReactNode }) {
-  return <ThemeContext value={use(RootThemeContext)}>{children}</ThemeContext>;
 }
 
 export function useIsWide(): boolean {

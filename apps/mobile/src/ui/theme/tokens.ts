@@ -67,8 +67,10 @@ export const COLUMN_WIDTHS = { form: 472, text: 732, grid: 1132 } as const;
 export type ColumnWidth = keyof typeof COLUMN_WIDTHS;
 /** The bottom padding that keeps scrolled content clear of the floating Add button. */
 export const FLOATING_BUTTON_CLEARANCE = 104;
+/** A window is compact when its width divided by the text scale is below this. */
+export const COMPACT_BREAKPOINT = 360;
 /** A window is narrow when its width divided by the text scale is below this. */
 export const NARROW_BREAKPOINT = 270;
 export const MAX_TEXT_SCALE = 2;
-/** Text in bars that stay on screen grows less, to leave room for the content. */
+/** Text in headers, tab bars and toolbars grows less, to leave room for the content. */
 export const MAX_PINNED_TEXT_SCALE = 1.3;

@@ -14,6 +14,7 @@ import {
   spacing,
   Text,
   TextField,
+  useTheme,
 } from '../../../ui';
 import { useSearchIndex } from '../../search-index';
 import { TypeChips } from '../feed/filter-chips';
@@ -60,6 +61,7 @@ export function MemoryPicker({
   const t = useMessages(messages);
   const tMemories = useMessages(memoryMessages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const [type, setType] = useState<MemoryType | null>(isPhotosOnly ? 'photo' : null);
   const [query, setQuery] = useState('');
   const selection = useSelection(isSelectable, initialIds);
@@ -85,7 +87,7 @@ export function MemoryPicker({
           <FieldError message={error} />
           <Row gap="lg" isWrapping>
             <Text variant="label" role="status">
-              {t('selectedCount', { count: selectedIds.size })}
+              {isNarrow ? selectedIds.size : t('selectedCount', { count: selectedIds.size })}
             </Text>
             <Button
               label={tShared('done')}

@@ -58,9 +58,9 @@ export function PageGrid({ imageList }: { imageList: ImageList }) {
   );
 }
 
-const useStyles = createStyles(({ colors, isWide }) => ({
+const useStyles = createStyles(({ colors, isWide, isNarrow }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
-  cell: { width: isWide ? '33.33%' : '50%', padding: spacing.xs },
+  cell: { width: isWide ? '33.33%' : isNarrow ? '100%' : '50%', padding: spacing.xs },
   page: { width: '100%', aspectRatio: 0.85, backgroundColor: colors.surfaceMuted },
   button: { flexShrink: 1 },
 }));

@@ -15,6 +15,7 @@ import {
   spacing,
   Text,
   Touchable,
+  useTheme,
 } from '../../../ui';
 import { getPlaceLabel } from '../../places';
 import { messages } from '../messages';
@@ -31,6 +32,7 @@ interface PhotoCardProps extends PhotoProps {
 export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoCardProps) {
   const t = useMessages(messages);
   const { locale } = useLocale();
+  const { isNarrow } = useTheme();
   const [isToggledOpen, setIsToggledOpen] = useState<boolean | null>(null);
   const isOpen = isToggledOpen ?? (imageList.images.length === 1 && !imageList.isImporting);
   if (!isOpen && isSubmitted && !isPhotoValid(photo, locale)) setIsToggledOpen(true);
@@ -38,6 +40,7 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
   const number = imageList.images.indexOf(photo) + 1;
   const placeText = photo.place ? getPlaceLabel(photo.place) : photo.position && t('hasPosition');
   const summary = [photo.date.text, placeText].filter(Boolean).join(' · ');
+  const duplicateBadge = isDuplicate && <Badge tone="warning" label={t('duplicate')} />;
   return (
     <Card isPadded={false}>
       <Row gap="none" style={{ paddingRight: spacing.xs }}>
@@ -50,16 +53,18 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
           {!isOpen && <ImagePreview image={photo} label={null} style={styles.thumbnail} />}
           <Column gap="xs" isFlexible style={{ paddingLeft: spacing.xs }}>
             <Text variant="label" numberOfLines={2}>
-              {(!isOpen && photo.caption) || t('photoNumber', { number })}
+              {(!isOpen && !isNarrow && photo.caption) || t('photoNumber', { number })}
             </Text>
-            {!isOpen && (
+            {!isOpen && !isNarrow && (
               <Text variant="caption" color={summary ? 'textMuted' : 'accent'}>
                 {summary || t(photo.caption ? 'addDate' : 'addCaptionOrDate')}
               </Text>
             )}
-            {isDuplicate && <Badge tone="warning" label={t('duplicate')} />}
+            {!isNarrow && duplicateBadge}
           </Column>
-          <Icon icon={isOpen ? ChevronUp : ChevronDown} color="textMuted" size={20} />
+          {!isNarrow && (
+            <Icon icon={isOpen ? ChevronUp : ChevronDown} color="textMuted" size={20} />
+          )}
         </Touchable>
         <IconButton
           icon={X}
@@ -67,6 +72,7 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
           onPress={() => imageList.removeImage(photo)}
         />
       </Row>
+      {isNarrow && isDuplicate && <Column style={styles.fields}>{duplicateBadge}</Column>}
       {isOpen && (
         <Column style={styles.fields}>
           <PhotoFields photo={photo} imageList={imageList} isSubmitted={isSubmitted} />
