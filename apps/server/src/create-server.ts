@@ -28,7 +28,8 @@ const SOCKET_IDLE_TIMEOUT_MS = 5 * MINUTE_MS;
 async function registerApi(api: FastifyInstance, services: ServerServices): Promise<void> {
   await api.register(compress, {
     encodings: ['gzip'],
-    zlibOptions: { level: 1 },
+    // Each chunk of output waits for a turn of the event loop.
+    zlibOptions: { level: 1, chunkSize: 64 * 1024 },
     globalDecompression: false,
   });
   registerJsonParser(api);

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { getDescriptor, syncApi } from '@storytelling/domain';
+import { getDescriptor, membersApi, syncApi } from '@storytelling/domain';
 import { expect, test } from 'vitest';
 import { startServerForFile } from '../../../test/server-for-file';
 
@@ -31,6 +31,30 @@ test('pages hold about 1 MB and together every row once', async () => {
   for (const { entity, row } of changes.slice(0, 3))
     expect(getDescriptor(entity).rowSchema.parse(row)).toEqual(row);
   expect(await owner.pull(storyId, cursor)).toMatchObject({ changes: [], cursor });
+});
+
+test('a page that was read ahead shows no deleted row, and reaches no removed member', async () => {
+  const storyId = await owner.createStory();
+  const member = await server.createMember(owner, storyId, 'viewer');
+  const memories = buildMemories(70, '語'.repeat(5_000));
+  await owner.push(storyId, ...memories);
+  const { pool } = server.database;
+  async function pullFirstPage() {
+    const page = await member.call(syncApi.pullChanges, { params: { storyId }, query: {} });
+    await expect.poll(() => pool.totalCount - pool.idleCount, { timeout: 20_000 }).toBe(0);
+    expect(page.hasMore).toBe(true);
+    return page.cursor;
+  }
+
+  const { entity, entityId } = memories.at(-1);
+  const cursorBeforeDeletion = await pullFirstPage();
+  await owner.push(storyId, { entity, entityId, operation: 'delete' });
+  const { changes } = await member.pull(storyId, cursorBeforeDeletion);
+  expect(changes.filter(({ id }) => id === entityId)).toMatchObject([{ row: null }]);
+
+  const cursorBeforeRemoval = await pullFirstPage();
+  await owner.call(membersApi.removeMember, { params: { storyId, userId: member.id } });
+  await expect(member.pull(storyId, cursorBeforeRemoval)).rejects.toMatchObject({ status: 404 });
 });
 
 test('a reader that pulls during concurrent writes misses no row', async () => {

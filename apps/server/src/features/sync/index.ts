@@ -6,8 +6,8 @@ import {
 } from '@storytelling/domain';
 import type { Feature } from '../../feature';
 import { registerEndpoint } from '../../http';
+import { createChangeReader } from './change-reader';
 import { executeBatch } from './execute-batch';
-import { readChanges } from './read-changes';
 
 export { getRowJsonSql, toSnakeCase } from './entity-sql';
 export { MEDIA_KIND_BY_MEMORY_TYPE } from './media-file-rules';
@@ -15,6 +15,8 @@ export { executeBatch };
 
 export const syncFeature: Feature = {
   registerRoutes(api, { clock, database }) {
+    const readChanges = createChangeReader(database);
+
     registerEndpoint(
       api,
       syncApi.pushMutations,
@@ -39,7 +41,7 @@ export const syncFeature: Feature = {
       api,
       syncApi.pullChanges,
       ({ session, params: { storyId }, query: { cursor } }) =>
-        readChanges(database, { userId: session.user.id, storyId, cursor }),
+        readChanges({ userId: session.user.id, storyId, cursor }),
     );
   },
 };
