@@ -70,8 +70,11 @@ export function createAppStore(settings: AppStoreSettings, transport: StoreTrans
   const sandbox = createAppStoreEnvironment(Environment.SANDBOX, settings, transport);
   const selectVerifier = (signedData: string) =>
     (isFromSandbox(signedData) ? sandbox : production).verifier;
+  // A sandbox purchase costs nothing.
+  const isRefused = (purchaseId: string) =>
+    purchaseId.startsWith(SANDBOX_PREFIX) && !settings.APP_STORE_ALLOW_SANDBOX;
 
-  async function readPurchaseId(signedTransaction: string): Promise<string> {
+  async function verifyTransaction(signedTransaction: string): Promise<string> {
     const { originalTransactionId, environment } = await selectVerifier(signedTransaction)
       .verifyAndDecodeTransaction(signedTransaction)
       .catch(throwVerificationProblem);
@@ -81,16 +84,22 @@ export function createAppStore(settings: AppStoreSettings, transport: StoreTrans
   }
 
   return {
-    readPurchaseId,
+    async readPurchaseId(token) {
+      const purchaseId = await verifyTransaction(token);
+      if (isRefused(purchaseId))
+        throw new ProblemError('invalid', 'A sandbox purchase requires APP_STORE_ALLOW_SANDBOX');
+      return purchaseId;
+    },
 
     async readNotification({ payload }) {
       const { data } = await selectVerifier(payload)
         .verifyAndDecodeNotification(payload)
         .catch(throwVerificationProblem);
-      return data?.signedTransactionInfo ? readPurchaseId(data.signedTransactionInfo) : null;
+      return data?.signedTransactionInfo ? verifyTransaction(data.signedTransactionInfo) : null;
     },
 
     async fetchSubscription(purchaseId) {
+      if (isRefused(purchaseId)) return { activeUntilMs: null, willRenew: false };
       const latest = await fetchLatestTransaction(
         purchaseId.startsWith(SANDBOX_PREFIX) ? sandbox : production,
         purchaseId.replace(SANDBOX_PREFIX, ''),

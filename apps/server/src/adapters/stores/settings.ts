@@ -42,6 +42,7 @@ const appStoreShape = {
     (bytes) => new X509Certificate(bytes).raw,
   ),
 };
+const appStoreOptionsShape = { APP_STORE_ALLOW_SANDBOX: z.stringbool().optional() };
 const googlePlayShape = {
   GOOGLE_PLAY_KEY_FILE: createFileSchema('service account key', (bytes) => {
     const key = serviceAccountKeySchema.parse(JSON.parse(new TextDecoder().decode(bytes)));
@@ -51,12 +52,12 @@ const googlePlayShape = {
 };
 
 export const storeSettingsShape = z
-  .object({ ...offerShape, ...appStoreShape, ...googlePlayShape })
+  .object({ ...offerShape, ...appStoreShape, ...appStoreOptionsShape, ...googlePlayShape })
   .partial().shape;
 
 type StoreSettings<Shape extends z.ZodRawShape> = z.output<z.ZodObject<typeof offerShape & Shape>> &
   Record<'APP_IDENTIFIER' | 'PUBLIC_URL', string>;
-export type AppStoreSettings = StoreSettings<typeof appStoreShape>;
+export type AppStoreSettings = StoreSettings<typeof appStoreShape & typeof appStoreOptionsShape>;
 export type GooglePlaySettings = StoreSettings<typeof googlePlayShape>;
 
 type Settings = Record<string, unknown>;

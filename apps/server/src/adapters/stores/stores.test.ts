@@ -1,7 +1,7 @@
 import { generateKeyPairSync } from 'node:crypto';
 import { DAY_MS } from '@storytelling/domain';
 import { decodeJwt } from 'jose';
-import { describe, expect, test } from 'vitest';
+import { describe, expect, onTestFinished, test } from 'vitest';
 import { createCertificateChain } from '../../../test/stores/certificate-chain';
 import { startServerWithStores } from '../../../test/stores/store-server';
 import { parseConfig } from '../../config';
@@ -45,7 +45,20 @@ describe('App Store', () => {
     },
   );
 
-  test('a sandbox purchase is checked with the sandbox', async () => {
+  test('by default a sandbox purchase gives no access', async () => {
+    const user = await server.createUser();
+    const purchase = createPurchase(user, { fields: { environment: 'Sandbox' } });
+    await expect(submitPurchase(user, 'appStore', purchase)).rejects.toThrow(
+      'APP_STORE_ALLOW_SANDBOX',
+    );
+    expect(await sendNotification(createNotification(purchase))).toBe(204);
+    expect(await getAccessEndMs(user)).toBeNull();
+  });
+
+  test('with APP_STORE_ALLOW_SANDBOX a sandbox purchase is checked with the sandbox', async () => {
+    const { config } = server.services;
+    config.APP_STORE_ALLOW_SANDBOX = true;
+    onTestFinished(() => void (config.APP_STORE_ALLOW_SANDBOX = undefined));
     const user = await server.createUser();
     const purchase = createPurchase(user, { fields: { environment: 'Sandbox' } });
     await submitPurchase(user, 'appStore', purchase);
