@@ -27,6 +27,7 @@ export const MAX_IMAGE_BYTES = 200 * MEBIBYTE;
 export const MAX_RECORDING_DURATION_SEC = 15 * 60;
 export const MAX_AUDIO_DURATION_SEC = 4 * 60 * 60;
 export const MAX_AUDIO_BYTES = 2_000 * MEBIBYTE;
+export const MAX_OWNED_STORIES = 500;
 export const MAX_STORY_BYTES = 100 * 1024 * MEBIBYTE;
 /** The text of a story's rows and revisions, plus ROW_OVERHEAD_BYTES for each of them. */
 export const MAX_STORY_TEXT_BYTES = 256 * MEBIBYTE;

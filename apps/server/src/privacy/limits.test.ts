@@ -137,6 +137,25 @@ test.each(['written', 'imported'])(
   },
 );
 
+test("a user's own stories are limited, for a new story and for an import", async () => {
+  const user = await server.createUser();
+  await owner.addMember(await owner.createStory(), user, 'editor');
+  await pool.query(
+    `INSERT INTO story (id, story_id, owner_id, subject_name)
+     SELECT id, id, $1, 'Rosa' FROM (SELECT gen_random_uuid() AS id FROM generate_series(2, $2)) AS ids`,
+    [user.id, domain.MAX_OWNED_STORIES],
+  );
+  await user.createStory();
+  const refusal = { ...matchRefusal(domain.MAX_OWNED_STORIES), code: 'story_limit_exceeded' };
+  const creation = buildCreate('story', { subjectName: 'Luis' });
+  expect(
+    await user.push(creation.entityId, creation, buildCreate('memory', { type: 'photo' })),
+  ).toMatchObject([refusal, refusal]);
+  await expect(
+    user.call(domain.archiveImportsApi.createImport, { body: { bytes: 1 } }),
+  ).rejects.toMatchObject(refusal);
+});
+
 test('a restore cannot exceed the pages of a document', async () => {
   const { storyId, memoryId } = await createMemory('document');
   const [page, ...otherPages] = Array.from({ length: domain.MAX_DOCUMENT_PAGES + 1 }, () =>

@@ -1,4 +1,10 @@
-import { toTimestamp, type Membership, type Mutation, type User } from '@storytelling/domain';
+import {
+  MAX_OWNED_STORIES,
+  toTimestamp,
+  type Membership,
+  type Mutation,
+  type User,
+} from '@storytelling/domain';
 import { createId } from '../create-id';
 import { ApiError } from '../errors';
 import {
@@ -39,6 +45,19 @@ function createStoryNotFoundError(storyId: string): ApiError {
   return new ApiError(404, 'story_not_found', `storyId ${storyId} is not on this device`);
 }
 
+/** Refuses a story before the user adds to it, since the server would refuse it afterwards. */
+function enforceStoryLimit({ tables }: AccountContext): void {
+  const ownedCount = [...tables.stories.records.values()].filter(
+    ({ summary, initialRole }) => (summary?.role ?? initialRole) === 'owner',
+  ).length;
+  if (ownedCount < MAX_OWNED_STORIES) return;
+  throw new ApiError(
+    422,
+    'story_limit_exceeded',
+    `ownedCount ${ownedCount} has reached MAX_OWNED_STORIES (${MAX_OWNED_STORIES})`,
+  );
+}
+
 /** The writes that the user makes to a story. */
 export function createStoryCommands(context: AccountContext, engine: SyncEngine) {
   const { scope, database, tables, files, replica, cancelledCommits } = context;
@@ -54,6 +73,7 @@ export function createStoryCommands(context: AccountContext, engine: SyncEngine)
   async function applyCommit(story: StoryTransaction, input: CommitInput) {
     const { transaction, storyId } = story;
     if (!story.getRecord() && input.mutations.some(isStoryCreate)) {
+      enforceStoryLimit(context);
       tables.stories.put(transaction, storyId, createStoryRecord(storyId, 'owner'));
     }
     for (const { operation, entityId } of input.mutations) {

@@ -1,4 +1,4 @@
-import { DAY_MS, MAX_BODY_LENGTH, MINUTE_MS } from '@storytelling/domain';
+import { DAY_MS, MAX_BODY_LENGTH, MAX_OWNED_STORIES, MINUTE_MS } from '@storytelling/domain';
 import { expect, test } from 'vitest';
 import {
   createProblemResponse,
@@ -72,6 +72,19 @@ test('a memory stays visible through a lost response and a failed pull, and is s
   expect([...memoryCounts]).toEqual([1]);
   expect(listUnsavedItems()).toEqual([]);
   expect(getStatus().pendingItemCount).toBe(0);
+});
+
+test('a story beyond MAX_OWNED_STORIES is refused on the device, and its draft stays', async () => {
+  const { device, network } = await createStoryFixture();
+  network.disconnect();
+  function createStory(draftKey?) {
+    const story = buildCreate('story', { subjectName: 'Abuelo' });
+    return device.account.commit(story.entityId, { mutations: [story], draftKey });
+  }
+  for (let index = 0; index < MAX_OWNED_STORIES; index += 1) await createStory();
+  await device.account.saveDraft({ key: 'story', storyId: null, value: 'Abuelo', filePaths: [] });
+  await expect(createStory('story')).rejects.toMatchObject({ code: 'story_limit_exceeded' });
+  expect(device.account.drafts.getState().has('story')).toBe(true);
 });
 
 test('batches respect the count and byte limits, and pulls span pages', async () => {

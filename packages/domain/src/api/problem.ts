@@ -26,6 +26,7 @@ export const PROBLEM_STATUSES = {
   invalid_email_code: 422,
   checksum_mismatch: 422,
   limit_exceeded: 422,
+  story_limit_exceeded: 422,
   rate_limited: 429,
   internal_error: 500,
   unavailable: 503,

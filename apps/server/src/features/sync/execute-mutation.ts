@@ -15,6 +15,7 @@ import {
 } from '@storytelling/domain';
 import type { Connection } from '../../database';
 import { findMediaFileViolation, findPageCountViolation } from './media-file-rules';
+import { findStoryCountViolation } from './story-limit';
 import type { StoryRows } from './story-rows';
 import type { TextQuota } from './text-quota';
 
@@ -96,6 +97,10 @@ async function writeFields(
     if (revisions.length > 0)
       await batch.transaction.db.insertInto('revision').values(revisions).execute();
     return null;
+  }
+  if (entity === 'story') {
+    const countViolation = await findStoryCountViolation(batch.transaction, batch.userId);
+    if (countViolation) return { status: 422, ...countViolation };
   }
   if (entity === 'mediaFile') {
     const file = row as MediaFile;

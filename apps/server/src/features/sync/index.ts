@@ -11,6 +11,7 @@ import { executeBatch } from './execute-batch';
 
 export { getRowJsonSql, toSnakeCase } from './entity-sql';
 export { MEDIA_KIND_BY_MEMORY_TYPE } from './media-file-rules';
+export { findStoryCountViolation } from './story-limit';
 export { executeBatch };
 
 export const syncFeature: Feature = {

@@ -13,6 +13,7 @@ import { enforceRateLimit, ProblemError, registerEndpoint, type RateLimit } from
 import { enqueueJob } from '../../../jobs';
 import type { ServerServices } from '../../../services';
 import { createSignedUrl } from '../../media';
+import { findStoryCountViolation } from '../../sync';
 import { importArchiveJob } from './import-job';
 import { registerUploadRoute, uploadPartEndpoint } from './upload-route';
 import { getPartPrefix } from './uploaded-parts';
@@ -39,6 +40,8 @@ async function createImport(services: ServerServices, user: User, bytes: number)
       `bytes ${bytes} exceeds MAX_ARCHIVE_BYTES (${MAX_ARCHIVE_BYTES})`,
     );
   }
+  const violation = await findStoryCountViolation(services.database, user.id);
+  if (violation) throw new ProblemError(violation.code, violation.detail);
   await enforceRateLimit(services, IMPORT_LIMIT, user.id);
   const timestamps = {
     createdAt: toTimestamp(nowMs),
