@@ -72,11 +72,13 @@ export function canMutateRow(
         getParent('event', row.eventId),
         getParent('memory', row.memoryId),
       );
+    case 'comment':
+      // A comment carries its author's name, so an editor can delete it but not reword it.
+      return canEditItem(actor, row) && (operation !== 'update' || row.authorId === actor.userId);
     case 'memory':
     case 'event':
     case 'place':
     case 'promptAnswer':
-    case 'comment':
       return canEditItem(actor, row);
   }
 }

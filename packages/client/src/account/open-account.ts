@@ -19,6 +19,7 @@ import {
 import { createSyncEngine, removeStory } from '../sync';
 import { createEmitter, createTaskScope } from '../tasks';
 import type { AccountClient } from '../types';
+import { retainAnswerFiles } from '../uploads';
 import { createAccountStores } from './account-stores';
 import { createStoryCommands } from './story-commands';
 
@@ -100,6 +101,7 @@ export async function openAccount(services: ClientServices, options: AccountOpti
     sendFeedback: engine.sendFeedback,
   };
   scope.runInBackground(files.deleteOrphanFiles());
+  retainAnswerFiles(context, media);
 
   return {
     client,

@@ -3,6 +3,7 @@ import {
   type AnyRow,
   type EntityName,
   type Feedback,
+  type MediaFile,
   type Mutation,
   type Role,
   type User,
@@ -41,6 +42,8 @@ export interface StoryRecord {
   hasStaleRows: boolean;
   visitedAt: string | null;
   summary: StorySummary | null;
+  /** The files of answers to the user's links that are still to be downloaded and retained. */
+  uncopiedAnswerFiles?: MediaFile[];
 }
 
 export interface OutboxEntry {
@@ -60,7 +63,7 @@ export interface OutboxEntry {
   acknowledgement?: { sequence: number; epoch: string };
 }
 
-/** The local content of a `mediaFile` row that this device created. */
+/** The local content of a `mediaFile` row that this device created, or of an answer by link. */
 export interface OwnFile {
   mediaId: string;
   storyId: string;
@@ -69,6 +72,8 @@ export interface OwnFile {
   file: LocalFile;
   /** The server time at which the file was uploaded or its row deleted. Null while it is queued. */
   retainedSinceMs: number | null;
+  /** `file` is the server's conversion. Its checksum is not the row's, so it cannot be uploaded. */
+  isConverted?: boolean;
 }
 
 export interface UnsavedRecord extends UnsavedItem {

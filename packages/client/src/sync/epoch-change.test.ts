@@ -1,3 +1,6 @@
+import { createHash } from 'node:crypto';
+import { answerLinksApi } from '@storytelling/domain';
+import { downloadFile, readFixture } from '@storytelling/server/test';
 import { expect, test } from 'vitest';
 import { dropRequest, PULL_ROUTE } from '../../test';
 import { startFixtureServer } from '../../test/story-fixture';
@@ -75,6 +78,68 @@ test('a file whose row the backup has is uploaded again', async () => {
   expect(await pullRow(mediaIds[0])).toMatchObject({ status: 'uploaded' });
   expect(listUnsavedItems()).toEqual([]);
 });
+
+test('a lost upload is sent again, and its memory stays if the device has lost it too', async () => {
+  const { device, saveFiles, pullRow, getStatus, listUnsavedItems } = await createStoryFixture();
+  const [held, evicted] = [await saveFiles(), await saveFiles()];
+  await device.synchronize();
+  await device.services.fileStore.deleteFile(evicted.files[0].path);
+  await server.database.db
+    .updateTable('mediaFile')
+    .set({ status: 'ready', isUploadLost: true })
+    .where('id', 'in', [...held.mediaIds, ...evicted.mediaIds])
+    .execute();
+  await device.synchronize();
+  expect(await pullRow(held.mediaIds[0])).toMatchObject({
+    status: 'uploaded',
+    isUploadLost: false,
+  });
+  expect(await pullRow(evicted.mediaIds[0])).toMatchObject({ status: 'ready' });
+  expect(listUnsavedItems()).toEqual([]);
+  expect(getStatus().pendingItemCount).toBe(0);
+});
+
+test.each(['row', 'file'])(
+  "the asker's device can save an answer by link again when the backup lacks its %s",
+  async (missingPart) => {
+    const { device, network, user, storyId, getView, listUnsavedItems } =
+      await createStoryFixture();
+    const listFiles = () => [...getView().tables.mediaFile.values()];
+    const { url } = await user.call(answerLinksApi.createLink, {
+      params: { storyId },
+      body: { question: 'Who taught you to cook?' },
+    });
+    const original = readFixture('audio/voice-memo.m4a');
+    const getDigest = (content) => ({
+      bytes: content.length,
+      sha256: createHash('sha256').update(content).digest('hex'),
+    });
+    if (missingPart === 'row') await createBackup();
+    const { uploadUrl } = await server.call(answerLinksApi.addAnswer, {
+      params: { token: url.split('/').at(-1) },
+      body: { type: 'voice', file: { mime: 'audio/mp4', ...getDigest(original) } },
+    });
+    if (missingPart === 'file') await createBackup();
+    await fetch(uploadUrl, { method: 'PUT', body: original });
+    await device.synchronize();
+    const [{ id: mediaId, memoryId }] = listFiles();
+    await server.runJob('convert_audio', { storyId, memoryId, mediaId });
+    const expectedFile = getDigest(await downloadFile(user, storyId, mediaId));
+    const endFault = network.intercept(/^GET .*\/media\//, dropRequest);
+    await device.synchronize();
+    endFault();
+    await device.synchronize();
+    await restoreBackup();
+    await device.synchronize();
+
+    expect(listUnsavedItems()).toMatchObject([
+      { fields: { question: 'Who taught you to cook?' }, files: [expectedFile] },
+    ]);
+    await device.account.saveUnsavedItem(listUnsavedItems()[0].id, storyId);
+    await device.synchronize();
+    expect(listFiles().at(-1)).toMatchObject({ ...expectedFile, status: 'uploaded' });
+  },
+);
 
 test('a mutation that the previous epoch acknowledged is sent again', async () => {
   const { device, network, saveText, pullRow, listUnsavedItems } = await createStoryFixture();

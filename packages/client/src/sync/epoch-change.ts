@@ -35,7 +35,9 @@ export function recoverRevertedRows(story: StoryTransaction, changes: readonly C
   const { confirmed } = story.getRows();
   const failures: ItemFailure[] = [];
   for (const { entity, id, row } of changes) {
-    if (row?.status === 'pending') requeueUpload(story, id);
+    const missingFile = row?.status === 'pending' ? findOwnFile(story.tables, id) : undefined;
+    if (missingFile?.isConverted) failures.push({ item: missingFile.item, reason });
+    else if (missingFile) requeueUpload(story, id);
     const localRow = ITEM_ENTITIES.includes(entity) ? confirmed[entity].get(id) : undefined;
     if (row && localRow?.authorId === userId && hasNewerText(entity, localRow, row)) {
       failures.push({ item: { entity, id }, reason });

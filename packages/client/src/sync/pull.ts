@@ -9,7 +9,13 @@ import {
 } from '../replica';
 import type { UnsavedReason } from '../types';
 import { recordUnsavedItems } from '../unsaved';
-import { markUploaded, reconcileUploads, rejectFiles } from '../uploads';
+import {
+  listUncopiedAnswerFiles,
+  markUploaded,
+  reconcileUploads,
+  rejectFiles,
+  requeueUpload,
+} from '../uploads';
 import { recoverRevertedRows, removeStaleRows, revokeAcknowledgements } from './epoch-change';
 
 type Page = EndpointResponse<typeof syncApi.pullChanges>;
@@ -19,9 +25,10 @@ function settleOwnFiles(story: StoryTransaction, changes: readonly Change[]): Un
   const rejectedFiles: OwnFile[] = [];
   for (const { entity, id, row } of changes) {
     const ownFile = entity === 'mediaFile' && findOwnFile(story.tables, id);
-    if (!ownFile || !row || row.status === 'pending') continue;
-    if (row.status === 'rejected') rejectedFiles.push(ownFile);
-    else markUploaded(story, id);
+    if (!ownFile || !row) continue;
+    if (row.isUploadLost) requeueUpload(story, id);
+    else if (row.status === 'rejected') rejectedFiles.push(ownFile);
+    else if (row.status !== 'pending') markUploaded(story, id);
   }
   const reasons: UnsavedReason[] = [];
   if (rejectedFiles.length > 0) {
@@ -59,6 +66,7 @@ async function applyPage(
     checkpoint,
     isComplete: record.isComplete || !checkpoint.hasMore,
     hasStaleRows: hasStaleRows && checkpoint.hasMore,
+    uncopiedAnswerFiles: checkpoint.hasMore ? [] : listUncopiedAnswerFiles(story),
   });
   revokeAcknowledgements(story, checkpoint.epoch);
   removeConfirmedEntries(story);

@@ -1,2 +1,3 @@
+export * from './answer-files';
 export * from './upload-queue';
 export * from './upload-records';

@@ -68,6 +68,11 @@ export function createUploadQueue(context: AccountContext, synchronize: () => Pr
     if (reason) {
       const isRejected = await replica.updateStory(storyId, (story) => {
         if (!isQueued(mediaId)) return false;
+        // The memory was saved long ago, and the server may still have its variants.
+        if (story.getRows().confirmed.mediaFile.get(mediaId)?.isUploadLost) {
+          story.deleteOwnFile(mediaId);
+          return false;
+        }
         rejectFiles(story, [upload], reason);
         return true;
       });

@@ -4,6 +4,8 @@ import type { AccountContext, OwnFile, RowKey, StoryTransaction } from '../repli
 import type { UnsavedReason } from '../types';
 import { recordUnsavedItems } from '../unsaved';
 
+export const RETENTION_MS = DELETED_ITEM_RETENTION_DAYS * DAY_MS;
+
 export function markUploaded(
   {
     transaction,
@@ -21,7 +23,7 @@ export function markUploaded(
 /** Reverts `markUploaded`, for a file that a restored backup may lack. */
 export function requeueUpload({ transaction, tables }: StoryTransaction, mediaId: string): void {
   const uploadedFile = tables.uploadedFiles.records.get(mediaId);
-  if (!uploadedFile) return;
+  if (!uploadedFile || uploadedFile.isConverted) return;
   tables.uploadedFiles.delete(transaction, mediaId);
   tables.uploads.put(transaction, mediaId, { ...uploadedFile, retainedSinceMs: null });
 }
@@ -99,7 +101,7 @@ export function rejectFiles(
 /** Call it only after a complete sync, which shows that the server needs none of these files. */
 export async function deleteExpiredFiles(context: AccountContext): Promise<void> {
   const { database, tables, files } = context;
-  const cutoffMs = context.getAccount().lastServerTimeMs - DELETED_ITEM_RETENTION_DAYS * DAY_MS;
+  const cutoffMs = context.getAccount().lastServerTimeMs - RETENTION_MS;
   const paths: string[] = [];
   await database.transact((transaction) => {
     for (const table of [tables.uploads, tables.uploadedFiles]) {

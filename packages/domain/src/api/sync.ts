@@ -5,7 +5,8 @@ import { OPERATIONS } from '../mutations';
 import { idSchema } from '../scalars';
 import { defineEndpoint, storyParamsSchema } from './endpoint';
 
-// `parseMutation` validates each mutation separately, so that an invalid one fails alone.
+// `parseMutation` validates each mutation separately, so that an invalid one fails alone. Only an
+// invalid `id` fails the request, since no result could name that mutation.
 const unparsedMutationSchema = z.object({
   id: idSchema,
   entity: z

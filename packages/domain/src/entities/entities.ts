@@ -154,12 +154,14 @@ const mediaFile = defineEntity({
   serverFields: {
     status: z.enum(enums.MEDIA_STATUSES),
     rejectionReason: z.enum(enums.REJECTION_REASONS).nullable(),
+    /** A restore found the upload missing or damaged. A device that has it sends it again. */
+    isUploadLost: z.boolean(),
     /** Base64. */
     thumbHash: z.string().nullable(),
     /** WAVEFORM_PEAK_COUNT integers from 0 to 100. */
     waveformPeaks: z.array(z.int()).nullable(),
   },
-  defaults: { pageIndex: 0, rotationDegrees: 0, status: 'pending' },
+  defaults: { pageIndex: 0, rotationDegrees: 0, status: 'pending', isUploadLost: false },
   references: { memoryId: { entity: 'memory', isParent: true } },
   findViolation({ mime, bytes, memoryId }) {
     if (getMediaKind(mime) === 'audio') {

@@ -1,10 +1,11 @@
 import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
-import { systemClock } from '@storytelling/domain';
+import { mediaApi, systemClock } from '@storytelling/domain';
 import { expect, onTestFinished, test } from 'vitest';
 import {
   createPhotoMemory,
+  createTestEnvironment,
   createTestUser,
   createVoiceMemory,
   downloadFile,
@@ -14,8 +15,12 @@ import {
   uploadFile,
   waitUntilReady,
 } from '../../../test';
+import { installEmptyDatasets } from '../../../test/gazetteer-template';
+import { parseConfig } from '../../config';
 import { runWithBackupSnapshot } from '../../database';
+import { createServices } from '../../services';
 import { getUploadKey, getVariantKey } from '../media';
+import { backupCommands } from './commands';
 
 async function createFixture() {
   const server = await startTestServer();
@@ -69,6 +74,56 @@ test('a backup taken during uploads and purges restores whole, under a new epoch
     'image/png',
   );
   expect(await waitUntilReady(restoredOwner, storyId, coverId)).toMatchObject({ status: 'ready' });
+});
+
+test('a restore recovers what the backup lacks, and keeps serving what is left', async () => {
+  const { server, directory, owner, storyId } = await createFixture();
+  const [withoutPreview, withoutUpload, withoutBoth, inStoreOnly] = await Promise.all(
+    Array.from({ length: 4 }, async () => (await createPhotoMemory(owner, storyId)).file),
+  );
+  const content = readFixture('photos/orientation-1.jpg');
+  await server.runAdminCommand('create-backup', directory);
+  await writeFile(path.join(directory, getUploadKey(withoutUpload)), 'damaged');
+  for (const key of [
+    getVariantKey(withoutPreview, 'preview'),
+    getUploadKey(withoutBoth),
+    getVariantKey(withoutBoth, 'full'),
+    getUploadKey(inStoreOnly),
+  ])
+    await rm(path.join(directory, key));
+
+  const { settings, dispose } = await createTestEnvironment('template0');
+  onTestFinished(dispose);
+  const services = createServices(parseConfig(settings));
+  await services.mediaStorage.putObject(getUploadKey(inStoreOnly), content);
+  const restoreCommand = backupCommands.find(({ name }) => name === 'restore-backup');
+  await expect(
+    restoreCommand.run(services, [directory]).finally(services.database.close),
+  ).rejects.toThrow('Missing or damaged: 4.');
+  const { DATABASE_URL, MEDIA_DIRECTORY } = settings;
+  await installEmptyDatasets(DATABASE_URL);
+  const restoredServer = await startTestServer({ settings: { DATABASE_URL, MEDIA_DIRECTORY } });
+  onTestFinished(restoredServer.stop);
+  const user = createTestUser(restoredServer.url, { token: owner.token, user: owner }, systemClock);
+
+  expect(await user.pullRow(storyId, inStoreOnly.id)).toEqual(inStoreOnly);
+  expect(await downloadFile(user, storyId, withoutUpload.id)).toEqual(
+    await downloadFile(owner, storyId, withoutUpload.id),
+  );
+  for (const [{ id }, status] of [
+    [withoutUpload, 'ready'],
+    [withoutBoth, 'pending'],
+  ]) {
+    expect(await user.pullRow(storyId, id)).toMatchObject({ status, isUploadLost: true });
+    const { urls } = await user.call(mediaApi.createUploadUrls, {
+      params: { storyId },
+      body: { mediaIds: [id] },
+    });
+    await fetch(urls[id], { method: 'PUT', body: content });
+  }
+  for (const file of [withoutPreview, withoutUpload, withoutBoth])
+    expect(await waitUntilReady(user, storyId, file.id)).toEqual(file);
+  expect(await restoredServer.runAdminCommand('verify-media')).toContain('Intact files: 16.');
 });
 
 test('the files of a memory that is purged during a backup are deleted only after it', async () => {

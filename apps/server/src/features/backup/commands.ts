@@ -13,6 +13,7 @@ import {
 } from '../../database';
 import type { AdminCommand } from '../../feature';
 import { runPostgresTool } from './postgres-tools';
+import { restoreObjects } from './restore-objects';
 import { listExpectedObjects, transferObjects } from './stored-objects';
 
 const DUMP_FILE_NAME = 'database.dump';
@@ -43,8 +44,9 @@ function parseDirectoryArgument([directory, ...otherArguments]: string[]): strin
 /** Returns `summary` with the file count, or throws it with the list of bad files. */
 function reportTransfer(
   summary: string,
-  { intactCount, problems }: Awaited<ReturnType<typeof transferObjects>>,
+  { intactCount, lostObjects }: Awaited<ReturnType<typeof transferObjects>>,
 ): string {
+  const problems = lostObjects.map(({ problem, key }) => `${problem} ${key}`);
   const report = `${summary} Intact files: ${intactCount}. Missing or damaged: ${problems.length}.`;
   if (problems.length > 0) throw new OperatorError([report, ...problems.sort()].join('\n'));
   return report;
@@ -86,7 +88,8 @@ const createBackupCommand: AdminCommand = {
 const restoreBackupCommand: AdminCommand = {
   name: 'restore-backup',
   usage: 'DIRECTORY - Restore a backup into an empty database, while no server runs.',
-  async run({ config, database, mediaStorage }, commandArguments) {
+  async run(services, commandArguments) {
+    const { config, database } = services;
     const directory = parseDirectoryArgument(commandArguments);
     if (!existsSync(path.join(directory, MANIFEST_FILE_NAME))) {
       throw new OperatorError(
@@ -104,11 +107,9 @@ const restoreBackupCommand: AdminCommand = {
       '--single-transaction',
       path.join(directory, DUMP_FILE_NAME),
     ]);
-    const transfer = await transferObjects(
-      listExpectedObjects(database),
-      createDiskStorage(directory),
-      mediaStorage,
-    );
+    // A dump holds no planner statistics.
+    await database.pool.query('ANALYZE');
+    const transfer = await restoreObjects(services, createDiskStorage(directory));
     await rotateEpoch(database);
     return reportTransfer(`Restored ${directory}.`, transfer);
   },

@@ -3,7 +3,7 @@ import { Readable } from 'node:stream';
 import { MEDIA_VARIANTS } from '@storytelling/domain';
 import { ObjectNotFoundError, type MediaStorage } from '../../adapters/media-storage';
 import type { Connection } from '../../database';
-import { getUploadKey, getVariantKey, hasVariant } from '../media';
+import { getUploadKey, getVariantKey, hasVariant, type StoredMediaFile } from '../media';
 
 const ROWS_PER_QUERY = 1_000;
 const OBJECT_CONCURRENCY = 8;
@@ -13,6 +13,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 interface ExpectedObject {
   key: string;
   sha256?: string;
+  file: StoredMediaFile & { status: string };
 }
 
 /** Lists the objects that the database's rows say exist. */
@@ -24,7 +25,8 @@ export async function* listExpectedObjects({ db }: Connection): AsyncGenerator<E
     const { storyId, id }: NonNullable<typeof last> = last;
     const files = await db
       .selectFrom('mediaFile')
-      .select(['storyId', 'id', 'memoryId', 'mime', 'sha256', 'status'])
+      // The database can be of an earlier version, which lacks some columns.
+      .selectAll()
       .where((expression) =>
         expression(expression.refTuple('storyId', 'id'), '>', expression.tuple(storyId, id)),
       )
@@ -34,11 +36,11 @@ export async function* listExpectedObjects({ db }: Connection): AsyncGenerator<E
       .limit(ROWS_PER_QUERY)
       .execute();
     for (const file of files) {
-      yield { key: getUploadKey(file), sha256: file.sha256 };
+      if (!file.isUploadLost) yield { key: getUploadKey(file), sha256: file.sha256, file };
       const variants = MEDIA_VARIANTS.filter(
         (variant) => file.status === 'ready' && hasVariant(file.mime, variant),
       );
-      yield* variants.map((variant) => ({ key: getVariantKey(file, variant) }));
+      yield* variants.map((variant) => ({ key: getVariantKey(file, variant), file }));
     }
     last = files.at(-1);
   }
@@ -61,12 +63,12 @@ async function* verifyChecksum(
 
 /** Reads each object from `source`, checks it, and writes it to `target` if one is given. */
 export async function transferObjects(
-  objects: AsyncIterable<ExpectedObject>,
+  objects: AsyncIterable<ExpectedObject> | ExpectedObject[],
   source: MediaStorage,
   target?: MediaStorage,
 ) {
   let intactCount = 0;
-  const problems: string[] = [];
+  const lostObjects: (ExpectedObject & { problem: 'missing' | 'damaged' })[] = [];
   async function transferObject(object: ExpectedObject): Promise<void> {
     try {
       const content = verifyChecksum(await source.getObject(object.key), object);
@@ -75,11 +77,11 @@ export async function transferObjects(
         : Readable.from(content).forEach(() => undefined));
       intactCount++;
     } catch (error) {
-      if (error instanceof ObjectNotFoundError) problems.push(`missing ${object.key}`);
-      else if (error instanceof ChecksumError) problems.push(`damaged ${object.key}`);
+      if (error instanceof ObjectNotFoundError) lostObjects.push({ ...object, problem: 'missing' });
+      else if (error instanceof ChecksumError) lostObjects.push({ ...object, problem: 'damaged' });
       else throw error;
     }
   }
   await Readable.from(objects).forEach(transferObject, { concurrency: OBJECT_CONCURRENCY });
-  return { intactCount, problems };
+  return { intactCount, lostObjects };
 }

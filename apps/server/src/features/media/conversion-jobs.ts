@@ -4,7 +4,8 @@ import path from 'node:path';
 import { buffer } from 'node:stream/consumers';
 import { getMediaKind, MEDIA_TYPE_HEAD_BYTES } from '@storytelling/domain';
 import { convertImage, convertImageAtLowPriority } from '../../adapters/media-conversion';
-import { defineJob, type Job } from '../../jobs';
+import type { Connection } from '../../database';
+import { defineJob, enqueueJob, type Job } from '../../jobs';
 import type { ServerServices } from '../../services';
 import { withTemporaryDirectory } from '../../temporary-directory';
 import { deleteMediaObjectsJob } from './deletion-jobs';
@@ -100,3 +101,11 @@ export const convertAudioJob = defineJob({
   maxConcurrency: Math.max(2, Math.floor(availableParallelism() / 2)),
   run: runConversion,
 });
+
+export function enqueueConversion(
+  transaction: Connection,
+  { storyId, memoryId, id, mime }: StoredMediaFile,
+): Promise<void> {
+  const job = getMediaKind(mime) === 'image' ? convertImageJob : convertAudioJob;
+  return enqueueJob(transaction, job, { storyId, memoryId, mediaId: id });
+}

@@ -9,6 +9,7 @@ import { registerDownloadRoutes } from './download-routes';
 import { registerUploadRoutes } from './upload-routes';
 
 export { writeVariants } from './conversion-jobs';
+export { startRecovery } from './lost-objects';
 export { sendStoredObject } from './send-stored-object';
 export {
   createSignedUrl,
@@ -22,6 +23,7 @@ export {
   getVariantKey,
   getVariantMime,
   hasVariant,
+  type StoredMediaFile,
 } from './storage-keys';
 export { createUploadUrls } from './upload-routes';
 export { createLengthMismatchError, verifyContent } from './verify-content';

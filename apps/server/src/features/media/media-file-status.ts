@@ -14,7 +14,8 @@ export type MediaFileResult = Partial<
 const updateStatement = defineStatement<object>(`
   UPDATE media_file AS file
   SET (status, rejection_reason, width, height, thumb_hash, duration_sec, waveform_peaks) =
-    ($4, $5, coalesce($6, width), coalesce($7, height), $8, coalesce($9, duration_sec), $10)
+    ($4, $5, coalesce($6, width), coalesce($7, height), $8, coalesce($9, duration_sec), $10),
+    is_upload_lost = false
   WHERE story_id = $1 AND id = $2 AND status = $3
   RETURNING id
 `);

@@ -4,14 +4,15 @@ import { getMediaKind, type MediaFile } from '@storytelling/domain';
 import { convertImage } from '../../adapters/media-conversion';
 import { StorageFullError } from '../../adapters/media-storage';
 import { ProblemError } from '../../http';
-import { enqueueJob } from '../../jobs';
 import type { ServerServices } from '../../services';
-import { convertAudioJob, convertImageJob } from './conversion-jobs';
+import { enqueueConversion } from './conversion-jobs';
 import { advanceStatus } from './media-file-status';
 import { getUploadKey, type StoredMediaFile } from './storage-keys';
 import { verifyContent, type DeclaredContent } from './verify-content';
 
-export type DeclaredMediaFile = StoredMediaFile & DeclaredContent & Pick<MediaFile, 'status'>;
+export type DeclaredMediaFile = StoredMediaFile &
+  DeclaredContent &
+  Pick<MediaFile, 'status' | 'isUploadLost'>;
 
 export const createRemovedError = () =>
   new ProblemError('item_removed', 'The media file was removed');
@@ -26,7 +27,8 @@ export async function storeUpload(
   content: AsyncIterable<Uint8Array>,
 ): Promise<void> {
   const verifiedContent = verifyContent(content, file);
-  if (file.status !== 'pending') return finished(Readable.from(verifiedContent).resume());
+  if (file.status !== 'pending' && !file.isUploadLost)
+    return finished(Readable.from(verifiedContent).resume());
   const isImage = getMediaKind(file.mime) === 'image';
   // The decoder starts while the content arrives.
   if (isImage && config.PROCESS_ROLE === 'all') convertImage.preloadProcess();
@@ -50,13 +52,12 @@ export async function storeUpload(
     throw error;
   }
   const isPurged = await database.runAsSystem(async (transaction) => {
-    const { storyId, memoryId, id } = file;
-    if (!(await advanceStatus(transaction, file, { from: 'pending', to: 'uploaded' }))) {
+    const { storyId, id, status } = file;
+    if (!(await advanceStatus(transaction, file, { from: status, to: 'uploaded' }))) {
       const query = transaction.db.selectFrom('mediaFile').select('id');
       return !(await query.where((where) => where.and({ storyId, id })).executeTakeFirst());
     }
-    const job = isImage ? convertImageJob : convertAudioJob;
-    await enqueueJob(transaction, job, { storyId, memoryId, mediaId: id });
+    await enqueueConversion(transaction, file);
     return false;
   });
   // On success the sender deletes its copy.

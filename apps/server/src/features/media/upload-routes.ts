@@ -28,7 +28,8 @@ const uploadEndpoint = defineEndpoint({
 
 // A file in "Recently deleted" still uploads, so that a restore brings back a whole memory.
 const selectOwnFilesStatement = defineStatement<DeclaredMediaFile>(`
-  SELECT id, story_id AS "storyId", memory_id AS "memoryId", mime, bytes, sha256, status
+  SELECT id, story_id AS "storyId", memory_id AS "memoryId", mime, bytes, sha256, status,
+    is_upload_lost AS "isUploadLost"
   FROM media_file WHERE story_id = $1 AND id = ANY ($2) AND author_id = get_user_id()
 `);
 

@@ -72,6 +72,15 @@ test('an invalid mutation does not undo its neighbours', async () => {
   ]);
 });
 
+test('an invalid mutation id fails the request, which names it and applies nothing', async () => {
+  const memory = buildMemory();
+  await expect(owner.push(storyId, memory, { ...buildMemory(), id: '7' })).rejects.toMatchObject({
+    status: 422,
+    detail: expect.stringMatching(/mutations.1.id/),
+  });
+  expect(await owner.pullRow(storyId, memory.entityId)).toBeUndefined();
+});
+
 test('text and dates come back as they were sent, and limits count code points', async () => {
   const fields = {
     type: 'quote',

@@ -30,7 +30,10 @@ const PERMISSION_TABLE = [
     { entity, author: 'other', allowedRoles: EDITORS },
   ]),
   { entity: 'comment', author: 'own', parents: { memory: 'other' }, allowedRoles: CONTRIBUTORS },
-  { entity: 'comment', author: 'other', parents: { memory: 'own' }, allowedRoles: EDITORS },
+  ...[
+    { operations: ['update'], allowedRoles: [] },
+    { operations: ['delete', 'restore', 'purge'], allowedRoles: EDITORS },
+  ].map((rule) => ({ entity: 'comment', author: 'other', parents: { memory: 'own' }, ...rule })),
   { entity: 'mediaFile', author: 'own', allowedRoles: OWNER },
   ...['own', 'other'].flatMap((author) => [
     { entity: 'mediaFile', author, parents: { memory: 'own' }, allowedRoles: CONTRIBUTORS },

@@ -132,3 +132,23 @@ test.for([0, 1, 10])(
     }
   },
 );
+
+test('without statistics, neither purging places nor sharing one scans the story', async () => {
+  const server = await startTestServer({ settings: { PROCESS_ROLE: 'api' } });
+  onTestFinished(server.stop);
+  const { database } = server;
+  await disableAutovacuum(database);
+  const storyId = await (await server.createUser()).createStory();
+  const statements = [
+    // At 170 rows the primary key fits one page, and any wider index needs two levels.
+    `INSERT INTO place (story_id, label, lat, lng) SELECT $1, 'Home', 1, 2 FROM generate_series(1, 170)`,
+    `INSERT INTO memory (story_id, type, place_id) SELECT $1, 'photo', id FROM place`,
+    `DELETE FROM place WHERE story_id = $1 AND id <> (SELECT id FROM place LIMIT 1)`,
+    `UPDATE memory SET place_id = (SELECT id FROM place) WHERE story_id = $1`,
+  ];
+  const previousCounts = new Map();
+  for (const statement of statements) {
+    await database.pool.query(statement, [storyId]);
+    expect.soft(await listExcessiveReads(database, previousCounts), statement).toEqual([]);
+  }
+});
