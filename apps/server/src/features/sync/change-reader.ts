@@ -21,17 +21,6 @@ interface Prefetch {
 const getPrefetchKey = ({ userId, storyId, cursor }: PageRequest) =>
   [userId, storyId, cursor].join();
 
-/** Encodes row by row: one character above U+00FF would make a joined string four times as slow. */
-function joinChanges(changes: Page['changes']): Buffer {
-  const buffer = Buffer.alloc(
-    changes.reduce((sum, { bytes }) => sum + bytes + 1, 0),
-    ',',
-  );
-  let offset = 0;
-  for (const { json } of changes) offset += buffer.write(json, offset) + 1;
-  return buffer.subarray(0, -1);
-}
-
 function serializePage(page: Page): Buffer {
   const { changes, epoch, sequence, headSequence } = page;
   const metadata = JSON.stringify({
@@ -40,11 +29,17 @@ function serializePage(page: Page): Buffer {
     sequence,
     epoch,
   });
-  return Buffer.concat([
-    Buffer.from('{"changes":['),
-    joinChanges(changes),
-    Buffer.from(`],${metadata.slice(1)}`),
-  ]);
+  const [prefix, suffix] = ['{"changes":[', `],${metadata.slice(1)}`];
+  // Rows are encoded one by one, between the commas that fill the buffer. Joining them as a string
+  // takes four times as long.
+  const buffer = Buffer.alloc(
+    changes.reduce((sum, { bytes }) => sum + bytes + 1, prefix.length + suffix.length),
+    ',',
+  );
+  let offset = buffer.write(prefix);
+  for (const { json } of changes) offset += buffer.write(json, offset) + 1;
+  if (changes.length > 0) offset -= 1;
+  return buffer.subarray(0, offset + buffer.write(suffix, offset));
 }
 
 /**
