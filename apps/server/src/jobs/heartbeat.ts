@@ -1,6 +1,7 @@
 import { SECOND_MS } from '@storytelling/domain';
 import { defineStatement } from '../database';
 import type { ServerServices } from '../services';
+import type { Job } from './job';
 import { waitUnlessAborted } from './wait-unless-aborted';
 
 const HEARTBEATS_PER_TIMEOUT = 4;
@@ -12,13 +13,22 @@ const recordStatement = defineStatement(`
 `);
 
 // A heartbeat per job, not per worker, also finds a job whose fetch response was lost.
-const unlockStatement = defineStatement(`
+const unlockStatement = defineStatement<{ jobIds: string[] }>(`
   WITH expired AS (DELETE FROM job_heartbeat WHERE expires_at < now())
-  SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by))
+  SELECT graphile_worker.force_unlock_workers(array_agg(DISTINCT locked_by)), array_agg(id) AS "jobIds"
   FROM graphile_worker.jobs
   WHERE locked_at < now() - make_interval(secs => $1)
     AND id NOT IN (SELECT job_id FROM job_heartbeat WHERE expires_at >= now())
   HAVING count(*) > 0
+`);
+
+// Counted attempts lengthen the delay after the next failure exponentially, and the 25th is the last.
+// The delay here still spaces the attempts, in case the job does take its worker down.
+const refundAttemptStatement = defineStatement(`
+  SELECT graphile_worker.reschedule_jobs(
+    ARRAY[id], attempts := greatest(attempts - 1, 0), run_at := now() + (now() - created_at) / 10
+  )
+  FROM graphile_worker.jobs WHERE id = ANY ($1) AND task_identifier = ANY ($2)
 `);
 
 /**
@@ -27,14 +37,19 @@ const unlockStatement = defineStatement(`
  */
 export async function sendHeartbeats(
   { config, database, logger }: ServerServices,
+  jobs: readonly Job[],
   runningJobs: ReadonlySet<{ id: string }>,
   signal: AbortSignal,
 ): Promise<void> {
   const timeoutSec = config.JOB_HEARTBEAT_TIMEOUT_SEC;
+  const isolatedJobNames = jobs.filter((job) => job.isCrashIsolated).map(({ name }) => name);
   while (!signal.aborted) {
     try {
       await database.execute(recordStatement, [[...runningJobs].map(({ id }) => id), timeoutSec]);
-      await database.execute(unlockStatement, [timeoutSec]);
+      await database.runAsSystem(async ({ execute }) => {
+        const [unlocked] = await execute(unlockStatement, [timeoutSec]);
+        if (unlocked) await execute(refundAttemptStatement, [unlocked.jobIds, isolatedJobNames]);
+      });
     } catch (error) {
       logger.warn({ err: error }, 'Job heartbeat failed');
     }

@@ -95,7 +95,7 @@ export async function startWorker(services: ServerServices, jobs: readonly Job[]
 
   const stopped = Promise.all([
     superviseRunner().finally(() => heartbeatShutdown.abort()),
-    sendHeartbeats(services, runningJobs, heartbeatShutdown.signal),
+    sendHeartbeats(services, jobs, runningJobs, heartbeatShutdown.signal),
   ]);
   return {
     async stop(): Promise<void> {

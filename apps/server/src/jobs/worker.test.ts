@@ -74,6 +74,16 @@ test("a dead worker's job runs again, and a live worker's long job does not", as
   expect(liveJob.startedIndexes).toEqual([0]);
 });
 
+test('a crash-isolated job runs although every attempt so far ended with its worker', async () => {
+  const isolatedJob = createBlockedJob('isolated', { isCrashIsolated: true });
+  await isolatedJob.enqueue(1);
+  await queryRows(
+    `UPDATE graphile_worker._private_jobs SET locked_by = 'dead', locked_at = now() - interval '1 minute', attempts = max_attempts`,
+  );
+  await startTestWorker(isolatedJob);
+  await waitForLength(() => isolatedJob.startedIndexes, 1);
+});
+
 test.each([
   ['recording an outcome', '_private_jobs', true],
   ['its first fetch', '_private_tasks', false],

@@ -92,6 +92,7 @@ export const convertImageJob = defineJob({
   payloadSchema: mediaPayloadSchema,
   // The jobs beyond the core count keep the decoder busy while others wait for the store.
   maxConcurrency: availableParallelism() + 2,
+  isCrashIsolated: true,
   run: runConversion,
 });
 
@@ -99,6 +100,7 @@ export const convertAudioJob = defineJob({
   name: 'convert_audio',
   payloadSchema: mediaPayloadSchema,
   maxConcurrency: Math.max(2, Math.floor(availableParallelism() / 2)),
+  isCrashIsolated: true,
   run: runConversion,
 });
 
