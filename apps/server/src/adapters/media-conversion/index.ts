@@ -1,4 +1,4 @@
 export * from './audio-converter';
 export * from './convert-image';
 export { getInputArguments, streamProgramOutput } from './ffmpeg';
-export { stripJpegMetadata } from './strip-jpeg-metadata';
+export { listImageSegments, stripJpegMetadata } from './strip-jpeg-metadata';

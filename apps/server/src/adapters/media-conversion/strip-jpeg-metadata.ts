@@ -20,17 +20,12 @@ function findScanEnd(jpeg: Buffer, offset: number): number {
   return jpeg.length;
 }
 
-/**
- * Removes EXIF, XMP, IPTC, comments and whatever follows the image, such as a motion photo's video,
- * without decoding. Returns null for a structure that is irregular or that browsers cannot decode.
- */
-export function stripJpegMetadata(jpeg: Buffer): Buffer | null {
+/** Lists the parts of `jpeg` that `stripJpegMetadata` keeps, without copying them. */
+export function listImageSegments(jpeg: Buffer): Buffer[] | null {
   const segments = [jpeg.subarray(0, 2)];
   for (let offset = 2; jpeg[offset] === MARKER_PREFIX;) {
     const marker = jpeg[offset + 1] ?? 0;
-    if (marker === END_OF_IMAGE) {
-      return Buffer.concat([...segments, jpeg.subarray(offset, offset + 2)]);
-    }
+    if (marker === END_OF_IMAGE) return [...segments, jpeg.subarray(offset, offset + 2)];
     const isImageData = IMAGE_MARKERS.has(marker);
     if (offset + 4 > jpeg.length || !(isImageData || isMetadataMarker(marker))) return null;
     const headerEnd = offset + 2 + jpeg.readUInt16BE(offset + 2);
@@ -44,4 +39,13 @@ export function stripJpegMetadata(jpeg: Buffer): Buffer | null {
     offset = end;
   }
   return null;
+}
+
+/**
+ * Removes EXIF, XMP, IPTC, comments and whatever follows the image, such as a motion photo's video,
+ * without decoding. Returns null for a structure that is irregular or that browsers cannot decode.
+ */
+export function stripJpegMetadata(jpeg: Buffer): Buffer | null {
+  const segments = listImageSegments(jpeg);
+  return segments && Buffer.concat(segments);
 }

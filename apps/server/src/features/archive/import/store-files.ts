@@ -1,7 +1,7 @@
 import { createHash } from 'node:crypto';
-import { buffer } from 'node:stream/consumers';
+import { Readable } from 'node:stream';
 import { getMediaKind, MAX_STORY_BYTES } from '@storytelling/domain';
-import { stripJpegMetadata } from '../../../adapters/media-conversion';
+import { listImageSegments } from '../../../adapters/media-conversion';
 import { ProblemError } from '../../../http';
 import type { ServerServices } from '../../../services';
 import type { AttemptContext } from '../../exports';
@@ -41,10 +41,17 @@ async function* readVerifiedEntry({ archive }: ImportContext, entry: ManifestEnt
 /** Removing the metadata that the export added restores the stored JPEG byte for byte. */
 async function storeImage(context: ImportContext, key: string, entry: ManifestEntry) {
   checkLimit('Image size', entry.bytes, MAX_ARCHIVED_IMAGE_BYTES);
-  const jpeg = stripJpegMetadata(await buffer(readVerifiedEntry(context, entry)));
-  if (!jpeg) throw new ArchiveError('damaged', 'The entry is not a JPEG', entry.path);
-  await context.services.mediaStorage.putObject(key, jpeg);
-  return { bytes: jpeg.length, sha256: createHash('sha256').update(jpeg).digest('hex') };
+  // Every copy of a file brings the next garbage collection closer, which pauses the API too.
+  const chunks = (await Readable.from(readVerifiedEntry(context, entry)).toArray()) as Buffer[];
+  const segments = listImageSegments((chunks.length === 1 && chunks[0]) || Buffer.concat(chunks));
+  if (!segments) throw new ArchiveError('damaged', 'The entry is not a JPEG', entry.path);
+  await context.services.mediaStorage.putObject(key, Readable.from(segments));
+  const hash = createHash('sha256');
+  for (const segment of segments) hash.update(segment);
+  return {
+    bytes: segments.reduce((sum, { length }) => sum + length, 0),
+    sha256: hash.digest('hex'),
+  };
 }
 
 async function storeAudio(context: ImportContext, key: string, entry: ManifestEntry) {
