@@ -40,6 +40,10 @@ test('explains the iOS permissions that the app, its share sheet and its librari
   expect(infoPlist.UIBackgroundModes).toEqual(['audio']);
 });
 
+test('adopts the scene life cycle that iOS 27 requires', () => {
+  expect(infoPlist).toHaveProperty('UIApplicationSceneManifest.UISceneConfigurations');
+});
+
 test('requests only the Android permissions that the app uses', () => {
   const permissions = manifest['uses-permission']
     .filter(({ $ }) => $['tools:node'] !== 'remove')

@@ -78,6 +78,8 @@ const config: ExpoConfig = {
   plugins: [
     'expo-router',
     ['expo-audio', { enableBackgroundRecording: true, enableBackgroundPlayback: true }],
+    // Without the scene life cycle, a build from Xcode 27 crashes at launch.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     ['expo-camera', { barcodeScannerEnabled: false }],
     'expo-iap',
     ['expo-localization', { supportedLocales: Object.keys(PERMISSION_TEXTS) }],
