@@ -1,6 +1,7 @@
 // Must be first: `uuid` needs `crypto.getRandomValues`, which Hermes lacks.
 import 'react-native-get-random-values';
 import '@expo/metro-runtime';
+import '../src/platform/configure-zod';
 import { registerRootComponent } from 'expo';
 import { createPlatformServices } from '../src/platform';
 import { createApp } from '../src/shell/create-app';
