@@ -22,7 +22,7 @@ export function LiveWaveform({ isActive }: { isActive: boolean }) {
   );
   return (
     <View
-      style={{ width: '100%', maxWidth: 344, height: HEIGHT }}
+      style={{ width: '100%', maxWidth: 344, height: HEIGHT, alignSelf: 'center' }}
       onLayout={(event) => setWidth(event.nativeEvent.layout.width)}
     >
       <Waveform

@@ -3,15 +3,16 @@ import Pause from 'lucide-react-native/icons/pause';
 import Square from 'lucide-react-native/icons/square';
 import type { ComponentProps } from 'react';
 import { useMessages } from '../../i18n';
-import { Column, IconButton, Row, Text, useTheme } from '../../ui';
+import { Column, IconButton, Row, Text } from '../../ui';
 import { messages } from './messages';
+import { useIsRecorderReduced } from './use-is-recorder-reduced';
 import type { VoiceRecorder } from './use-voice-recorder';
 
 function RoundButton(props: ComponentProps<typeof IconButton>) {
-  const { isNarrow } = useTheme();
+  const isReduced = useIsRecorderReduced();
   return (
-    <Column gap={isNarrow ? 'none' : 'sm'} align="center" style={{ minWidth: 104 }}>
-      <IconButton {...props} size={isNarrow ? 72 : 88} isIconFilled={props.icon !== Mic} />
+    <Column gap={isReduced ? 'none' : 'sm'} align="center" style={{ minWidth: 104 }}>
+      <IconButton {...props} size={isReduced ? 72 : 88} isIconFilled={props.icon !== Mic} />
       <Text variant="label" aria-hidden>
         {props.label}
       </Text>

@@ -2,10 +2,11 @@ import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
 import { useStore } from 'zustand';
 import { formatDuration, useFormat, useMessages } from '../../i18n';
 import { useServices } from '../../shell';
-import { Banner, Column, Row, Text, useLiveRegion, useTheme } from '../../ui';
+import { Banner, Column, Row, Text, useLiveRegion } from '../../ui';
 import { PermissionNotice } from '../capture';
 import { LiveWaveform } from './live-waveform';
 import { messages } from './messages';
+import { useIsRecorderReduced } from './use-is-recorder-reduced';
 import type { VoiceRecorder } from './use-voice-recorder';
 
 const LIMIT_PARAMETERS = { minutes: MAX_RECORDING_DURATION_SEC / 60 };
@@ -47,7 +48,7 @@ export function RecorderDisplay({ recorder: { status }, isCompact = false }: Rec
   const liveRegionProps = useLiveRegion(statusText);
   const isNearLimit = remainingSec <= WARNING_THRESHOLD_SEC;
   const color = isNearLimit ? 'danger' : 'textMuted';
-  const isSingleLine = useTheme().isNarrow && isCompact;
+  const isSingleLine = useIsRecorderReduced() && isCompact;
   const hasTimeLeft =
     (status === 'recording' || status === 'paused') && (isNearLimit || !isSingleLine);
   const Layout = isSingleLine ? Row : Column;

@@ -26,6 +26,8 @@ import { EventFooter } from './event-footer';
 import { useEventFacts } from './event-text';
 import { messages } from './messages';
 
+const MAX_DISPLAY_TITLE_LENGTH = 50;
+
 function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: number }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
@@ -46,7 +48,11 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
   );
   return (
     <Column style={{ paddingBottom: spacing.md }}>
-      <Text variant="display" headingLevel={2} selectable>
+      <Text
+        variant={event.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
+        headingLevel={2}
+        selectable
+      >
         {event.title}
       </Text>
       <Row gap="md">

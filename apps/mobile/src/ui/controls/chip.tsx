@@ -28,7 +28,11 @@ export function Chip({ label, onPress, isSelected, icon, role = 'button' }: Chip
       style={[styles.chip, isSelected && styles.selected]}
     >
       {icon && <Icon icon={icon} color={foreground} size={18} />}
-      <Text variant="caption" color={foreground}>
+      <Text
+        variant="caption"
+        color={foreground}
+        {...(role === 'button' && { numberOfLines: 1, style: styles.singleLine })}
+      >
         {label}
       </Text>
     </Touchable>
@@ -57,7 +61,7 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
   );
 }
 
-const useStyles = createStyles(({ colors, isCompact }) => ({
+const useStyles = createStyles(({ colors, isCompact, textScale }) => ({
   chip: {
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
@@ -71,6 +75,8 @@ const useStyles = createStyles(({ colors, isCompact }) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
+  // In a scrolling row nothing else limits a long name.
+  singleLine: { maxWidth: 240 * textScale },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
   wrappingRow: {
     flexDirection: 'row',

@@ -1,7 +1,8 @@
 import type { ReactNode } from 'react';
 import { ScrollView, useWindowDimensions, type StyleProp, type ViewStyle } from 'react-native';
 
-const MAX_HEIGHT_FRACTIONS = { notices: 0.3, actions: 0.5 };
+/** `actions` fits the recorder's controls on a phone in landscape. */
+const MAX_HEIGHT_FRACTIONS = { notices: 0.3, actions: 0.7 };
 
 interface PinnedAreaProps {
   kind: keyof typeof MAX_HEIGHT_FRACTIONS;
