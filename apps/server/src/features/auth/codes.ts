@@ -14,7 +14,7 @@ import { defineStatement, type Connection } from '../../database';
 import { createRateLimitError, ProblemError, type RateLimit } from '../../http';
 import { computeKeyedHash } from '../../keyed-hash';
 import type { ServerServices } from '../../services';
-import { codeMailByLanguage } from './code-mail';
+import { renderCodeMail } from './code-mail';
 
 const CODES_PER_EMAIL: RateLimit = {
   name: 'codes per e-mail address',
@@ -74,7 +74,7 @@ export async function sendCode(
       .executeTakeFirstOrThrow();
   });
   try {
-    await mailer.sendMail({ to: email, ...codeMailByLanguage[language](code) });
+    await mailer.sendMail(renderCodeMail(email, language, code));
   } catch (error) {
     logger.error({ err: error }, 'SMTP delivery of a sign-in code failed');
     // An undelivered code does not count toward the hourly limit, unless it was guessed at.

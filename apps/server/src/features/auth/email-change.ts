@@ -3,15 +3,20 @@ import pg from 'pg';
 import { SQLSTATES } from '../../database';
 import { ProblemError } from '../../http';
 import type { ServerServices } from '../../services';
+import { renderMail, type MailTexts } from '../mail';
 
-const noticeByLanguage: Record<Language, { subject: string; text: string }> = {
+const noticeByLanguage: Record<Language, MailTexts> = {
   en: {
     subject: 'Your Family Storytelling address was changed',
-    text: 'Your account now signs in with another e-mail address.\n\nIf you did not change it, reply to this e-mail at once.',
+    title: 'Your account now signs in with another e-mail address',
+    paragraphs: ['If you did not change it, reply to this e-mail at once.'],
+    footer: 'You get this message once, at the address that you used before.',
   },
   es: {
     subject: 'Tu dirección de Family Storytelling cambió',
-    text: 'Tu cuenta ahora inicia sesión con otra dirección de correo.\n\nSi no la cambiaste tú, responde a este correo cuanto antes.',
+    title: 'Tu cuenta ahora inicia sesión con otra dirección de correo',
+    paragraphs: ['Si no la cambiaste tú, responde a este correo cuanto antes.'],
+    footer: 'Recibes este aviso una sola vez, en la dirección que usabas antes.',
   },
 };
 
@@ -32,7 +37,9 @@ export async function changeEmail(
   }
   if (email !== user.email) {
     await mailer
-      .sendMail({ to: user.email, ...noticeByLanguage[user.language] })
+      .sendMail(
+        renderMail({ to: user.email, language: user.language, ...noticeByLanguage[user.language] }),
+      )
       .catch((error: unknown) =>
         logger.warn({ err: error }, 'SMTP delivery of an address change notice failed'),
       );

@@ -11,6 +11,7 @@ export const STYLES = {
   paragraph: `margin:0 0 20px;${SANS_FONT};font-size:20px;line-height:1.5;color:#2B2420`,
   overline: `margin:0 0 12px;${SANS_FONT};font-size:20px;line-height:1.4;font-weight:600;color:#A0432A`,
   title: `margin:0 0 28px;${SERIF_FONT};font-size:30px;line-height:1.3;font-weight:400;color:#2B2420;white-space:pre-line`,
+  code: `margin:-12px 0 24px;padding:16px 0;border-radius:16px;background:#F7E6DE;${SANS_FONT};font-size:44px;line-height:1.3;font-weight:600;letter-spacing:6px;color:#2B2420;text-align:center`,
   heading: `margin:0 0 8px;padding-top:24px;border-top:1px solid #E7DDCF;${SERIF_FONT};font-size:24px;color:#2B2420`,
   button: `display:block;box-sizing:border-box;width:100%;margin:0 0 24px;padding:20px 16px;border:0;border-radius:36px;background:#A0432A;color:#FFFFFF;${SANS_FONT};font-size:22px;line-height:1.3;font-weight:600;text-align:center;text-decoration:none;cursor:pointer`,
   footer: `margin:16px 8px;${SANS_FONT};font-size:16px;line-height:1.5;color:#675C53;text-align:center`,
@@ -27,6 +28,8 @@ interface MailContent {
   subject: string;
   overline?: string;
   title: string;
+  /** A code to type, which completes `title`. */
+  code?: string;
   action?: Link;
   paragraphs?: string[];
   sections?: { heading: string; lines: string[]; link: Link }[];
@@ -34,6 +37,8 @@ interface MailContent {
   footer: string;
   unsubscribe?: Link;
 }
+
+export type MailTexts = Pick<MailContent, 'subject' | 'title' | 'paragraphs' | 'footer'>;
 
 /** A card on the app's background, as an e-mail or a page. */
 export function renderDocument(
@@ -68,6 +73,7 @@ function renderHtml(content: MailContent): string {
   const card = [
     overline && markup`<p style="${STYLES.overline}">${overline}</p>`,
     markup`<h1 style="${STYLES.title}">${title}</h1>`,
+    content.code && markup`<p style="${STYLES.code}">${content.code}</p>`,
     action && renderLink(action, STYLES.button),
     paragraphs.map((text) => markup`<p style="${STYLES.paragraph}">${text}</p>`),
     sections.map(({ heading, lines, link }) => [
@@ -90,7 +96,7 @@ function renderText(content: MailContent): string {
   );
   return [
     overline,
-    title,
+    content.code ? `${title} ${content.code}` : title,
     renderLink(action),
     ...paragraphs,
     ...sectionTexts,
