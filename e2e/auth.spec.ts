@@ -1,4 +1,10 @@
-import { DAY_MS, membersApi, SESSION_IDLE_TTL_DAYS } from '@storytelling/domain';
+import {
+  authApi,
+  DAY_MS,
+  MAX_SIGN_IN_CODES_PER_HOUR,
+  membersApi,
+  SESSION_IDLE_TTL_DAYS,
+} from '@storytelling/domain';
 import { expect, signIn, test } from './support';
 
 test('an invite link survives a restart and the first sign-in', async ({ server, openApp }) => {
@@ -24,7 +30,7 @@ test('an invite link survives a restart and the first sign-in', async ({ server,
   await expect(page.getByRole('button', { name: /^Rosa Alvarez/ })).toContainText('Contributor');
 });
 
-test('sign-in recovers from an unreachable server, a wrong code and a reload', async ({
+test('sign-in recovers from an unreachable server, a wrong code, the hourly limit and a reload', async ({
   server,
   openApp,
 }) => {
@@ -42,6 +48,14 @@ test('sign-in recovers from an unreachable server, a wrong code and a reload', a
   const code = server.getSignInCode(email);
   await codeField.fill(code === '000000' ? '111111' : '000000');
   await expect(page.getByRole('alert')).toContainText("That code isn't right");
+  for (let codeCount = 1; codeCount < MAX_SIGN_IN_CODES_PER_HOUR; codeCount++)
+    await server.call(authApi.requestCode, { body: { email, language: 'en' } });
+  await page.getByRole('button', { name: 'Use another address' }).click();
+  await page.getByLabel('E-mail address').fill(email);
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await expect(page.getByRole('alert')).toContainText(/try again in (59|60) minutes/);
+  await page.getByRole('button', { name: 'I already have a code' }).click();
+  await expect(codeField).toBeFocused();
   await page.reload();
   await codeField.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(page.getByRole('heading', { name: 'Stories' })).toBeVisible();

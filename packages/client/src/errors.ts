@@ -8,6 +8,8 @@ export class ApiError extends Error {
     readonly status: number,
     readonly code: ProblemCode,
     detail: string,
+    /** The response's `Retry-After`. */
+    readonly retryAfterSec?: number,
   ) {
     super(detail);
   }

@@ -1,5 +1,5 @@
 import { ApiError, NetworkError, StorageFullError } from '@storytelling/client';
-import type { ProblemCode } from '@storytelling/domain';
+import { HOUR_MS, MINUTE_MS, SECOND_MS, type ProblemCode } from '@storytelling/domain';
 import { useCallback } from 'react';
 import { defineMessages } from './define-messages';
 import { useMessages } from './locale';
@@ -27,6 +27,9 @@ export const errorMessages = defineMessages('errors', {
     invalid: "That wasn't accepted. Check what you entered and try again.",
     limitExceeded: "You've reached the limit for this. Remove some, then try again.",
     rateLimited: 'That was too many tries. Please wait a while, then try again.',
+    retryInMinutes_one: 'That was too many tries. Please try again in a minute.',
+    retryInMinutes_other: 'That was too many tries. Please try again in {{count}} minutes.',
+    retryInHours: "You've reached the limit for one day. Please try again in {{hourCount}} hours.",
     unexpected: 'Something went wrong. Please try again.',
   },
   es: {
@@ -51,11 +54,14 @@ export const errorMessages = defineMessages('errors', {
     invalid: 'No se aceptó. Revisa lo que escribiste e inténtalo de nuevo.',
     limitExceeded: 'Llegaste al límite. Quita algunos e inténtalo de nuevo.',
     rateLimited: 'Fueron demasiados intentos. Espera un rato e inténtalo de nuevo.',
+    retryInMinutes_one: 'Fueron demasiados intentos. Inténtalo de nuevo en un minuto.',
+    retryInMinutes_other: 'Fueron demasiados intentos. Inténtalo de nuevo en {{count}} minutos.',
+    retryInHours: 'Llegaste al límite de un día. Inténtalo de nuevo en {{hourCount}} horas.',
     unexpected: 'Algo salió mal. Inténtalo de nuevo.',
   },
 });
 
-type ErrorMessageKey = keyof typeof errorMessages.en;
+type ErrorMessageKey = Exclude<keyof typeof errorMessages.en, `retryIn${string}`>;
 
 const MESSAGE_KEY_BY_CODE: Partial<Record<ProblemCode, ErrorMessageKey>> = {
   malformed_request: 'invalid',
@@ -92,5 +98,16 @@ function getMessageKey(error: unknown): ErrorMessageKey {
 /** Returns a function that turns any error into a sentence for the user. */
 export function useDescribeError(): (error: unknown) => string {
   const t = useMessages(errorMessages);
-  return useCallback((error) => t(getMessageKey(error)), [t]);
+  return useCallback(
+    (error) => {
+      const key = getMessageKey(error);
+      if (key !== 'rateLimited' || !(error instanceof ApiError) || !error.retryAfterSec)
+        return t(key);
+      const delayMs = error.retryAfterSec * SECOND_MS;
+      return delayMs > HOUR_MS
+        ? t('retryInHours', { hourCount: Math.ceil(delayMs / HOUR_MS) })
+        : t('retryInMinutes', { count: Math.ceil(delayMs / MINUTE_MS) });
+    },
+    [t],
+  );
 }

@@ -35,9 +35,14 @@ function parseJson(text: string): unknown {
 }
 
 /** A gateway status without problem details comes from a proxy that cannot reach the server. */
-export function parseErrorResponse(status: number, body: string): ApiError | NetworkError {
+export function parseErrorResponse(
+  status: number,
+  body: string,
+  retryAfterSec?: number,
+): ApiError | NetworkError {
   const { data: problem } = problemSchema.safeParse(parseJson(body));
-  if (problem) return new ApiError(status, problem.code as ProblemCode, problem.detail);
+  if (problem)
+    return new ApiError(status, problem.code as ProblemCode, problem.detail, retryAfterSec);
   const message = `Response has status ${status} and no problem details`;
   return GATEWAY_STATUSES.includes(status)
     ? new NetworkError(message)
@@ -73,18 +78,19 @@ export async function sendRequest<E extends Endpoint>(
     },
     body: JSON.stringify(parts.body),
   };
-  const { status, text } = await scope.runRequest(
+  const { status, headers, text } = await scope.runRequest(
     async (requestSignal) => {
       try {
         const response = await fetch(url, { ...init, signal: requestSignal });
-        return { status: response.status, text: await response.text() };
+        return { status: response.status, headers: response.headers, text: await response.text() };
       } catch (cause) {
         throw new NetworkError(`${route} received no response`, { cause });
       }
     },
     { timeoutMs: API_TIMEOUT_MS, signal },
   );
-  if (status >= 300) throw parseErrorResponse(status, text);
+  if (status >= 300)
+    throw parseErrorResponse(status, text, Number(headers.get('retry-after')) || undefined);
   const body = text === '' ? undefined : parseJson(text);
   // A captive portal answers 200 with a page of its own.
   if (body === undefined && status !== 204) {

@@ -1,3 +1,4 @@
+import { ApiError } from '@storytelling/client';
 import { emailSchema } from '@storytelling/domain';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
@@ -12,7 +13,7 @@ export function EmailStep() {
   const session = useSession();
   const goBack = useGoBack();
   const [requestedPath] = useRequestedPath();
-  const { requestCode } = useCodeRequest();
+  const { requestCode, openCodeStep } = useCodeRequest();
   const isExpired = session.status === 'expired';
   const [text, setText] = useState(isExpired ? session.account.user.getState().email : '');
   const email = emailSchema.safeParse(text).data;
@@ -20,6 +21,8 @@ export function EmailStep() {
     if (email) await requestCode(email);
   });
 
+  // The codes that used up the limit can still be valid.
+  const isRateLimited = submit.error instanceof ApiError && submit.error.code === 'rate_limited';
   const isInvited = requestedPath?.startsWith(routes.joinWithCode(''));
   const greeting = isExpired ? 'expired' : isInvited ? 'invited' : 'welcome';
   return (
@@ -46,6 +49,13 @@ export function EmailStep() {
         />
       }
     >
+      {isRateLimited && email && (
+        <Button
+          label={t('enterReceivedCode')}
+          variant="secondary"
+          onPress={() => openCodeStep(email)}
+        />
+      )}
       {isExpired && <Button label={t('notNow')} variant="text" onPress={goBack} />}
     </SignInStep>
   );

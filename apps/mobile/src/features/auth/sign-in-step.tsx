@@ -1,6 +1,7 @@
 import { ApiError, NetworkError } from '@storytelling/client';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import type { ReactNode } from 'react';
+import { useWindowDimensions } from 'react-native';
 import { sharedMessages, useDescribeError, useMessages } from '../../i18n';
 import {
   Banner,
@@ -13,6 +14,9 @@ import {
   type IllustrationName,
 } from '../../ui';
 import { messages } from './messages';
+
+/** Below this window height, the full-size layout would push the button out of view. */
+const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 interface SignInStepProps {
   illustration: IllustrationName;
@@ -40,12 +44,13 @@ export function SignInStep({
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const describeError = useDescribeError();
+  const isWindowShort = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
   const isUnreachable =
     error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
   return (
     <Screen title={t('signIn')} header="none" width="form">
-      <Column gap="xl" justify="center" style={{ flexGrow: 1 }}>
-        <Illustration name={illustration} width={260} />
+      <Column gap={isWindowShort ? 'lg' : 'xl'} justify="center" style={{ flexGrow: 1 }}>
+        <Illustration name={illustration} width={isWindowShort ? 140 : 260} />
         <Column gap="sm">
           <Text variant="captionStrong" color="accent" align="center">
             {tShared('appName')}

@@ -16,13 +16,16 @@ export function useCodeRequest() {
   const { language } = useLocale();
   const [request, setRequest] = useStoredRequest();
   const [mountedAtMs] = useState(clock.now);
+  const openCodeStep = (email: string) =>
+    setRequest({ email, expiresAtMs: clock.now() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS });
   return {
     /** The address that a code was sent to, or null. */
     email: request && request.expiresAtMs > mountedAtMs ? request.email : null,
     requestCode: async (email: string) => {
       await api.call(authApi.requestCode, { body: { email, language } });
-      setRequest({ email, expiresAtMs: clock.now() + SIGN_IN_CODE_TTL_MINUTES * MINUTE_MS });
+      openCodeStep(email);
     },
+    openCodeStep,
     clearRequest: () => setRequest(null),
   };
 }
