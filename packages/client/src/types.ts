@@ -131,6 +131,8 @@ export interface SyncStatus {
   failedItemCount: number;
   /** Items that a 402 holds until the user has write access. */
   heldItemCount: number;
+  /** Files outside "Not saved" that were deleted before their upload, and exist only here. */
+  suspendedUploadCount: number;
   /** Counts since the upload queue was last empty. Null while it is empty. */
   uploadProgress: { uploadedCount: number; totalCount: number } | null;
   /** Set while a lack of space prevents a sync. */

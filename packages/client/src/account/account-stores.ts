@@ -18,6 +18,16 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
   let initialUploadedCount = tables.uploadedFiles.records.size;
   let isPublishRequested = false;
 
+  function countSuspendedUploads(): number {
+    if (tables.uploads.records.size === pendingWork.counts.uploadCount) return 0;
+    const unsavedPaths = new Set(
+      listUnsavedItems().flatMap(({ files }) => files.map(({ path }) => path)),
+    );
+    return [...tables.uploads.records.values()].filter(
+      ({ file, retainedSinceMs }) => retainedSinceMs !== null && !unsavedPaths.has(file.path),
+    ).length;
+  }
+
   function getSyncStatus(previous?: SyncStatus): SyncStatus {
     const { uploadCount: queuedUploadCount, ...itemCounts } = pendingWork.counts;
     if (queuedUploadCount === 0) initialUploadedCount = tables.uploadedFiles.records.size;
@@ -26,6 +36,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
     return {
       ...itemCounts,
       pendingItemCount: itemCounts.pendingItemCount + tables.feedback.records.size,
+      suspendedUploadCount: countSuspendedUploads(),
       isOnline: connection.state.getState().isOnline,
       uploadProgress:
         queuedUploadCount > 0 ? reuseIfEqual(previous?.uploadProgress, progress) : null,
@@ -67,6 +78,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
     tables.accounts,
     tables.stories,
     tables.feedback,
+    tables.unsavedItems,
     replica,
     connection.state,
     database.isFull,

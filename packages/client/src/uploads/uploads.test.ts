@@ -242,7 +242,7 @@ test('a photo that a relative deletes before its upload moves to "Not saved"', a
   expect(listUnsavedItems()).toMatchObject([
     { reason: 'removed', fields: { title: 'Caption' }, files },
   ]);
-  expect(getStatus().pendingItemCount).toBe(0);
+  expect(getStatus()).toMatchObject({ pendingItemCount: 0, suspendedUploadCount: 0 });
 });
 
 test('a photo that its author deletes before its upload is uploaded when a relative restores it', async () => {
@@ -262,9 +262,10 @@ test('a photo that its author deletes before its upload is uploaded when a relat
   endFault();
   await device.synchronize();
   await device.restart();
-  expect(getStatus().pendingItemCount).toBe(0);
+  expect(getStatus()).toMatchObject({ pendingItemCount: 0, suspendedUploadCount: 1 });
   await owner.push(storyId, buildRestore('memory', memoryId));
   await device.synchronize();
+  expect(getStatus().suspendedUploadCount).toBe(0);
   expect((await pullRow(mediaId)).status).not.toBe('pending');
   expect(listUnsavedItems()).toEqual([]);
 });

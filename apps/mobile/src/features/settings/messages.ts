@@ -4,7 +4,6 @@ export const messages = defineMessages('settings', {
   en: {
     title: 'Settings',
     account: 'Account',
-    notifications: 'What is new',
     digest: 'Weekly summary',
     digestHint: 'An e-mail that says who added how much, only when something is new.',
     reading: 'Language and text',
@@ -78,6 +77,8 @@ export const messages = defineMessages('settings', {
     'loss.drafts_other': '{{count}} drafts',
     'loss.pending_one': "{{count}} item that hasn't uploaded yet",
     'loss.pending_other': "{{count}} items that haven't uploaded yet",
+    'loss.deleted_one': '{{count}} deleted recording or photo that never uploaded',
+    'loss.deleted_other': '{{count}} deleted recordings or photos that never uploaded',
     'loss.unsaved_one': '{{count}} item under “Not saved”',
     'loss.unsaved_other': '{{count}} items under “Not saved”',
     signOutAndErase: 'Erase and sign out',
@@ -86,7 +87,6 @@ export const messages = defineMessages('settings', {
   es: {
     title: 'Ajustes',
     account: 'Cuenta',
-    notifications: 'Novedades',
     digest: 'Resumen semanal',
     digestHint: 'Un correo que dice quién añadió cuánto, solo si hay novedades.',
     reading: 'Idioma y texto',
@@ -159,6 +159,8 @@ export const messages = defineMessages('settings', {
     'loss.drafts_other': '{{count}} borradores',
     'loss.pending_one': '{{count}} elemento que aún no se subió',
     'loss.pending_other': '{{count}} elementos que aún no se subieron',
+    'loss.deleted_one': '{{count}} grabación o foto eliminada que nunca se subió',
+    'loss.deleted_other': '{{count}} grabaciones o fotos eliminadas que nunca se subieron',
     'loss.unsaved_one': '{{count}} elemento de «Sin guardar»',
     'loss.unsaved_other': '{{count}} elementos de «Sin guardar»',
     signOutAndErase: 'Borrar y cerrar sesión',

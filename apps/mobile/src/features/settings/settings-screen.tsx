@@ -31,6 +31,10 @@ export function SettingsScreen() {
   return (
     <Screen title={t('title')}>
       <Column gap="xl">
+        <ListGroup title={t('reading')}>
+          <LanguageRow />
+          <TextSizeRow />
+        </ListGroup>
         <ListGroup title={t('account')}>
           <NameRow />
           <ListRow
@@ -44,15 +48,9 @@ export function SettingsScreen() {
             title={t('devices')}
             onPress={() => openPage('devices')}
           />
-        </ListGroup>
-        <ListGroup title={t('notifications')}>
           <DigestRow />
         </ListGroup>
         <SubscriptionSection />
-        <ListGroup title={t('reading')}>
-          <LanguageRow />
-          <TextSizeRow />
-        </ListGroup>
         <ListGroup title={t('help')}>
           <ListRow
             icon={MessageCircleHeart}

@@ -7,9 +7,11 @@ import { messages } from './messages';
 export function useLocalWorkSummary(): string[] {
   const t = useMessages(messages);
   const account = useAccount();
+  const { pendingItemCount, suspendedUploadCount } = useSyncStatus();
   const counts = [
     ['drafts', useStore(account.drafts, (drafts) => drafts.size)],
-    ['pending', useSyncStatus().pendingItemCount],
+    ['pending', pendingItemCount],
+    ['deleted', suspendedUploadCount],
     ['unsaved', useStore(account.unsavedItems, (items) => items.length)],
   ] as const;
   return counts.flatMap(([kind, count]) => (count > 0 ? t(`loss.${kind}`, { count }) : []));
