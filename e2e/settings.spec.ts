@@ -1,4 +1,4 @@
-import { accountApi } from '@storytelling/domain';
+import { accountApi, membersApi } from '@storytelling/domain';
 import { expect, signIn, test } from './support';
 import { createStoryFixture, getButton } from './support/memory-editor';
 
@@ -171,4 +171,21 @@ test('account deletion requires a choice for each owned story, and applies it', 
     authorId: null,
   });
   await expect(member.pull(deletedStoryId)).rejects.toMatchObject({ status: 404 });
+});
+
+test('a user who has left every story deletes their account with its contributions', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, storyId } = await createStoryFixture(server);
+  const member = await server.createMember(owner, storyId, 'contributor');
+  const memoryId = await member.createRow(storyId, 'memory', { type: 'quote', body: 'Eat first.' });
+  await member.call(membersApi.removeMember, { params: { storyId, userId: member.id } });
+  const page = await openApp(member, '/settings/delete-account');
+  await page.getByRole('radio', { name: 'Delete them' }).click();
+  await getButton(page, 'Delete my account').click();
+  await getButton(page, 'Delete forever').click();
+
+  await expect(page).toHaveURL('/sign-in');
+  expect((await owner.pullRow(storyId, memoryId))?.body).toBeUndefined();
 });

@@ -32,15 +32,14 @@ export function DeleteAccountScreen() {
             onChange={(choice) => deletion.setChoice(story.id, choice)}
           />
         ))}
-        {summaries.length > 0 && (
-          <ContributionsField
-            joinedStories={summaries.flatMap((summary) =>
-              canManageStory(summary) ? [] : summary.story,
-            )}
-            keepContributions={deletion.keepContributions}
-            onChange={deletion.setKeepContributions}
-          />
-        )}
+        {/* A user with no story may have left one that still holds their memories. */}
+        <ContributionsField
+          joinedStories={summaries.flatMap((summary) =>
+            canManageStory(summary) ? [] : summary.story,
+          )}
+          keepContributions={deletion.keepContributions}
+          onChange={deletion.setKeepContributions}
+        />
         {/* Not pinned, so that every question is seen before it. */}
         <OnlineButton
           label={t('submit')}

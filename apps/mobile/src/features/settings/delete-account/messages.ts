@@ -16,7 +16,8 @@ export const messages = defineMessages('deleteAccount', {
     exportStoryLabel: 'Export a copy first: {{subjectName}}',
     choiceRequired: 'Choose what happens to the story of {{subjectName}}.',
     contributions: 'What you added',
-    contributionsQuestion: 'What should happen to your memories in the stories that go on?',
+    contributionsQuestion:
+      'What should happen to your memories in the stories that go on, including any that you have left?',
     keep: 'Leave them for the family',
     keepHint: 'They stay, under “Former member” instead of your name.',
     erase: 'Delete them',
@@ -45,7 +46,8 @@ export const messages = defineMessages('deleteAccount', {
     exportStoryLabel: 'Exportar antes una copia: {{subjectName}}',
     choiceRequired: 'Elige qué hacer con la historia de {{subjectName}}.',
     contributions: 'Lo que añadiste',
-    contributionsQuestion: '¿Qué hacemos con tus recuerdos en las historias que continúan?',
+    contributionsQuestion:
+      '¿Qué hacemos con tus recuerdos en las historias que continúan, incluidas aquellas de las que saliste?',
     keep: 'Dejarlos para la familia',
     keepHint: 'Se quedan, con «Antiguo miembro» en lugar de tu nombre.',
     erase: 'Eliminarlos',
