@@ -5,6 +5,7 @@ export * from './app-version';
 export * from './forms/local-file-schema';
 export * from './forms/unload-guard';
 export * from './forms/use-action';
+export * from './forms/use-confirmed-action';
 export * from './forms/use-draft';
 export * from './forms/use-leave-guard';
 export * from './media/local-image';

@@ -1,10 +1,29 @@
 import { selectMemoryFiles } from '@storytelling/client';
-import { canAddContent } from '@storytelling/domain';
+import { canAddContent, canEditAllContent } from '@storytelling/domain';
+import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
 import { sharedMessages, useMessages } from '../../i18n';
-import { ForbiddenScreen, getAspectRatio, MediaImage, useLeaveGuard, useStory } from '../../shell';
-import { Button, ChoiceGroup, Column, EditorScreen, Illustration, radii, Text } from '../../ui';
+import {
+  ForbiddenScreen,
+  getAspectRatio,
+  MediaImage,
+  routes,
+  useLeaveGuard,
+  useStory,
+  useStoryId,
+} from '../../shell';
+import {
+  Button,
+  ChoiceGroup,
+  Column,
+  EditorScreen,
+  Illustration,
+  ListGroup,
+  ListRow,
+  radii,
+  Text,
+} from '../../ui';
 import { OnlineButton } from '../connection';
 import { LinkDetails } from './link-details';
 import { messages } from './messages';
@@ -35,6 +54,8 @@ function AskEditor() {
   const tShared = useMessages(sharedMessages);
   const { form, updateForm, discard, isDirty, isValid, photoMemoryId, submit, link } = useAskForm();
   const leaveEditor = useLeaveGuard({ isDirty, discard });
+  const storyId = useStoryId();
+  const canSchedule = useStory((view) => canEditAllContent(view.actor));
   const { isSubmitted } = submit;
   const isEmail = form.channel === 'email';
 
@@ -101,6 +122,15 @@ function AskEditor() {
           isSubmitted={isSubmitted}
           onChangeText={(email) => updateForm({ email })}
         />
+      )}
+      {canSchedule && photoMemoryId === null && (
+        <ListGroup>
+          <ListRow
+            icon={CalendarPlus}
+            title={t('askWeekly')}
+            onPress={() => leaveEditor(routes.newSchedule(storyId))}
+          />
+        </ListGroup>
       )}
     </EditorScreen>
   );

@@ -1,54 +1,28 @@
 import { answerLinksApi, type AnswerLink } from '@storytelling/domain';
 import { useMessages } from '../../i18n';
-import { useAction, useEndpointMutation, useMemberName, useStoryId } from '../../shell';
-import { ConfirmProvider, Dialog, useConfirm, useToast } from '../../ui';
-import { OnlineButton } from '../connection';
+import { useEndpointMutation, useMemberName, useStoryId } from '../../shell';
+import { Dialog } from '../../ui';
+import { RevokeButton } from '../connection';
 import { LinkDetails } from './link-details';
 import { messages } from './messages';
 
-interface LinkDialogProps {
-  link: AnswerLink;
-  onClose: () => void;
-}
-
-function RevokeButton({ link, onClose }: LinkDialogProps) {
-  const t = useMessages(messages);
-  const storyId = useStoryId();
-  const showToast = useToast();
-  const confirm = useConfirm();
-  const { mutateAsync: revokeLink, isPending } = useEndpointMutation(answerLinksApi.revokeLink);
-  const { run, errorMessage } = useAction(async () => {
-    const texts = {
-      title: t('revokeTitle'),
-      message: t('revokeMessage'),
-      confirmLabel: t('revokeConfirm'),
-    };
-    if (!(await confirm({ ...texts, isDestructive: true }))) return;
-    await revokeLink({ params: { storyId, linkId: link.id } });
-    onClose();
-    showToast({ message: t('revoked') });
-  });
-  return (
-    <OnlineButton
-      label={t('revoke')}
-      variant="dangerText"
-      isCompact
-      isBusy={isPending}
-      error={errorMessage}
-      onPress={run}
-    />
-  );
-}
-
-export function LinkDialog({ link, onClose }: LinkDialogProps) {
+export function LinkDialog({ link, onClose }: { link: AnswerLink; onClose: () => void }) {
   const t = useMessages(messages);
   const name = useMemberName(link.askerId);
+  const params = { storyId: useStoryId(), linkId: link.id };
+  const revokeLink = useEndpointMutation(answerLinksApi.revokeLink, { onSuccess: onClose });
   return (
     <Dialog isOpen title={t('askedBy', { name })} onClose={onClose}>
       <LinkDetails link={link} isSharePrimary />
-      <ConfirmProvider>
-        <RevokeButton link={link} onClose={onClose} />
-      </ConfirmProvider>
+      <RevokeButton
+        label={t('revoke')}
+        title={t('revokeTitle')}
+        message={t('revokeMessage')}
+        confirmLabel={t('revokeConfirm')}
+        successMessage={t('revoked')}
+        isBusy={revokeLink.isPending}
+        onConfirm={() => revokeLink.mutateAsync({ params })}
+      />
     </Dialog>
   );
 }

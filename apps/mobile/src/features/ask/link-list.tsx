@@ -4,7 +4,7 @@ import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useEndpointQuery, useStory, useStoryId } from '../../shell';
-import { Banner, IconCircle, ListGroup, ListRow } from '../../ui';
+import { Banner, IconCircle, ListGroup, ListRow, useTheme } from '../../ui';
 import { useIsOnline, useRefetchOnChange } from '../connection';
 import { AskRow } from './entry-points';
 import { LinkDialog } from './link-dialog';
@@ -14,6 +14,7 @@ import { messages } from './messages';
 export function LinkList() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const canAsk = useStory((view) => canAddContent(view.actor));
   const memories = useStory((view) => view.tables.memory);
   const enabled = useIsOnline() && canAsk;
@@ -33,11 +34,12 @@ export function LinkList() {
           <ListRow
             key={link.id}
             leading={
-              link.answerCount > 0 ? (
+              !isNarrow &&
+              (link.answerCount > 0 ? (
                 <IconCircle icon={Check} tone="success" size={44} />
               ) : (
                 <IconCircle icon={Link} tone="neutral" size={44} />
-              )
+              ))
             }
             title={link.question}
             description={`${t('questionFor', { name: link.narratorName })} · ${t('answerCount', { count: link.answerCount })}`}

@@ -7,55 +7,13 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { useAction, useEndpointMutation, useServices, useStory, useStoryId } from '../../shell';
-import {
-  Banner,
-  Button,
-  Card,
-  Column,
-  ConfirmProvider,
-  FieldError,
-  Row,
-  spacing,
-  Text,
-  useConfirm,
-  useToast,
-} from '../../ui';
-import { OnlineButton } from '../connection';
+import { Banner, Button, Card, Column, FieldError, Row, spacing, Text } from '../../ui';
+import { RevokeButton } from '../connection';
 import { messages } from './messages';
 
 interface InviteDetailsProps {
   invite: Invite;
   onRevoke: () => void;
-}
-
-function RevokeButton({ invite, onRevoke }: InviteDetailsProps) {
-  const t = useMessages(messages);
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const params = { storyId: useStoryId(), inviteId: invite.id };
-  const revokeInvite = useEndpointMutation(membersApi.revokeInvite);
-  const revoke = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('revokeTitle'),
-      message: t('revokeMessage', { code: formatInviteCode(invite.code) }),
-      confirmLabel: t('revokeConfirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await revokeInvite.mutateAsync({ params });
-    onRevoke();
-    showToast({ message: t('revoked') });
-  });
-  return (
-    <OnlineButton
-      label={t('revoke')}
-      variant="dangerText"
-      isCompact
-      isBusy={revokeInvite.isPending}
-      error={revoke.errorMessage}
-      onPress={revoke.run}
-    />
-  );
 }
 
 export function InviteDetails({ invite, onRevoke }: InviteDetailsProps) {
@@ -65,6 +23,8 @@ export function InviteDetails({ invite, onRevoke }: InviteDetailsProps) {
   const subjectName = useStory((view) => view.story.subjectName);
   const date = useFormat().formatTimestamp(invite.expiresAt);
   const code = formatInviteCode(invite.code);
+  const params = { storyId: useStoryId(), inviteId: invite.id };
+  const revokeInvite = useEndpointMutation(membersApi.revokeInvite, { onSuccess: onRevoke });
   // A toast would appear behind the dialog.
   const [copiedPart, setCopiedPart] = useState<'message' | 'link' | 'code' | null>(null);
 
@@ -114,9 +74,15 @@ export function InviteDetails({ invite, onRevoke }: InviteDetailsProps) {
           onPress={() => copy.run('code')}
         />
       </Row>
-      <ConfirmProvider>
-        <RevokeButton invite={invite} onRevoke={onRevoke} />
-      </ConfirmProvider>
+      <RevokeButton
+        label={t('revoke')}
+        title={t('revokeTitle')}
+        message={t('revokeMessage', { code })}
+        confirmLabel={t('revokeConfirm')}
+        successMessage={t('revoked')}
+        isBusy={revokeInvite.isPending}
+        onConfirm={() => revokeInvite.mutateAsync({ params })}
+      />
     </Column>
   );
 }

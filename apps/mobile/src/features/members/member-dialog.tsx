@@ -9,7 +9,7 @@ import KeyRound from 'lucide-react-native/icons/key-round';
 import UserMinus from 'lucide-react-native/icons/user-minus';
 import { useState } from 'react';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
-import { useAccount, useAction, useEndpointMutation } from '../../shell';
+import { useAccount, useAction, useConfirmedAction, useEndpointMutation } from '../../shell';
 import {
   Banner,
   ChoiceGroup,
@@ -19,8 +19,6 @@ import {
   ListGroup,
   ListRow,
   Text,
-  useConfirm,
-  useToast,
 } from '../../ui';
 import { OfflineNote, useIsOnline } from '../connection';
 import { messages } from './messages';
@@ -70,23 +68,18 @@ function RoleField({ member: { storyId, userId, role } }: { member: Membership }
 function MemberActions({ member, name, onClose }: MemberDialogProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const confirm = useConfirm();
-  const showToast = useToast();
   const isOnline = useIsOnline();
-  const removeMember = useEndpointMutation(membersApi.removeMember);
+  const removeMember = useEndpointMutation(membersApi.removeMember, { onSuccess: onClose });
   const transfer = useTransferOwnership(onClose);
-  const remove = useAction(async () => {
-    const isConfirmed = await confirm({
-      title: t('removeTitle', { name }),
-      message: t('removeMessage'),
-      confirmLabel: tShared('remove'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await removeMember.mutateAsync({ params: { storyId: member.storyId, userId: member.userId } });
-    onClose();
-    showToast({ message: t('removed', { name }) });
-  });
+  const remove = useConfirmedAction(() => ({
+    title: t('removeTitle', { name }),
+    message: t('removeMessage'),
+    confirmLabel: tShared('remove'),
+    isDestructive: true,
+    onConfirm: () =>
+      removeMember.mutateAsync({ params: { storyId: member.storyId, userId: member.userId } }),
+    successMessage: t('removed', { name }),
+  }));
   const isEditor = member.role === 'editor';
   return (
     <>

@@ -6,7 +6,7 @@ import UserPlus from 'lucide-react-native/icons/user-plus';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { EmptyState, Icon, ListGroup, Row, Screen, Text } from '../../ui';
+import { EmptyState, Icon, ListGroup, Row, Screen, Text, useTheme } from '../../ui';
 import { LinkList } from '../ask';
 import { OfflineNote, OnlineButton } from '../connection';
 import { ScheduleList } from '../weekly-questions';
@@ -18,6 +18,7 @@ import { PendingInvites } from './pending-invites';
 
 export function MembersScreen() {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const subjectName = useStory((view) => view.story.subjectName);
   const isOwner = useStory((view) => canManageStory(view.actor));
   const isOnlyMember = useStory(selectActiveMembers).length === 1;
@@ -47,7 +48,7 @@ export function MembersScreen() {
       }
     >
       <Row>
-        <Icon icon={Lock} color="textMuted" size={18} />
+        {!isNarrow && <Icon icon={Lock} color="textMuted" size={18} />}
         <Text variant="caption" color="textMuted">
           {t('privacy')}
         </Text>

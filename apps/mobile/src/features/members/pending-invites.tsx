@@ -2,7 +2,7 @@ import { formatInviteCode, membersApi, type Invite } from '@storytelling/domain'
 import Mail from 'lucide-react-native/icons/mail';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { useEndpointQuery, useStory, useStoryId } from '../../shell';
-import { Banner, IconCircle, ListGroup, ListRow } from '../../ui';
+import { Banner, IconCircle, ListGroup, ListRow, useTheme } from '../../ui';
 import { useIsOnline, useRefetchOnChange } from '../connection';
 import { messages } from './messages';
 
@@ -10,6 +10,7 @@ export function PendingInvites({ onSelect }: { onSelect: (invite: Invite) => voi
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { formatTimestamp } = useFormat();
+  const { isNarrow } = useTheme();
   const isOnline = useIsOnline();
   const params = { storyId: useStoryId() };
   const query = useEndpointQuery(membersApi.listInvites, { params }, { enabled: isOnline });
@@ -29,7 +30,7 @@ export function PendingInvites({ onSelect }: { onSelect: (invite: Invite) => voi
       {query.data.invites.map((invite) => (
         <ListRow
           key={invite.id}
-          leading={<IconCircle icon={Mail} size={44} />}
+          leading={!isNarrow && <IconCircle icon={Mail} size={44} />}
           title={formatInviteCode(invite.code)}
           description={t('pendingInvite', {
             role: tShared(`role.${invite.role}`),

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import KeyRound from 'lucide-react-native/icons/key-round';
 import { useState } from 'react';
 import { sharedMessages, useMessages } from '../../i18n';
-import { routes, useAction, useEndpointMutation, useStory, useStoryId } from '../../shell';
+import { routes, useConfirmedAction, useEndpointMutation, useStory, useStoryId } from '../../shell';
 import {
   Avatar,
   Button,
@@ -14,8 +14,6 @@ import {
   ListGroup,
   ListRow,
   Text,
-  useConfirm,
-  useToast,
 } from '../../ui';
 import { useIsOnline } from '../connection';
 import { messages } from './messages';
@@ -23,20 +21,16 @@ import { messages } from './messages';
 export function useTransferOwnership(onTransferred: () => void) {
   const t = useMessages(messages);
   const storyId = useStoryId();
-  const confirm = useConfirm();
-  const showToast = useToast();
-  const transferOwnership = useEndpointMutation(membersApi.transferOwnership);
-  return useAction(async (userId: string, name: string) => {
-    const isConfirmed = await confirm({
-      title: t('transferTitle', { name }),
-      message: t('transferMessage'),
-      confirmLabel: t('makeOwner'),
-    });
-    if (!isConfirmed) return;
-    await transferOwnership.mutateAsync({ params: { storyId }, body: { userId } });
-    onTransferred();
-    showToast({ message: t('transferred', { name }) });
+  const transferOwnership = useEndpointMutation(membersApi.transferOwnership, {
+    onSuccess: onTransferred,
   });
+  return useConfirmedAction((userId: string, name: string) => ({
+    title: t('transferTitle', { name }),
+    message: t('transferMessage'),
+    confirmLabel: t('makeOwner'),
+    onConfirm: () => transferOwnership.mutateAsync({ params: { storyId }, body: { userId } }),
+    successMessage: t('transferred', { name }),
+  }));
 }
 
 function EditorChoices({ onClose }: { onClose: () => void }) {

@@ -3,7 +3,7 @@ import Laptop from 'lucide-react-native/icons/laptop';
 import LogOut from 'lucide-react-native/icons/log-out';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useFormat, useMessages } from '../../i18n';
-import { useAction, useEndpointMutation, useEndpointQuery } from '../../shell';
+import { useConfirmedAction, useEndpointMutation, useEndpointQuery } from '../../shell';
 import {
   ErrorState,
   IconButton,
@@ -13,8 +13,7 @@ import {
   LoadingState,
   Screen,
   Text,
-  useConfirm,
-  useToast,
+  useTheme,
 } from '../../ui';
 import { OnlineButton, useIsOnline, useRefetchOnChange } from '../connection';
 import { messages } from './messages';
@@ -27,6 +26,7 @@ function DeviceRow({ session, onSignOut }: { session: DeviceSession; onSignOut: 
   const t = useMessages(messages);
   const isOnline = useIsOnline();
   const { formatRelativeTime, formatTimestamp } = useFormat();
+  const { isNarrow } = useTheme();
   const name = session.deviceName ?? t('unknownDevice');
   const usage = session.isCurrent
     ? t('thisDevice')
@@ -34,11 +34,13 @@ function DeviceRow({ session, onSignOut }: { session: DeviceSession; onSignOut: 
   return (
     <ListRow
       leading={
-        <IconCircle
-          icon={DESKTOP_NAME_PATTERN.test(name) ? Laptop : Smartphone}
-          tone={session.isCurrent ? 'success' : 'neutral'}
-          size={44}
-        />
+        !isNarrow && (
+          <IconCircle
+            icon={DESKTOP_NAME_PATTERN.test(name) ? Laptop : Smartphone}
+            tone={session.isCurrent ? 'success' : 'neutral'}
+            size={44}
+          />
+        )
       }
       title={name}
       description={`${usage}\n${t('signedIn', { date: formatTimestamp(session.createdAt) })}`}
@@ -59,8 +61,6 @@ function DeviceRow({ session, onSignOut }: { session: DeviceSession; onSignOut: 
 
 export function DevicesScreen() {
   const t = useMessages(messages);
-  const confirm = useConfirm();
-  const showToast = useToast();
   const query = useEndpointQuery(authApi.listSessions, {});
   useRefetchOnChange(query, useIsOnline());
   const deleteSession = useEndpointMutation(authApi.deleteSession);
@@ -70,17 +70,18 @@ export function DevicesScreen() {
   );
 
   /** A null `sessionId` signs out every other device. */
-  const signOut = useAction(async (sessionId: string | null) => {
+  const signOut = useConfirmedAction((sessionId: string | null) => {
     const count = sessionId === null ? sessions.length - 1 : 1;
-    const isConfirmed = await confirm({
+    return {
       title: t('signOutDevicesTitle', { count }),
       message: t('signOutDevicesMessage'),
       confirmLabel: t('signOut'),
-    });
-    if (!isConfirmed) return;
-    if (sessionId === null) await deleteOtherSessions.mutateAsync({});
-    else await deleteSession.mutateAsync({ params: { sessionId } });
-    showToast({ message: t('devicesSignedOut', { count }) });
+      onConfirm: () =>
+        sessionId === null
+          ? deleteOtherSessions.mutateAsync({})
+          : deleteSession.mutateAsync({ params: { sessionId } }),
+      successMessage: t('devicesSignedOut', { count }),
+    };
   });
 
   return (

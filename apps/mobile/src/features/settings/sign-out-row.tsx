@@ -1,28 +1,25 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useMessages } from '../../i18n';
-import { useAction, useClient } from '../../shell';
-import { ListRow, useConfirm } from '../../ui';
+import { useClient, useConfirmedAction } from '../../shell';
+import { ListRow } from '../../ui';
 import { messages } from './messages';
 import { formatBulletList, useLocalWorkSummary } from './use-local-work-summary';
 
 export function SignOutRow() {
   const t = useMessages(messages);
   const client = useClient();
-  const confirm = useConfirm();
   const localWork = useLocalWorkSummary();
-  const signOut = useAction(
-    async () => {
-      const question =
-        localWork.length === 0
-          ? { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') }
-          : {
-              title: t('signOutLossTitle'),
-              message: formatBulletList(t('signOutLossMessage'), localWork),
-              confirmLabel: t('signOutAndErase'),
-              isDestructive: true,
-            };
-      if (await confirm({ ...question, cancelLabel: t('staySignedIn') })) await client.signOut();
-    },
+  const question =
+    localWork.length === 0
+      ? { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') }
+      : {
+          title: t('signOutLossTitle'),
+          message: formatBulletList(t('signOutLossMessage'), localWork),
+          confirmLabel: t('signOutAndErase'),
+          isDestructive: true,
+        };
+  const signOut = useConfirmedAction(
+    () => ({ ...question, cancelLabel: t('staySignedIn'), onConfirm: client.signOut }),
     { hasErrorToast: true },
   );
   return <ListRow icon={LogOut} title={t('signOut')} trailing={null} onPress={signOut.run} />;

@@ -1,11 +1,17 @@
 import { ApiError } from '@storytelling/client';
-import { canEditAllContent, weeklyQuestionsApi, type QuestionSchedule } from '@storytelling/domain';
-import { useState } from 'react';
+import {
+  canEditAllContent,
+  languageSchema,
+  weeklyQuestionsApi,
+  type QuestionSchedule,
+} from '@storytelling/domain';
+import { z } from 'zod';
 import { sharedMessages, useLocale, useMessages } from '../../i18n';
 import {
   ForbiddenScreen,
   routes,
   useAction,
+  useDraft,
   useEndpointMutation,
   useLeaveGuard,
   useStory,
@@ -21,6 +27,15 @@ import { useCacheSchedule } from './use-schedules';
 
 const WEEKDAYS = [1, 2, 3, 4, 5, 6, 0];
 
+const formSchema = z.object({
+  isForRelative: z.boolean(),
+  recipientName: z.string(),
+  recipientEmail: z.string(),
+  weekday: z.number(),
+  timeZone: z.string(),
+  language: languageSchema,
+});
+
 function useScheduleForm(schedule?: QuestionSchedule) {
   const { id: storyId, subjectName } = useStory((view) => view.story);
   const { language } = useLocale();
@@ -32,9 +47,10 @@ function useScheduleForm(schedule?: QuestionSchedule) {
     timeZone: schedule?.timeZone ?? new Intl.DateTimeFormat().resolvedOptions().timeZone,
     language: schedule?.language ?? language,
   };
-  const [changes, setChanges] = useState<Partial<typeof initialForm>>({});
+  const draft = useDraft(`schedule:${storyId}:${schedule?.id ?? 'new'}`, formSchema.partial(), {});
+  const changes = draft.value;
   const form = { ...initialForm, ...changes };
-  const leaveEditor = useLeaveGuard({ isDirty: Object.keys(changes).length > 0 });
+  const leaveEditor = useLeaveGuard(draft);
   const onSuccess = useCacheSchedule();
   const createSchedule = useEndpointMutation(weeklyQuestionsApi.createSchedule, { onSuccess });
   const updateSchedule = useEndpointMutation(weeklyQuestionsApi.updateSchedule, { onSuccess });
@@ -44,17 +60,17 @@ function useScheduleForm(schedule?: QuestionSchedule) {
       const body = weeklyQuestionsApi.updateSchedule.body.safeParse(changes).data;
       if (!body) return;
       await updateSchedule.mutateAsync({ params: { storyId, scheduleId: schedule.id }, body });
+      await draft.discard();
       leaveEditor();
     } else {
       const body = weeklyQuestionsApi.createSchedule.body.safeParse(form).data;
       if (!body) return;
       const { id } = await createSchedule.mutateAsync({ params: { storyId }, body });
+      await draft.discard();
       leaveEditor(routes.schedule(storyId, id));
     }
   });
-  const updateForm = (fields: typeof changes) =>
-    setChanges((previous) => ({ ...previous, ...fields }));
-  return { form, updateForm, save, subjectName };
+  return { form, updateForm: draft.update, save, subjectName };
 }
 
 function ScheduleEditor({ schedule }: { schedule?: QuestionSchedule }) {

@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useOpenEditor, useStoryId } from '../../shell';
-import { Banner, IconCircle, ListGroup, ListRow } from '../../ui';
+import { Banner, IconCircle, ListGroup, ListRow, useTheme } from '../../ui';
 import { useIsOnline } from '../connection';
 import { messages } from './messages';
 import { useScheduleText } from './use-schedule-text';
@@ -14,6 +14,7 @@ export function ScheduleList() {
   const t = useMessages(messages);
   const retryLabel = useMessages(sharedMessages)('retry');
   const { describeStatus } = useScheduleText();
+  const { isNarrow } = useTheme();
   const storyId = useStoryId();
   const openEditor = useOpenEditor();
   const isOnline = useIsOnline();
@@ -26,11 +27,12 @@ export function ScheduleList() {
           <ListRow
             key={schedule.id}
             leading={
-              schedule.status === 'active' ? (
+              !isNarrow &&
+              (schedule.status === 'active' ? (
                 <IconCircle icon={CalendarCheck} tone="success" size={44} />
               ) : (
                 <IconCircle icon={Pause} tone="warning" size={44} />
-              )
+              ))
             }
             title={schedule.recipientName}
             description={describeStatus(schedule)}
@@ -38,7 +40,7 @@ export function ScheduleList() {
           />
         ))}
         <ListRow
-          leading={<IconCircle icon={CalendarPlus} size={44} />}
+          leading={!isNarrow && <IconCircle icon={CalendarPlus} size={44} />}
           title={t('create')}
           description={t('createHint')}
           onPress={() => openEditor(routes.newSchedule(storyId))}

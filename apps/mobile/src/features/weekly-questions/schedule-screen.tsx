@@ -13,7 +13,7 @@ import Trash from 'lucide-react-native/icons/trash';
 import { LANGUAGE_NAMES, sharedMessages, useDescribeError, useMessages } from '../../i18n';
 import {
   routes,
-  useAction,
+  useConfirmedAction,
   useEndpointMutation,
   useMemberName,
   useRequireWriteAccess,
@@ -31,7 +31,6 @@ import {
   Screen,
   spacing,
   Text,
-  useConfirm,
   useGoBack,
   useToast,
 } from '../../ui';
@@ -50,17 +49,16 @@ function ScheduleMenu({ schedule }: ScheduleProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const params = { storyId: useStoryId(), scheduleId: schedule.id };
-  const confirm = useConfirm();
   const goBack = useGoBack();
   const { mutateAsync } = useEndpointMutation(weeklyQuestionsApi.deleteSchedule);
-  const deleteSchedule = useAction(
-    async () => {
-      const title = t('deleteTitle', { name: schedule.recipientName });
-      const texts = { title, message: t('deleteMessage'), confirmLabel: t('deleteConfirm') };
-      if (!(await confirm({ ...texts, isDestructive: true }))) return;
-      await mutateAsync({ params });
-      goBack();
-    },
+  const deleteSchedule = useConfirmedAction(
+    () => ({
+      title: t('deleteTitle', { name: schedule.recipientName }),
+      message: t('deleteMessage'),
+      confirmLabel: t('deleteConfirm'),
+      isDestructive: true,
+      onConfirm: () => mutateAsync({ params }).then(goBack),
+    }),
     { hasErrorToast: true },
   );
   return (

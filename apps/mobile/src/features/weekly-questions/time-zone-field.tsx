@@ -9,13 +9,13 @@ import {
   Dialog,
   ErrorState,
   getContentColumnStyle,
-  List,
   ListGroup,
   ListRow,
   LoadingState,
   Text,
   TextField,
 } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { messages } from './messages';
 import { getCityName, useScheduleText } from './use-schedule-text';
 
