@@ -47,7 +47,6 @@ export function ExportScreen() {
   return (
     // A new export appears at the top, and the new key scrolls there.
     <Screen key={storyExports[0]?.id} title={t('title')} subtitle={subjectName}>
-      <OfflineNote />
       {hasUnsentChanges && <Banner message={t('unsentChanges')} />}
       {isOnline && query.isError && (
         <Banner
@@ -74,10 +73,11 @@ export function ExportScreen() {
           refetchExports={query.refetch}
         />
       ))}
-      <Text variant={hasExports ? 'heading' : 'question'}>
+      <Text variant={hasExports ? 'heading' : 'story'}>
         {t(hasExports ? 'makeAnother' : 'introduction')}
       </Text>
       <FormatCard format="zip">
+        <OfflineNote />
         <FieldError message={isOnline && creation.error ? describeError(creation.error) : null} />
         <Button
           label={t('createArchive')}

@@ -8,6 +8,8 @@ import type { MapLocation } from './locations';
 
 /** The share of the map that the pins fill, which keeps them clear of the buttons. */
 const FITTED_RATIO = 0.7;
+/** The zoom buttons and half a pin. On a phone this is more than `FITTED_RATIO` leaves. */
+const MIN_SIDE_INSET_PX = 88;
 /** The card of a selected pin covers the map below this share of its height. */
 const UNCOVERED_RATIO = 0.35;
 
@@ -37,7 +39,13 @@ export function useStoryCamera(locations: readonly MapLocation[]) {
     setCamera,
     onLayout: ({ nativeEvent: { layout } }: LayoutChangeEvent) => {
       if (layout.height > 0)
-        setSize({ width: layout.width * FITTED_RATIO, height: layout.height * FITTED_RATIO });
+        setSize({
+          width: Math.min(
+            layout.width * FITTED_RATIO,
+            Math.max(MIN_SIDE_INSET_PX, layout.width - 2 * MIN_SIDE_INSET_PX),
+          ),
+          height: layout.height * FITTED_RATIO,
+        });
     },
     /** Pans the map if the card would cover `position`. */
     revealPosition: (position: Position, { center, zoom, bounds }: MapViewport) => {

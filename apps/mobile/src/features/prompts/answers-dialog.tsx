@@ -11,11 +11,16 @@ import type { StoryPrompt } from './use-prompt-catalogue';
 function AnswerRow({ memory, onOpen }: { memory: Memory; onOpen: () => void }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const memberName = useMemberName(memory.authorId);
+  const authorName = useMemberName(memory.authorId, memory.creditName);
+  const { narratorName } = memory;
   return (
     <ListRow
       title={memory.title ?? tShared(`type.${memory.type}`)}
-      description={t('addedBy', { name: memory.creditName ?? memberName })}
+      description={
+        narratorName === null
+          ? t('addedBy', { name: authorName })
+          : t('toldBy', { name: narratorName })
+      }
       leading={<IconCircle icon={TYPE_ICONS[memory.type]} />}
       onPress={() => {
         onOpen();

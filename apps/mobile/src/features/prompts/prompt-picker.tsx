@@ -1,5 +1,6 @@
 import { useMessages } from '../../i18n';
-import { Button, Card, Dialog, List, spacing, Text } from '../../ui';
+import { Button, Card, Dialog, spacing, Text } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { messages } from './messages';
 import { ThemeBrowser } from './theme-browser';
 

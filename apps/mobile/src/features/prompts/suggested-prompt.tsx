@@ -1,7 +1,17 @@
 import Send from 'lucide-react-native/icons/send';
 import Shuffle from 'lucide-react-native/icons/shuffle';
 import { useMessages } from '../../i18n';
-import { Button, Card, Column, IconButton, Row, spacing, Text, useLiveRegion } from '../../ui';
+import {
+  Button,
+  Card,
+  Column,
+  IconButton,
+  Row,
+  spacing,
+  Text,
+  useLiveRegion,
+  useTheme,
+} from '../../ui';
 import { AnswerButtons } from './answer-buttons';
 import { messages } from './messages';
 import { PromptMenu } from './prompt-menu';
@@ -11,6 +21,7 @@ import type { StoryPrompt } from './use-prompt-catalogue';
 export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSkip: () => void }) {
   const t = useMessages(messages);
   const { answerPrompt, askPrompt } = usePromptActions(prompt.id);
+  const { isNarrow } = useTheme();
   const liveRegionProps = useLiveRegion(prompt.text);
   return (
     <Card tone="accent" style={{ paddingTop: spacing.xs, gap: 0 }}>
@@ -22,7 +33,7 @@ export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSki
         <PromptMenu prompt={prompt} />
       </Row>
       <Column gap="md">
-        <Text variant="question" {...liveRegionProps}>
+        <Text variant={isNarrow ? 'story' : 'question'} {...liveRegionProps}>
           {prompt.text}
         </Text>
         <AnswerButtons onAnswer={answerPrompt} />

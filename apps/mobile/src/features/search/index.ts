@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../shell';
-
-export const SearchScreen = createLazyScreen(
-  'search',
-  async () => (await import('./search-screen')).SearchScreen,
-);
+export { SearchScreen } from './search-screen';

@@ -25,7 +25,7 @@ export const messages = defineMessages('search', {
   },
   es: {
     label: 'Buscar en esta historia',
-    placeholder: 'Una palabra, un nombre o un año',
+    placeholder: 'Palabra, nombre o año',
     clear: 'Borrar la búsqueda',
     introTitle: 'Encuentra cualquier recuerdo',
     introMessage:

@@ -8,7 +8,16 @@ import { router } from 'expo-router';
 import { Text as NativeText } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes } from '../../shell';
-import { Card, CATEGORY_ICONS, Column, createStyles, IconCircle, spacing, Text } from '../../ui';
+import {
+  Card,
+  CATEGORY_ICONS,
+  Column,
+  createStyles,
+  IconCircle,
+  spacing,
+  Text,
+  useTheme,
+} from '../../ui';
 import { joinDetails, MemoryThumbnail } from '../memories';
 import { messages } from './messages';
 
@@ -36,6 +45,7 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const styles = useStyles();
+  const { isNarrow } = useTheme();
   const { formatDate } = useFormat();
   const { title, snippet } = describeMatch(fields, queryTerms);
   const { id, storyId, date, datePrecision } = item;
@@ -47,11 +57,11 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
       style={styles.card}
       onPress={() => router.push(routes[isMemory ? 'memory' : 'event'](storyId, id))}
     >
-      {isMemory ? (
-        <MemoryThumbnail memory={item} size={THUMBNAIL_SIZE} />
-      ) : (
-        <IconCircle icon={CATEGORY_ICONS[item.category]} size={THUMBNAIL_SIZE} />
-      )}
+      {isMemory
+        ? (!isNarrow || item.type === 'photo') && (
+            <MemoryThumbnail memory={item} size={THUMBNAIL_SIZE} />
+          )
+        : !isNarrow && <IconCircle icon={CATEGORY_ICONS[item.category]} size={THUMBNAIL_SIZE} />}
       <Column gap="none" isFlexible style={{ alignSelf: 'center' }}>
         <Text variant="small" color="textMuted">
           {joinDetails(

@@ -9,14 +9,14 @@ import {
   EmptyState,
   getContentColumnStyle,
   IconButton,
-  List,
   Screen,
   spacing,
   Text,
   TextField,
   useLiveRegion,
-  type ListRef,
+  useTheme,
 } from '../../ui';
+import { List, type ListRef } from '../../ui/layout/list';
 import { getExcerpt, joinDetails } from '../memories';
 import { useSearchIndex } from '../search-index';
 import { messages } from './messages';
@@ -84,6 +84,7 @@ const SearchResults = memo(function SearchResults({ query }: { query: string }) 
 export function SearchScreen() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const inputRef = useRef<TextInput>(null);
   const [text, setText] = useState('');
   const query = useDeferredValue(text.trim());
@@ -98,7 +99,7 @@ export function SearchScreen() {
           ref={inputRef}
           label={t('label')}
           isLabelHidden
-          placeholder={t('placeholder')}
+          placeholder={isNarrow ? tShared('search') : t('placeholder')}
           icon={Search}
           value={text}
           onChangeText={setText}

@@ -1,7 +1,7 @@
 import BookHeart from 'lucide-react-native/icons/book-heart';
 import Mic from 'lucide-react-native/icons/mic';
 import { useMessages } from '../../i18n';
-import { Column, IconCircle, Illustration, Row, Text } from '../../ui';
+import { Column, IconCircle, Illustration, Row, Text, useTheme } from '../../ui';
 import { messages } from './messages';
 import { useAccessStatus } from './use-access-status';
 
@@ -12,6 +12,7 @@ const STATEMENTS = [
 
 export function PaywallIntroduction() {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const status = useAccessStatus();
   return (
     <>
@@ -28,7 +29,7 @@ export function PaywallIntroduction() {
       </Column>
       {STATEMENTS.map(({ key, icon, tone }) => (
         <Row key={key} gap="md" align="flex-start">
-          <IconCircle icon={icon} tone={tone} />
+          {!isNarrow && <IconCircle icon={icon} tone={tone} />}
           <Column gap="none" isFlexible>
             <Text variant="label">{t(`${key}Title`)}</Text>
             <Text variant="caption" color="textMuted">

@@ -13,6 +13,7 @@ import {
   Row,
   Text,
   useGoBack,
+  useTheme,
 } from '../../ui';
 import { messages } from './messages';
 import { PaywallIntroduction } from './paywall-introduction';
@@ -25,10 +26,11 @@ import { useStoreAction } from './use-store-action';
 function PhoneOnlyNote() {
   const t = useMessages(messages);
   const { email } = useUser();
+  const { isNarrow } = useTheme();
   return (
     <Card tone="accent">
       <Row gap="md">
-        <Icon icon={Smartphone} color="accent" size={28} />
+        {!isNarrow && <Icon icon={Smartphone} color="accent" size={28} />}
         <Text>{t('phoneOnly', { email })}</Text>
       </Row>
     </Card>

@@ -1,8 +1,19 @@
 import type { MediaFile, Memory } from '@storytelling/domain';
+import type { ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useMessages } from '../../../i18n';
 import { getAspectRatio, MediaImage } from '../../../shell';
-import { Card, Column, createStyles, radii, Row, spacing, Text, Touchable } from '../../../ui';
+import {
+  Card,
+  Column,
+  createStyles,
+  radii,
+  Row,
+  spacing,
+  Text,
+  Touchable,
+  useTheme,
+} from '../../../ui';
 import { useOpenViewer } from '../../viewer';
 import { MemoryPlayer } from '../cards/memory-player';
 import { DocumentFacts, PullQuote } from '../cards/memory-summary';
@@ -10,6 +21,7 @@ import { useMemoryText } from '../memory-text';
 import { messages } from '../messages';
 
 const MAX_IMAGE_HEIGHT_FRACTION = 0.62;
+const MAX_DISPLAY_TITLE_LENGTH = 48;
 
 interface MemoryContentProps {
   memory: Memory;
@@ -60,11 +72,17 @@ function MemoryImages({ memory, files }: MemoryContentProps) {
 }
 
 /** What the family wrote, recorded or photographed, whole. */
-export function MemoryContent({ memory, files }: MemoryContentProps) {
+export function MemoryContent({
+  memory,
+  files,
+  byline,
+}: MemoryContentProps & { byline: ReactNode }) {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const dateText = useMemoryText().getDateText(memory);
   const { type, title } = memory;
   const text = type === 'quote' ? memory.quoteContext : memory.body;
+  const isTitleCompact = isNarrow || (title?.length ?? 0) > MAX_DISPLAY_TITLE_LENGTH;
   return (
     <Column>
       {type === 'photo' && <MemoryImages memory={memory} files={files} />}
@@ -80,7 +98,7 @@ export function MemoryContent({ memory, files }: MemoryContentProps) {
               selectable
               {...(type === 'photo'
                 ? { variant: 'story' }
-                : { variant: 'display', headingLevel: 2 })}
+                : { variant: isTitleCompact ? 'title' : 'display', headingLevel: 2 })}
             >
               {title}
             </Text>
@@ -99,11 +117,14 @@ export function MemoryContent({ memory, files }: MemoryContentProps) {
           <PullQuote memory={memory} />
         </Card>
       )}
+      {/* A story can run for many screens, and is often told in the first person. */}
+      {type === 'written' && byline}
       {text !== null && (
         <Text variant="story" selectable>
           {text}
         </Text>
       )}
+      {type !== 'written' && byline}
     </Column>
   );
 }

@@ -68,8 +68,11 @@ function MemoryDetail({ memory }: { memory: Memory }) {
     <Screen title={t(`name.${memory.type}`)} actions={canEdit && <MemoryActions memory={memory} />}>
       <Column gap="xl">
         <QuestionSection memory={memory} />
-        <MemoryContent memory={memory} files={files} />
-        <Byline item={memory} details={formatRelativeTime(memory.createdAt)} />
+        <MemoryContent
+          memory={memory}
+          files={files}
+          byline={<Byline item={memory} details={formatRelativeTime(memory.createdAt)} />}
+        />
         {onlyFile && <FileActions memory={memory} file={onlyFile} />}
         <PhotoAnswersSection memory={memory} />
         {onlyFile && <AskAboutPhotoButton memory={memory} file={onlyFile} />}
