@@ -26,6 +26,8 @@ export const errorMessages = defineMessages('errors', {
     unsupportedFile: "We can't open that kind of file.",
     invalid: "That wasn't accepted. Check what you entered and try again.",
     limitExceeded: "You've reached the limit for this. Remove some, then try again.",
+    tooManyStories:
+      'You have as many stories as one account can hold. Pass one to a relative or delete one, then try again.',
     rateLimited: 'That was too many tries. Please wait a while, then try again.',
     retryInMinutes_one: 'That was too many tries. Please try again in a minute.',
     retryInMinutes_other: 'That was too many tries. Please try again in {{count}} minutes.',
@@ -53,6 +55,8 @@ export const errorMessages = defineMessages('errors', {
     unsupportedFile: 'No podemos abrir ese tipo de archivo.',
     invalid: 'No se aceptó. Revisa lo que escribiste e inténtalo de nuevo.',
     limitExceeded: 'Llegaste al límite. Quita algunos e inténtalo de nuevo.',
+    tooManyStories:
+      'Ya tienes todas las historias que caben en una cuenta. Pásale una a un familiar o elimina una e inténtalo de nuevo.',
     rateLimited: 'Fueron demasiados intentos. Espera un rato e inténtalo de nuevo.',
     retryInMinutes_one: 'Fueron demasiados intentos. Inténtalo de nuevo en un minuto.',
     retryInMinutes_other: 'Fueron demasiados intentos. Inténtalo de nuevo en {{count}} minutos.',
@@ -84,6 +88,7 @@ const MESSAGE_KEY_BY_CODE: Partial<Record<ProblemCode, ErrorMessageKey>> = {
   unsupported_media_type: 'unsupportedFile',
   invalid: 'invalid',
   limit_exceeded: 'limitExceeded',
+  story_limit_exceeded: 'tooManyStories',
   rate_limited: 'rateLimited',
   unavailable: 'offline',
   storage_full: 'serverFull',
