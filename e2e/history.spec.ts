@@ -2,32 +2,30 @@ import { randomUUID } from 'node:crypto';
 import { DAY_MS, MAX_MUTATIONS_PER_REQUEST } from '@storytelling/domain';
 import { createPhotoMemory } from '@storytelling/server/test';
 import { expect, test } from './support';
-import { createStoryFixture, getButton, saveMemory } from './support/memory-editor';
+import {
+  createStoryFixture,
+  createWrittenMemoryFixture,
+  editMemoryBody,
+  getButton,
+} from './support/memory-editor';
 
 test('the text that loses a conflict is an earlier version, and can be restored', async ({
   server,
   openApp,
 }) => {
-  const { owner, storyId, storyPath } = await createStoryFixture(server);
-  const entityId = await owner.createRow(storyId, 'memory', {
-    type: 'written',
-    body: 'They met at a dance.',
-  });
-  const memoryPath = `${storyPath}/memories/${entityId}`;
-  const page = await openApp(await server.createMember(owner, storyId, 'editor'), memoryPath);
+  const { owner, editor, storyId, entityId, memoryPath } = await createWrittenMemoryFixture(
+    server,
+    { body: 'They met at a dance.' },
+  );
+  const page = await openApp(editor, memoryPath);
   const ownerPage = await openApp(owner, memoryPath);
-  async function editBody(editorPage, body) {
-    await getButton(editorPage, 'Edit').click();
-    await editorPage.getByLabel('Your memory').fill(body);
-    await saveMemory(editorPage);
-  }
 
   await expect(page.getByText('They met at a dance.')).toBeVisible();
   await page.context().setOffline(true);
-  await editBody(page, 'They met in June.');
+  await editMemoryBody(page, 'They met in June.');
   await getButton(page, 'Earlier versions').click();
   await expect(page.getByRole('heading', { name: 'No connection' })).toBeVisible();
-  await editBody(ownerPage, 'They met in May.');
+  await editMemoryBody(ownerPage, 'They met in May.');
   await expect
     .poll(() => owner.pullRow(storyId, entityId))
     .toMatchObject({ body: 'They met in May.' });

@@ -6,6 +6,8 @@ import {
   chooseFiles,
   createPhotoFiles,
   createStoryFixture,
+  createWrittenMemoryFixture,
+  editMemoryBody,
   getButton,
   openMemoryEditor,
   recordAudio,
@@ -16,20 +18,16 @@ test('an edit to a removed item is kept, and can be copied and discarded', async
   server,
   openApp,
 }) => {
-  const { owner, storyId, storyPath } = await createStoryFixture(server);
-  const entityId = await owner.createRow(storyId, 'memory', {
-    type: 'written',
-    title: 'The dance',
-    body: 'They met.',
-  });
-  const editor = await server.createMember(owner, storyId, 'editor');
-  const page = await openApp(editor, `${storyPath}/memories/${entityId}`, {
+  const { owner, editor, storyId, entityId, memoryPath } = await createWrittenMemoryFixture(
+    server,
+    { title: 'The dance', body: 'They met.' },
+  );
+  const page = await openApp(editor, memoryPath, {
     permissions: ['clipboard-read', 'clipboard-write'],
   });
-  await getButton(page, 'Edit').click();
+  await expect(page.getByText('They met.')).toBeVisible();
   await page.context().setOffline(true);
-  await page.getByLabel('Your memory').fill('They met in June.');
-  await saveMemory(page);
+  await editMemoryBody(page, 'They met in June.');
   await owner.push(storyId, { entity: 'memory', entityId, operation: 'delete' });
   await page.context().setOffline(false);
 

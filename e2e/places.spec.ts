@@ -2,6 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { getGazetteerTemplate } from '@storytelling/server/test';
 import { expect, test } from './support';
+import { getButton } from './support/memory-editor';
 
 const CHICAGO = {
   label: 'First apartment',
@@ -10,8 +11,6 @@ const CHICAGO = {
   lng: -87.65,
 };
 
-const getButton = (page, name) =>
-  page.getByRole('button', { name, exact: typeof name === 'string' });
 const getMap = (page) => page.getByRole('region', { name: /^Map/ });
 
 async function createStory(server, places = []) {

@@ -3,6 +3,7 @@ import path from 'node:path';
 import { DAY_MS, entitlementsApi } from '@storytelling/domain';
 import { installFakeStore } from '@storytelling/server/test';
 import { expect, test } from './support';
+import { getButton } from './support/memory-editor';
 
 const QUOTE = 'Bring a sweater anyway';
 
@@ -10,7 +11,6 @@ let owner;
 let storyId;
 let memoryId;
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getPaywall = (page) => page.getByRole('heading', { name: 'Keep the story growing' });
 const getEntitlement = () => owner.call(entitlementsApi.getEntitlement, {});
 

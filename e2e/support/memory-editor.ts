@@ -1,10 +1,10 @@
-import { expect, type Page } from '@playwright/test';
+import { expect, type Locator, type Page } from '@playwright/test';
 import type { TestServer } from '@storytelling/server/test';
 import { execa } from 'execa';
 import sharp from 'sharp';
 
-export function getButton(page: Page, name: string) {
-  return page.getByRole('button', { name, exact: true });
+export function getButton(parent: Page | Locator, name: string | RegExp) {
+  return parent.getByRole('button', { name, exact: true });
 }
 
 /** Creates an owner with an empty story. `listRows` reads its live rows from the server. */
@@ -26,6 +26,14 @@ export async function createStoryFixture(server: TestServer) {
   return { owner, storyId, storyPath: `/stories/${storyId}`, listRows, waitForReadyFiles };
 }
 
+/** As `createStoryFixture`, with one written memory of the owner's and an editor. */
+export async function createWrittenMemoryFixture(server: TestServer, fields: object) {
+  const { owner, storyId, storyPath } = await createStoryFixture(server);
+  const entityId = await owner.createRow(storyId, 'memory', { type: 'written', ...fields });
+  const editor = await server.createMember(owner, storyId, 'editor');
+  return { owner, editor, storyId, entityId, memoryPath: `${storyPath}/memories/${entityId}` };
+}
+
 export async function openMemoryEditor(page: Page, typeLabel: string) {
   await getButton(page, 'Add').click();
   await page
@@ -37,6 +45,13 @@ export async function openMemoryEditor(page: Page, typeLabel: string) {
 export async function saveMemory(page: Page, label = 'Save') {
   await getButton(page, label).click();
   await expect(page).not.toHaveURL(/\/(new|edit)(\?|$)/);
+}
+
+/** Replaces the text of the written memory that `page` shows. */
+export async function editMemoryBody(page: Page, body: string) {
+  await getButton(page, 'Edit').click();
+  await page.getByLabel('Your memory').fill(body);
+  await saveMemory(page);
 }
 
 export async function waitForStoredDraft(page: Page) {
