@@ -5,9 +5,12 @@ import { systemClock } from '@storytelling/domain';
 import { expect, onTestFinished, test, vi } from 'vitest';
 import { executeMaintenanceStatement } from '../dev/postgres';
 import {
+  createPhotoMemory,
   createTestEnvironment,
   createTestUser,
+  exportStory,
   findFreePort,
+  importArchive,
   spawnServer,
   startServerProcess,
 } from '../test';
@@ -49,7 +52,7 @@ test.each(['a'.repeat(64), '0123456789'.repeat(4), 'please-change-me-before-goin
 );
 
 test(
-  'two instances start together on an empty database as its non-superuser owner',
+  'two instances start together on an empty database as its non-superuser owner, and run bulk jobs',
   { timeout: 180_000 },
   async () => {
     const environment = await createTestEnvironment('template0');
@@ -85,10 +88,18 @@ test(
       email,
       code: environment.getSignInCode(email),
     });
-    const storyId = await createTestUser(first.url, body, systemClock).createStory();
+    const user = createTestUser(first.url, body, systemClock);
+    const storyId = await user.createStory();
     expect(
       await createTestUser(second.url, body, systemClock).pullRow(storyId, storyId),
     ).toMatchObject({ subjectName: 'Rosa Alvarez' });
+
+    await createPhotoMemory(user, storyId);
+    const { content } = await exportStory(user, storyId);
+    expect(await importArchive(user, content)).toMatchObject({
+      status: 'ready',
+      missingFileCount: 0,
+    });
   },
 );
 

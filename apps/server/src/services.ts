@@ -6,6 +6,7 @@ import { createMediaStorage, type MediaStorage } from './adapters/media-storage'
 import { createStoreLoaders, type StoreLoaders } from './adapters/stores';
 import type { Config } from './config';
 import { createDatabase, type Database } from './database';
+import type { BulkJobClient } from './jobs/bulk-job-client';
 import { createLogger } from './logger';
 
 export interface ServerServices {
@@ -17,6 +18,8 @@ export interface ServerServices {
   mediaStorage: MediaStorage;
   audioConverter: AudioConverter;
   storeLoaders: StoreLoaders;
+  /** Without it bulk jobs run in this process, as they must for `overrides` to apply to them. */
+  runBulkJob?: BulkJobClient;
 }
 
 /** Creates the real services. Tests and the development entry point pass `overrides`. */

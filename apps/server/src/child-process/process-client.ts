@@ -9,6 +9,8 @@ interface ProcessOptions {
   /** The process is killed when one call takes longer. */
   callTimeoutMs: number;
   isLowPriority?: boolean;
+  /** The process inherits the settings, the working directory and the log. A decoder gets none. */
+  isTrusted?: boolean;
   environment?: Record<string, string>;
 }
 
@@ -20,8 +22,7 @@ interface RunningProcess<Output> {
 
 /**
  * Returns a function that calls the `serveRequests` handler of `src/<name>.process.ts`. The process
- * starts on demand and inherits no settings. If it dies, its pending calls reject. Aborting a
- * call kills it.
+ * starts on demand. If it dies, its pending calls reject. Aborting a call kills it.
  */
 export function createProcessClient<Input, Output>(name: string, options: ProcessOptions) {
   let current: RunningProcess<Output> | null = null;
@@ -39,12 +40,13 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
   function startProcess(): RunningProcess<Output> {
     const { modulePath, execArgv } = resolveProcessEntry(name);
     const { PATH, TMPDIR } = process.env;
+    const { isTrusted, environment } = options;
     const child = fork(modulePath, {
       execArgv,
-      cwd: resolvePackagePath('.'),
-      env: { PATH, TMPDIR, ...options.environment },
+      cwd: isTrusted ? process.cwd() : resolvePackagePath('.'),
+      env: { ...(isTrusted ? process.env : { PATH, TMPDIR }), ...environment },
       serialization: 'advanced',
-      stdio: ['ignore', 'ignore', 'inherit', 'ipc'],
+      stdio: ['ignore', isTrusted ? 'inherit' : 'ignore', 'inherit', 'ipc'],
     });
     if (options.isLowPriority) lowerPriority(child);
     const running: RunningProcess<Output> = { child, callbacksById: new Map() };

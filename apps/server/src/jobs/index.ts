@@ -1,2 +1,3 @@
+export * from './bulk-job-client';
 export * from './job';
 export * from './start-worker';

@@ -19,6 +19,8 @@ export interface Job<Payload = unknown> {
   priority?: number;
   /** The most that one worker runs at once. A long job sets it, so that it cannot starve the others. */
   maxConcurrency?: number;
+  /** The job reads or writes a whole story, which would hold up the event loop of the API. */
+  isBulk?: boolean;
   /** The job cannot crash its worker, so an attempt that ends with the worker is not counted. */
   isCrashIsolated?: boolean;
   run(services: ServerServices, payload: Payload, context: JobContext): Promise<void>;

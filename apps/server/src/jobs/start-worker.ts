@@ -20,14 +20,15 @@ const RESTART_DELAY_MS = SECOND_MS;
 type RunningJobs = Set<{ id: string; name: string }>;
 
 function createTask(services: ServerServices, job: Job, runningJobs: RunningJobs): Task {
-  return async (payload, helpers) => {
+  return async (storedPayload, helpers) => {
     const runningJob = { id: helpers.job.id, name: job.name };
     runningJobs.add(runningJob);
     try {
-      await job.run(services, job.payloadSchema.parse(payload), {
-        signal: helpers.abortSignal,
-        attemptCount: helpers.job.attempts,
-      });
+      const payload = job.payloadSchema.parse(storedPayload);
+      const [signal, attemptCount] = [helpers.abortSignal, helpers.job.attempts];
+      await (job.isBulk && services.runBulkJob
+        ? services.runBulkJob({ jobName: job.name, payload, attemptCount }, signal)
+        : job.run(services, payload, { signal, attemptCount }));
     } catch (error) {
       services.logger.error({ err: error, jobName: job.name, jobId: runningJob.id }, 'Job failed');
       // The queue stores the message, which can outlive the story or account that it quotes.

@@ -42,6 +42,7 @@ export function defineExportJob(format: ExportFormat, writeFile: ExportWriter) {
     name: `export_${format}`,
     payloadSchema: z.object({ exportId: idSchema }),
     maxConcurrency: 1,
+    isBulk: true,
     async run(services, { exportId }, jobContext) {
       const { clock, database, mediaStorage } = services;
       const fileId = randomUUID();

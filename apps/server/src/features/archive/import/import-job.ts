@@ -73,6 +73,7 @@ export const importArchiveJob = defineJob({
   name: 'import_archive',
   payloadSchema: importParamsSchema,
   maxConcurrency: 1,
+  isBulk: true,
   async run(services, { importId }, jobContext) {
     const { database } = services;
     // When story_id changes, a trigger deletes the files that were stored under the earlier one.

@@ -41,7 +41,7 @@ async function* readVerifiedEntry({ archive }: ImportContext, entry: ManifestEnt
 /** Removing the metadata that the export added restores the stored JPEG byte for byte. */
 async function storeImage(context: ImportContext, key: string, entry: ManifestEntry) {
   checkLimit('Image size', entry.bytes, MAX_ARCHIVED_IMAGE_BYTES);
-  // Every copy of a file brings the next garbage collection closer, which pauses the API too.
+  // `buffer` of node:stream/consumers would copy the file three times.
   const chunks = (await Readable.from(readVerifiedEntry(context, entry)).toArray()) as Buffer[];
   const segments = listImageSegments((chunks.length === 1 && chunks[0]) || Buffer.concat(chunks));
   if (!segments) throw new ArchiveError('damaged', 'The entry is not a JPEG', entry.path);
