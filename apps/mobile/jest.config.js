@@ -1,6 +1,5 @@
-// Packages that are published as ES modules, JSX or Flow.
-const TRANSFORMED_PACKAGES = [
-  '@?react-native',
+// Packages that are published as ES modules, JSX or TypeScript. Babel takes a minute for them.
+const ESBUILD_PACKAGES = [
   '@?expo',
   '@legendapp',
   '@maplibre',
@@ -8,10 +7,11 @@ const TRANSFORMED_PACKAGES = [
   'image-dimensions',
   'kdbush',
   'lucide-react-native',
+  'react-native-',
   'standard-navigation',
   'supercluster',
   'uuid',
-];
+].join('|');
 
 module.exports = {
   // The first render transforms every route.
@@ -21,9 +21,15 @@ module.exports = {
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
-    transform: { '\\.mjs$': 'babel-jest' },
+    // The preset's Babel transforms the rest: this project's code, and React Native's Flow.
+    transform: {
+      [`/node_modules/(${ESBUILD_PACKAGES}).*\\.m?[jt]sx?$`]: [
+        '<rootDir>/test/esbuild-transformer.js',
+        { platform },
+      ],
+    },
     transformIgnorePatterns: [
-      `/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`,
+      `/node_modules/(?!@?react-native|${ESBUILD_PACKAGES})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
     ],
