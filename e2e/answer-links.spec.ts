@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import AxeBuilder from '@axe-core/playwright';
 import { answerLinksApi, detectMediaType } from '@storytelling/domain';
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 import {
   chooseFiles,
   createPhotoFiles,
@@ -110,6 +110,7 @@ test('a recording for a revoked link is offered as a download, also after a relo
   await getButton(page, 'Send').click();
   await expect(getHeading(page, 'This link is no longer valid')).toBeVisible();
 
+  await waitForDatabaseWrites(page);
   await page.reload();
   const download = page.waitForEvent('download');
   await getButton(page, 'Download the recording').click();

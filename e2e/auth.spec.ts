@@ -5,7 +5,7 @@ import {
   membersApi,
   SESSION_IDLE_TTL_DAYS,
 } from '@storytelling/domain';
-import { expect, signIn, test } from './support';
+import { expect, signIn, test, waitForDatabaseWrites } from './support';
 
 test('an invite link survives a restart and the first sign-in', async ({ server, openApp }) => {
   const owner = await server.createUser();
@@ -17,6 +17,7 @@ test('an invite link survives a restart and the first sign-in', async ({ server,
   const page = await openApp(null, url);
   const greeting = page.getByRole('heading', { name: "You're invited to a family story" });
   await expect(greeting).toBeVisible();
+  await waitForDatabaseWrites(page);
   await page.goto('/');
   await expect(greeting).toBeVisible();
 
@@ -56,6 +57,7 @@ test('sign-in recovers from an unreachable server, a wrong code, the hourly limi
   await expect(page.getByRole('alert')).toContainText(/try again in (59|60) minutes/);
   await page.getByRole('button', { name: 'I already have a code' }).click();
   await expect(codeField).toBeFocused();
+  await waitForDatabaseWrites(page);
   await page.reload();
   await codeField.fill(`${code.slice(0, 3)} ${code.slice(3)}`);
   await expect(page.getByRole('heading', { name: 'Stories' })).toBeVisible();

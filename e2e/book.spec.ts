@@ -1,7 +1,7 @@
 import { readFile } from 'node:fs/promises';
 import { createPhotoMemory, readPdf } from '@storytelling/server/test';
 import { PDFDocument } from 'pdf-lib';
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 
 test('a viewer makes a book, with choices that survive a reload, and downloads it', async ({
   openApp,
@@ -45,6 +45,7 @@ test('a viewer makes a book, with choices that survive a reload, and downloads i
   await clickButton('Create book');
   await expect(page.getByText('Everything is left out.')).toBeVisible();
 
+  await waitForDatabaseWrites(page);
   await page.reload();
   await toggleCheckbox('Photos');
   await expect(page.getByText('The book will have 1 memory.')).toBeVisible();

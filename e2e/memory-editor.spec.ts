@@ -1,5 +1,5 @@
 import { DAY_MS } from '@storytelling/domain';
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 import {
   createStoryFixture,
   getButton,
@@ -71,6 +71,7 @@ test("an edit keeps a relative's change of another field, and outlives the memor
   await page.getByLabel('Your memory').fill('Third');
   await relative.push(storyId, { entity: 'memory', entityId, operation: 'delete' });
   await expect(page.getByText('This item was removed')).toBeVisible();
+  await waitForDatabaseWrites(page);
   await page.reload();
   await expect(page.getByLabel('Your memory')).toHaveValue('Third');
   await saveMemory(page, 'Save as a new memory');

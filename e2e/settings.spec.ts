@@ -1,5 +1,5 @@
 import { accountApi, membersApi } from '@storytelling/domain';
-import { expect, signIn, test } from './support';
+import { expect, signIn, test, waitForDatabaseWrites } from './support';
 import { createStoryFixture, getButton } from './support/memory-editor';
 
 const FEEDBACK_MESSAGE = 'Please add a search.';
@@ -75,6 +75,7 @@ test('a user changes their name, e-mail address, text size and language', async 
   await page.getByLabel('New e-mail address').fill(` ${email.toUpperCase()}`);
   await getButton(page, 'Send code').click();
   await expect(page.getByLabel('6-digit code')).toBeVisible();
+  await waitForDatabaseWrites(page);
   await page.reload();
   const code = server.getSignInCode(email);
   await page.getByLabel('6-digit code').fill(code === '000000' ? '111111' : '000000');

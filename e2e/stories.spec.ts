@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 
 test('acceptance 1: a new user sees the empty Stories list', async ({ openApp }) => {
   const page = await openApp({ email: 'elena@example.test' });
@@ -47,6 +47,7 @@ test('a story draft survives Back and a reload, and is saved with its cover', as
   await page.evaluate(() => history.back());
   await page.getByRole('button', { name: 'Keep editing' }).click();
   await expect(page).toHaveURL('/stories/new');
+  await waitForDatabaseWrites(page);
   await page.reload();
   await expect(page.getByLabel('Name')).toHaveValue('Rosa Alvarez');
   await page.getByRole('button', { name: 'Save' }).click();

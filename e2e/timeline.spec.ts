@@ -1,4 +1,4 @@
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 import { chooseFiles, createPhotoFiles, getButton, saveMemory } from './support/memory-editor';
 
 const QUOTE = 'We had one suitcase and no doubts.';
@@ -58,6 +58,7 @@ test('the empty timeline offers the birth, and the editor restores its draft', a
   await titleField.fill('First job');
   await page.getByRole('button', { name: 'Save' }).click();
   await expect(page.getByText('Something above needs your attention')).toBeVisible();
+  await waitForDatabaseWrites(page);
   await page.reload();
   await expect(titleField).toHaveValue('First job');
   await page.getByRole('button', { name: 'Close' }).click();

@@ -4,6 +4,7 @@ import {
   type TestServer,
   type TestServerOptions,
 } from '@storytelling/server/test';
+import { trackDatabaseRequests } from './device-database';
 import { signIn } from './sign-in';
 
 interface Fixtures {
@@ -37,6 +38,7 @@ export const test = baseTest.extend<Fixtures>({
       const context = await browser.newContext(contextOptions);
       contexts.push(context);
       context.on('weberror', (webError) => uncaughtErrors.push(webError.error()));
+      await trackDatabaseRequests(context);
       const page = await context.newPage();
       await page.goto(path);
       if (user) await signIn(page, server, user.email);
