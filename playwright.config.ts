@@ -1,12 +1,13 @@
 import { defineConfig } from '@playwright/test';
 import { chromiumLaunchOptions } from './scripts/chromium';
+import { TEST_WORKER_COUNT } from './scripts/test-workers';
 
 export default defineConfig({
   testDir: 'e2e',
   globalSetup: './apps/server/test/global-setup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  workers: 2,
+  workers: TEST_WORKER_COUNT,
   retries: 0,
   timeout: 120_000,
   expect: { timeout: 20_000 },

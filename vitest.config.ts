@@ -1,4 +1,21 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
+import { BaseSequencer, type TestSpecification } from 'vitest/node';
+import { TEST_WORKER_COUNT } from './scripts/test-workers';
+
+/** These mock a module or need its initial state. Other server tests share their worker's modules. */
+const ISOLATED_FILES = [
+  'apps/server/src/features/media/failures.test.ts',
+  'apps/server/src/privacy/transport.test.ts',
+];
+const SLOW_FILE_PATTERN = /\/(book|crash|odd-requests|production|simulation)\.test\.ts$/;
+
+/** Starts the slow files first. Without a cache of durations, Vitest orders by file size. */
+class SlowFilesFirstSequencer extends BaseSequencer {
+  override async sort(files: TestSpecification[]) {
+    const getRank = ({ moduleId }: TestSpecification) => (SLOW_FILE_PATTERN.test(moduleId) ? 0 : 1);
+    return (await super.sort(files)).sort((left, right) => getRank(left) - getRank(right));
+  }
+}
 
 const databaseOptions = {
   globalSetup: ['apps/server/test/global-setup.ts'],
@@ -8,19 +25,20 @@ const databaseOptions = {
 
 export default defineConfig({
   test: {
-    // Each worker holds a connection pool, and PostgreSQL allows 100 connections by default.
-    maxWorkers: 4,
+    maxWorkers: TEST_WORKER_COUNT,
+    sequence: { sequencer: SlowFilesFirstSequencer },
     projects: [
-      { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
-      { test: { name: 'client', include: ['packages/client/**/*.test.ts'], ...databaseOptions } },
       {
         test: {
-          name: 'server',
-          include: ['apps/server/**/*.test.ts', 'scripts/**/*.test.ts'],
-          exclude: [...defaultExclude, '**/*.cluster.test.ts'],
+          name: 'client-and-server',
+          include: ['{apps/server,packages/client,scripts}/**/*.test.ts'],
+          exclude: [...defaultExclude, ...ISOLATED_FILES, '**/*.cluster.test.ts'],
+          isolate: false,
           ...databaseOptions,
         },
       },
+      { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
+      { test: { name: 'isolated', include: ISOLATED_FILES, ...databaseOptions } },
     ],
   },
 });

@@ -2,7 +2,9 @@ import { execa } from 'execa';
 import which from 'which';
 import { createTemporaryDatabase } from '../apps/server/dev/temporary-database';
 import { OperatorError } from '../apps/server/src/config';
-import { runEntryPoint } from '../apps/server/src/run-entry-point';
+import { runEntryPoint, waitForShutdownSignal } from '../apps/server/src/run-entry-point';
+import { getGazetteerTemplate } from '../apps/server/test/gazetteer-template';
+import createTemplateDatabase from '../apps/server/test/global-setup';
 import { findChromium } from './chromium';
 import { ROOT_DIRECTORY } from './expo';
 
@@ -13,11 +15,11 @@ const BUILD_COMMANDS = [
   'npm run build --workspace @storytelling/mobile',
   'npm run build --workspace @storytelling/mobile -- --development-entry',
 ];
-const SUITE_COMMANDS = [
-  'vitest run',
-  'npm test --workspace @storytelling/mobile',
-  'playwright test',
-];
+const JEST_COMMANDS = ['npm test --workspace @storytelling/mobile -- --maxWorkers=50%'];
+const DATABASE_SUITE_COMMANDS = ['vitest run', 'playwright test'];
+
+/** Babel's short-lived objects outlive the young generation at its default size. */
+const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
 
 async function listMissingPrerequisites(): Promise<string[]> {
   const problems = REQUIRED_COMMANDS.filter((name) => !which.sync(name, { nothrow: true })).map(
@@ -32,29 +34,56 @@ async function listMissingPrerequisites(): Promise<string[]> {
   return problems;
 }
 
-/** Runs every command, and then rejects if any of them failed. */
-async function runCommands(commands: string[]): Promise<void> {
+/** Runs `commands` in order, and resolves to those that failed. `isQuiet` prints only their output. */
+async function runCommands(
+  commands: string[],
+  { cancelSignal, isQuiet }: { cancelSignal: AbortSignal; isQuiet?: boolean },
+): Promise<string[]> {
   const failedCommands = [];
   for (const command of commands) {
-    console.log(`\n> ${command}`);
-    const { failed, durationMs } = await execa({
+    if (cancelSignal.aborted) break;
+    if (!isQuiet) console.log(`\n> ${command}`);
+    const { all, failed, durationMs } = await execa({
       cwd: ROOT_DIRECTORY,
+      env: { NODE_OPTIONS },
       preferLocal: true,
-      stdio: 'inherit',
+      stdio: isQuiet ? 'pipe' : 'inherit',
+      all: true,
       reject: false,
+      cancelSignal,
     })`${command.split(' ')}`;
+    if (failed && all) console.log(all);
     console.log(
       `${command}: ${failed ? 'failed' : 'succeeded'} in ${Math.round(durationMs / 1000)} s`,
     );
     if (failed) failedCommands.push(command);
   }
-  if (failedCommands.length > 0) throw new OperatorError(`Failed: ${failedCommands.join(', ')}`);
+  return failedCommands;
+}
+
+/** Resolves to the commands that failed. What needs no build runs during the builds. */
+async function runSuites(cancelSignal: AbortSignal): Promise<string[]> {
+  const [failedBuilds, failedSuites] = await Promise.all([
+    runCommands(BUILD_COMMANDS, { cancelSignal, isQuiet: true }),
+    runCommands(JEST_COMMANDS, { cancelSignal }),
+    getGazetteerTemplate(),
+  ]);
+  if (failedBuilds.length === 0)
+    failedSuites.push(...(await runCommands(DATABASE_SUITE_COMMANDS, { cancelSignal })));
+  cancelSignal.throwIfAborted();
+  return [...failedBuilds, ...failedSuites];
 }
 
 await runEntryPoint(async () => {
   const problems = await listMissingPrerequisites();
   if (problems.length > 0)
     throw new OperatorError(['Missing prerequisites:', ...problems].join('\n  '));
-  await runCommands(BUILD_COMMANDS);
-  await runCommands(SUITE_COMMANDS);
+
+  const shutdown = new AbortController();
+  void waitForShutdownSignal().then((signal) =>
+    shutdown.abort(new OperatorError(`Stopped by ${signal}.`)),
+  );
+  const dropTemplateDatabase = await createTemplateDatabase();
+  const failedCommands = await runSuites(shutdown.signal).finally(dropTemplateDatabase);
+  if (failedCommands.length > 0) throw new OperatorError(`Failed: ${failedCommands.join(', ')}`);
 });
