@@ -26,11 +26,13 @@ function copyPdfFiles(projectRoot) {
 function createMetroConfig(projectRoot) {
   copyMapWorker(projectRoot);
   copyPdfFiles(projectRoot);
-  const config = getDefaultConfig(projectRoot);
+  const isExport = process.env.NODE_ENV === 'production';
+  // Metro's root is part of the transform cache key, so both projects export from the same one.
+  const config = getDefaultConfig(isExport ? __dirname : projectRoot);
   // Assets of the web app: expo-sqlite's WebAssembly module, and the fonts.
   config.resolver.assetExts.push('wasm', 'woff2');
   // A release bundle inlines this setting, and the transform cache key does not include it.
-  if (process.env.NODE_ENV === 'production') {
+  if (isExport) {
     config.cacheVersion = `server:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;
   }
   return config;
