@@ -18,14 +18,17 @@ export * from './navigation/root-layout';
 export * from './navigation/routes';
 export * from './preferences';
 export { useClient, useServices, useSession, type AppServices } from './services';
+export * from './story/pausable-story-scope';
 export {
   useCommit,
   useIsNew,
   useIsStoryComplete,
   useStory,
   useStoryId,
+  useViewGetter,
 } from './story/story-context';
 export * from './story/story-layout';
 export * from './story/use-member-name';
 export * from './sync/sync-badge';
 export * from './sync/use-synchronize';
+export * from './use-pausable-store';

@@ -1,7 +1,15 @@
 import { router } from 'expo-router';
 import { useEffect, useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
-import { routes, useAction, useCommit, useLeaveGuard, useServices, useStory } from '../../shell';
+import {
+  routes,
+  useAction,
+  useCommit,
+  useLeaveGuard,
+  useServices,
+  useStory,
+  useViewGetter,
+} from '../../shell';
 import { useToast } from '../../ui';
 import { messages } from './messages';
 import { buildCreateCommit, buildUpdateCommit } from './model/build-memory-commit';
@@ -28,7 +36,7 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
   const showToast = useToast();
   // The toast of the previous save would cover this editor's controls.
   useEffect(() => showToast(null), [showToast]);
-  const view = useStory((storyView) => storyView);
+  const getView = useViewGetter();
   const draft = useMemoryDraft(draftKey, initialForm);
   const leaveEditor = useLeaveGuard({
     isDirty: draft.isDirty,
@@ -38,7 +46,9 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
     },
   });
   const [rejectedForm, setRejectedForm] = useState<MemoryForm | null>(null);
-  const memory = (memoryId !== null && view.tables.memory.get(memoryId)) || null;
+  const memory = useStory(
+    (view) => (memoryId !== null && view.tables.memory.get(memoryId)) || null,
+  );
   const isRemoved = memoryId !== null && memory === null;
 
   // Write access is not checked here: without it the outbox holds the work until a purchase.
@@ -46,6 +56,7 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
     if (draft.isClosed()) return;
     if (isRemoved) draft.update(detachRemovedFiles);
     const form = draft.getValue();
+    const view = getView();
     const context = { view, locale };
     const input = memory
       ? buildUpdateCommit(context, memory.id, draft.initialValue, form)

@@ -1,9 +1,10 @@
-import { NetworkError } from '@storytelling/client';
-import { router } from 'expo-router';
+import { NetworkError, type Account } from '@storytelling/client';
+import { router, useIsFocused } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
 import Settings from 'lucide-react-native/icons/settings';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
+import { memo } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
@@ -11,6 +12,7 @@ import {
   routes,
   useAccount,
   useOpenEditor,
+  usePausableStore,
   useServices,
   useSynchronize,
   useSyncStatus,
@@ -74,7 +76,7 @@ function FirstLoadState() {
   );
 }
 
-export function StoriesScreen() {
+const StoryList = memo(function StoryList({ storyList }: Pick<Account, 'storyList'>) {
   const t = useMessages(messages);
   const { isWide, isNarrow } = useTheme();
   const { width, height } = useWindowDimensions();
@@ -82,7 +84,7 @@ export function StoriesScreen() {
   const isPortrait = height > width;
   const cellWidth = isWide ? '33.33%' : isPortrait ? '100%' : '50%';
   const openEditor = useOpenEditor();
-  const { isLoaded, summaries } = useStore(useAccount().storyList);
+  const { isLoaded, summaries } = useStore(storyList);
   usePreloadedStory(summaries[0]?.story.id);
   const isEmpty = isLoaded && summaries.length === 0;
   const joinButton = (
@@ -151,6 +153,10 @@ export function StoriesScreen() {
       )}
     </Screen>
   );
+});
+
+export function StoriesScreen() {
+  return <StoryList storyList={usePausableStore(useAccount().storyList, !useIsFocused())} />;
 }
 
 const styles = StyleSheet.create({

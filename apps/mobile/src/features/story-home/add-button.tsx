@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import FolderUp from 'lucide-react-native/icons/folder-up';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import {
@@ -32,7 +32,7 @@ import { messages } from './messages';
 
 const ITEM_TYPES = [...MEMORY_TYPES, 'event'] as const;
 
-export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
+export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const tImport = useMessages(importMessages);
@@ -106,4 +106,4 @@ export function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
       </Dialog>
     </>
   );
-}
+});

@@ -1,6 +1,7 @@
 import type { Story } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
+import { memo } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes, useStory } from '../../shell';
@@ -21,7 +22,7 @@ function useBirthLabel({ subjectBirthDate: date, subjectBirthDatePrecision }: St
     : t('born', { date: formatDate({ date, datePrecision: 'year' }) });
 }
 
-export function StoryHeader() {
+export const StoryHeader = memo(function StoryHeader() {
   const t = useMessages(sharedMessages);
   const { isWide, isCompact, textScale } = useTheme();
   const hasCover = useWindowDimensions().width >= MIN_WIDTH_FOR_COVER * textScale;
@@ -61,4 +62,4 @@ export function StoryHeader() {
       }
     />
   );
-}
+});

@@ -2,10 +2,10 @@ import { canAddContent } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, use, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n';
-import { routes, useStory, useStoryId } from '../../shell';
+import { PausableStoryScope, routes, useStory, useStoryId } from '../../shell';
 import {
   Button,
   createStyles,
@@ -38,7 +38,7 @@ function TabPanel({ routeName, children }: { routeName: string; children: ReactN
   const isActive = use(ActiveRouteContext) === routeName;
   return (
     <View role="tabpanel" style={[{ flex: 1 }, !isActive && INACTIVE_TAB_STYLE]}>
-      {children}
+      <PausableStoryScope isPaused={!isActive}>{children}</PausableStoryScope>
     </View>
   );
 }
@@ -51,13 +51,26 @@ function FloatingAddButton() {
   return <AddButton style={styles.floatingButton} />;
 }
 
+const StoryBanners = memo(function StoryBanners() {
+  const styles = useStyles();
+  const storyId = useStoryId();
+  const canAdd = useStory((view) => canAddContent(view.actor));
+  return (
+    <ScreenBanner>
+      <NotSavedBanner />
+      {canAdd && <ImportActivity />}
+      <UploadProgress />
+      <DraftBanner storyId={storyId} style={styles.draftBanner} />
+    </ScreenBanner>
+  );
+});
+
 function StoryFrame({ children }: { children: ReactNode }) {
   const t = useMessages(messages);
   const styles = useStyles();
   const isWide = useIsWide();
   const storyId = useStoryId();
   const subjectName = useStory((view) => view.story.subjectName);
-  const canAdd = useStory((view) => canAddContent(view.actor));
   const tabs = <StoryTabs activeRouteName={use(ActiveRouteContext)} />;
   return (
     <ScreenFrame title={subjectName}>
@@ -78,12 +91,7 @@ function StoryFrame({ children }: { children: ReactNode }) {
         )}
         <View style={styles.fill}>
           <StoryHeader />
-          <ScreenBanner>
-            <NotSavedBanner />
-            {canAdd && <ImportActivity />}
-            <UploadProgress />
-            <DraftBanner storyId={storyId} style={styles.draftBanner} />
-          </ScreenBanner>
+          <StoryBanners />
           <View style={styles.tabsAndContent}>
             {!isWide && tabs}
             <View style={styles.fill}>

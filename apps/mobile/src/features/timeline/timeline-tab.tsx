@@ -1,5 +1,5 @@
 import { selectTimeline } from '@storytelling/client';
-import { useMemo, useState } from 'react';
+import { memo, useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { useStory } from '../../shell';
@@ -90,7 +90,7 @@ function TimelineRowView({ row, isExpanded, onToggle }: TimelineRowViewProps) {
   }
 }
 
-export function TimelineTab() {
+export const TimelineTab = memo(function TimelineTab() {
   const items = useStory(selectTimeline);
   const [expandedKeys, setExpandedKeys] = useState<readonly string[]>([]);
   const rows = useMemo(() => listTimelineRows(items, expandedKeys), [items, expandedKeys]);
@@ -123,7 +123,7 @@ export function TimelineTab() {
       ListHeaderComponent={FirstMilestoneCard}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   sectionHeader: { paddingTop: spacing.sm, paddingBottom: spacing.xs },

@@ -13,7 +13,7 @@ export const StoryContext = createContext<StoryContextValue | null>(null);
 /** The server time of the user's previous visit to the open story, or null on the first. */
 export const PreviousVisitContext = createContext<string | null>(null);
 
-function useStoryContext(): StoryContextValue {
+export function useStoryContext(): StoryContextValue {
   const context = use(StoryContext);
   if (!context) throw new Error('useStory requires a StoryProvider ancestor');
   return context;
@@ -44,6 +44,12 @@ export function useStory<Selection>(selector: (view: StoryView) => Selection): S
   const { store } = useStoryContext();
   const readSnapshot = useMemo(() => createSnapshotReader(store, selector), [store, selector]);
   return useSyncExternalStore(store.subscribe, readSnapshot);
+}
+
+/** Returns a function that reads the open story in a handler, without a render at each change. */
+export function useViewGetter(): () => StoryView {
+  const { store } = useStoryContext();
+  return useMemo(() => createSnapshotReader(store, (view) => view), [store]);
 }
 
 /** False during the first download: an empty list or a missing row may then still be arriving. */

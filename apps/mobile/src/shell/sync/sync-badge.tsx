@@ -41,6 +41,7 @@ export function SyncBadge({ itemId, nestedItems = [] }: SyncBadgeProps) {
   const t = useMessages(messages);
   const synchronize = useSynchronize();
   const syncState = useStory(({ syncStates }) => {
+    if (syncStates.size === 0) return 'synced';
     const states = [{ id: itemId }, ...nestedItems].map(({ id }) => syncStates.get(id));
     return UNSYNCED_STATES_BY_URGENCY.find((state) => states.includes(state)) ?? 'synced';
   });

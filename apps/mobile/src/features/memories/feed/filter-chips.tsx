@@ -1,6 +1,7 @@
 import { selectFeedAuthors, type FeedAuthor } from '@storytelling/client';
 import { MEMORY_TYPES, type MemoryType } from '@storytelling/domain';
 import UserRound from 'lucide-react-native/icons/user-round';
+import { memo } from 'react';
 import { useMessages } from '../../../i18n';
 import { useStory, useMemberName } from '../../../shell';
 import { Chip, ChipRow } from '../../../ui';
@@ -11,7 +12,7 @@ interface FilterProps<Value> {
   onChange: (value: Value | null) => void;
 }
 
-export function TypeChips({ value, onChange }: FilterProps<MemoryType>) {
+export const TypeChips = memo(function TypeChips({ value, onChange }: FilterProps<MemoryType>) {
   const t = useMessages(messages);
   return (
     <ChipRow label={t('typeFilter')}>
@@ -26,7 +27,7 @@ export function TypeChips({ value, onChange }: FilterProps<MemoryType>) {
       ))}
     </ChipRow>
   );
-}
+});
 
 function AuthorChip({ author, value, onChange }: FilterProps<string> & { author: FeedAuthor }) {
   const isSelected = value === author.key;
@@ -40,7 +41,7 @@ function AuthorChip({ author, value, onChange }: FilterProps<string> & { author:
   );
 }
 
-export function AuthorChips({ value, onChange }: FilterProps<string>) {
+export const AuthorChips = memo(function AuthorChips({ value, onChange }: FilterProps<string>) {
   const t = useMessages(messages);
   const authors = useStory(selectFeedAuthors);
   if (authors.length < 2 && value === null) return null;
@@ -52,4 +53,4 @@ export function AuthorChips({ value, onChange }: FilterProps<string>) {
       ))}
     </ChipRow>
   );
-}
+});

@@ -1,6 +1,6 @@
 import { selectFeed } from '@storytelling/client';
 import { canAddContent, type Memory, type MemoryType } from '@storytelling/domain';
-import { useState } from 'react';
+import { memo, useState } from 'react';
 import { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
@@ -40,7 +40,7 @@ function EmptyFeed() {
   );
 }
 
-export function MemoriesTab() {
+export const MemoriesTab = memo(function MemoriesTab() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const [type, setType] = useState<MemoryType | null>(null);
@@ -100,4 +100,4 @@ export function MemoriesTab() {
       />
     </>
   );
-}
+});
