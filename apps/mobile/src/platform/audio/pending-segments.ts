@@ -1,11 +1,6 @@
 import { Directory, File, FileMode, Paths } from 'expo-file-system';
-import {
-  createParentDirectory,
-  getStoredFile,
-  moveIntoStore,
-  readFileRange,
-  withFileHandle,
-} from '../storage/phone-files';
+import { readFileRange, withFileHandle } from '../storage/phone-file-access';
+import { createParentDirectory, getStoredFile, moveIntoStore } from '../storage/phone-files';
 import { RECORDING_FORMAT } from './recording-format';
 
 // expo-audio chooses a segment's file, in a subdirectory of the document directory. A marker with

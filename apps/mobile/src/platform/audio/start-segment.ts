@@ -1,6 +1,7 @@
 import { AudioModule } from 'expo-audio';
 import { File } from 'expo-file-system';
-import { getFileSize, getStoredFile, hasSpaceFor } from '../storage/phone-files';
+import { getFileSize } from '../storage/phone-file-access';
+import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
 import type { RecordingStopReason } from '../types';
 import type { CaptureSession } from './audio-drivers';
 import { markPendingSegment } from './pending-segments';

@@ -1,5 +1,5 @@
 import { FileMode, type File } from 'expo-file-system';
-import { readFileRange, withFileHandle } from '../storage/phone-files';
+import { readFileRange, withFileHandle } from '../storage/phone-file-access';
 
 const RIFF_HEADER_BYTES = 12;
 const CHUNK_HEADER_BYTES = 8;

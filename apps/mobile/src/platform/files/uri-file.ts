@@ -1,5 +1,6 @@
 import { File, Paths } from 'expo-file-system';
-import { createTemporaryFile, getFileSize, readFileRange } from '../storage/phone-files';
+import { getFileSize, readFileRange } from '../storage/phone-file-access';
+import { createTemporaryFile } from '../storage/phone-files';
 import type { PickedFile } from '../types';
 
 /** A URI with no file behind it, which a failed iCloud download leaves, has a `size` of 0. */

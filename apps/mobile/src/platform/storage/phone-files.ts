@@ -1,5 +1,5 @@
 import { createId, MEDIA_CACHE_DIRECTORY_NAME } from '@storytelling/client';
-import { Directory, File, FileMode, Paths, type FileHandle } from 'expo-file-system';
+import { Directory, File, Paths } from 'expo-file-system';
 import { Platform } from 'react-native';
 
 // Locations are resolved on each use and never stored: the iOS container moves on update.
@@ -24,32 +24,6 @@ export function listStoredDirectories(path: string): Directory[] {
   return [Paths.document, Paths.cache]
     .map((root) => new Directory(root, STORE_DIRECTORY, path))
     .filter((directory) => directory.exists);
-}
-
-/** Returns 0 for a missing file. */
-export function getFileSize(file: File): number {
-  return file.exists ? file.size : 0;
-}
-
-export function withFileHandle<T>(
-  file: File,
-  mode: FileMode,
-  callback: (handle: FileHandle) => T,
-): T {
-  const handle = file.open(mode);
-  try {
-    return callback(handle);
-  } finally {
-    handle.close();
-  }
-}
-
-/** Returns fewer than `maxByteCount` bytes at the end of `file`. */
-export function readFileRange(file: File, offset: number, maxByteCount: number) {
-  return withFileHandle(file, FileMode.ReadOnly, (handle) => {
-    handle.offset = offset;
-    return handle.readBytes(maxByteCount);
-  });
 }
 
 export function createParentDirectory(file: File): void {
