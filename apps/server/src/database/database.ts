@@ -197,9 +197,11 @@ export function createDatabase(options: {
         body,
       ),
     readAsUser: (userId, body) =>
-      runTransaction(
+      runPipelined(
         `BEGIN ISOLATION LEVEL REPEATABLE READ READ ONLY; ${getIdentitySql(userId)}`,
-        body,
+        'COMMIT',
+        // The reads travel behind BEGIN, and their result counts only if it succeeded.
+        (transaction, { begun }) => body(transaction).then((result) => begun.then(() => result)),
       ),
     runAsSystem: (body) => runTransaction('BEGIN', body),
     close: () => pool.end(),

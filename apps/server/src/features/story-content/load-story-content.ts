@@ -18,7 +18,7 @@ async function selectLiveRows({ execute }: Connection, storyId: string): Promise
   const rows: Record<string, unknown[]> = {};
   for (const entity of ENTITY_NAMES) {
     const statement = defineStatement<{ row: unknown }>(`
-      SELECT ${getRowJsonSql(entity)} AS row FROM ${toSnakeCase(entity)}
+      SELECT ${getRowJsonSql(entity)}::json AS row FROM ${toSnakeCase(entity)}
       WHERE story_id = $1 AND deleted_at IS NULL ORDER BY created_at, id
     `);
     rows[entity] = (await execute(statement, [storyId])).map(({ row }) => row);

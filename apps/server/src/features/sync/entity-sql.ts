@@ -1,4 +1,12 @@
-import { ENTITY_NAMES, getDescriptor, type AnyRow, type EntityName } from '@storytelling/domain';
+import {
+  ENTITY_NAMES,
+  getDescriptor,
+  idSchema,
+  timestampSchema,
+  type AnyRow,
+  type EntityName,
+} from '@storytelling/domain';
+import { z } from 'zod';
 import { defineStatement } from '../../database';
 
 // The SQL of every synced entity, generated from its descriptor. Identifiers come from the
@@ -11,16 +19,30 @@ export function toSnakeCase(name: string): string {
   return name.replace(/[A-Z]/g, (letter) => `_${letter.toLowerCase()}`);
 }
 
-/** Returns an SQL expression for the row of `entity` as the API's JSON. */
+/** Returns an SQL expression for the JSON text of `field`, which is NULL where the column is. */
+function getFieldJsonSql(field: string, fieldSchema: unknown): string {
+  const column = toSnakeCase(field);
+  const schema = fieldSchema instanceof z.ZodNullable ? fieldSchema.unwrap() : fieldSchema;
+  if (schema === timestampSchema)
+    return `to_char(${column}, E'\\\\"YYYY-MM-DD"T"HH24:MI:SS.MS"Z"\\\\"')`;
+  if (schema === idSchema) return `'"' || ${column}::text || '"'`;
+  const isJsonLiteral =
+    schema instanceof z.ZodBoolean ||
+    schema instanceof z.ZodRecord ||
+    (schema instanceof z.ZodNumber && schema.format === 'safeint');
+  return isJsonLiteral ? `${column}::text` : `to_json(${column})`;
+}
+
+/**
+ * Returns an SQL expression for the row of `entity` as the API's JSON text. `row_to_json` takes half
+ * as long again, since it escapes every key and looks up every type for each row.
+ */
 export function getRowJsonSql(entity: EntityName): string {
-  const columns = Object.keys(getDescriptor(entity).rowSchema.shape).map((field) => {
-    const column = toSnakeCase(field);
-    const value = field.endsWith('At')
-      ? `to_char(${column}, 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')`
-      : column;
-    return `${value} AS "${field}"`;
-  });
-  return `(SELECT row_to_json(fields) FROM (SELECT ${columns.join(', ')}) AS fields)`;
+  const members = Object.entries(getDescriptor(entity).rowSchema.shape).map(
+    ([field, schema], index) =>
+      `'${index === 0 ? '{' : ','}"${field}":', coalesce(${getFieldJsonSql(field, schema)}, 'null')`,
+  );
+  return `concat(${members.join(', ')}, '}')`;
 }
 
 export type StoredRow =
@@ -45,7 +67,7 @@ function createStatements(entity: EntityName) {
     // The subquery hides the array's length, for which every call would be planned anew.
     select: defineStatement<StoredRow & { id: string }>(`
       SELECT requested_id AS id, stored.* FROM unnest((SELECT $2::uuid[])) AS requested_id, LATERAL (
-        SELECT CASE WHEN deleted_at IS NULL THEN 'live' ELSE 'deleted' END AS state, ${getRowJsonSql(entity)} AS row
+        SELECT CASE WHEN deleted_at IS NULL THEN 'live' ELSE 'deleted' END AS state, ${getRowJsonSql(entity)}::json AS row
         FROM ${table} WHERE story_id = $1 AND id = requested_id
         UNION ALL
         SELECT 'purged', NULL FROM tombstone WHERE story_id = $1 AND id = requested_id AND entity = '${entity}'

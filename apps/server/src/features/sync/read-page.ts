@@ -32,7 +32,7 @@ interface SerializedChange {
 const changeCondition = 'story_id = $1 AND sequence > $2 AND sequence % $4 = $5';
 const entitySelects = ENTITY_NAMES.map(
   (entity) => `(
-    SELECT sequence, '${entity}' AS entity, id, CASE WHEN deleted_at IS NULL THEN ${getRowJsonSql(entity)}::text END AS row
+    SELECT sequence, '${entity}' AS entity, id, CASE WHEN deleted_at IS NULL THEN ${getRowJsonSql(entity)} END AS row
     FROM ${toSnakeCase(entity)} WHERE ${changeCondition} ORDER BY sequence
   )`,
 );
@@ -90,61 +90,72 @@ export async function readPosition(
   };
 }
 
-/** Reads one share of a page: the changes whose sequence modulo `count` is `index`. */
+/**
+ * Reads one share of a page: the changes after `sequence` whose sequence modulo `count` is `index`.
+ * `endSequence` is Infinity when none is left.
+ */
 async function readPartition(
   transaction: Connection,
-  request: PageRequest,
-  { index, count }: { index: number; count: number },
-): Promise<Page> {
-  const [position] = await Promise.all([
-    readPosition(transaction, request),
-    transaction.execute(configurePlannerStatement, []),
-  ]);
+  {
+    storyId,
+    sequence,
+    index,
+    count,
+  }: { storyId: string; sequence: number; index: number; count: number },
+) {
   const changes: SerializedChange[] = [];
   let remainingBytes = Math.floor(PAGE_BYTES / count);
-  for (;;) {
-    const values = [request.storyId, position.sequence, remainingBytes, count, index];
-    const rows = (await transaction.execute(selectChangesStatement, values)).map(
-      ({ sequence, json }) => ({ sequence, json, bytes: Buffer.byteLength(json) }),
-    );
+  for (let endSequence = sequence; ;) {
+    const values = [storyId, endSequence, remainingBytes, count, index];
+    const rows = (await transaction.execute(selectChangesStatement, values)).map((row) => ({
+      sequence: row.sequence,
+      json: row.json,
+      bytes: Buffer.byteLength(row.json),
+    }));
     const bytes = rows.reduce((sum, row) => sum + row.bytes, 0);
     changes.push(...rows);
     remainingBytes -= bytes;
     if (remainingBytes > 0 && rows.length < ROWS_PER_QUERY)
-      return { ...position, changes, sequence: position.headSequence };
-    position.sequence = rows.at(-1)?.sequence ?? position.sequence;
+      return { changes, endSequence: Infinity };
+    endSequence = rows.at(-1)?.sequence ?? endSequence;
     // A query builds all of its rows, also those that no longer fit.
-    if (remainingBytes < bytes) return { ...position, changes };
+    if (remainingBytes < bytes) return { changes, endSequence };
   }
 }
 
 async function readPartitions(
   database: Database,
   request: PageRequest,
+  start: Position,
   count: number,
 ): Promise<Page> {
+  const share = { storyId: request.storyId, sequence: start.sequence, count };
   const partitions = await Promise.all(
     Array.from({ length: count }, (_item, index) =>
-      database.readAsUser(request.userId, (transaction) =>
-        readPartition(transaction, request, { index, count }),
-      ),
+      database.readAsUser(request.userId, async (transaction) => {
+        const [position, , partition] = await Promise.all([
+          readPosition(transaction, request),
+          transaction.execute(configurePlannerStatement, []),
+          readPartition(transaction, { ...share, index }),
+        ]);
+        return { position, ...partition };
+      }),
     ),
   );
-  const end = partitions.reduce((first, other) =>
-    other.sequence < first.sequence ? other : first,
+  const { position, endSequence } = partitions.reduce((first, other) =>
+    other.endSequence < first.endSequence ? other : first,
   );
   // A page shows one state of the story, and the snapshots differ if a write came between them.
-  if (
-    partitions.some(
-      ({ epoch, headSequence }) => epoch !== end.epoch || headSequence !== end.headSequence,
-    )
-  )
-    return readPartitions(database, request, 1);
+  const isConsistent = partitions.every(
+    ({ position: { epoch, headSequence } }) =>
+      epoch === start.epoch && headSequence === position.headSequence,
+  );
+  if (!isConsistent) return readPartitions(database, request, position, 1);
   const changes = partitions
     .flatMap((partition) => partition.changes)
-    .filter(({ sequence }) => sequence <= end.sequence)
+    .filter(({ sequence }) => sequence <= endSequence)
     .sort((first, second) => first.sequence - second.sequence);
-  return { ...end, changes };
+  return { ...position, sequence: Math.min(endSequence, position.headSequence), changes };
 }
 
 /** Reads the page that follows `position`. PostgreSQL builds each row's JSON. */
@@ -155,5 +166,10 @@ export async function readPage(
 ): Promise<Page> {
   const maxChangeCount = position.headSequence - position.sequence;
   if (maxChangeCount === 0) return { ...position, changes: [] };
-  return readPartitions(database, request, maxChangeCount > ROWS_PER_QUERY ? PARTITION_COUNT : 1);
+  return readPartitions(
+    database,
+    request,
+    position,
+    maxChangeCount > ROWS_PER_QUERY ? PARTITION_COUNT : 1,
+  );
 }
