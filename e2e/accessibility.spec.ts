@@ -1,8 +1,8 @@
 import { readdirSync } from 'node:fs';
-import AxeBuilder from '@axe-core/playwright';
 import { answerLinksApi, weeklyQuestionsApi } from '@storytelling/domain';
 import { createSampleStory } from '../apps/server/dev/seed/sample-story';
 import { expect, signIn, test } from './support';
+import { listAxeViolations } from './support/axe';
 import {
   createPhotoFiles,
   getButton,
@@ -114,10 +114,7 @@ async function createRouteFixture(server) {
 
 async function expectNoViolations(page, screenName) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
-  // The legacy mode saves a browser tab per analysis, and differs only for frames.
-  const { violations } = await new AxeBuilder({ page }).setLegacyMode().analyze();
-  const actual = violations.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`));
-  expect.soft(actual, screenName).toEqual([]);
+  expect.soft(await listAxeViolations(page), screenName).toEqual([]);
 }
 
 test('TEXT_BY_ROUTE covers every route file', () => {

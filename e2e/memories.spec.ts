@@ -228,13 +228,25 @@ test('a comment keeps its draft, posts offline, and is edited only by its author
   await expect(page.getByText('It was Thursday.')).toBeHidden();
 });
 
-test('a viewer reads comments, and cannot comment or select', async ({ server, openApp }) => {
+test('a viewer reads a long story and its comments by keyboard, and cannot comment or select', async ({
+  server,
+  openApp,
+}) => {
   await owner.createRow(storyId, 'comment', { memoryId, body: 'With lime.' });
+  const fields = { body: 'It began on Saturday.\n'.repeat(60) };
+  await owner.push(storyId, { entity: 'memory', entityId: memoryId, operation: 'update', fields });
   const viewer = await server.createMember(owner, storyId, 'viewer');
   const page = await openApp(viewer, `/stories/${storyId}/memories`);
   await expect(page.getByText('1 comment')).toBeVisible();
   await expect(page.getByRole('button', { name: 'Select' })).toBeHidden();
-  await page.getByRole('button', { name: 'Sunday soup' }).click();
-  await expect(page.getByText('With lime.')).toBeVisible();
+  const card = page.getByRole('button', { name: 'Sunday soup' });
+  await card.press('Enter');
+  const comment = page.getByText('With lime.');
+  await expect(page.getByRole('main').filter({ has: comment })).toBeFocused();
+  await expect(comment).not.toBeInViewport();
+  await page.keyboard.press('End');
+  await expect(comment).toBeInViewport();
   await expect(page.getByRole('textbox')).toBeHidden();
+  await page.goBack();
+  await expect(card).toBeFocused();
 });

@@ -2,14 +2,16 @@ import { useIsFocused } from 'expo-router';
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
+import { focusRegion, redirectScrollKey } from './browser-scroll-keys';
 
 /**
- * Gives a screen the behavior of a web page: the document title, the keyboard focus on arrival
- * and the Escape key. Returns the ref for the screen's container.
+ * Gives a screen the behavior of a web page: the document title, the keyboard focus on arrival and
+ * on return, the scroll keys and the Escape key. Returns the ref for the screen's container.
  */
 export function usePage(title: string, onEscape?: () => void) {
   const appName = useMessages(sharedMessages)('appName');
   const containerRef = useRef<View & HTMLElement>(null);
+  const lastControlRef = useRef<HTMLElement>(null);
   const isFocused = useIsFocused();
 
   useEffect(() => {
@@ -19,9 +21,28 @@ export function usePage(title: string, onEscape?: () => void) {
   useEffect(() => {
     const container = containerRef.current;
     if (!isFocused || !container) return;
-    container.tabIndex = -1;
-    container.style.outline = 'none';
-    if (!container.contains(document.activeElement)) container.focus({ preventScroll: true });
+    const restoreFocus = () => {
+      lastControlRef.current?.focus({ preventScroll: true });
+      if (!container.contains(document.activeElement)) focusRegion(container);
+    };
+    if (!container.contains(document.activeElement)) restoreFocus();
+    // A screen that is being uncovered cannot take the focus until it is visible again.
+    const frameId = requestAnimationFrame(() => {
+      if (document.activeElement === document.body) restoreFocus();
+    });
+    // Returning to a text field would open a phone's keyboard.
+    const handleFocusIn = ({ target }: FocusEvent) => {
+      const isControl = target instanceof HTMLElement && !target.matches('input, textarea');
+      lastControlRef.current = isControl ? target : null;
+    };
+    const handleKeyDown = (event: KeyboardEvent) => redirectScrollKey(container, event);
+    container.addEventListener('focusin', handleFocusIn);
+    container.addEventListener('keydown', handleKeyDown);
+    return () => {
+      cancelAnimationFrame(frameId);
+      container.removeEventListener('focusin', handleFocusIn);
+      container.removeEventListener('keydown', handleKeyDown);
+    };
   }, [isFocused]);
 
   useEffect(() => {
