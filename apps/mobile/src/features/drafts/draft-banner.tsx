@@ -21,6 +21,8 @@ import { messages } from './messages';
 
 const EXCERPT_PATTERN = /^(.{1,36})([\s\S]?)/u;
 
+const isItemKind = (kind: string): kind is keyof typeof TYPE_ICONS => kind in TYPE_ICONS;
+
 interface DraftRowProps {
   draft: DraftSummary;
   description?: string;
@@ -36,7 +38,7 @@ function DraftRow({
 }: DraftRowProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const isItem = kind !== 'story' && kind !== 'other';
+  const isItem = isItemKind(kind);
   const [, excerpt, remainder] = EXCERPT_PATTERN.exec(text.trim()) ?? [];
   return (
     <Row gap="none">

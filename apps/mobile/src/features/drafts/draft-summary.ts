@@ -12,7 +12,7 @@ const TEXT_FIELDS = [
   'message',
   'question',
 ];
-const KINDS_BY_KEY_PREFIX = ['event', 'story'] as const;
+const KINDS_BY_KEY_PREFIX = ['event', 'story', 'comment', 'ask', 'schedule', 'feedback'] as const;
 
 /** The part of a `useDraft` record that is the same for every editor. */
 const storedDraftSchema = z.object({
@@ -32,7 +32,7 @@ export function summarizeDrafts(drafts: Iterable<Draft>) {
       const { data } = storedDraftSchema.safeParse(draft.value);
       if (!data) return [];
       const { path, value } = data;
-      const keyKind = KINDS_BY_KEY_PREFIX.find((prefix) => draft.key.startsWith(`${prefix}:`));
+      const keyKind = KINDS_BY_KEY_PREFIX.find((prefix) => draft.key.split(':')[0] === prefix);
       const texts = TEXT_FIELDS.map((field) => value[field]).filter(
         (text) => typeof text === 'string',
       );

@@ -54,3 +54,15 @@ test('a question that is typed on the Ask screen is stored as a draft', async ()
     ]),
   );
 });
+
+test('the weekly-question form is restored from its draft', async () => {
+  const recipientEmail = 'rosa@example.test';
+  const path = `${STORY_PATH}/weekly-questions/new`;
+  const { account } = await renderApp(path);
+  fireEvent.changeText(await screen.findByLabelText('Their e-mail address'), recipientEmail);
+  await waitFor(() => expect(account.drafts.getState().size).toBe(1));
+  await act(async () => router.push(STORY_PATH));
+  await pressButton(/^Unfinished: Weekly questions/);
+  const fields = await screen.findAllByLabelText('Their e-mail address');
+  expect(fields.at(-1)).toHaveDisplayValue(recipientEmail);
+});
