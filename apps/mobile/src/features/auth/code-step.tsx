@@ -7,7 +7,7 @@ import {
 import { useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
 import { useAction, useClient } from '../../shell';
-import { Button, Row, TextField, useToast } from '../../ui';
+import { Button, FieldError, Row, TextField, useToast } from '../../ui';
 import { messages } from './messages';
 import { SignInStep } from './sign-in-step';
 import { useCodeRequest } from './use-code-request';
@@ -32,13 +32,10 @@ export function CodeStep({ email }: { email: string }) {
     await client.signIn({ email, code, language });
     clearRequest();
   });
-  const resend = useAction(
-    async () => {
-      await requestCode(email);
-      showToast({ message: t('codeResent') });
-    },
-    { hasErrorToast: true },
-  );
+  const resend = useAction(async () => {
+    await requestCode(email);
+    showToast({ message: t('codeResent') });
+  });
 
   const isRejected = submit.error instanceof ApiError && submit.error.code === 'invalid_code';
   const incompleteMessage =
@@ -72,6 +69,7 @@ export function CodeStep({ email }: { email: string }) {
         />
       }
     >
+      <FieldError message={resend.errorMessage} />
       <Row gap="none" isWrapping justify="center">
         <Button
           label={t('resendCode')}

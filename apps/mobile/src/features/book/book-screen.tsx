@@ -10,7 +10,7 @@ import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useLocale, useMessages } from '../../i18n';
 import { routes, useAction, useEndpointMutation, useStoryId } from '../../shell';
-import { ChoiceGroup, Disclosure, Screen, Text, TextField } from '../../ui';
+import { ChoiceGroup, Disclosure, Screen, Text, TextField, useTheme } from '../../ui';
 import { OnlineButton } from '../connection';
 import { ExclusionFields } from './exclusion-fields';
 import { messages } from './messages';
@@ -19,6 +19,7 @@ import { useBookForm } from './use-book-form';
 
 export function BookScreen() {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const router = useRouter();
   const storyId = useStoryId();
   const { language } = useLocale();
@@ -47,14 +48,17 @@ export function BookScreen() {
     router.dismissTo(routes.export(storyId));
   });
 
+  const summary = (
+    <Text variant="caption" color="textMuted" align="center" role="status">
+      {t('summary', { count: memoryCount })}
+    </Text>
+  );
   return (
     <Screen
       title={t('screenTitle')}
       footer={
         <>
-          <Text variant="caption" color="textMuted" align="center" role="status">
-            {t('summary', { count: memoryCount })}
-          </Text>
+          {!isNarrow && summary}
           <OnlineButton
             label={t('create')}
             icon={BookOpen}
@@ -98,6 +102,7 @@ export function BookScreen() {
           <ExclusionFields value={form} chapters={chapters} onChange={updateForm} />
         </Disclosure>
       )}
+      {isNarrow && summary}
     </Screen>
   );
 }

@@ -3,7 +3,7 @@ import type { ComponentProps } from 'react';
 import { useStore } from 'zustand';
 import { defineMessages, useMessages } from '../../i18n';
 import { useAccount } from '../../shell';
-import { Button, FieldError, Icon, Row, Text, useLiveRegion } from '../../ui';
+import { Button, FieldError, Icon, Row, Text, useLiveRegion, useTheme } from '../../ui';
 
 const messages = defineMessages('connection', {
   en: { connectionRequired: "You can do this when you're back online." },
@@ -39,9 +39,15 @@ interface OnlineButtonProps extends ComponentProps<typeof Button> {
 /** The button of an action that is never queued. */
 export function OnlineButton({ error, offlineMessage, ...buttonProps }: OnlineButtonProps) {
   const isOnline = useIsOnline();
+  // The note and the screen's offline banner together would leave no room for content.
+  const { isNarrow } = useTheme();
   return (
     <>
-      {isOnline ? <FieldError message={error} /> : <OfflineNote message={offlineMessage} />}
+      {isOnline ? (
+        <FieldError message={error} />
+      ) : (
+        !isNarrow && <OfflineNote message={offlineMessage} />
+      )}
       <Button {...buttonProps} isDisabled={!isOnline || buttonProps.isDisabled} />
     </>
   );

@@ -41,7 +41,7 @@ export function InviteDetails({ invite, onRevoke }: InviteDetailsProps) {
   return (
     <Column gap="md">
       <Card tone="accent" style={styles.codeCard}>
-        <Text variant="captionStrong" color="accent">
+        <Text variant="captionStrong" color="accent" align="center">
           {t('inviteCode')}
         </Text>
         <Text variant="code" align="center" selectable style={styles.code}>

@@ -10,7 +10,17 @@ import { z } from 'zod';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import { useAccount, useAction, useEndpointMutation, useServices, useUser } from '../../shell';
-import { Button, Illustration, Row, Screen, Text, TextField, useGoBack, useToast } from '../../ui';
+import {
+  Button,
+  FieldError,
+  Illustration,
+  Row,
+  Screen,
+  Text,
+  TextField,
+  useGoBack,
+  useToast,
+} from '../../ui';
 import { authMessages, isCompleteCode } from '../auth';
 import { OnlineButton } from '../connection';
 import { messages } from './messages';
@@ -86,9 +96,8 @@ function CodeForm({ email }: { email: string }) {
     showToast({ message: t('emailChanged', { email }) });
     await clearRequest();
   });
-  const resend = useAction(
-    () => requestCode(email).then(() => showToast({ message: tAuth('codeResent') })),
-    { hasErrorToast: true },
+  const resend = useAction(() =>
+    requestCode(email).then(() => showToast({ message: tAuth('codeResent') })),
   );
   const restart = useAction(clearRequest, { hasErrorToast: true });
   const isIncomplete = submit.isSubmitted && !isCompleteCode(code);
@@ -110,6 +119,7 @@ function CodeForm({ email }: { email: string }) {
         onSubmitEditing={() => submit.run()}
       />
       <OnlineButton label={t('confirmEmail')} isBusy={submit.isPending} onPress={submit.run} />
+      <FieldError message={resend.errorMessage} />
       <Row gap="none" isWrapping justify="center">
         <Button label={tAuth('resendCode')} variant="text" isCompact onPress={resend.run} />
         <Button label={tAuth('changeEmail')} variant="text" isCompact onPress={restart.run} />

@@ -4,6 +4,7 @@ export const messages = defineMessages('settings', {
   en: {
     title: 'Settings',
     account: 'Account',
+    notifications: 'Notifications',
     digest: 'Weekly summary',
     digestHint: 'An e-mail that says who added how much, only when something is new.',
     reading: 'Language and text',
@@ -87,6 +88,7 @@ export const messages = defineMessages('settings', {
   es: {
     title: 'Ajustes',
     account: 'Cuenta',
+    notifications: 'Avisos',
     digest: 'Resumen semanal',
     digestHint: 'Un correo que dice quién añadió cuánto, solo si hay novedades.',
     reading: 'Idioma y texto',

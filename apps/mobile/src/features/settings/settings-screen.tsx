@@ -48,9 +48,11 @@ export function SettingsScreen() {
             title={t('devices')}
             onPress={() => openPage('devices')}
           />
-          <DigestRow />
         </ListGroup>
         <SubscriptionSection />
+        <ListGroup title={t('notifications')}>
+          <DigestRow />
+        </ListGroup>
         <ListGroup title={t('help')}>
           <ListRow
             icon={MessageCircleHeart}

@@ -42,6 +42,7 @@ export function PaywallScreen() {
   const tShared = useMessages(sharedMessages);
   const { store } = useServices().entitlements;
   const status = useAccessStatus();
+  const { isNarrow } = useTheme();
   const navigation = useNavigation();
   const goBack = useGoBack();
   const action = useStoreAction(() => {
@@ -61,6 +62,7 @@ export function PaywallScreen() {
       </EditorScreen>
     );
   }
+  const restoreButton = <RestoreButton action={action} variant={store ? 'text' : 'secondary'} />;
   return (
     <EditorScreen
       title={t('title')}
@@ -74,7 +76,7 @@ export function PaywallScreen() {
               onPress={() => action.run({ kind: 'purchase', plan })}
             />
           )}
-          <RestoreButton action={action} variant={store ? 'text' : 'secondary'} />
+          {!isNarrow && restoreButton}
         </>
       }
     >
@@ -90,6 +92,7 @@ export function PaywallScreen() {
       ) : (
         <PhoneOnlyNote />
       )}
+      {isNarrow && restoreButton}
     </EditorScreen>
   );
 }

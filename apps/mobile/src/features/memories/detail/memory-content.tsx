@@ -82,7 +82,7 @@ export function MemoryContent({
   const dateText = useMemoryText().getDateText(memory);
   const { type, title } = memory;
   const text = type === 'quote' ? memory.quoteContext : memory.body;
-  const isTitleCompact = isNarrow || (title?.length ?? 0) > MAX_DISPLAY_TITLE_LENGTH;
+  const titleVariant = (title?.length ?? 0) > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
   return (
     <Column>
       {type === 'photo' && <MemoryImages memory={memory} files={files} />}
@@ -98,7 +98,7 @@ export function MemoryContent({
               selectable
               {...(type === 'photo'
                 ? { variant: 'story' }
-                : { variant: isTitleCompact ? 'title' : 'display', headingLevel: 2 })}
+                : { variant: isNarrow ? 'heading' : titleVariant, headingLevel: 2 })}
             >
               {title}
             </Text>
