@@ -1,6 +1,6 @@
 import { defaultExclude, defineConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
-import { TEST_WORKER_COUNT } from './scripts/test-workers';
+import { TEST_WORKER_COUNT } from './scripts/test-workers.ts';
 
 /** These mock a module or need its initial state. Other server tests share their worker's modules. */
 const ISOLATED_FILES = [
