@@ -1,4 +1,4 @@
-import { NetworkError, type Account } from '@storytelling/client';
+import { NetworkError, type AccountClient } from '@storytelling/client';
 import { router, useIsFocused } from 'expo-router';
 import Archive from 'lucide-react-native/icons/archive';
 import Plus from 'lucide-react-native/icons/plus';
@@ -76,7 +76,7 @@ function FirstLoadState() {
   );
 }
 
-const StoryList = memo(function StoryList({ storyList }: Pick<Account, 'storyList'>) {
+const StoryList = memo(function StoryList({ storyList }: Pick<AccountClient, 'storyList'>) {
   const t = useMessages(messages);
   const { isWide, isNarrow } = useTheme();
   const { width, height } = useWindowDimensions();
