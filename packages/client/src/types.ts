@@ -90,8 +90,14 @@ export type StoryState =
   /** Not on this device, and the server cannot be reached. */
   | { status: 'unavailable' }
   | { status: 'notFound' }
-  /** `isComplete` is false until the first pull has reached the story's head. */
-  | { status: 'ready'; view: StoryView; isComplete: boolean };
+  | {
+      status: 'ready';
+      view: StoryView;
+      /** False until the first pull has reached the story's head. */
+      isComplete: boolean;
+      /** Advances with every pulled change, also with one that leaves `view` as it is. */
+      pulledSequence: number;
+    };
 
 export interface CommitInput {
   mutations: readonly MutationInput[];

@@ -41,6 +41,17 @@ test('a change keeps the identity of other rows and tables, and reads no rows fr
   expect(countRowReads()).toBe(0);
 });
 
+test('a row that is created and deleted between two pulls advances pulledSequence', async () => {
+  const { device, owner, storyId } = await createStoryFixture();
+  await device.synchronize();
+  const initialState = await device.openStory(storyId);
+  const entityId = await owner.createRow(storyId, 'event', EVENT_FIELDS);
+  await owner.push(storyId, { entity: 'event', entityId, operation: 'delete' });
+  await device.synchronize();
+  const { pulledSequence } = await device.openStory(storyId);
+  expect(pulledSequence).toBe(initialState.pulledSequence + 2);
+});
+
 test('a commit of 500 memories takes as many statements as a commit of one', async () => {
   const { network, commit, statements } = await createObservedFixture();
   network.disconnect();

@@ -52,7 +52,7 @@ export function createStoryStores(
     });
     // A story that was created on this device is whole before its first pull.
     const isComplete = record.isComplete || record.checkpoint === null;
-    return { status: 'ready', view, isComplete };
+    return { status: 'ready', view, isComplete, pulledSequence: record.checkpoint?.sequence ?? 0 };
   }
 
   async function loadStory(storyId: string): Promise<void> {
