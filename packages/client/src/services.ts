@@ -16,6 +16,11 @@ export interface SqlConnection {
 export interface DatabaseDriver {
   openDatabase: (name: string) => Promise<SqlConnection>;
   deleteDatabase: (name: string) => Promise<void>;
+  /**
+   * For a driver whose first open is slow. Resolves to true only if no database exists, in which
+   * case the client starts without waiting for that open.
+   */
+  isStorageEmpty?: () => Promise<boolean>;
 }
 
 /** A file outside app-owned storage: a `file:` URI on phones and in Node, or its content. */

@@ -23,6 +23,8 @@ export interface Transaction extends Pick<SqlConnection, 'run' | 'selectAll'> {
 export interface Database {
   /** True from a write that failed for lack of space until one succeeds. */
   isFull: ReadonlyStore<boolean>;
+  /** True for a new database before its first transaction, while it may still be opening. */
+  isKnownEmpty: () => boolean;
   /** Runs `work` exclusively and atomically. The SQL transaction begins at its first write. */
   transact: <T>(work: (transaction: Transaction) => T | Promise<T>) => Promise<T>;
   /** Calls `listener` after each commit or rollback, before the next transaction starts. */
@@ -44,11 +46,7 @@ async function migrateSchema(connection: SqlConnection, migrations: readonly str
   );
 }
 
-export async function openDatabase(
-  driver: DatabaseDriver,
-  name: string,
-  migrations: readonly string[],
-): Promise<Database> {
+async function openConnection(driver: DatabaseDriver, name: string, migrations: readonly string[]) {
   const connection = await driver.openDatabase(name);
   try {
     await connection.execute(PRAGMAS);
@@ -57,13 +55,32 @@ export async function openDatabase(
     await connection.close();
     throw error;
   }
+  return connection;
+}
+
+export async function openDatabase(
+  driver: DatabaseDriver,
+  name: string,
+  migrations: readonly string[],
+): Promise<Database> {
   const mutex = new Mutex();
   const isFull = createStore<boolean>(() => false);
   const transactionEnds = createEmitter<undefined>();
   let isClosed = false;
+  let isKnownEmpty = (await driver.isStorageEmpty?.()) ?? false;
+  let openedConnection: SqlConnection | undefined;
+
+  const getConnection = async () =>
+    (openedConnection ??= await openConnection(driver, name, migrations));
+
+  // After a failure in the background, each transaction tries to open again and reports its error.
+  if (isKnownEmpty) mutex.runExclusive(getConnection).catch(() => undefined);
+  else await getConnection();
 
   async function runTransaction<T>(work: (transaction: Transaction) => T | Promise<T>) {
     if (isClosed) throw new Error(`Database ${name} is closed`);
+    const connection = await getConnection();
+    isKnownEmpty = false;
     const flushCallbacks: (() => Promise<void>)[] = [];
     const commitCallbacks: (() => void)[] = [];
     const rollbackCallbacks: (() => void)[] = [];
@@ -97,6 +114,7 @@ export async function openDatabase(
 
   return {
     isFull,
+    isKnownEmpty: () => isKnownEmpty,
     subscribeToTransactionEnd: transactionEnds.subscribe,
     transact: (work) =>
       mutex.runExclusive(() => runTransaction(work).finally(() => transactionEnds.emit(undefined))),
@@ -104,7 +122,7 @@ export async function openDatabase(
       mutex.runExclusive(async () => {
         if (isClosed) return;
         isClosed = true;
-        await connection.close();
+        await openedConnection?.close();
       }),
   };
 }

@@ -6,10 +6,13 @@ import { loadRecordTable } from './record-table';
 export async function loadPreferenceStore(database: Database): Promise<PreferenceStore> {
   const table = await loadRecordTable<unknown>(database, 'preference');
   const values = createStore(() => Object.fromEntries(table.records));
-  table.subscribe(() => values.setState(Object.fromEntries(table.records), true));
   return {
     values,
-    setValue: (key, value) =>
-      database.transact((transaction) => table.put(transaction, key, value)),
+    async setValue(key, value) {
+      // The first open of `database` can take seconds, which a screen must not wait for.
+      if (database.isKnownEmpty()) values.setState({ [key]: value });
+      await database.transact((transaction) => table.put(transaction, key, value));
+      values.setState({ [key]: value });
+    },
   };
 }

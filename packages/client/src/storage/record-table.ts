@@ -19,17 +19,22 @@ export interface RecordTable<T> {
   subscribeToWrites: (listener: (write: RecordWrite<T>) => void) => () => void;
 }
 
-export async function loadRecordTable<T>(
-  database: Database,
-  name: string,
-): Promise<RecordTable<T>> {
+async function readRecords<T>(database: Database, name: string): Promise<Map<string, T>> {
+  if (database.isKnownEmpty()) return new Map();
   const [result] = await database.transact(({ selectAll }) =>
     selectAll<{ pairs: string | null }>(
       `SELECT group_concat('[' || json_quote(key) || ',' || value || ']') AS pairs FROM ${name}`,
       [],
     ),
   );
-  const records = new Map(JSON.parse(`[${result?.pairs ?? ''}]`) as [string, T][]);
+  return new Map(JSON.parse(`[${result?.pairs ?? ''}]`) as [string, T][]);
+}
+
+export async function loadRecordTable<T>(
+  database: Database,
+  name: string,
+): Promise<RecordTable<T>> {
+  const records = await readRecords<T>(database, name);
   const commits = createEmitter<undefined>();
   const writes = createEmitter<RecordWrite<T>>();
   /** The committed value of each key that the running transaction wrote. */

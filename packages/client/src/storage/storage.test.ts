@@ -1,9 +1,10 @@
 import { MAX_BODY_LENGTH } from '@storytelling/domain';
-import { expect, test } from 'vitest';
+import { expect, test, vi } from 'vitest';
 import { PUSH_ROUTE } from '../../test';
 import { observeStatements } from '../../test/observed-driver';
 import { startFixtureServer } from '../../test/story-fixture';
 import { buildCreate, buildFileMemory, createJpeg } from '../../test/test-content';
+import { createClient } from '../create-client';
 import { StorageFullError } from '../errors';
 import { openDatabase } from './database';
 
@@ -126,6 +127,36 @@ test('on a full disk a commit fails whole, keeps its draft and sends nothing', a
   await commitDraft();
   expect(getView().tables.memory.size).toBe(1);
   expect(getStatus().storageProblem).toBeNull();
+});
+
+test('on empty storage the client starts before the first open, and a write retries it', async () => {
+  const { services } = await createDevice();
+  const databaseDriver = {
+    ...services.databaseDriver,
+    openDatabase: (name) => services.databaseDriver.openDatabase(`new-${name}`),
+  };
+  let rejectFirstOpen;
+  const openSlowly = vi
+    .fn(databaseDriver.openDatabase)
+    .mockReturnValueOnce(new Promise((_resolve, reject) => (rejectFirstOpen = reject)));
+  const client = await createClient({
+    ...services,
+    databaseDriver: {
+      ...databaseDriver,
+      openDatabase: openSlowly,
+      isStorageEmpty: async () => true,
+    },
+  });
+
+  const write = client.preferences.setValue('language', 'es');
+  expect(client.preferences.values.getState()).toEqual({ language: 'es' });
+  rejectFirstOpen(new TypeError('Failed to fetch'));
+  await write;
+  await client.close();
+
+  const restartedClient = await createClient({ ...services, databaseDriver });
+  expect(restartedClient.preferences.values.getState()).toEqual({ language: 'es' });
+  await restartedClient.close();
 });
 
 test('migrations apply once and atomically, and a newer database is refused', async () => {

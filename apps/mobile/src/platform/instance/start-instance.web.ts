@@ -2,7 +2,7 @@ import type { DatabaseDriver } from '@storytelling/client';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '../report-error';
 import type { AppInstance, Recorder } from '../types';
-import { keepFileSystemAlive } from './browser-file-system-keep-alive';
+import { isFileSystemEmpty, keepFileSystemAlive } from './browser-file-system';
 import { activateDownloadedUpdate, registerServiceWorker } from './browser-service-worker';
 import { acquireTabLock } from './browser-tab-lock';
 import { createDatabaseActivity } from './database-activity';
@@ -80,6 +80,8 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
       return activity.trackConnection(connection);
     },
     deleteDatabase: (name) => activation.then(() => driver.deleteDatabase(name)),
+    // The first open downloads SQLite. Under the tab lock, no other tab can create a database.
+    isStorageEmpty: () => activation.then(isFileSystemEmpty),
   };
   return { instance, databaseDriver };
 }

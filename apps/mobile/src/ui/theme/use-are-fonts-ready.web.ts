@@ -12,7 +12,9 @@ export function useAreFontsReady(): boolean {
       ([name, uri]) => new FontFace(name, `url("${uri}")`, { display: 'swap' }),
     );
     for (const face of faces) document.fonts.add(face);
-    void Promise.allSettled(faces.map((face) => face.load()));
+    // Over the network, a face loads at its first use, so that it delays no other request.
+    const isCached = 'serviceWorker' in navigator && navigator.serviceWorker.controller !== null;
+    if (isCached) void Promise.allSettled(faces.map((face) => face.load()));
   }, []);
   return true;
 }

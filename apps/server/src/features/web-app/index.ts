@@ -1,5 +1,6 @@
 import helmet from '@fastify/helmet';
 import staticFiles from '@fastify/static';
+import { answerLinksApi, API_PREFIX } from '@storytelling/domain';
 import type { Feature } from '../../feature';
 import { ProblemError } from '../../http';
 import { listMapOrigins } from '../map';
@@ -44,6 +45,12 @@ export const webAppFeature: Feature = {
       const isPagePath =
         ['GET', 'HEAD'].includes(request.method) && !/^[^?]*\.\w+(\?|$)/.test(request.url);
       if (!isPagePath) throw new ProblemError('not_found', 'No file matches the path');
+      // The browser fetches the answer page's question while the script is still downloading.
+      const token = /^\/answer\/(\w+)/.exec(request.url)?.[1];
+      if (token !== undefined) {
+        const questionPath = API_PREFIX + answerLinksApi.getQuestion.path.replace(':token', token);
+        reply.header('link', `<${questionPath}>; rel=preload; as=fetch; crossorigin`);
+      }
       return reply.sendFile('index.html');
     });
   },

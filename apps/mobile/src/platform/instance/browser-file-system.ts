@@ -6,10 +6,22 @@ import { reportError } from '../report-error';
  * the databases, after 10 minutes without a lookup. SQLite's open handles make none.
  */
 export function keepFileSystemAlive(): void {
-  setInterval(() => {
+  function lookUpFile() {
     navigator.storage
       .getDirectory()
       .then((directory) => directory.getFileHandle('keep-alive', { create: true }))
       .catch(reportError);
-  }, MINUTE_MS);
+  }
+  lookUpFile();
+  setInterval(lookUpFile, MINUTE_MS);
+}
+
+/** False where the origin's private file system is unavailable, so that the start fails visibly. */
+export async function isFileSystemEmpty(): Promise<boolean> {
+  try {
+    const directory = await navigator.storage.getDirectory();
+    return (await directory.keys().next()).done === true;
+  } catch {
+    return false;
+  }
 }
