@@ -1,7 +1,8 @@
 import { createHash, randomUUID } from 'node:crypto';
 import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
-import { expect, signIn, test as baseTest } from './support';
+import { answerLinksApi, MINUTE_MS } from '@storytelling/domain';
+import { expect, signIn, test as baseTest, waitForDatabaseWrites } from './support';
 import { waitForServiceWorker } from './support/service-worker';
 
 const BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dist');
@@ -87,6 +88,70 @@ test('opens any page offline, and reads photo tags there, without caching API da
   expect(cachedUrls).not.toContainEqual(expect.stringContaining('/api/'));
 });
 
+test('the answer page shows without SQLite or the account screens, and records only with SQLite', async ({
+  server,
+  openApp,
+}) => {
+  const user = await server.createUser();
+  const { url } = await user.call(answerLinksApi.createLink, {
+    params: { storyId: await user.createStory() },
+    body: { question: 'What did the kitchen smell like?' },
+  });
+  const page = await openApp(null, 'about:blank');
+  await page.context().route('**/*.wasm', (route) => route.abort());
+  const requestedPaths = [];
+  page.on('request', (request) => requestedPaths.push(new URL(request.url()).pathname));
+  await page.goto(url);
+
+  await getButton(page, 'Record').click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await page.context().unrouteAll();
+  await getButton(page, 'Record').click();
+  await getButton(page, 'Stop').click();
+
+  const questionIndex = requestedPaths.findLastIndex((name) => name.includes('/answer-links/'));
+  expect(questionIndex).toBeLessThan(requestedPaths.findIndex((name) => name.endsWith('.woff2')));
+  // Metro adds a module that two on-demand files share to the page's own scripts.
+  for (const scriptPath of requestedPaths.filter((name) => name.endsWith('.js'))) {
+    const script = await readFile(path.join(BUILD_DIRECTORY, scriptPath), 'utf8');
+    expect(script.match(/LegendList|MemoryPicker/)?.[0], scriptPath).toBeUndefined();
+  }
+});
+
+test("looks up a file before Chromium's 10 idle minutes end a private session's databases", async ({
+  openApp,
+}) => {
+  const page = await openApp(null, 'about:blank');
+  await page.clock.install();
+  await page.goto('/');
+  await waitForDatabaseWrites(page);
+
+  await page.evaluate(async () =>
+    (await navigator.storage.getDirectory()).removeEntry('keep-alive'),
+  );
+  await page.clock.fastForward(5 * MINUTE_MS);
+  await expect
+    .poll(() =>
+      page.evaluate(async () => Array.fromAsync((await navigator.storage.getDirectory()).keys())),
+    )
+    .toContain('keep-alive');
+});
+
+test('offers to load the account screens again after their download failed', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(null, 'about:blank');
+  await page.route('**/screens-*.js', (route) => route.abort());
+  await page.goto('/');
+  await signIn(page, server, (await server.createUser()).email);
+  await expect(getButton(page, 'Try again')).toBeVisible();
+
+  await page.unrouteAll();
+  await getButton(page, 'Try again').click();
+  await expect(getButton(page, 'New story')).toBeVisible();
+});
+
 test('can be installed, and asks for persistent storage', async ({ server, profilePage: page }) => {
   await page.addInitScript(() => {
     navigator.storage.persist = async () => (window.isPersistenceRequested = true);
@@ -115,6 +180,7 @@ test('downloads a new version during an edit, and runs it only from the next loa
   await expect(getNameField(page)).toBeFocused();
   await expect(page.locator('body')).not.toHaveAttribute('data-version');
 
+  await waitForDatabaseWrites(page);
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('body')).toHaveAttribute('data-version', 'new');
   await expect(getNameField(page)).toHaveValue('Rosa');

@@ -1,4 +1,4 @@
-import { parseFamilyTree } from '../src/gedcom';
+import { parseFamilyTree } from '../src/gedcom/parse-family-tree';
 
 export function createGedcom(records, charset = 'UTF-8') {
   return `0 HEAD\n1 GEDC\n2 VERS 5.5.1\n1 CHAR ${charset}\n${records.trim()}\n0 TRLR\n`;

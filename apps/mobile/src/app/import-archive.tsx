@@ -1,1 +1,3 @@
-export { ImportArchiveScreen as default } from '../features/exports';
+import { accountScreens } from '../features/account-screens';
+
+export default accountScreens.getScreen('ImportArchiveScreen');

@@ -1,1 +1,3 @@
-export { NotSavedScreen as default } from '../features/not-saved';
+import { accountScreens } from '../features/account-screens';
+
+export default accountScreens.getScreen('NotSavedScreen');

@@ -1,1 +1,3 @@
-export { PaywallScreen as default } from '../features/subscription';
+import { accountScreens } from '../features/account-screens';
+
+export default accountScreens.getScreen('PaywallScreen');

@@ -1,8 +1,10 @@
 import { createClient, type Client } from '@storytelling/client';
+import { getLinkingURL } from 'expo-linking';
 import { ExpoRoot } from 'expo-router';
 import { hideAsync, preventAutoHideAsync } from 'expo-splash-screen';
 import { useEffect, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
+import { accountScreens } from '../features/account-screens';
 import { LocaleProvider, useMessages } from '../i18n';
 import { Button, ThemeProvider, useAreFontsReady } from '../ui';
 import { AppProviders } from './app-providers';
@@ -52,6 +54,8 @@ export function createApp(entryServices: AppServices) {
   };
   void preventAutoHideAsync();
   startClient();
+  // The answer page leaves the bandwidth to the database, without which it cannot record.
+  if (!getLinkingURL()?.includes('/answer/')) void accountScreens.loadScreens();
 
   return function App() {
     const startup = useStore(startupStore);

@@ -23,7 +23,6 @@ export * from './layout/editor-screen';
 export * from './layout/flex';
 export * from './layout/header';
 export { KeyboardProvider } from './layout/keyboard';
-export * from './layout/list';
 export * from './layout/screen';
 export { ScreenBanner, ScreenBannerContext } from './layout/screen-body';
 export * from './layout/use-go-back';

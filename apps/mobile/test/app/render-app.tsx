@@ -9,6 +9,8 @@ import { notifyManager } from '@tanstack/react-query';
 import { act, cleanup, configure, render } from '@testing-library/react-native';
 import { ExpoRoot } from 'expo-router';
 import { getMockContext } from 'expo-router/testing-library';
+import { accountScreens } from '../../src/features/account-screens';
+import '../../src/features/account-screens/screens';
 import { createPlatformServices } from '../../src/platform';
 import type { AppServices } from '../../src/shell';
 import { AppProviders } from '../../src/shell/app-providers';
@@ -73,6 +75,7 @@ export async function renderApp(
   if (user) await client.signIn({ email: 'elena@example.test', code: '000000', language: 'en' });
   const { account } = client.session.getState();
   await account?.synchronize();
+  await accountScreens.loadScreens();
 
   render(
     <AppProviders services={services} client={client}>

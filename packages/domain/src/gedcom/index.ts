@@ -1,5 +1,5 @@
 export type { TreeEventKind } from './event-kinds';
 export * from './list-tree-events';
 export { listSearchTerms } from './names';
-export * from './parse-family-tree';
+export type * from './parse-family-tree';
 export * from './rank-individuals';

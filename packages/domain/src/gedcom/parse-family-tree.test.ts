@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { createGedcom, parseTree, SAMPLE_RECORDS } from '../../test/sample-tree';
 import { MAX_GEDCOM_BYTES } from '../limits';
-import { filterIndividuals, listTreeEvents, parseFamilyTree, rankIndividuals } from '.';
+import { filterIndividuals, listTreeEvents, rankIndividuals } from '.';
+import { parseFamilyTree } from './parse-family-tree';
 
 const sampleText = createGedcom(SAMPLE_RECORDS);
 const sampleTree = parseTree(sampleText);

@@ -1,1 +1,3 @@
-export { DeleteAccountScreen as default } from '../../features/settings';
+import { accountScreens } from '../../features/account-screens';
+
+export default accountScreens.getScreen('DeleteAccountScreen');

@@ -1,1 +1,3 @@
-export { ChangeEmailScreen as default } from '../../features/settings';
+import { accountScreens } from '../../features/account-screens';
+
+export default accountScreens.getScreen('ChangeEmailScreen');

@@ -11,12 +11,12 @@ import {
   CATEGORY_ICONS,
   Column,
   IconCircle,
-  List,
   Row,
   Screen,
   spacing,
   Text,
 } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { usePickPhotosForEditor } from '../capture';
 import { EarlierVersions } from '../history';
 import { Byline, capitalizeText, EditActions, groupIntoBlocks, MemoryBlockView } from '../memories';

@@ -1,9 +1,5 @@
 import { canAddContent, MAX_GEDCOM_BYTES } from '@storytelling/domain';
-import {
-  parseFamilyTree,
-  type FamilyTreeParseResult,
-  type TreeIndividual,
-} from '@storytelling/domain/gedcom';
+import type { FamilyTreeParseResult, TreeIndividual } from '@storytelling/domain/gedcom';
 import Network from 'lucide-react-native/icons/network';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
@@ -32,6 +28,7 @@ export function FamilyTreeScreen() {
   const pickFile = useAction(async () => {
     const [file] = await filePicker.pickFiles(['gedcom'], { multiple: false });
     if (!file) return;
+    const { parseFamilyTree } = await import('@storytelling/domain/gedcom/parser');
     setResult(
       file.size > MAX_GEDCOM_BYTES
         ? { ok: false, reason: 'too_large' }

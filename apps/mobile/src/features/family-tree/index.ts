@@ -1,6 +1,1 @@
-import { createLazyScreen } from '../../shell';
-
-export const FamilyTreeScreen = createLazyScreen(
-  'familyTree',
-  async () => (await import('./family-tree-screen')).FamilyTreeScreen,
-);
+export { FamilyTreeScreen } from './family-tree-screen';

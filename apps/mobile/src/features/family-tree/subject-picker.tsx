@@ -8,7 +8,8 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { Avatar, Card, Column, List, ListRow, spacing, Text, TextField } from '../../ui';
+import { Avatar, Card, Column, ListRow, spacing, Text, TextField } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { joinDetails } from '../memories';
 import { messages } from './messages';
 

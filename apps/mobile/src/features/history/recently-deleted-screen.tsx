@@ -9,7 +9,6 @@ import {
   EmptyState,
   ErrorState,
   FieldError,
-  List,
   LoadingState,
   Row,
   Screen,
@@ -17,6 +16,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { OfflineNote, useIsOnline } from '../connection';
 import { DeletedItemRow } from './deleted-item-row';
 import { messages } from './messages';

@@ -11,7 +11,6 @@ import {
   Column,
   FieldError,
   IconCircle,
-  List,
   ProgressBar,
   Row,
   Screen,
@@ -21,6 +20,7 @@ import {
   useLiveRegion,
   useTheme,
 } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { ImportStatus } from '../capture';
 import { joinDetails } from '../memories';
 import { AddedFileRow } from './added-file-row';

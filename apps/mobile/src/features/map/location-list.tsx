@@ -1,6 +1,7 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { Card, List, spacing } from '../../ui';
+import { Card, spacing } from '../../ui';
+import { List } from '../../ui/layout/list';
 import { ItemRow } from './item-row';
 import { LocationHeading } from './location-heading';
 import type { MapItem, MapLocation } from './locations';

@@ -1,6 +1,6 @@
 import { useIsFocused, useLocalSearchParams, router } from 'expo-router';
 import { useEffect, useRef } from 'react';
-import type { ListRef } from '../../ui';
+import type { ListRef } from '../../ui/layout/list';
 import type { TimelineRow } from './timeline-rows';
 
 /** Scrolls once to the event that the editor names in `savedEventId`. Returns the list's ref. */

@@ -1,6 +1,7 @@
 import { NetworkError } from '@storytelling/client';
 import { useQuery } from '@tanstack/react-query';
-import type { ComponentType } from 'react';
+import { useEffect, type ComponentType } from 'react';
+import { createStore, useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../i18n';
 import { ErrorState, Screen } from '../../ui';
 import { LoadingScreen } from './not-found-screen';
@@ -29,4 +30,45 @@ export function createLazyScreen(name: string, loadScreen: () => Promise<Compone
       </Screen>
     );
   };
+}
+
+/** Keeps a module's screens out of the first web bundle. Unlike `lazy`, a failed load can be retried. */
+export function createLazyScreens<Name extends string>(
+  importScreens: () => Promise<Record<Name, ComponentType>>,
+) {
+  const store = createStore<{ screens?: Record<Name, ComponentType>; hasFailed: boolean }>(() => ({
+    hasFailed: false,
+  }));
+
+  async function loadScreens(): Promise<void> {
+    if (store.getState().screens) return;
+    store.setState({ hasFailed: false });
+    try {
+      store.setState({ screens: await importScreens() });
+    } catch {
+      store.setState({ hasFailed: true });
+    }
+  }
+
+  function PendingScreen() {
+    const t = useMessages(sharedMessages);
+    const hasFailed = useStore(store, (state) => state.hasFailed);
+    useEffect(() => void loadScreens(), []);
+    if (!hasFailed) return <LoadingScreen />;
+    return (
+      <Screen title={t('appName')}>
+        <ErrorState error={new NetworkError()} onRetry={loadScreens} />
+      </Screen>
+    );
+  }
+
+  function getScreen(name: Name) {
+    return function LazyScreen() {
+      const screens = useStore(store, (state) => state.screens);
+      const ShownScreen: ComponentType = screens?.[name] ?? PendingScreen;
+      return <ShownScreen />;
+    };
+  }
+
+  return { loadScreens, getScreen };
 }

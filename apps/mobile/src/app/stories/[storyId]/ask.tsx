@@ -1,1 +1,3 @@
-export { AskScreen as default } from '../../../features/ask';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('AskScreen');

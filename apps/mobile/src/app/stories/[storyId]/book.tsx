@@ -1,1 +1,3 @@
-export { BookScreen as default } from '../../../features/book';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('BookScreen');

@@ -1,1 +1,3 @@
-export { RecentlyDeletedScreen as default } from '../../../features/history';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('RecentlyDeletedScreen');

@@ -1,1 +1,3 @@
-export { EditStoryScreen as default } from '../../../features/stories';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('EditStoryScreen');

@@ -1,1 +1,3 @@
-export { FamilyTreeScreen as default } from '../../../features/family-tree';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('FamilyTreeScreen');

@@ -1,1 +1,3 @@
-export { ImportScreen as default } from '../../../features/import';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('ImportScreen');

@@ -1,1 +1,3 @@
-export { MembersScreen as default } from '../../../features/members';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('MembersScreen');

@@ -1,1 +1,3 @@
-export { SearchScreen as default } from '../../../features/search';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('SearchScreen');

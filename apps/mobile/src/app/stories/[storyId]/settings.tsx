@@ -1,1 +1,3 @@
-export { StorySettingsScreen as default } from '../../../features/story-settings';
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('StorySettingsScreen');

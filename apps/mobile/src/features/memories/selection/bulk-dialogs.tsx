@@ -12,13 +12,13 @@ import {
   DateField,
   Dialog,
   IconCircle,
-  List,
   ListRow,
   readDateInput,
   spacing,
   Text,
   type IconComponent,
 } from '../../../ui';
+import { List } from '../../../ui/layout/list';
 import type { UndoableChange } from '../../undo';
 import { buildAlbumChange, buildDateChange, buildEventChange } from '../memory-changes';
 import { messages } from './messages';

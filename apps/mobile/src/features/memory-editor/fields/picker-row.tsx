@@ -1,15 +1,7 @@
 import { useState } from 'react';
 import { sharedMessages, useMessages } from '../../../i18n';
-import {
-  Button,
-  Card,
-  Checkbox,
-  Dialog,
-  List,
-  ListRow,
-  spacing,
-  type IconComponent,
-} from '../../../ui';
+import { Button, Card, Checkbox, Dialog, ListRow, spacing, type IconComponent } from '../../../ui';
+import { List } from '../../../ui/layout/list';
 
 interface PickerRowProps {
   label: string;

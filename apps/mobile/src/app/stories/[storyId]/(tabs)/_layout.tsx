@@ -1,1 +1,3 @@
-export { StoryHomeLayout as default } from '../../../../features/story-home';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('StoryHomeLayout');

@@ -1,1 +1,3 @@
-export { AlbumsTab as default } from '../../../../features/albums';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('AlbumsTab');

@@ -1,1 +1,3 @@
-export { TimelineTab as default } from '../../../../features/timeline';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('TimelineTab');

@@ -1,1 +1,3 @@
-export { MapTab as default } from '../../../../features/map';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('MapTab');

@@ -1,1 +1,3 @@
-export { MemoriesTab as default } from '../../../../features/memories';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('MemoriesTab');

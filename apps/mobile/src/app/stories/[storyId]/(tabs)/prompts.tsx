@@ -1,1 +1,3 @@
-export { PromptsTab as default } from '../../../../features/prompts';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('PromptsTab');

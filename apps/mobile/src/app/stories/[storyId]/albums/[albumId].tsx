@@ -1,1 +1,3 @@
-export { AlbumDetailScreen as default } from '../../../../features/albums';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('AlbumDetailScreen');

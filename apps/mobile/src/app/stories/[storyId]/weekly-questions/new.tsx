@@ -1,1 +1,3 @@
-export { NewScheduleScreen as default } from '../../../../features/weekly-questions';
+import { accountScreens } from '../../../../features/account-screens';
+
+export default accountScreens.getScreen('NewScheduleScreen');

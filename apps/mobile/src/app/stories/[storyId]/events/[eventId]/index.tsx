@@ -1,1 +1,3 @@
-export { EventDetailScreen as default } from '../../../../../features/events';
+import { accountScreens } from '../../../../../features/account-screens';
+
+export default accountScreens.getScreen('EventDetailScreen');

@@ -1,1 +1,3 @@
-export { EditMemoryScreen as default } from '../../../../../features/memory-editor';
+import { accountScreens } from '../../../../../features/account-screens';
+
+export default accountScreens.getScreen('EditMemoryScreen');

@@ -1,1 +1,3 @@
-export { MemoryDetailScreen as default } from '../../../../../features/memories';
+import { accountScreens } from '../../../../../features/account-screens';
+
+export default accountScreens.getScreen('MemoryDetailScreen');

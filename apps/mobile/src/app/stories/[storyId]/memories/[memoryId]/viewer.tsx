@@ -1,1 +1,3 @@
-export { ViewerScreen as default } from '../../../../../features/viewer';
+import { accountScreens } from '../../../../../features/account-screens';
+
+export default accountScreens.getScreen('ViewerScreen');
