@@ -1,3 +1,4 @@
+import { createTranslate } from '../../i18n';
 import { spellOutDateKeywords } from './event-text';
 import { messages } from './messages';
 
@@ -9,5 +10,6 @@ test.each([
   ['es', 'BET 1940 AND 1942', 'entre 1940 y 1942'],
   ['es', 'Spring and summer', 'Spring and summer'],
 ])('in %s, spells out %j as %j', (language, dateText, expected) => {
-  expect(spellOutDateKeywords((key) => messages[language][key], dateText)).toBe(expected);
+  const t = createTranslate(messages, language, String);
+  expect(spellOutDateKeywords(t, dateText)).toBe(expected);
 });
