@@ -1,4 +1,4 @@
-import { createId, type AccountClient, type StoryView } from '@storytelling/client';
+import { createId, type AccountClient } from '@storytelling/client';
 import {
   historyApi,
   MAX_MUTATIONS_PER_REQUEST,
@@ -6,8 +6,9 @@ import {
   toTimestamp,
   type DeletedItem,
 } from '@storytelling/domain';
+import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
-import { useAccount, useAction, useEndpointQuery, useStory, useStoryId } from '../../shell';
+import { useAccount, useAction, useEndpointQuery, useStoryId } from '../../shell';
 import { useConfirm, useToast } from '../../ui';
 import { useIsOnline, useRefetchOnChange } from '../connection';
 import { messages } from './messages';
@@ -39,11 +40,6 @@ async function pushOperation(
   return refusedCount;
 }
 
-/** Changes when a row is deleted or restored, and again when the server has confirmed it. */
-function selectRowCounts({ tables, syncStates }: StoryView): string {
-  return [...Object.values(tables), syncStates].map(({ size }) => size).join();
-}
-
 export function useDeletedItems(onApplied: () => void) {
   const t = useMessages(messages);
   const account = useAccount();
@@ -51,7 +47,10 @@ export function useDeletedItems(onApplied: () => void) {
   const confirm = useConfirm();
   const showToast = useToast();
   const query = useEndpointQuery(historyApi.listDeletedItems, { params: { storyId } });
-  useRefetchOnChange(query, useStory(selectRowCounts));
+  const pulledSequence = useStore(account.getStoryStore(storyId), (state) =>
+    state.status === 'ready' ? state.pulledSequence : null,
+  );
+  useRefetchOnChange(query, pulledSequence);
   useRefetchOnChange(query, useIsOnline());
 
   async function applyOperation(operation: Operation, items: readonly DeletedItem[]) {
