@@ -62,22 +62,26 @@ export function PaywallScreen() {
       </EditorScreen>
     );
   }
+  const canPurchase = plan !== undefined && !action.isAwaitingPurchase;
+  const hasFooter = !isNarrow || canPurchase || action.notice !== undefined;
   const restoreButton = <RestoreButton action={action} variant={store ? 'text' : 'secondary'} />;
   return (
     <EditorScreen
       title={t('title')}
       footer={
-        <>
-          {action.notice !== undefined && <Banner message={action.notice} />}
-          {plan && !action.isAwaitingPurchase && (
-            <Button
-              label={t('subscribe')}
-              {...action.getButtonState('purchase')}
-              onPress={() => action.run({ kind: 'purchase', plan })}
-            />
-          )}
-          {!isNarrow && restoreButton}
-        </>
+        hasFooter && (
+          <>
+            {action.notice !== undefined && <Banner message={action.notice} />}
+            {canPurchase && (
+              <Button
+                label={t('subscribe')}
+                {...action.getButtonState('purchase')}
+                onPress={() => action.run({ kind: 'purchase', plan })}
+              />
+            )}
+            {!isNarrow && restoreButton}
+          </>
+        )
       }
     >
       <PaywallIntroduction />
