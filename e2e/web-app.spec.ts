@@ -3,6 +3,7 @@ import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { answerLinksApi, MINUTE_MS } from '@storytelling/domain';
 import { expect, signIn, test as baseTest, waitForDatabaseWrites } from './support';
+import { getButton } from './support/memory-editor';
 import { waitForServiceWorker } from './support/service-worker';
 
 const BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dist');
@@ -28,7 +29,6 @@ const test = baseTest.extend({
   },
 });
 
-const getButton = (page, name) => page.getByRole('button', { name, exact: true });
 const getNameField = (page) => page.getByRole('textbox', { name: 'Name' });
 const getMd5 = (text) => createHash('md5').update(text).digest('hex');
 

@@ -1,3 +1,4 @@
+import type { PropsWithChildren } from 'react';
 import { useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
 import { Chip, Column, Row } from '../../../ui';
@@ -8,11 +9,20 @@ import { MemoryTextField } from '../fields/memory-text-field';
 import { messages } from '../messages';
 import type { EditorProps } from '../use-memory-editor';
 
-export function WrittenForm({ editor }: EditorProps) {
-  const t = useMessages(messages);
+function TextFormFrame({ editor, children }: PropsWithChildren<EditorProps>) {
   return (
     <EditorFrame editor={editor}>
       <Question editor={editor} />
+      {children}
+      <DetailsFields editor={editor} />
+    </EditorFrame>
+  );
+}
+
+export function WrittenForm({ editor }: EditorProps) {
+  const t = useMessages(messages);
+  return (
+    <TextFormFrame editor={editor}>
       <MemoryTextField
         editor={editor}
         name="body"
@@ -25,8 +35,7 @@ export function WrittenForm({ editor }: EditorProps) {
         autoFocus={editor.isNew}
       />
       <MemoryTextField editor={editor} name="title" label={t('title')} variant="story" />
-      <DetailsFields editor={editor} />
-    </EditorFrame>
+    </TextFormFrame>
   );
 }
 
@@ -34,8 +43,7 @@ export function QuoteForm({ editor }: EditorProps) {
   const t = useMessages(messages);
   const subjectName = useStory((view) => view.story.subjectName);
   return (
-    <EditorFrame editor={editor}>
-      <Question editor={editor} />
+    <TextFormFrame editor={editor}>
       <MemoryTextField
         editor={editor}
         name="body"
@@ -67,16 +75,14 @@ export function QuoteForm({ editor }: EditorProps) {
         multiline
         minLineCount={2}
       />
-      <DetailsFields editor={editor} />
-    </EditorFrame>
+    </TextFormFrame>
   );
 }
 
 export function PlaceForm({ editor }: EditorProps) {
   const t = useMessages(messages);
   return (
-    <EditorFrame editor={editor}>
-      <Question editor={editor} />
+    <TextFormFrame editor={editor}>
       <PlaceField
         isRequired
         value={editor.form.place}
@@ -90,7 +96,6 @@ export function PlaceForm({ editor }: EditorProps) {
         variant="story"
         multiline
       />
-      <DetailsFields editor={editor} />
-    </EditorFrame>
+    </TextFormFrame>
   );
 }
