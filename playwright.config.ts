@@ -20,6 +20,14 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: chromiumLaunchOptions,
+    launchOptions: {
+      ...chromiumLaunchOptions,
+      // Drawing in software costs less than emulating a GPU. WebGL still works.
+      args: [
+        ...chromiumLaunchOptions.args,
+        '--disable-gpu-compositing',
+        '--disable-gpu-rasterization',
+      ],
+    },
   },
 });
