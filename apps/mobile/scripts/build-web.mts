@@ -47,10 +47,9 @@ async function addPublicFiles(): Promise<void> {
   await cp(path.join(appDirectory, 'public'), outputDirectory, { recursive: true });
   const page = await readFile(pagePath, 'utf8');
   const head = await readFile(path.join(import.meta.dirname, 'page-head.html'), 'utf8');
-  await writeFile(
-    pagePath,
-    page.replace('</head>', `${head}${await createWorkerPreload()}</head>`),
-  );
+  // The preload is last, so that the page's scripts get the first connections.
+  const bodyEnd = `${await createWorkerPreload()}</body>`;
+  await writeFile(pagePath, page.replace('</head>', `${head}</head>`).replace('</body>', bodyEnd));
 }
 
 /** With this hint V8 compiles a script on a background thread while it downloads. */

@@ -15,8 +15,11 @@ interface Locale {
 
 function createLocale(language: Language, regionCode: string | null): Locale {
   const locale = regionCode ? `${language}-${regionCode}` : language;
-  const numberFormat = new Intl.NumberFormat(locale, { maximumFractionDigits: 1 });
-  return { language, locale, formatNumber: (value) => numberFormat.format(value) };
+  // The first instance loads the locale data, which the first screen does not need.
+  let numberFormat: Intl.NumberFormat | undefined;
+  const formatNumber = (value: number) =>
+    (numberFormat ??= new Intl.NumberFormat(locale, { maximumFractionDigits: 1 })).format(value);
+  return { language, locale, formatNumber };
 }
 
 const LocaleContext = createContext(createLocale('en', null));

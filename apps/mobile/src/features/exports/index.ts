@@ -1,11 +1,7 @@
-import { createLazyScreen } from '../../shell';
+import { createLazyScreens } from '../../shell';
 
-export const ExportScreen = createLazyScreen(
-  'export',
-  async () => (await import('./export-screen')).ExportScreen,
-);
+const exportScreens = createLazyScreens(async () => await import('./export-screen'));
+const importScreens = createLazyScreens(async () => await import('./import-archive-screen'));
 
-export const ImportArchiveScreen = createLazyScreen(
-  'importArchive',
-  async () => (await import('./import-archive-screen')).ImportArchiveScreen,
-);
+export const ExportScreen = exportScreens.getScreen('ExportScreen');
+export const ImportArchiveScreen = importScreens.getScreen('ImportArchiveScreen');
