@@ -6,14 +6,14 @@ import { detectStorageFull } from '../storage/storage-full';
 import type { AudioCapture } from './audio-drivers';
 import { enterPlaybackMode, enterRecordingMode } from './audio-mode';
 import { storePendingSegments } from './pending-segments';
-import { RECORDING_FORMAT } from './recording-format';
+import { getStoredFormat, RECORDING_FORMAT } from './recording-format';
 import { startSegment, type Segment } from './start-segment';
 
 function finalizeRecording(path: string): Promise<number> {
   return detectStorageFull(async () => {
     storePendingSegments(path);
     const file = getStoredFile(path);
-    return file.exists ? RECORDING_FORMAT.finalizeFile(file) : 0;
+    return file.exists ? getStoredFormat(path).finalizeFile(file) : 0;
   });
 }
 
@@ -83,5 +83,10 @@ export function createAudioCapture(): AudioCapture {
     // The marker remains, and `finalizeRecording` tries again.
     reportError(error);
   }
-  return { mime: RECORDING_FORMAT.mime, startCapture, finalizeRecording };
+  return {
+    mime: RECORDING_FORMAT.mime,
+    getFileMime: (path) => getStoredFormat(path).mime,
+    startCapture,
+    finalizeRecording,
+  };
 }

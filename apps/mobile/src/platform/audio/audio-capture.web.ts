@@ -99,6 +99,7 @@ export function createAudioCapture(): AudioCapture {
   const mime = MediaRecorder.isTypeSupported('audio/webm') ? 'audio/webm' : 'audio/mp4';
   return {
     mime,
+    getFileMime: () => mime,
     async startCapture(path, onEnd) {
       const stream = await navigator.mediaDevices.getUserMedia({ audio: MICROPHONE_CONSTRAINTS });
       try {

@@ -14,7 +14,9 @@ export interface CaptureSession {
 
 /** The platform's part of the recorder. */
 export interface AudioCapture {
+  /** Of a new recording. */
   mime: string;
+  getFileMime: (path: string) => string;
   /** `onEnd` reports that the session cannot go on. The caller still calls `stop`. */
   startCapture: (
     path: string,

@@ -5,7 +5,14 @@ import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';
 import { Platform } from 'react-native';
 import { audioDevice, beginCall, endCall } from '../../../test/device/fake-audio';
 import { getSha256 } from '../../../test/device/fake-crypto';
-import { disk, moveContainer, Paths, setUpContainer } from '../../../test/device/fake-file-system';
+import {
+  disk,
+  File,
+  moveContainer,
+  Paths,
+  setUpContainer,
+} from '../../../test/device/fake-file-system';
+import { readFixture } from '../../../test/device/fixtures';
 import { AUDIO_BYTES, buildRecordingFile } from '../../../test/device/recording-files';
 import { createFileStore } from '../storage/file-store';
 import { deleteIfExists } from '../storage/phone-files';
@@ -19,7 +26,7 @@ jest.mock('expo-file-system', () => jest.requireActual('../../../test/device/fak
 jest.mock('expo-keep-awake');
 jest.mock('../report-error');
 
-const PATH = 'account/drafts/memo';
+const PATH = `account/drafts/memo.${Platform.select({ ios: 'wav', android: 'aac' })}`;
 
 /** Describes the file that holds AUDIO_BYTES `repeatCount` times. */
 function describeRecording(repeatCount) {
@@ -128,6 +135,21 @@ test('keeps the audio from before a call, and resumes only after the call', asyn
   expect((await recorder.stopRecording()).recording).toEqual(describeRecording(2));
 });
 
+test('the empty file of a failed start does not replace a later segment', async () => {
+  await recordAudio(0);
+  recorder.pauseRecording();
+  // Markers are listed in the order of their random names.
+  audioDevice.mode.allowsRecording = false;
+  for (let attemptIndex = 0; attemptIndex < 30; attemptIndex += 1) {
+    recorder.resumeRecording();
+    await pollStatus();
+  }
+  audioDevice.mode.allowsRecording = true;
+  await resumeAndRecordAudio();
+
+  expect((await recorder.stopRecording()).recording).toEqual(EXPECTED_RECORDING);
+});
+
 test("keeps the user's pause through a call", async () => {
   await recordAudio();
   recorder.pauseRecording();
@@ -215,6 +237,24 @@ test.each([1, 2])(
     expect(await relaunchedRecorder.recoverRecording('account/missing')).toBeNull();
   },
 );
+
+test('recovers the unfinished AAC recording of an earlier app version', async () => {
+  const [path, content] = ['account/drafts/earlier.aac', readFixture('audio/adts.aac')];
+  for (const [directoryName, fileContent] of [
+    ['ExpoAudio', content],
+    ['pending-recordings', `ExpoAudio\n${path}`],
+  ]) {
+    const file = new File(Paths.document, directoryName, 'recording.aac');
+    file.parentDirectory.create();
+    file.write(fileContent);
+  }
+
+  expect(await launchApp().recoverRecording(path)).toMatchObject({
+    mime: 'audio/aac',
+    sha256: getSha256(content),
+    durationSec: EXPECTED_RECORDING.durationSec,
+  });
+});
 
 test('recovers a file that ends inside a frame', async () => {
   await recordAudio(AUDIO_BYTES.length - 5);

@@ -34,7 +34,7 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
   async function readRecording(path: string): Promise<Recording | null> {
     const durationSec = await capture.finalizeRecording(path);
     const digest = durationSec > 0 ? await fileStore.digestFile(path) : null;
-    return digest && { ...digest, path, mime: capture.mime, durationSec };
+    return digest && { ...digest, path, mime: capture.getFileMime(path), durationSec };
   }
 
   // The system pauses and resumes without an event, so the state always comes from a poll.

@@ -54,5 +54,10 @@ const WAV_FORMAT: RecordingFormat = {
 
 export const RECORDING_FORMAT = Platform.OS === 'ios' ? WAV_FORMAT : ADTS_FORMAT;
 
+/** Earlier versions recorded ADTS on iOS too, and an unfinished recording outlives an app update. */
+export function getStoredFormat(path: string): RecordingFormat {
+  return path.endsWith(ADTS_FORMAT.recorderOptions.extension) ? ADTS_FORMAT : RECORDING_FORMAT;
+}
+
 export const FULL_RECORDING_BYTES =
   (MAX_RECORDING_DURATION_SEC * RECORDING_FORMAT.recorderOptions.bitRate) / 8;

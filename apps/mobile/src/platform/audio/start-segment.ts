@@ -4,7 +4,7 @@ import { getFileSize } from '../storage/phone-file-access';
 import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
 import type { RecordingStopReason } from '../types';
 import type { CaptureSession } from './audio-drivers';
-import { markPendingSegment } from './pending-segments';
+import { markPendingSegment, storePendingSegments } from './pending-segments';
 import { FULL_RECORDING_BYTES, RECORDING_FORMAT } from './recording-format';
 
 /** Enforces the duration limit on Android, where JavaScript timers stop in the background. */
@@ -18,11 +18,13 @@ function getEndReason(recordedBytes: number): RecordingStopReason {
   return recordedBytes >= FULL_RECORDING_BYTES ? 'durationLimit' : 'interrupted';
 }
 
-/** Every earlier segment of `path` must be stored first. */
+/** Every earlier segment of `path` must be stopped first. */
 export async function startSegment(
   path: string,
   onEnd: (reason: RecordingStopReason) => void,
 ): Promise<Segment> {
+  // A failed start leaves a marker with the same offset, whose empty file could replace this one.
+  storePendingSegments(path);
   const offset = getFileSize(getStoredFile(path));
   const options = {
     ...RECORDING_FORMAT.recorderOptions,
