@@ -40,6 +40,10 @@ class Entry {
   get parentDirectory() {
     return new Directory(this, '..');
   }
+  moveSync(destination) {
+    fs.renameSync(this.path, destination.path);
+    this.path = destination.path;
+  }
   delete() {
     fs.rmSync(this.path, { recursive: true });
   }
@@ -79,10 +83,6 @@ export class File extends Entry {
   }
   async copy(destination) {
     destination.write(await this.bytes());
-  }
-  moveSync(destination) {
-    fs.renameSync(this.path, destination.path);
-    this.path = destination.path;
   }
   open(mode) {
     const descriptor = fs.openSync(this.path, mode);

@@ -67,6 +67,19 @@ test("keeps downloads out of the iOS backup, and erases them with the account's 
   expect(await fileStore.getUri(downloadPath)).toBeNull();
 });
 
+test('reads and deletes a download that an earlier app version put in the document directory', async () => {
+  const downloadPath = 'accounts/1/cache/photo.jpg';
+  const file = new File(Paths.document, 'files', downloadPath);
+  file.parentDirectory.create();
+  file.write(content);
+  const fileStore = createFileStore();
+  expect(await fileStore.digestFile(downloadPath)).toMatchObject({ sha256: getSha256(content) });
+
+  await fileStore.deleteFile(downloadPath);
+
+  expect(await fileStore.listFiles('accounts')).toEqual([]);
+});
+
 test('hashes a large file without reading it whole', async () => {
   const largeContent = randomBytes(48 * 1024 * 1024 + 1);
   const fileStore = createFileStore();

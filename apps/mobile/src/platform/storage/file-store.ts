@@ -8,6 +8,7 @@ import {
   deleteTemporaryFiles,
   getStoredFile,
   listStoredDirectories,
+  migrateDownloads,
   moveIntoStore,
   withTemporaryFile,
 } from './phone-files';
@@ -39,6 +40,7 @@ function listPaths(directory: Directory, directoryPath: string): string[] {
 
 export function createFileStore(): FileStore {
   runAsPromise(deleteTemporaryFiles).catch(reportError);
+  runAsPromise(migrateDownloads).catch(reportError);
 
   return {
     async importFile(source, path) {

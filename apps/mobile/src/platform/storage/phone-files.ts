@@ -26,8 +26,8 @@ export function listStoredDirectories(path: string): Directory[] {
     .filter((directory) => directory.exists);
 }
 
-export function createParentDirectory(file: File): void {
-  file.parentDirectory.create({ intermediates: true, idempotent: true });
+export function createParentDirectory(entry: File | Directory): void {
+  entry.parentDirectory.create({ intermediates: true, idempotent: true });
 }
 
 export function deleteIfExists(entry: File | Directory): void {
@@ -40,6 +40,22 @@ export function moveIntoStore(file: File, path: string): void {
   createParentDirectory(destination);
   // `moveSync` changes the `uri` of its receiver, which the caller may go on to delete.
   new File(file.uri).moveSync(destination, { overwrite: true });
+}
+
+/** Moves the downloads that earlier versions kept in the document directory of iOS. */
+export function migrateDownloads(): void {
+  const accountsDirectory = new Directory(Paths.document, STORE_DIRECTORY, 'accounts');
+  if (Platform.OS !== 'ios' || !accountsDirectory.exists) return;
+  for (const { name } of accountsDirectory.list()) {
+    const path = `${accountsDirectory.name}/${name}/${MEDIA_CACHE_DIRECTORY_NAME}`;
+    const source = new Directory(Paths.document, STORE_DIRECTORY, path);
+    const destination = new Directory(Paths.cache, STORE_DIRECTORY, path);
+    if (!source.exists) continue;
+    createParentDirectory(destination);
+    // A move would nest `source` inside an existing `destination`.
+    if (destination.exists) source.delete();
+    else source.moveSync(destination);
+  }
 }
 
 /** Returns an unused location, in a directory of its own that the next launch deletes. */
