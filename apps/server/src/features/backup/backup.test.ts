@@ -16,11 +16,13 @@ import {
   waitUntilReady,
 } from '../../../test';
 import { installEmptyDatasets } from '../../../test/gazetteer-template';
+import { createDiskStorage } from '../../adapters/media-storage';
 import { parseConfig } from '../../config';
 import { runWithBackupSnapshot } from '../../database';
 import { createServices } from '../../services';
 import { getUploadKey, getVariantKey } from '../media';
 import { backupCommands } from './commands';
+import { restoreObjects } from './restore-objects';
 
 async function createFixture() {
   const server = await startTestServer();
@@ -124,6 +126,17 @@ test('a restore recovers what the backup lacks, and keeps serving what is left',
   for (const file of [withoutPreview, withoutUpload, withoutBoth])
     expect(await waitUntilReady(user, storyId, file.id)).toEqual(file);
   expect(await restoredServer.runAdminCommand('verify-media')).toContain('Intact files: 16.');
+});
+
+test('a file whose upload an earlier restore lost stays ready without its preview', async () => {
+  const { server, directory, owner, storyId } = await createFixture();
+  const { file } = await createPhotoMemory(owner, storyId);
+  for (const key of [getUploadKey(file), getVariantKey(file, 'preview')]) {
+    await server.services.mediaStorage.deleteObjects(key);
+    await restoreObjects(server.services, createDiskStorage(directory));
+  }
+
+  expect(await owner.pullRow(storyId, file.id)).toEqual({ ...file, isUploadLost: true });
 });
 
 test('the files of a memory that is purged during a backup are deleted only after it', async () => {

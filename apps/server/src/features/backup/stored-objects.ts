@@ -13,7 +13,7 @@ const NIL_UUID = '00000000-0000-0000-0000-000000000000';
 interface ExpectedObject {
   key: string;
   sha256?: string;
-  file: StoredMediaFile & { status: string };
+  file: StoredMediaFile & { status: string; isUploadLost: boolean };
 }
 
 /** Lists the objects that the database's rows say exist. */

@@ -4,15 +4,15 @@ import { advanceStatus } from './media-file-status';
 import { getUploadKey, getVariantKey, type StoredMediaFile } from './storage-keys';
 
 /**
- * Converts the upload of `file` again or, if it is among `lostKeys`, asks devices for it. A file
+ * Converts the upload of `file` again or, if it is lost, asks devices for it. A file
  * whose `full` variant is left stays ready meanwhile, since no device may have the upload.
  */
 export async function startRecovery(
   transaction: Connection,
-  file: StoredMediaFile & { status: string },
+  file: StoredMediaFile & { status: string; isUploadLost: boolean },
   lostKeys: ReadonlySet<string>,
 ): Promise<void> {
-  if (!lostKeys.has(getUploadKey(file))) {
+  if (!file.isUploadLost && !lostKeys.has(getUploadKey(file))) {
     await advanceStatus(transaction, file, { from: 'ready', to: 'uploaded' });
     return enqueueConversion(transaction, file);
   }

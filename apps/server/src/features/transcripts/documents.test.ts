@@ -68,6 +68,21 @@ test('the transcript follows rotation, order and deletion, without reading a pag
   expect(withLocalFile).toHaveBeenCalledTimes(1);
 });
 
+test('the transcript keeps the text of a page whose file a restore has lost', async () => {
+  const { addPage, readTranscript } = await createDocument();
+  const lostId = await addPage(await createPrintedPage(ENGLISH_TEXT));
+  const otherId = await addPage(await createPrintedPage(SPANISH_TEXT), { pageIndex: 1 });
+  await readTranscript();
+  await database.db
+    .updateTable('mediaFile')
+    .set({ status: 'pending', isUploadLost: true })
+    .where('id', '=', lostId)
+    .execute();
+
+  await updateRow('mediaFile', otherId, { pageIndex: 2 });
+  expect(await readTranscript()).toEqual([`${ENGLISH_TEXT}\n\n${SPANISH_TEXT}`, 'automatic']);
+});
+
 test('pages without legible print give no transcript', async () => {
   const { addPage, readTranscript } = await createDocument();
   const createNoise = (width) =>

@@ -20,6 +20,7 @@ type SourceFile = Pick<MediaFile, 'id' | 'storyId' | 'memoryId' | 'mime' | 'rota
 
 const IS_AUTOMATIC_SQL = `memory.deleted_at IS NULL AND transcript_source IS DISTINCT FROM 'person'`;
 
+// A file that a restore has lost is no longer ready, and its text is all that is left of it.
 const selectSourceFilesStatement = defineStatement<SourceFile>(`
   SELECT file.id, file.story_id AS "storyId", memory_id AS "memoryId", mime,
     file.rotation_degrees AS "rotationDegrees", text
@@ -27,8 +28,8 @@ const selectSourceFilesStatement = defineStatement<SourceFile>(`
   JOIN memory ON (memory.story_id, memory.id) = (file.story_id, file.memory_id)
   LEFT JOIN media_text ON (media_text.story_id, media_id, media_text.rotation_degrees)
     = (file.story_id, file.id, file.rotation_degrees)
-  WHERE file.story_id = $1 AND memory_id = $2 AND status = 'ready' AND file.deleted_at IS NULL
-    AND ${IS_AUTOMATIC_SQL}
+  WHERE file.story_id = $1 AND memory_id = $2 AND file.deleted_at IS NULL
+    AND (status = 'ready' OR text IS NOT NULL) AND ${IS_AUTOMATIC_SQL}
   ORDER BY page_index, file.created_at, file.id
 `);
 
