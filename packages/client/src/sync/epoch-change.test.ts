@@ -99,31 +99,63 @@ test('a lost upload is sent again, and its memory stays if the device has lost i
   expect(getStatus().pendingItemCount).toBe(0);
 });
 
+const getDigest = (content) => ({
+  bytes: content.length,
+  sha256: createHash('sha256').update(content).digest('hex'),
+});
+
+/** Adds a voice answer. The returned function uploads and converts its file, and resolves to its id. */
+async function addLinkAnswer({ device, user, storyId }) {
+  const { url } = await user.call(answerLinksApi.createLink, {
+    params: { storyId },
+    body: { question: 'Who taught you to cook?' },
+  });
+  const original = readFixture('audio/voice-memo.m4a');
+  const { uploadUrl } = await server.call(answerLinksApi.addAnswer, {
+    params: { token: url.split('/').at(-1) },
+    body: { type: 'voice', file: { mime: 'audio/mp4', ...getDigest(original) } },
+  });
+  return async () => {
+    await fetch(uploadUrl, { method: 'PUT', body: original });
+    await device.synchronize();
+    const [{ id: mediaId, memoryId }] = device.getView(storyId).tables.mediaFile.values();
+    await server.runJob('convert_audio', { storyId, memoryId, mediaId });
+    return mediaId;
+  };
+}
+
+test('the copy of an answer by link that ends after a sign-out leaves no file', async () => {
+  let isCopied = false;
+  const { device, user, storyId } = await createStoryFixture({
+    overrideServices: ({ fileStore }) => ({
+      fileStore: {
+        ...fileStore,
+        async importFile(_source, path) {
+          await device.client.signOut();
+          await fileStore.importFile({ content: Buffer.from('answer') }, path);
+          isCopied = true;
+        },
+      },
+    }),
+  });
+  const uploadAnswer = await addLinkAnswer({ device, user, storyId });
+  await uploadAnswer();
+  await device.account.synchronize();
+  await expect.poll(() => isCopied, { timeout: 20_000 }).toBe(true);
+
+  await expect.poll(() => device.services.fileStore.listFiles('accounts')).toEqual([]);
+});
+
 test.each(['row', 'file'])(
   "the asker's device can save an answer by link again when the backup lacks its %s",
   async (missingPart) => {
     const { device, network, user, storyId, getView, listUnsavedItems } =
       await createStoryFixture();
     const listFiles = () => [...getView().tables.mediaFile.values()];
-    const { url } = await user.call(answerLinksApi.createLink, {
-      params: { storyId },
-      body: { question: 'Who taught you to cook?' },
-    });
-    const original = readFixture('audio/voice-memo.m4a');
-    const getDigest = (content) => ({
-      bytes: content.length,
-      sha256: createHash('sha256').update(content).digest('hex'),
-    });
     if (missingPart === 'row') await createBackup();
-    const { uploadUrl } = await server.call(answerLinksApi.addAnswer, {
-      params: { token: url.split('/').at(-1) },
-      body: { type: 'voice', file: { mime: 'audio/mp4', ...getDigest(original) } },
-    });
+    const uploadAnswer = await addLinkAnswer({ device, user, storyId });
     if (missingPart === 'file') await createBackup();
-    await fetch(uploadUrl, { method: 'PUT', body: original });
-    await device.synchronize();
-    const [{ id: mediaId, memoryId }] = listFiles();
-    await server.runJob('convert_audio', { storyId, memoryId, mediaId });
+    const mediaId = await uploadAnswer();
     const expectedFile = getDigest(await downloadFile(user, storyId, mediaId));
     const endFault = network.intercept(/^GET .*\/media\//, dropRequest);
     await device.synchronize();

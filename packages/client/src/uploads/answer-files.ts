@@ -32,6 +32,8 @@ export function retainAnswerFiles(context: AccountContext, media: MediaCache): v
     const uri = download && (await services.fileStore.getUri(download.path));
     if (!uri || !memoryId) return;
     const file = await files.importFile({ uri }, download.mime);
+    // A sign-out during the copy has already erased the account's directory.
+    if (scope.isClosed()) return services.fileStore.deleteFile(file.path);
     await replica.updateStory(storyId, (story) => {
       // The answer or its story can be removed during the download.
       if (!story.getRows().confirmed.mediaFile.has(mediaId)) return;
