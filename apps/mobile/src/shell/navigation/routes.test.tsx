@@ -11,7 +11,7 @@ const PARAMETER_VALUES = {
   token: 'sample',
 };
 const FALLBACK_TITLES =
-  /^(Loading|Page not found|Story not found|This item was removed|Something went wrong)$/;
+  /^(Loading|No connection|Page not found|Story not found|This item was removed|Something went wrong)$/;
 
 function listMemoryTypes(route) {
   if (route.endsWith('/viewer')) return ['photo', 'document'];
