@@ -28,6 +28,7 @@ function createMetroConfig(projectRoot) {
   copyPdfFiles(projectRoot);
   const isExport = process.env.NODE_ENV === 'production';
   // Metro's root is part of the transform cache key, so both projects export from the same one.
+  // The key of expo-router's modules also includes the router root, which dev/app.json repeats.
   const config = getDefaultConfig(isExport ? __dirname : projectRoot);
   // Assets of the web app: expo-sqlite's WebAssembly module, and the fonts.
   config.resolver.assetExts.push('wasm', 'woff2');
