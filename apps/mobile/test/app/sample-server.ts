@@ -21,9 +21,12 @@ export function createSampleFetch(role: Role, userFields: Partial<User>) {
   const sequence = changes.length;
   const memberships = [{ storyId: SAMPLE_IDS.story, role, headSequence: sequence }];
   const bodyByPath = {
-    '/auth/sessions': { token: createId(), user },
+    '/auth/sessions': { token: createId(), user, sessions: [] },
     '/account': { user, memberships, removedStoryIds: [], serverTime: timestamp, epoch },
     '/answer-links/sample': { question: 'Why?', askerName: 'Elena', language: 'en', photo: null },
+    '/imports': { imports: [] },
+    [`/stories/${SAMPLE_IDS.story}/deleted-items`]: { items: [] },
+    [`/stories/${SAMPLE_IDS.story}/exports`]: { exports: [] },
     [`/stories/${SAMPLE_IDS.story}/question-schedules`]: {
       schedules: [
         {
