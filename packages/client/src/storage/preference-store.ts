@@ -9,10 +9,14 @@ export async function loadPreferenceStore(database: Database): Promise<Preferenc
   return {
     values,
     async setValue(key, value) {
-      // The first open of `database` can take seconds, which a screen must not wait for.
-      if (database.isKnownEmpty()) values.setState({ [key]: value });
-      await database.transact((transaction) => table.put(transaction, key, value));
+      // On a slow device the write can take seconds, which a screen must not wait for.
       values.setState({ [key]: value });
+      try {
+        await database.transact((transaction) => table.put(transaction, key, value));
+      } catch (error) {
+        if (values.getState()[key] === value) values.setState({ [key]: table.records.get(key) });
+        throw error;
+      }
     },
   };
 }

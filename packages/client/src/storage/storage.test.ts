@@ -129,6 +129,23 @@ test('on a full disk a commit fails whole, keeps its draft and sends nothing', a
   expect(getStatus().storageProblem).toBeNull();
 });
 
+test('a preference applies before it is written, and reverts when the write fails', async () => {
+  let connection;
+  const { device } = await createStoryFixture({
+    overrideServices: ({ databaseDriver }) => ({
+      databaseDriver: observeStatements(databaseDriver, (_statement, used) => (connection = used)),
+    }),
+  });
+  const { values, setValue } = device.account.preferences;
+  const write = setValue('requestedPath', '/join/ABCD2345');
+  expect(values.getState().requestedPath).toBe('/join/ABCD2345');
+  await write;
+
+  await connection.execute('PRAGMA max_page_count = 1');
+  await expect(setValue('requestedPath', 'a'.repeat(100_000))).rejects.toThrow(StorageFullError);
+  expect(values.getState().requestedPath).toBe('/join/ABCD2345');
+});
+
 test('on empty storage the client starts before the first open, and a write retries it', async () => {
   const { services } = await createDevice();
   const databaseDriver = {
