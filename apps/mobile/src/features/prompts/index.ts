@@ -1,3 +1,3 @@
 export { PromptPicker } from './prompt-picker';
 export { PromptsTab } from './prompts-tab';
-export { usePromptCatalogue, usePromptText } from './use-prompt-catalogue';
+export { findPromptText, usePromptText } from './use-prompt-catalogue';

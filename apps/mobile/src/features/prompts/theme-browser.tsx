@@ -1,7 +1,7 @@
-import type { PromptTheme } from '@storytelling/domain/prompts';
+import { PROMPT_THEMES, type PromptTheme } from '@storytelling/domain/prompts';
 import { useState, type ReactNode } from 'react';
 import { useMessages } from '../../i18n';
-import { Chip, ChipRow, Column, ErrorState, getContentColumnStyle, LoadingState } from '../../ui';
+import { Chip, ChipRow, Column, getContentColumnStyle } from '../../ui';
 import { messages } from './messages';
 import { useThemePrompts, type StoryPrompt } from './use-prompt-catalogue';
 
@@ -13,19 +13,12 @@ export function ThemeBrowser({
 }) {
   const t = useMessages(messages);
   const [selectedTheme, setSelectedTheme] = useState<PromptTheme>('childhood');
-  const { themes, prompts, error, refetch } = useThemePrompts(selectedTheme);
-  if (!prompts) {
-    return (
-      <Column isFlexible style={getContentColumnStyle()}>
-        {error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />}
-      </Column>
-    );
-  }
+  const prompts = useThemePrompts(selectedTheme);
   return (
     <Column gap="xs" isFlexible>
       <Column style={getContentColumnStyle()}>
         <ChipRow label={t('themes')}>
-          {themes.map((theme) => (
+          {PROMPT_THEMES.map((theme) => (
             <Chip
               key={theme}
               label={t(`theme.${theme}`)}

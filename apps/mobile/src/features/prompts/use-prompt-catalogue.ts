@@ -1,29 +1,25 @@
-import type * as PromptCatalogue from '@storytelling/domain/prompts';
-import { useQuery } from '@tanstack/react-query';
+import type { Language } from '@storytelling/domain';
+import {
+  findPrompt,
+  getPromptText,
+  listPrompts,
+  type PromptTheme,
+} from '@storytelling/domain/prompts';
 import { useMemo } from 'react';
 import { useLocale } from '../../i18n';
 import { useStory } from '../../shell';
 
-/** Loads the catalogue on demand, which keeps its 600 texts out of the first web bundle. */
-export function usePromptCatalogue({ isEnabled = true } = {}) {
-  return useQuery<typeof PromptCatalogue>({
-    queryKey: ['promptCatalogue'],
-    queryFn: async () => await import('@storytelling/domain/prompts'),
-    enabled: isEnabled,
-    networkMode: 'always',
-    staleTime: Infinity,
-    gcTime: Infinity,
-    structuralSharing: false,
-  });
+/** Null for an unknown `promptId`. */
+export function findPromptText(promptId: string, language: Language, subjectName: string) {
+  const prompt = findPrompt(promptId);
+  return prompt ? getPromptText(prompt, language, subjectName) : null;
 }
 
-/** The prompt as the open story asks it. Null while loading, and for a null or unknown id. */
+/** The prompt as the open story asks it. Null for a null or unknown id. */
 export function usePromptText(promptId: string | null): string | null {
   const { language } = useLocale();
   const subjectName = useStory((view) => view.story.subjectName);
-  const { data: catalogue } = usePromptCatalogue({ isEnabled: promptId !== null });
-  const prompt = promptId === null ? undefined : catalogue?.findPrompt(promptId);
-  return catalogue && prompt ? catalogue.getPromptText(prompt, language, subjectName) : null;
+  return promptId === null ? null : findPromptText(promptId, language, subjectName);
 }
 
 export interface StoryPrompt {
@@ -31,18 +27,16 @@ export interface StoryPrompt {
   text: string;
 }
 
-/** The prompts of `theme` as the open story asks them. `prompts` is undefined while loading. */
-export function useThemePrompts(theme: PromptCatalogue.PromptTheme) {
+/** The prompts of `theme` as the open story asks them. */
+export function useThemePrompts(theme: PromptTheme): StoryPrompt[] {
   const { language } = useLocale();
   const subjectName = useStory((view) => view.story.subjectName);
-  const { data: catalogue, error, refetch } = usePromptCatalogue();
-  const prompts = useMemo(
+  return useMemo(
     () =>
-      catalogue?.listPrompts(theme).map((prompt): StoryPrompt => ({
+      listPrompts(theme).map((prompt) => ({
         id: prompt.id,
-        text: catalogue.getPromptText(prompt, language, subjectName),
+        text: getPromptText(prompt, language, subjectName),
       })),
-    [catalogue, theme, language, subjectName],
+    [theme, language, subjectName],
   );
-  return { themes: catalogue?.PROMPT_THEMES ?? [], prompts, error, refetch };
 }

@@ -3,7 +3,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { useLocale } from '../../i18n';
 import { useServices, useStory } from '../../shell';
-import { usePromptCatalogue } from '../prompts';
+import { findPromptText } from '../prompts';
 
 /** By `view.actor`, which is one object for as long as a story is open. */
 const cachedIndexes = new WeakMap<object, { promptTextKey: string; index: SearchIndex }>();
@@ -21,16 +21,12 @@ export function useSearchIndex({ isEnabled = true } = {}) {
   const services = useServices();
   const { language } = useLocale();
   const view = useStory((currentView) => currentView);
-  const { data: catalogue, isPending: isCataloguePending } = usePromptCatalogue();
   const { subjectName } = view.story;
-  const index = getCachedIndex(view.actor, catalogue ? `${language}:${subjectName}` : '', () =>
-    createSearchIndex(services, (promptId) => {
-      const prompt = catalogue?.findPrompt(promptId);
-      return catalogue && prompt ? catalogue.getPromptText(prompt, language, subjectName) : null;
-    }),
+  const index = getCachedIndex(view.actor, `${language}:${subjectName}`, () =>
+    createSearchIndex(services, (promptId) => findPromptText(promptId, language, subjectName)),
   );
   useEffect(() => {
-    if (isEnabled && !isCataloguePending) index.setView(view);
-  }, [index, view, isEnabled, isCataloguePending]);
+    if (isEnabled) index.setView(view);
+  }, [index, view, isEnabled]);
   return useStore(index.state);
 }
