@@ -66,6 +66,8 @@ test('the web app shows the days left, refers to the phone app, and restores', a
 
   await getButton(page, 'Subscribe').click();
   await expect(page.getByText('app on your phone')).toBeVisible();
+  await expect(page.getByText(`Sign in there as ${owner.email}`)).toBeVisible();
+  await expect(getButton(page, 'Write to us')).toBeVisible();
   await expect(getButton(page, 'Subscribe')).toBeHidden();
   await getButton(page, 'Restore purchase').click();
   await expect(page.getByText("We didn't find an active subscription.")).toBeVisible();

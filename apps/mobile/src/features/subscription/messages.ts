@@ -55,8 +55,15 @@ export const messages = defineMessages('subscription', {
       'Your subscription is waiting for a payment. Update your payment method in the App Store to continue.',
     'suspended.googlePlay':
       'Your subscription is paused or waiting for a payment. Open Subscriptions in Google Play to continue or cancel it.',
-    phoneOnly:
-      'You subscribe in the Family Storytelling app on your phone. Sign in there as {{email}}, and it works here too.',
+    stepsTitle: 'How to subscribe',
+    'step.install':
+      'Get the Family Storytelling app on your phone, from the App Store or Google Play.',
+    'step.signIn': 'Sign in there as {{email}}.',
+    'step.subscribe': 'Open Settings in the app and tap Subscribe. You can then add here too.',
+    noPhoneTitle: 'No phone for this?',
+    noPhone:
+      'Have a relative send you questions with Ask someone. You can answer those here for free, by voice, in writing or with a photo.',
+    contactUs: 'Write to us',
     noPlans: 'No plans are on sale right now. Write to us with Send feedback in Settings.',
     storeFailed:
       "The store couldn't do that just now. Check your connection and that you're signed in to the store, then try again.",
@@ -124,8 +131,16 @@ export const messages = defineMessages('subscription', {
       'Tu suscripción espera un pago. Actualiza tu forma de pago en el App Store para continuar.',
     'suspended.googlePlay':
       'Tu suscripción está en pausa o espera un pago. Abre Suscripciones en Google Play para continuarla o cancelarla.',
-    phoneOnly:
-      'Te suscribes en la app Family Storytelling de tu teléfono. Inicia sesión allí con {{email}} y también funcionará aquí.',
+    stepsTitle: 'Cómo suscribirte',
+    'step.install':
+      'Instala la app Family Storytelling en tu teléfono, desde el App Store o Google Play.',
+    'step.signIn': 'Inicia sesión allí con {{email}}.',
+    'step.subscribe':
+      'Abre Ajustes en la app y toca Suscribirme. Después también podrás añadir aquí.',
+    noPhoneTitle: '¿No tienes teléfono?',
+    noPhone:
+      'Pide a un familiar que te envíe preguntas con Preguntar a alguien. Puedes responderlas aquí gratis, con tu voz, por escrito o con una foto.',
+    contactUs: 'Escríbenos',
     noPlans: 'Ahora no hay planes a la venta. Escríbenos desde Ajustes.',
     storeFailed:
       'La tienda no pudo hacerlo ahora. Revisa tu conexión y que hayas iniciado sesión en la tienda, e inténtalo de nuevo.',

@@ -1,41 +1,16 @@
 import { useNavigation } from 'expo-router';
-import Smartphone from 'lucide-react-native/icons/smartphone';
 import { useState } from 'react';
 import { sharedMessages, useMessages } from '../../i18n';
-import { useServices, useUser } from '../../shell';
-import {
-  Banner,
-  Button,
-  Card,
-  EditorScreen,
-  EmptyState,
-  Icon,
-  Row,
-  Text,
-  useGoBack,
-  useTheme,
-} from '../../ui';
+import { useServices } from '../../shell';
+import { Banner, Button, EditorScreen, EmptyState, useGoBack, useTheme } from '../../ui';
 import { messages } from './messages';
 import { PaywallIntroduction } from './paywall-introduction';
+import { PhoneInstructions } from './phone-instructions';
 import { PlanPicker } from './plan-picker';
 import { RestoreButton } from './restore-button';
 import { useAccessStatus } from './use-access-status';
 import { usePlans } from './use-plans';
 import { useStoreAction } from './use-store-action';
-
-function PhoneOnlyNote() {
-  const t = useMessages(messages);
-  const { email } = useUser();
-  const { isNarrow } = useTheme();
-  return (
-    <Card tone="accent">
-      <Row gap="md">
-        {!isNarrow && <Icon icon={Smartphone} color="accent" size={28} />}
-        <Text>{t('phoneOnly', { email })}</Text>
-      </Row>
-    </Card>
-  );
-}
 
 export function PaywallScreen() {
   const t = useMessages(messages);
@@ -94,7 +69,7 @@ export function PaywallScreen() {
           onManage={() => action.run({ kind: 'manage' })}
         />
       ) : (
-        <PhoneOnlyNote />
+        <PhoneInstructions />
       )}
       {isNarrow && restoreButton}
     </EditorScreen>
