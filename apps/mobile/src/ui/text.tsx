@@ -1,4 +1,5 @@
 import { Platform, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { addAddressBreaks } from './address-breaks';
 import { createStaticStyle } from './static-style';
 import { getTextStyle, MAX_TEXT_SCALE, useTheme, type ColorName, type TextVariant } from './theme';
 
@@ -33,9 +34,10 @@ export function Text({
   headingLevel,
   maxScale = MAX_TEXT_SCALE,
   style,
+  children,
   ...textProps
 }: TextProps) {
-  const { colors, isNarrow, textScale } = useTheme();
+  const { colors, isCompact, isNarrow, textScale } = useTheme();
   const fittedVariant = isNarrow && variant === 'display' ? 'title' : variant;
   return (
     <NativeText
@@ -44,6 +46,10 @@ export function Text({
       {...(headingLevel && { role: 'heading', 'aria-level': headingLevel })}
       {...textProps}
       style={[getStyle(fittedVariant, Math.min(textScale, maxScale), colors[color], align), style]}
-    />
+    >
+      {isCompact && typeof children === 'string'
+        ? addAddressBreaks(children, textProps.selectable ?? false)
+        : children}
+    </NativeText>
   );
 }
