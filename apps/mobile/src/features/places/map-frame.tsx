@@ -1,8 +1,8 @@
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
-import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
-import { useMessages } from '../../i18n';
+import { ActivityIndicator, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { sharedMessages, useMessages } from '../../i18n';
 import { MapView, type MapCamera, type MapViewProps } from '../../platform/map';
 import { Card, Column, IconButton, spacing, Text, useTheme } from '../../ui';
 import { messages } from './messages';
@@ -22,9 +22,11 @@ interface MapFrameProps
 /** A map in the app's frame and colors, with zoom buttons unless it is still. */
 export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
   const t = useMessages(messages);
-  const { isMotionReduced } = useTheme();
+  const tShared = useMessages(sharedMessages);
+  const { colors, isMotionReduced } = useTheme();
   const styleProps = useMapStyle();
   const [isUnavailable, setIsUnavailable] = useState(false);
+  const [isLoading, setIsLoading] = useState(true);
   const currentCameraRef = useRef(camera);
   // A zoom button's target applies until the parent passes another camera.
   const [zoomRequest, setZoomRequest] = useState<{ base: MapCamera; target: MapCamera }>();
@@ -52,6 +54,7 @@ export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
         camera={zoomRequest?.base === camera ? zoomRequest.target : camera}
         animationDurationMs={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
         onViewportChange={(viewport) => {
+          setIsLoading(false);
           currentCameraRef.current = viewport;
           mapProps.onViewportChange?.(viewport);
         }}
@@ -60,6 +63,14 @@ export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
           mapProps.onUnavailable?.();
         }}
       />
+      {isLoading && (
+        <ActivityIndicator
+          aria-label={tShared('loading')}
+          size="large"
+          color={colors.accent}
+          style={styles.spinner}
+        />
+      )}
       {mapProps.interaction !== 'none' && (
         <Column gap="sm" style={styles.zoomButtons}>
           <IconButton
@@ -81,5 +92,6 @@ export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
 }
 
 const styles = StyleSheet.create({
+  spinner: { ...StyleSheet.absoluteFill, pointerEvents: 'none' },
   zoomButtons: { position: 'absolute', top: spacing.sm, right: spacing.sm },
 });

@@ -25,7 +25,8 @@ export function createBrowserMap(container: HTMLElement, props: MapViewProps) {
   });
   map.touchZoomRotate.disableRotation();
   map.keyboard.disableRotation();
-  map.addControl(new AttributionControl({ compact: false }), 'bottom-left');
+  // The Add button and a pin's card cover the bottom edge.
+  map.addControl(new AttributionControl({ compact: false }), 'top-left');
 
   return {
     map,

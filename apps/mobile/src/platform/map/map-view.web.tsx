@@ -7,7 +7,7 @@ import type { MapViewProps } from './types';
 
 /** The default is translucent white, which lacks contrast over labels and in the dark scheme. */
 const ATTRIBUTION_CSS = `
-  .maplibregl-map .maplibregl-ctrl-attrib { background: Canvas; border-top-right-radius: 8px; padding: 0 8px 0 12px }
+  .maplibregl-map .maplibregl-ctrl-attrib { background: Canvas; border-bottom-right-radius: 8px; padding: 0 8px 0 12px }
   .maplibregl-map .maplibregl-ctrl-attrib * { color: CanvasText }
 `;
 
