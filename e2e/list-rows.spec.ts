@@ -1,6 +1,12 @@
 import { createPhotoMemory } from '@storytelling/server/test';
 import { expect, test } from './support';
-import { getButton, saveMemory } from './support/memory-editor';
+import {
+  chooseFiles,
+  createAudioFile,
+  getButton,
+  openMemoryEditor,
+  saveMemory,
+} from './support/memory-editor';
 
 let owner;
 let storyId;
@@ -42,4 +48,23 @@ test('a collapsed group shows that one of its memories is pending', async ({ ope
 
   await expect(page.getByRole('button', { name: '2 memories', expanded: false })).toBeVisible();
   await expect(page.getByRole('tabpanel')).toContainText('Pending');
+});
+
+test('a voice memo keeps playing while its row is scrolled out of view', async ({ openApp }) => {
+  for (let index = 0; index < 30; index++) {
+    await owner.createRow(storyId, 'memory', { type: 'quote', body: `Saying ${index}` });
+  }
+  const page = await openApp(owner, `/stories/${storyId}/memories`);
+  await openMemoryEditor(page, 'Voice');
+  await chooseFiles(page, 'Use an audio file', await createAudioFile(120));
+  await saveMemory(page);
+  await getButton(page, /^Play/).click();
+  const pauseButton = getButton(page, /^Pause/);
+  await expect(pauseButton).toBeVisible();
+
+  await expect(async () => {
+    await page.mouse.wheel(0, 5_000);
+    await expect(page.getByText('Saying 0')).toBeInViewport({ timeout: 500 });
+  }).toPass();
+  await expect(pauseButton).toBeAttached();
 });

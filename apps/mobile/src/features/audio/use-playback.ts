@@ -2,6 +2,7 @@ import { NetworkError } from '@storytelling/client';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../shell';
+import { useKeepRowMounted } from '../../ui';
 
 type UriStatus = 'idle' | 'loading' | 'offline' | 'failed';
 
@@ -47,6 +48,7 @@ export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
 
   const status = uriStatus === 'idle' ? (trackState?.status ?? 'idle') : uriStatus;
   const isPlaying = status === 'playing' || status === 'loading';
+  useKeepRowMounted(isPlaying);
   return {
     status,
     isPlaying,

@@ -1,8 +1,9 @@
 import { LegendList, type LegendListProps, type LegendListRef } from '@legendapp/list/react-native';
-import { useMemo, type ReactNode, type Ref } from 'react';
+import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
+import { RetainRowContext, RowKeyContext } from './use-keep-row-mounted';
 
 export type ListRef = LegendListRef;
 
@@ -31,7 +32,13 @@ type ListProps<Item> = Omit<
  * A virtualized list or, with `numColumns`, a grid. It fills its parent and centers its content.
  * A row renders again only when its item or `extraData` changes.
  */
-export function List<Item>({ width, gap = spacing.md, ...listProps }: ListProps<Item>) {
+export function List<Item>({ width, gap = spacing.md, renderItem, ...listProps }: ListProps<Item>) {
+  const [retainedRows, setRetainedRows] = useState<{ keys: string[] }>();
+  const retainRow = useCallback((key: string) => {
+    const rows = { keys: [key] };
+    setRetainedRows(rows);
+    return () => setRetainedRows((currentRows) => (currentRows === rows ? undefined : currentRows));
+  }, []);
   const contentContainerStyle = useMemo(
     () => ({
       ...getContentColumnStyle(width),
@@ -43,13 +50,21 @@ export function List<Item>({ width, gap = spacing.md, ...listProps }: ListProps<
   );
   return (
     <View style={styles.frame}>
-      <LegendList
-        recycleItems={false}
-        drawDistance={DRAW_DISTANCE}
-        {...listProps}
-        style={LIST_STYLE}
-        contentContainerStyle={contentContainerStyle}
-      />
+      <RetainRowContext value={retainRow}>
+        <LegendList
+          recycleItems={false}
+          drawDistance={DRAW_DISTANCE}
+          {...listProps}
+          renderItem={(info) => (
+            <RowKeyContext value={listProps.keyExtractor(info.item, info.index)}>
+              {renderItem(info)}
+            </RowKeyContext>
+          )}
+          alwaysRender={retainedRows}
+          style={LIST_STYLE}
+          contentContainerStyle={contentContainerStyle}
+        />
+      </RetainRowContext>
     </View>
   );
 }
