@@ -123,6 +123,7 @@ export function StagedFiles() {
           options={albumOptions}
           value={newAlbumName === null ? albumId : NEW_ALBUM}
           onChange={chooseAlbum}
+          isSelectionManual
         />
       )}
       {newAlbumName !== null && (

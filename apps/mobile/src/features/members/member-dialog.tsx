@@ -56,6 +56,7 @@ function RoleField({ member: { storyId, userId, role } }: { member: Membership }
         }))}
         value={changeRole.isPending ? requestedRole : savedRole}
         onChange={changeRole.run}
+        isSelectionManual
       />
       <FieldError message={changeRole.errorMessage} />
       {requestedRole === role && changeRole.error === null && (

@@ -29,6 +29,7 @@ export function LanguageRow() {
             ...LANGUAGES.map((value) => ({ value, label: LANGUAGE_NAMES[value] })),
           ]}
           value={preferredLanguage}
+          isSelectionManual
           onChange={(value) => {
             setPreferredLanguage(value);
             setIsOpen(false);

@@ -7,12 +7,16 @@ import { Column, Row } from '../layout/flex';
 import { Text } from '../text';
 import { useTheme } from '../theme';
 
+const MANUAL_SELECTION_PROPS: object = { dataSet: { manualSelection: true } };
+
 interface ChoiceGroupProps<Value> {
   label: string;
   isLabelHidden?: boolean;
   options: readonly { value: Value; label: string; description?: string; icon?: IconComponent }[];
   value: Value | null;
   onChange: (value: Value) => void;
+  /** For an `onChange` that saves or moves the focus: the arrow keys then do not select. */
+  isSelectionManual?: boolean;
   /** `rows` has room for each option's `description`. */
   layout?: 'chips' | 'rows';
 }
@@ -24,11 +28,17 @@ export function ChoiceGroup<Value extends string | number | null>({
   options,
   value,
   onChange,
+  isSelectionManual = false,
   layout = 'chips',
 }: ChoiceGroupProps<Value>) {
   const { isCompact } = useTheme();
   return (
-    <Column gap="sm" role="radiogroup" aria-label={label}>
+    <Column
+      gap="sm"
+      role="radiogroup"
+      aria-label={label}
+      {...(isSelectionManual && MANUAL_SELECTION_PROPS)}
+    >
       {!isLabelHidden && <Text variant="captionStrong">{label}</Text>}
       {layout === 'chips' ? (
         <Row isWrapping gap={isCompact ? 'xs' : 'sm'}>
