@@ -1,9 +1,11 @@
 import { readdirSync } from 'node:fs';
 import { answerLinksApi, weeklyQuestionsApi } from '@storytelling/domain';
+import { PLACES } from '../apps/server/dev/seed/sample-content';
 import { createSampleStory } from '../apps/server/dev/seed/sample-story';
 import { expect, signIn, test } from './support';
 import { listAxeViolations } from './support/axe';
 import {
+  chooseFiles,
   createPhotoFiles,
   getButton,
   getRecordedSeconds,
@@ -47,12 +49,13 @@ const TEXT_BY_ROUTE = {
   [`${STORY}/export`]: 'Create archive',
   [`${STORY}/family-tree`]: 'GEDCOM',
   [`${STORY}/import`]: 'Import photos',
-  [`${STORY}/members`]: 'Who taught you to sing?',
+  [`${STORY}/members`]: 'Tomas',
   [`${STORY}/memories/[memoryId]`]: 'Add a comment',
   [`${STORY}/memories/[memoryId]/edit`]: 'Edit memory',
   [`${STORY}/memories/[memoryId]/viewer`]: 'Photo 1 of',
   [`${STORY}/memories/new`]: 'Your memory',
   [`${STORY}/search`]: 'Find any memory again',
+  [`${STORY}/sent-questions`]: 'Who taught you to sing?',
   [`${STORY}/settings`]: 'Delete story',
   [`${STORY}/weekly-questions/[scheduleId]`]: 'rosa@example.test',
   [`${STORY}/weekly-questions/[scheduleId]/edit`]: 'Day of the week',
@@ -215,6 +218,7 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await activateControl('Record now');
   await expect.poll(() => getRecordedSeconds(page)).toBeGreaterThanOrEqual(2);
   await activateControl('Stop');
+  await expect(getButton(page, /^Play/)).toBeFocused();
   await typeText('Title (optional)', 'The dance');
   await activateControl('Save');
 
@@ -224,6 +228,11 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await keyboard.type('Wedding');
   await typeText('Date', '1968');
   await activateControl('Wedding', 'radio');
+  const weddingRadio = page.getByRole('radio', { name: 'Wedding' });
+  await keyboard.press('ArrowDown');
+  await expect(weddingRadio).not.toBeChecked();
+  await keyboard.press('ArrowLeft');
+  await expect(weddingRadio).toBeChecked();
   await activateControl(/^Attach memories/);
   await activateControl(/^The dance/, 'checkbox');
   await activateControl('Done');
@@ -239,6 +248,10 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await expect(getButton(page, 'Pause The dance')).toBeFocused();
   await activateControl('Back');
 
+  await tabTo('tab', 'Timeline');
+  await keyboard.press('ArrowLeft');
+  await expect(page.getByRole('tab', { name: 'Prompts' })).toBeFocused();
+
   await activateControl('Story menu');
   await activateControl('Invite someone', 'menuitem');
   await activateControl(/^Contributor/);
@@ -246,6 +259,30 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await keyboard.press('Escape');
   await expect(page.getByRole('dialog')).toBeHidden();
   await expect(page.getByRole('heading', { name: 'Invites not used yet' })).toBeVisible();
+});
+
+test('the focus follows a moved page, and a held Enter key removes one page', async ({
+  server,
+  openApp,
+}) => {
+  const owner = await server.createUser();
+  const page = await openApp(
+    owner,
+    `/stories/${await owner.createStory()}/memories/new?type=document`,
+  );
+  await chooseFiles(page, /^Choose/, await createPhotoFiles(3));
+  await expect(getButton(page, 'Remove page 3')).toBeVisible();
+  await page.keyboard.press('Tab');
+
+  await getButton(page, 'Move page 1 later').press('Enter');
+  await expect(getButton(page, 'Move page 2 later')).toBeFocused();
+  await getButton(page, 'Remove page 1').focus();
+  await page.keyboard.down('Enter');
+  await expect(getButton(page, 'Remove page 3')).toBeHidden();
+  await expect(getButton(page, 'Remove page 1')).toBeFocused();
+  await page.keyboard.down('Enter');
+  await page.keyboard.up('Enter');
+  await expect(getButton(page, /^Remove page/)).toHaveCount(2);
 });
 
 test('each refused save scrolls to the first field error', async ({ server, openApp }) => {
@@ -268,7 +305,10 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   openApp,
 }) => {
   const owner = await server.createUser();
-  const page = await openApp(owner, `/stories/${await owner.createStory()}/prompts`, {
+  const storyId = await owner.createStory();
+  const placeId = await owner.createRow(storyId, 'place', Object.values(PLACES)[0]);
+  await owner.createRow(storyId, 'memory', { type: 'place', placeId });
+  const page = await openApp(owner, `/stories/${storyId}/prompts`, {
     viewport: { width: 320, height: 568 },
   });
   await expect(getButton(page, 'Ask someone')).toBeVisible();
@@ -277,6 +317,11 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   const devTools = await page.context().newCDPSession(page);
   await devTools.send('Page.setFontSizes', { fontSizes: { standard: 32 } });
   await page.reload();
+  await page.getByRole('tab', { name: 'Map' }).click();
+  const creditBox = await page.getByRole('link', { name: 'Natural Earth' }).boundingBox();
+  expect(creditBox.y + creditBox.height).toBeLessThan(
+    (await getButton(page, 'Add').boundingBox()).y,
+  );
   await page.getByRole('tab', { name: 'Timeline' }).click();
   await openMemoryEditor(page, 'Quote');
   await page.getByLabel('What was said').fill('Eat first.');

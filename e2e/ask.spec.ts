@@ -28,7 +28,7 @@ test('a member asks about a photo, finds the answer beside it, and revokes the l
   await page.getByRole('button', { name: /That is Veracruz.*Told by Lupe/ }).click();
   await expect(page.getByRole('heading', { name: 'About this photo' })).toBeVisible();
 
-  await page.goto(`${storyPath}/members`);
+  await page.goto(`${storyPath}/sent-questions`);
   await page.getByRole('button', { name: /For Lupe · 1 answer/ }).click();
   await getButton(page, 'Revoke link').click();
   await getButton(page, 'Revoke').click();
@@ -43,7 +43,7 @@ test('the owner sets up weekly questions, reorders and pauses them, and turns th
   openApp,
 }) => {
   const { owner, storyId, storyPath } = await createStoryFixture(server);
-  const page = await openApp(owner, `${storyPath}/members`);
+  const page = await openApp(owner, `${storyPath}/sent-questions`);
   await page.getByRole('button', { name: 'Set up weekly questions' }).click();
   await page.getByLabel('Their e-mail address').fill(' Rosa@example.test');
   await page.getByRole('radio', { name: 'Español' }).click();

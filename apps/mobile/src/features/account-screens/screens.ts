@@ -13,6 +13,7 @@ export { EditMemoryScreen, NewMemoryScreen } from '../memory-editor';
 export { NotSavedScreen } from '../not-saved';
 export { PromptsTab } from '../prompts';
 export { SearchScreen } from '../search';
+export { SentQuestionsScreen } from '../sent-questions';
 export {
   AboutScreen,
   ChangeEmailScreen,

@@ -3,6 +3,7 @@ import { canAddContent, canEditAllContent } from '@storytelling/domain';
 import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Link from 'lucide-react-native/icons/link';
 import Mail from 'lucide-react-native/icons/mail';
+import MailCheck from 'lucide-react-native/icons/mail-check';
 import { sharedMessages, useMessages } from '../../i18n';
 import {
   ForbiddenScreen,
@@ -98,6 +99,13 @@ function AskEditor() {
         />
       }
     >
+      <ListGroup>
+        <ListRow
+          icon={MailCheck}
+          title={t('sentQuestions')}
+          onPress={() => leaveEditor(routes.sentQuestions(storyId))}
+        />
+      </ListGroup>
       {photoMemoryId !== null && <PhotoPreview memoryId={photoMemoryId} />}
       <QuestionField {...form} isSubmitted={isSubmitted} onChange={updateForm} />
       <NameField

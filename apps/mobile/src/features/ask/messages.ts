@@ -27,7 +27,8 @@ export const messages = defineMessages('ask', {
     'submit.email': 'Send e-mail',
     'done.link': 'Your link is ready to send',
     'done.email': 'On its way to {{email}}',
-    doneMessage: 'The answer will appear in Memories. You can find this link again under Members.',
+    doneMessage:
+      'The answer will appear in Memories. You can find this link again under Sent questions, in the story’s menu.',
     questionFor: 'For {{name}}',
     terms:
       'Anyone with this link can see the question and answer it until {{date}}. They see nothing else of the story.',
@@ -35,6 +36,8 @@ export const messages = defineMessages('ask', {
     copy: 'Copy link',
     copied: 'Copied. Paste it into a message.',
     shareText: '{{question}}\n\nOpen this link, press Record and tell me:\n{{url}}',
+    sentQuestions: 'Sent questions',
+    sentQuestionsOffline: "This list will be up to date when you're back online.",
     links: 'Questions sent by link',
     linksFailed: "The questions sent by link didn't load.",
     answerCount_zero: 'No answer yet',
@@ -73,7 +76,8 @@ export const messages = defineMessages('ask', {
     'submit.email': 'Enviar correo',
     'done.link': 'Ya puedes enviar tu enlace',
     'done.email': 'Va de camino a {{email}}',
-    doneMessage: 'La respuesta aparecerá en Recuerdos. Encontrarás este enlace en Miembros.',
+    doneMessage:
+      'La respuesta aparecerá en Recuerdos. Encontrarás este enlace en Preguntas enviadas, en el menú de la historia.',
     questionFor: 'Para {{name}}',
     terms:
       'Cualquiera que tenga este enlace puede ver la pregunta y responderla hasta el {{date}}. No verá nada más de la historia.',
@@ -81,6 +85,8 @@ export const messages = defineMessages('ask', {
     copy: 'Copiar enlace',
     copied: 'Copiado. Pégalo en un mensaje.',
     shareText: '{{question}}\n\nAbre este enlace, pulsa Grabar y cuéntame:\n{{url}}',
+    sentQuestions: 'Preguntas enviadas',
+    sentQuestionsOffline: 'Esta lista se actualizará cuando vuelvas a tener conexión.',
     links: 'Preguntas enviadas por enlace',
     linksFailed: 'No se pudieron cargar las preguntas enviadas por enlace.',
     answerCount_zero: 'Aún sin respuesta',

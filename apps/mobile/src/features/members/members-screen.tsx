@@ -7,9 +7,7 @@ import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
 import { EmptyState, Icon, ListGroup, Row, Screen, Text, useTheme } from '../../ui';
-import { LinkList } from '../ask';
 import { OfflineNote, OnlineButton } from '../connection';
-import { ScheduleList } from '../weekly-questions';
 import { InviteDialog } from './invite-dialog';
 import { LeaveStoryRow } from './leave-story-row';
 import { MemberList } from './member-list';
@@ -62,8 +60,6 @@ export function MembersScreen() {
           message={t('aloneMessage', { subjectName })}
         />
       )}
-      <ScheduleList />
-      <LinkList />
       {!isOwner && (
         <>
           <ListGroup>

@@ -38,3 +38,19 @@ test('a viewer has no Add button', async () => {
   await screen.findByRole('tab', { name: 'Timeline' });
   expect(screen.queryByRole('button', { name: 'Add' })).not.toBeOnTheScreen();
 });
+
+test.each([
+  ['viewer', /^You're offline\.( You can still see.*)?$/],
+  ['contributor', /What you add is kept|Your work is safe/],
+])('the offline banner suits a %s', async (role, expectedText) => {
+  const { account } = await renderApp(STORY_PATH, { role });
+  await screen.findByRole('tab', { name: 'Timeline' });
+  act(() => account.syncStatus.setState({ isOnline: false }));
+  expect(screen.getByText(expectedText)).toBeOnTheScreen();
+});
+
+test('Ask someone leads to the questions that were sent', async () => {
+  await renderApp(`${STORY_PATH}/ask`);
+  await pressButton('Sent questions');
+  expect(await screen.findByRole('button', { name: /^Rosa/ })).toBeOnTheScreen();
+});

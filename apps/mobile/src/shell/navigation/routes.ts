@@ -65,6 +65,7 @@ export const routes = {
   export: defineStoryPath('/export'),
   book: defineStoryPath('/book'),
   ask: defineStoryPath<{ promptId?: string; memoryId?: string }>('/ask'),
+  sentQuestions: defineStoryPath('/sent-questions'),
   newSchedule: defineStoryPath('/weekly-questions/new'),
   schedule: defineItemPath('weekly-questions'),
   editSchedule: defineItemPath('weekly-questions', '/edit'),

@@ -4,6 +4,8 @@ export const messages = defineMessages('sync', {
   en: {
     offline: "You're offline. What you add is kept on this device and will upload later.",
     offlineShort: 'Offline. Your work is safe.',
+    offlineViewer: "You're offline. You can still see what is already on this device.",
+    offlineViewerShort: "You're offline.",
     sessionExpired: 'Sign in again to keep sharing. Everything on this device is safe.',
     signIn: 'Sign in',
     held_one: '{{count}} item is kept on this device and will upload when you subscribe.',
@@ -28,6 +30,8 @@ export const messages = defineMessages('sync', {
   es: {
     offline: 'No tienes conexión. Lo que añadas se guarda en este dispositivo y se subirá después.',
     offlineShort: 'Sin conexión. Todo se guarda.',
+    offlineViewer: 'No tienes conexión. Puedes seguir viendo lo que ya está en este dispositivo.',
+    offlineViewerShort: 'Sin conexión.',
     sessionExpired:
       'Vuelve a iniciar sesión para seguir compartiendo. Todo lo de este dispositivo está a salvo.',
     signIn: 'Iniciar sesión',

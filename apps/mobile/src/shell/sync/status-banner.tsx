@@ -1,19 +1,32 @@
+import { canAddContent } from '@storytelling/domain';
 import { router, useIsFocused, usePathname } from 'expo-router';
 import CloudOff from 'lucide-react-native/icons/cloud-off';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
-import type { ComponentProps } from 'react';
+import { use, type ComponentProps } from 'react';
 import { View } from 'react-native';
+import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
 import { Banner, spacing, useTheme } from '../../ui';
-import { useSyncStatus } from '../account/account-context';
+import { useAccount, useSyncStatus } from '../account/account-context';
 import { routes } from '../navigation/routes';
 import { useSession } from '../services';
+import { StoryContext } from '../story/story-context';
 import { messages } from './messages';
+
+/** Whether the user is a viewer of the open story or, with none open, of all their stories. */
+function useIsViewer(): boolean {
+  const storyId = use(StoryContext)?.storyId;
+  return useStore(useAccount().storyList, ({ summaries }) => {
+    const stories = summaries.filter(({ story }) => storyId === undefined || story.id === storyId);
+    return stories.length > 0 && !stories.some(canAddContent);
+  });
+}
 
 function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
   const t = useMessages(messages);
   const { isNarrow } = useTheme();
   const session = useSession();
+  const isViewer = useIsViewer();
   const pathname = usePathname();
   const { isOnline, storageProblem, heldItemCount } = useSyncStatus();
   if (session.status === 'expired') {
@@ -23,7 +36,10 @@ function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
     };
   }
   if (storageProblem) return { message: t(`storage.${storageProblem}`), icon: TriangleAlert };
-  if (!isOnline) return { message: t(isNarrow ? 'offlineShort' : 'offline'), icon: CloudOff };
+  if (!isOnline) {
+    const key = isViewer ? 'offlineViewer' : 'offline';
+    return { message: t(isNarrow ? `${key}Short` : key), icon: CloudOff };
+  }
   if (heldItemCount > 0 && pathname !== routes.paywall) {
     return {
       message: t('held', { count: heldItemCount }),

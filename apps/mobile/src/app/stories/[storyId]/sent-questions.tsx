@@ -1,0 +1,3 @@
+import { accountScreens } from '../../../features/account-screens';
+
+export default accountScreens.getScreen('SentQuestionsScreen');

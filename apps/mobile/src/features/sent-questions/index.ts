@@ -1,0 +1,1 @@
+export { SentQuestionsScreen } from './sent-questions-screen';
