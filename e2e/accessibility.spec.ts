@@ -218,7 +218,7 @@ test('the keyboard alone creates a story, an event, a recording, a photo and an 
   await activateControl('Record now');
   await expect.poll(() => getRecordedSeconds(page)).toBeGreaterThanOrEqual(2);
   await activateControl('Stop');
-  await expect(getButton(page, /^Play/)).toBeFocused();
+  await expect(getButton(page, 'Save')).toBeFocused();
   await typeText('Title (optional)', 'The dance');
   await activateControl('Save');
 
