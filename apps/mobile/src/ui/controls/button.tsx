@@ -112,7 +112,7 @@ export function IconButton({
     <Touchable
       {...touchableProps}
       overlayColor={foreground}
-      style={[getCircleStyle(size), colorStyle, style]}
+      style={[getCircleStyle(size), colorStyle, variant === 'plain' && styles.insetOutline, style]}
     >
       <Icon
         icon={icon}
@@ -125,6 +125,8 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
+  // A plain icon button can touch the edge of a card, which would clip an outer focus ring.
+  insetOutline: { outlineOffset: -2 },
   button: {
     minHeight: 56,
     maxWidth: '100%',
