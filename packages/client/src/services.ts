@@ -106,6 +106,8 @@ export interface ClientServices {
   secureStorage: SecureStorage;
   /** The bound of the media cache. The default is 500 MiB. */
   maxMediaCacheBytes?: number;
+  /** The bound of the copies of answers by link. The default is 250 MiB. */
+  maxAnswerCopyBytes?: number;
   /** Receives unexpected errors of background work. */
   reportError: (error: unknown) => void;
 }

@@ -192,6 +192,8 @@ export interface AccountClient extends DraftStore {
   unsavedItems: ReadonlyStore<readonly UnsavedItem[]>;
   preferences: PreferenceStore;
   media: MediaCache;
+  /** Frees space for the user's own work: empties `media` and the copies of answers by link. */
+  evictDownloads: () => Promise<void>;
 
   /** The later of the device time and the last known server time, for `hasWriteAccess`. */
   getEffectiveTime: () => number;

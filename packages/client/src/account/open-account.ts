@@ -19,7 +19,7 @@ import {
 import { createSyncEngine, removeStory } from '../sync';
 import { createEmitter, createTaskScope } from '../tasks';
 import type { AccountClient } from '../types';
-import { retainAnswerFiles } from '../uploads';
+import { evictAnswerFiles, retainAnswerFiles } from '../uploads';
 import { createAccountStores } from './account-stores';
 import { createStoryCommands } from './story-commands';
 
@@ -82,6 +82,15 @@ export async function openAccount(services: ClientServices, options: AccountOpti
   const engine = createSyncEngine(context);
   const cacheDirectory = `${getDirectory(options.storageId)}/${MEDIA_CACHE_DIRECTORY_NAME}`;
   const media = createMediaCache(context, cacheDirectory);
+
+  async function evictDownloads(): Promise<void> {
+    await media.evictAllFiles();
+    await evictAnswerFiles(context, 0);
+  }
+  database.isFull.subscribe((isFull) => {
+    if (isFull) scope.runInBackground(evictAnswerFiles(context, 0));
+  });
+
   const client: AccountClient = {
     ...createDraftStore({ database, table: tables.drafts, files, clock }),
     ...createAccountStores(context, engine),
@@ -89,10 +98,11 @@ export async function openAccount(services: ClientServices, options: AccountOpti
     api: connection.api,
     preferences: await loadPreferenceStore(database),
     media,
+    evictDownloads,
     importFile: (source, mime) =>
       files.importFile(source, mime).catch(async (error: unknown) => {
         if (!(error instanceof StorageFullError)) throw error;
-        await media.evictAllFiles();
+        await evictDownloads();
         return files.importFile(source, mime);
       }),
     getEffectiveTime: () => Math.max(clock.now(), context.getAccount().lastServerTimeMs),

@@ -44,6 +44,8 @@ export interface StoryRecord {
   summary: StorySummary | null;
   /** The files of answers to the user's links that are still to be downloaded and retained. */
   uncopiedAnswerFiles?: MediaFile[];
+  /** The latest `answeredAt` of an evicted copy. No answer up to that time is copied again. */
+  lastEvictedAnswerAt?: string;
 }
 
 export interface OutboxEntry {
@@ -74,6 +76,8 @@ export interface OwnFile {
   retainedSinceMs: number | null;
   /** `file` is the server's conversion. Its checksum is not the row's, so it cannot be uploaded. */
   isConverted?: boolean;
+  /** The row's `createdAt`. Set only on the copy of an answer by link, which can be evicted. */
+  answeredAt?: string;
 }
 
 export interface UnsavedRecord extends UnsavedItem {

@@ -47,6 +47,16 @@ function settleOwnFiles(story: StoryTransaction, changes: readonly Change[]): Un
   return reasons;
 }
 
+/** Deletes the records of the files that `changes` purge, and returns their paths. */
+function releasePurgedFiles(story: StoryTransaction, changes: readonly Change[]): string[] {
+  return changes.flatMap(({ entity, id, isPurged }) => {
+    const ownFile = isPurged && entity === 'mediaFile' && findOwnFile(story.tables, id);
+    if (!ownFile || ownFile.storyId !== story.storyId) return [];
+    story.deleteOwnFile(id);
+    return ownFile.file.path;
+  });
+}
+
 async function applyPage(
   story: StoryTransaction,
   { changes, ...checkpoint }: Page,
@@ -54,7 +64,7 @@ async function applyPage(
 ) {
   const record = story.getRecord();
   // The story was removed, and perhaps added again, during the request.
-  if (!record || record.checkpoint?.cursor !== cursor) return [];
+  if (!record || record.checkpoint?.cursor !== cursor) return { reasons: [], purgedPaths: [] };
 
   const isNewEpoch = record.checkpoint !== null && record.checkpoint.epoch !== checkpoint.epoch;
   const hasStaleRows = isNewEpoch || record.hasStaleRows;
@@ -70,12 +80,14 @@ async function applyPage(
   });
   revokeAcknowledgements(story, checkpoint.epoch);
   removeConfirmedEntries(story);
-  return settleOwnFiles(story, changes);
+  // This comes first, so that "Not saved" retains a file that was purged before its upload.
+  const reasons = settleOwnFiles(story, changes);
+  return { reasons, purgedPaths: releasePurgedFiles(story, changes) };
 }
 
 /** Pulls to the head of `storyId`. Each page is stored with its cursor in one transaction. */
 export async function pullChanges(
-  { connection, tables, replica, rejections }: AccountContext,
+  { connection, tables, replica, rejections, files }: AccountContext,
   storyId: string,
 ): Promise<void> {
   for (let hasMore = true; hasMore && tables.stories.records.has(storyId);) {
@@ -84,8 +96,11 @@ export async function pullChanges(
       params: { storyId },
       query: { cursor },
     });
-    const reasons = await replica.updateStory(storyId, (story) => applyPage(story, page, cursor));
+    const { reasons, purgedPaths } = await replica.updateStory(storyId, (story) =>
+      applyPage(story, page, cursor),
+    );
     reasons.forEach(rejections.emit);
+    await files.deleteUnretainedFiles(purgedPaths);
     hasMore = page.hasMore;
   }
 }

@@ -1,6 +1,12 @@
 import { toTimestamp, type MediaFile } from '@storytelling/domain';
 import { isExpectedError } from '../errors';
-import { findOwnFile, toStoryTables, type AccountContext, type StoryTransaction } from '../replica';
+import {
+  findOwnFile,
+  listRetainedPaths,
+  toStoryTables,
+  type AccountContext,
+  type StoryTransaction,
+} from '../replica';
 import { coalesceTask } from '../tasks';
 import type { MediaCache } from '../types';
 import { RETENTION_MS } from './upload-records';
@@ -8,18 +14,53 @@ import { RETENTION_MS } from './upload-records';
 // The browser that sent an answer by link keeps nothing and may never return. The asker's devices
 // therefore retain its file as they retain an upload, in case the server is restored from a backup.
 
+const DEFAULT_MAX_COPY_BYTES = 250 * 1024 * 1024;
+
 /** Lists the files of recent answers to the user's links that this device has no copy of. */
 export function listUncopiedAnswerFiles(story: StoryTransaction): MediaFile[] {
   const { memory, mediaFile } = toStoryTables(story.getRows().confirmed);
   const cutoff = toTimestamp(story.serverTimeMs - RETENTION_MS);
+  const lastEvictedAnswerAt = story.getRecord()?.lastEvictedAnswerAt ?? '';
   return [...mediaFile.values()].filter(
     ({ id, authorId, createdAt, memoryId, status }) =>
       createdAt > cutoff &&
+      createdAt > lastEvictedAnswerAt &&
       authorId === story.userId &&
       status === 'ready' &&
       memory.get(memoryId ?? '')?.isLinkAnswer &&
       !findOwnFile(story.tables, id),
   );
+}
+
+/** Deletes the oldest copies until the rest take at most `maxBytes`. */
+export function evictAnswerFiles(
+  { services, database, tables }: AccountContext,
+  maxBytes: number,
+): Promise<void> {
+  return database.transact(async (transaction) => {
+    const copies = [...tables.uploadedFiles.records.values()]
+      .flatMap(({ answeredAt, ...copy }) => (answeredAt ? { ...copy, answeredAt } : []))
+      .sort((left, right) => left.answeredAt.localeCompare(right.answeredAt));
+    let totalBytes = copies.reduce((sum, { file }) => sum + file.bytes, 0);
+    const paths: string[] = [];
+    for (const { mediaId, storyId, file, answeredAt } of copies) {
+      if (totalBytes <= maxBytes) break;
+      const story = tables.stories.records.get(storyId);
+      // Until the pull after a restore completes, this may be the only copy.
+      if (story?.hasStaleRows) continue;
+      totalBytes -= file.bytes;
+      paths.push(file.path);
+      tables.uploadedFiles.delete(transaction, mediaId);
+      if (story && answeredAt > (story.lastEvictedAnswerAt ?? '')) {
+        tables.stories.put(transaction, storyId, { ...story, lastEvictedAnswerAt: answeredAt });
+      }
+    }
+    // The files are deleted before the commit, which needs their space on a full disk.
+    const retainedPaths = new Set(listRetainedPaths(tables));
+    for (const path of paths) {
+      if (!retainedPaths.has(path)) await services.fileStore.deleteFile(path);
+    }
+  });
 }
 
 /** Copies the `uncopiedAnswerFiles` of every story, and retries a failure at the next sync. */
@@ -45,10 +86,12 @@ export function retainAnswerFiles(context: AccountContext, media: MediaCache): v
         file,
         retainedSinceMs: story.serverTimeMs,
         isConverted: file.sha256 !== row.sha256,
+        answeredAt: row.createdAt,
       });
       story.updateRecord({ uncopiedAnswerFiles: listUncopiedAnswerFiles(story) });
     });
     await files.deleteUnretainedFiles([file.path]);
+    await evictAnswerFiles(context, services.maxAnswerCopyBytes ?? DEFAULT_MAX_COPY_BYTES);
   }
 
   const attemptedIds = new Set<string>();

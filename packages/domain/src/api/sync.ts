@@ -37,12 +37,15 @@ export interface Change {
   id: string;
   /** Null for a tombstone. */
   row: AnyRow | null;
+  /** Set on the tombstone of a row that can no longer be restored. */
+  isPurged?: true;
 }
 
 const changeSchema = z.object({
   entity: z.enum(ENTITY_NAMES),
   id: idSchema,
   row: z.record(z.string(), z.unknown()).nullable(),
+  isPurged: z.literal(true).optional(),
 }) as unknown as z.ZodType<Change>;
 
 // Both routes check the membership inside their own transaction.

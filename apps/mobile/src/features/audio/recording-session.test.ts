@@ -14,9 +14,9 @@ function createFixture(audio, recorderOverrides = {}) {
     startRecording: jest.fn(),
     ...recorderOverrides,
   };
-  const draftStore = { createFilePath: () => PENDING_AUDIO.path };
+  const draftStore = { createFilePath: () => PENDING_AUDIO.path, evictDownloads: jest.fn() };
   const session = createRecordingSession({ recorder, draftStore, draft });
-  return { draft, recorder, session, detachRecorder: session.attachRecorder() };
+  return { draft, draftStore, recorder, session, detachRecorder: session.attachRecorder() };
 }
 
 test('the recorder starts only once its path is durable in the draft', async () => {
@@ -29,6 +29,14 @@ test('the recorder starts only once its path is durable in the draft', async () 
   resolveFlush();
   await start;
   expect(recorder.startRecording).toHaveBeenCalledWith(PENDING_AUDIO.path);
+});
+
+test('downloads yield their space to a recording', async () => {
+  const { draftStore, recorder, session } = createFixture(null);
+  recorder.startRecording.mockRejectedValue(new StorageFullError());
+  draftStore.evictDownloads.mockImplementation(() => recorder.startRecording.mockResolvedValue());
+  expect(await session.startRecording()).toBe(true);
+  expect(recorder.startRecording).toHaveBeenCalledTimes(2);
 });
 
 test('nothing is recorded when the draft cannot be stored', async () => {

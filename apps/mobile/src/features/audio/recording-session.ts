@@ -1,4 +1,4 @@
-import { StorageFullError, type DraftStore } from '@storytelling/client';
+import { StorageFullError, type AccountClient, type DraftStore } from '@storytelling/client';
 import { WAVEFORM_PEAK_COUNT } from '@storytelling/domain';
 import { createStore } from 'zustand/vanilla';
 import type { Recorder, RecordingResult, RecordingStopReason } from '../../platform';
@@ -15,7 +15,7 @@ interface RecordingSessionState {
 
 export interface RecordingSessionOptions {
   recorder: Recorder;
-  draftStore: Pick<DraftStore, 'createFilePath'>;
+  draftStore: Pick<DraftStore, 'createFilePath'> & Partial<Pick<AccountClient, 'evictDownloads'>>;
   /** As `useDraft` returns it, for a value with an `audio` field. */
   draft: {
     getValue: () => { audio: AudioInput | null };
@@ -64,6 +64,16 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
     }
   }
 
+  async function startRecorder(path: string): Promise<void> {
+    try {
+      await recorder.startRecording(path);
+    } catch (error) {
+      if (!(error instanceof StorageFullError) || !draftStore.evictDownloads) throw error;
+      await draftStore.evictDownloads();
+      if (isAttached) await recorder.startRecording(path);
+    }
+  }
+
   /** Resolves to false when the microphone cannot be opened. */
   async function startRecording(): Promise<boolean> {
     // The screen can close while the permission prompt is open.
@@ -77,7 +87,7 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
     try {
       await draft.flush();
       isPathDurable = true;
-      if (isAttached) await recorder.startRecording(path);
+      if (isAttached) await startRecorder(path);
       return true;
     } catch (error) {
       draft.update({ audio: replacedAudio });

@@ -49,7 +49,12 @@ test('kept contributions lose their author, and devices hear of it', async () =>
     authorId: null,
   });
   expect(changes.find(({ id }) => id === storyId).row).toMatchObject({ ownerId: editor.id });
-  expect(changes).toContainEqual({ entity: 'membership', id: expect.any(String), row: null });
+  expect(changes).toContainEqual({
+    entity: 'membership',
+    id: expect.any(String),
+    row: null,
+    isPurged: true,
+  });
   expect((await owner.request('GET', '/account')).status).toBe(401);
 });
 

@@ -32,7 +32,7 @@ interface SerializedChange {
 const changeCondition = 'story_id = $1 AND sequence > $2 AND sequence % $4 = $5';
 const entitySelects = ENTITY_NAMES.map(
   (entity) => `(
-    SELECT sequence, '${entity}' AS entity, id, CASE WHEN deleted_at IS NULL THEN ${getRowJsonSql(entity)} END AS row
+    SELECT sequence, '${entity}' AS entity, id, CASE WHEN deleted_at IS NULL THEN ${getRowJsonSql(entity)} END AS row, '' AS purge_field
     FROM ${toSnakeCase(entity)} WHERE ${changeCondition} ORDER BY sequence
   )`,
 );
@@ -41,11 +41,11 @@ const selectChangesStatement = defineStatement<Omit<SerializedChange, 'bytes'>>(
   SELECT sequence, json FROM (
     SELECT sequence, json, sum(octet_length(json)) OVER (ORDER BY sequence ROWS UNBOUNDED PRECEDING) AS end_offset
     FROM (
-      SELECT sequence, concat('{"entity":"', entity, '","id":"', id, '","row":', coalesce(row, 'null'), '}') AS json
+      SELECT sequence, concat('{"entity":"', entity, '","id":"', id, '","row":', coalesce(row, 'null'), purge_field, '}') AS json
       FROM (
         ${entitySelects.join(' UNION ALL ')}
         UNION ALL
-        (SELECT sequence, entity, id, NULL FROM tombstone WHERE ${changeCondition} ORDER BY sequence)
+        (SELECT sequence, entity, id, NULL, ',"isPurged":true' FROM tombstone WHERE ${changeCondition} ORDER BY sequence)
       ) AS change
       ORDER BY sequence LIMIT ${ROWS_PER_QUERY}
     ) AS serialized
