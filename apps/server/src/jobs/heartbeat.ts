@@ -26,7 +26,8 @@ const unlockStatement = defineStatement<{ jobIds: string[] }>(`
 // The delay here still spaces the attempts, in case the job does take its worker down.
 const refundAttemptStatement = defineStatement(`
   SELECT graphile_worker.reschedule_jobs(
-    ARRAY[id], attempts := greatest(attempts - 1, 0), run_at := now() + (now() - created_at) / 10
+    ARRAY[id], attempts := greatest(attempts - 1, 0),
+    run_at := now() + least((now() - created_at) / 10, interval '10 minutes')
   )
   FROM graphile_worker.jobs WHERE id = ANY ($1) AND task_identifier = ANY ($2)
 `);

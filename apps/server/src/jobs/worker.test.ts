@@ -84,6 +84,19 @@ test('a crash-isolated job runs although every attempt so far ended with its wor
   await waitForLength(() => isolatedJob.startedIndexes, 1);
 });
 
+test('an interrupted crash-isolated job waits at most 10 minutes, whatever its age', async () => {
+  const restoredJob = createBlockedJob('restored', { isCrashIsolated: true });
+  await restoredJob.enqueue(1);
+  await queryRows(
+    `UPDATE graphile_worker._private_jobs SET locked_by = 'dead', locked_at = now() - interval '30 days', created_at = now() - interval '30 days'`,
+  );
+  await startTestWorker(restoredJob);
+  await waitForLength(() => restoredJob.listRows('locked_at IS NULL'), 1);
+  expect(
+    await restoredJob.listRows(`run_at - now() BETWEEN '9 minutes' AND '10 minutes'`),
+  ).toHaveLength(1);
+});
+
 test.each([
   ['recording an outcome', '_private_jobs', true],
   ['its first fetch', '_private_tasks', false],
