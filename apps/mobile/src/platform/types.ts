@@ -118,6 +118,8 @@ export interface PhotoService {
   pickPhotos: (selectionLimit: number) => Promise<PickedFile[]>;
   /** Limits its own concurrency. Import each result before preparing many more. */
   preparePhoto: (file: PickedFile) => Promise<PreparePhotoResult>;
+  /** Downloads the code of `preparePhoto` ahead of an outage. Absent where it is built in. */
+  preloadCode?: () => void;
 }
 
 export interface CameraPreviewHandle {
@@ -225,6 +227,8 @@ export interface AppInstance {
   isUpdateAvailable: ReadonlyStore<boolean>;
   /** Reloads the page, which takes over from any other tab and applies a downloaded update. */
   activate: () => void;
+  /** Reloads the page after its pending writes, unless the page could not be fetched again. */
+  reloadIfReachable: () => Promise<void>;
 }
 
 export interface PlatformServices extends ClientServices {

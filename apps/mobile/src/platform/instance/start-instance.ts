@@ -8,6 +8,7 @@ export function startInstance(databaseDriver: DatabaseDriver, _recorder: Recorde
     state: createStore(() => 'active' as const),
     isUpdateAvailable: createStore(() => false),
     activate: () => undefined,
+    reloadIfReachable: () => Promise.resolve(),
   };
   return { instance, databaseDriver };
 }

@@ -53,6 +53,13 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
     window.location.reload();
   }
 
+  async function reloadIfReachable() {
+    const response = await fetch('/', { cache: 'no-store', redirect: 'error' }).catch(() => null);
+    if (!response?.ok || recorder.state.getState().status !== 'idle') return;
+    await activity.waitUntilIdle();
+    window.location.reload();
+  }
+
   async function takeOver() {
     // A tab that the browser has frozen cannot answer, so the user is told about it.
     const timer = setTimeout(() => state.setState('superseded'), TAKEOVER_TIMEOUT_MS);
@@ -70,7 +77,12 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
   }
 
   const activation = wasSuperseded ? new Promise<never>(() => undefined) : takeOver();
-  const instance: AppInstance = { state, isUpdateAvailable, activate: () => void reloadPage() };
+  const instance: AppInstance = {
+    state,
+    isUpdateAvailable,
+    activate: () => void reloadPage(),
+    reloadIfReachable,
+  };
   const databaseDriver: DatabaseDriver = {
     async openDatabase(name) {
       await activation;

@@ -1,6 +1,7 @@
 import { readFileNameDate } from '@storytelling/domain';
 import { Semaphore } from 'async-mutex';
 import { wrap, type Remote } from 'comlink';
+import { createBlobFile } from '../files/blob-file';
 import { filePicker } from '../files/file-picker';
 import { reportError } from '../report-error';
 import type { PhotoService, PickedFile, PreparePhotoResult } from '../types';
@@ -22,6 +23,7 @@ const semaphore = new Semaphore(
 );
 const idleWorkers: PhotoWorker[] = [];
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
+let hasPreloaded = false;
 
 function startWorker(): PhotoWorker {
   const worker = new Worker(new URL('./photo-worker', window.location.href));
@@ -52,7 +54,7 @@ async function processInWorker(file: PickedFile): Promise<PreparePhotoResult> {
   }
 }
 
-/** Offline, the worker's script with its tag parsers loads only once the service worker has it. */
+/** Offline, the worker's script with its tag parsers loads only once a cache has it. */
 function processWithoutTags(file: PickedFile): Promise<PreparePhotoResult> {
   const metadata = {
     date: null,
@@ -64,7 +66,15 @@ function processWithoutTags(file: PickedFile): Promise<PreparePhotoResult> {
   return processPhoto(file, convertToJpeg, () => ({ ...metadata, ...readFileNameDate(file.name) }));
 }
 
+/** Until a service worker has the whole app, one run puts the worker's script in the HTTP cache. */
+function preloadCode(): void {
+  if (hasPreloaded || ('serviceWorker' in navigator && navigator.serviceWorker.controller)) return;
+  hasPreloaded = true;
+  processInWorker(createBlobFile(new Blob(), '')).catch(() => (hasPreloaded = false));
+}
+
 export const photos: PhotoService = {
+  preloadCode,
   pickPhotos: (selectionLimit) =>
     filePicker.pickFiles(['image'], { multiple: selectionLimit !== 1 }),
   preparePhoto: (file) =>

@@ -1,8 +1,10 @@
 import { NetworkError } from '@storytelling/client';
+import { useNavigation } from 'expo-router';
 import { useEffect, type ComponentType } from 'react';
 import { createStore, useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../i18n';
 import { ErrorState, Screen } from '../../ui';
+import { useServices } from '../services';
 import { LoadingScreen } from './not-found-screen';
 
 /** Keeps a module's screens out of the first web bundle. Unlike `lazy`, a failed load can be retried. */
@@ -26,11 +28,20 @@ export function createLazyScreens<Name extends string>(
   function PendingScreen() {
     const t = useMessages(sharedMessages);
     const hasFailed = useStore(store, (state) => state.hasFailed);
+    const { instance } = useServices();
+    const navigation = useNavigation();
     useEffect(() => void loadScreens(), []);
+
+    async function retryLoad(): Promise<void> {
+      await loadScreens();
+      // A deployment removes this version's files, and only a page load finds their successors.
+      if (store.getState().hasFailed && navigation.isFocused()) await instance.reloadIfReachable();
+    }
+
     if (!hasFailed) return <LoadingScreen />;
     return (
       <Screen title={t('appName')}>
-        <ErrorState error={new NetworkError()} onRetry={loadScreens} />
+        <ErrorState error={new NetworkError()} onRetry={retryLoad} />
       </Screen>
     );
   }
