@@ -59,7 +59,7 @@ test('a voice memo keeps playing while its row is scrolled out of view', async (
   await chooseFiles(page, 'Use an audio file', await createAudioFile(120));
   await saveMemory(page);
   await getButton(page, /^Play/).click();
-  const pauseButton = getButton(page, /^Pause/);
+  const pauseButton = getButton(page, /^Pause ./);
   await expect(pauseButton).toBeVisible();
 
   await expect(async () => {
@@ -67,4 +67,6 @@ test('a voice memo keeps playing while its row is scrolled out of view', async (
     await expect(page.getByText('Saying 0')).toBeInViewport({ timeout: 500 });
   }).toPass();
   await expect(pauseButton).toBeAttached();
+  await getButton(page, 'Pause').click();
+  await expect(pauseButton).not.toBeAttached();
 });

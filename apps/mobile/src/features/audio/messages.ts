@@ -4,6 +4,7 @@ export const messages = defineMessages('audio', {
   en: {
     recording: 'recording',
     play: 'Play {{title}}',
+    playing: 'Playing: {{title}}',
     pausePlayback: 'Pause {{title}}',
     position: 'Position in {{title}}',
     positionValue: '{{position}} of {{duration}}',
@@ -40,6 +41,7 @@ export const messages = defineMessages('audio', {
   es: {
     recording: 'grabación',
     play: 'Reproducir {{title}}',
+    playing: 'Reproduciendo: {{title}}',
     pausePlayback: 'Pausar {{title}}',
     position: 'Posición en {{title}}',
     positionValue: '{{position}} de {{duration}}',

@@ -3,6 +3,7 @@ import Play from 'lucide-react-native/icons/play';
 import { formatDuration, useMessages } from '../../i18n';
 import { Column, IconButton, Row, Text, useLiveRegion } from '../../ui';
 import { messages } from './messages';
+import { PauseToast } from './pause-toast';
 import { SeekBar } from './seek-bar';
 import { usePlayback, type PlaybackSource } from './use-playback';
 
@@ -48,8 +49,15 @@ export function PlayerControls({
   title,
 }: PlayerControlsProps) {
   const t = useMessages(messages);
-  const { status, isPlaying, positionSec, durationSec, togglePlayback, seekTo } =
-    usePlayback(source);
+  const {
+    status,
+    isPlaying,
+    isPlayingOffscreen,
+    positionSec,
+    durationSec,
+    togglePlayback,
+    seekTo,
+  } = usePlayback(source);
   const { buttonSize, waveformHeight } = DIMENSIONS_BY_SIZE[size];
   const labelParameters = { title: title || t('recording') };
   const noticeByStatus: Partial<Record<typeof status, string>> = {
@@ -112,6 +120,7 @@ export function PlayerControls({
           {notice}
         </Text>
       )}
+      {isPlayingOffscreen && <PauseToast {...labelParameters} onPause={togglePlayback} />}
     </Column>
   );
 }

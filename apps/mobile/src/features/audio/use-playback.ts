@@ -48,10 +48,11 @@ export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
 
   const status = uriStatus === 'idle' ? (trackState?.status ?? 'idle') : uriStatus;
   const isPlaying = status === 'playing' || status === 'loading';
-  useKeepRowMounted(isPlaying);
+  const isPlayingOffscreen = useKeepRowMounted(isPlaying);
   return {
     status,
     isPlaying,
+    isPlayingOffscreen,
     positionSec: status === 'ended' ? 0 : (trackState?.positionSec ?? 0),
     durationSec: trackState?.durationSec ?? durationSec,
     togglePlayback: () => {

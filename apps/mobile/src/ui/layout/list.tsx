@@ -3,7 +3,7 @@ import { useCallback, useMemo, useState, type ReactNode, type Ref } from 'react'
 import { Platform, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
-import { RetainRowContext, RowKeyContext } from './use-keep-row-mounted';
+import { RetainRowContext, RowKeyContext, type RetainRow } from './use-keep-row-mounted';
 
 export type ListRef = LegendListRef;
 
@@ -28,16 +28,22 @@ type ListProps<Item> = Omit<
   ref?: Ref<ListRef>;
 };
 
+type RetentionProps<Item> = Pick<LegendListProps<Item>, 'alwaysRender' | 'onViewableItemsChanged'>;
+
 /**
  * A virtualized list or, with `numColumns`, a grid. It fills its parent and centers its content.
  * A row renders again only when its item or `extraData` changes.
  */
 export function List<Item>({ width, gap = spacing.md, renderItem, ...listProps }: ListProps<Item>) {
-  const [retainedRows, setRetainedRows] = useState<{ keys: string[] }>();
-  const retainRow = useCallback((key: string) => {
-    const rows = { keys: [key] };
-    setRetainedRows(rows);
-    return () => setRetainedRows((currentRows) => (currentRows === rows ? undefined : currentRows));
+  const [retentionProps, setRetentionProps] = useState<RetentionProps<Item>>();
+  const retainRow = useCallback<RetainRow>((key, setIsOffscreen) => {
+    const props: RetentionProps<Item> = {
+      alwaysRender: { keys: [key] },
+      onViewableItemsChanged: ({ viewableItems }) =>
+        setIsOffscreen(!viewableItems.some((token) => token.key === key)),
+    };
+    setRetentionProps(props);
+    return () => setRetentionProps((current) => (current === props ? undefined : current));
   }, []);
   const contentContainerStyle = useMemo(
     () => ({
@@ -60,7 +66,7 @@ export function List<Item>({ width, gap = spacing.md, renderItem, ...listProps }
               {renderItem(info)}
             </RowKeyContext>
           )}
-          alwaysRender={retainedRows}
+          {...retentionProps}
           style={LIST_STYLE}
           contentContainerStyle={contentContainerStyle}
         />

@@ -1,13 +1,24 @@
-import { createContext, use, useEffect } from 'react';
+import { createContext, use, useEffect, useState } from 'react';
 
 export const RowKeyContext = createContext<string | null>(null);
 
 /** Keeps the row with `key` mounted, until the function that it returns is called. */
-export const RetainRowContext = createContext<((key: string) => () => void) | null>(null);
+export type RetainRow = (key: string, setIsOffscreen: (isOffscreen: boolean) => void) => () => void;
 
-/** While `isEnabled`, the enclosing `List` row is neither unmounted nor recycled by scrolling. */
-export function useKeepRowMounted(isEnabled: boolean): void {
+export const RetainRowContext = createContext<RetainRow | null>(null);
+
+/**
+ * While `isEnabled`, the enclosing `List` row is neither unmounted nor recycled by scrolling.
+ * Returns true while that retained row is scrolled out of view.
+ */
+export function useKeepRowMounted(isEnabled: boolean): boolean {
   const rowKey = isEnabled ? use(RowKeyContext) : null;
   const retainRow = use(RetainRowContext);
-  useEffect(() => (rowKey === null ? undefined : retainRow?.(rowKey)), [rowKey, retainRow]);
+  const [isOffscreen, setIsOffscreen] = useState(false);
+  if (isOffscreen && !isEnabled) setIsOffscreen(false);
+  useEffect(
+    () => (rowKey === null ? undefined : retainRow?.(rowKey, setIsOffscreen)),
+    [rowKey, retainRow],
+  );
+  return isOffscreen;
 }

@@ -1,6 +1,14 @@
 import { SECOND_MS } from '@storytelling/domain';
 import X from 'lucide-react-native/icons/x';
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useEffect,
+  useState,
+  type Dispatch,
+  type ReactNode,
+  type SetStateAction,
+} from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
@@ -19,9 +27,13 @@ const ACTION_TOAST_DURATION_MS = 15 * SECOND_MS;
 interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
+  /** Has no timeout. */
+  isPersistent?: boolean;
 }
 
-const ToastContext = createContext<((toast: Toast | null) => void) | null>(null);
+type ShowToast = Dispatch<SetStateAction<Toast | null>>;
+
+const ToastContext = createContext<ShowToast | null>(null);
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const t = useMessages(sharedMessages);
@@ -31,7 +43,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   const liveRegionProps = useLiveRegion(toast?.message);
 
   useEffect(() => {
-    if (!toast) return;
+    if (!toast || toast.isPersistent) return;
     const timer = setTimeout(
       () => setToast(null),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
@@ -86,7 +98,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
  * Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen.
  * Null dismisses it.
  */
-export function useToast(): (toast: Toast | null) => void {
+export function useToast(): ShowToast {
   const showToast = use(ToastContext);
   if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
   return showToast;
