@@ -25,6 +25,8 @@ import { messages as memoryMessages } from '../messages';
 import { AlbumDialog, DateDialog, EventDialog } from './bulk-dialogs';
 import { messages } from './messages';
 
+const MIN_ACTION_WIDTH = 66;
+
 type DialogName = 'date' | 'album' | 'event';
 
 interface ActionButtonProps {
@@ -63,6 +65,7 @@ export function BulkActions({ memories, isInAlbum, onDone }: BulkActionsProps) {
   const t = useMessages(messages);
   const tMemories = useMessages(memoryMessages);
   const tShared = useMessages(sharedMessages);
+  const styles = useStyles();
   const view = useStory((currentView) => currentView);
   const requireWriteAccess = useRequireWriteAccess();
   const commitWithUndo = useUndoableCommit();
@@ -96,6 +99,14 @@ export function BulkActions({ memories, isInAlbum, onDone }: BulkActionsProps) {
     });
   };
 
+  const eventButton = (
+    <ActionButton
+      label={t('attachToEvent')}
+      icon={TYPE_ICONS.event}
+      targets={memories}
+      onPress={() => openDialog('event')}
+    />
+  );
   const dialogProps = { memories, onApply: apply.run, onClose: () => setDialogName(null) };
   return (
     <>
@@ -112,27 +123,26 @@ export function BulkActions({ memories, isInAlbum, onDone }: BulkActionsProps) {
           targets={photos}
           onPress={() => openDialog('album')}
         />
-        <ActionButton
-          label={t('attachToEvent')}
-          icon={TYPE_ICONS.event}
-          targets={memories}
-          onPress={() => openDialog('event')}
-        />
-        {isInAlbum && (
+        {isInAlbum && eventButton}
+        <Row gap="none" align="stretch" style={styles.lastPair}>
+          {isInAlbum ? (
+            <ActionButton
+              label={t('removeFromAlbum')}
+              icon={ImageMinus}
+              targets={photos}
+              onPress={removeFromAlbum}
+            />
+          ) : (
+            eventButton
+          )}
           <ActionButton
-            label={t('removeFromAlbum')}
-            icon={ImageMinus}
-            targets={photos}
-            onPress={removeFromAlbum}
+            label={tShared('delete')}
+            icon={Trash}
+            color="danger"
+            targets={memories}
+            onPress={deleteMemories}
           />
-        )}
-        <ActionButton
-          label={tShared('delete')}
-          icon={Trash}
-          color="danger"
-          targets={memories}
-          onPress={deleteMemories}
-        />
+        </Row>
       </Row>
       {dialogName === 'date' && <DateDialog {...dialogProps} />}
       {dialogName === 'album' && <AlbumDialog {...dialogProps} memories={photos} />}
@@ -142,9 +152,14 @@ export function BulkActions({ memories, isInAlbum, onDone }: BulkActionsProps) {
 }
 
 const useStyles = createStyles(({ textScale }) => ({
+  // The last two actions wrap together, so that Delete is never alone on a row.
+  lastPair: {
+    flexGrow: 2,
+    flexBasis: 2 * MIN_ACTION_WIDTH * Math.min(textScale, MAX_PINNED_TEXT_SCALE),
+  },
   action: {
     flexGrow: 1,
-    flexBasis: 66 * Math.min(textScale, MAX_PINNED_TEXT_SCALE),
+    flexBasis: MIN_ACTION_WIDTH * Math.min(textScale, MAX_PINNED_TEXT_SCALE),
     alignItems: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.sm,
