@@ -35,10 +35,11 @@ import {
   useToast,
 } from '../../ui';
 import { useRefetchOnChange } from '../connection';
+import { getCityName } from './city-name';
 import { messages } from './messages';
 import { ScheduleRoute } from './schedule-route';
 import { UpcomingQuestions } from './upcoming-questions';
-import { getCityName, useScheduleText } from './use-schedule-text';
+import { useScheduleText } from './use-schedule-text';
 import { useCacheSchedule, useSchedules } from './use-schedules';
 
 interface ScheduleProps {

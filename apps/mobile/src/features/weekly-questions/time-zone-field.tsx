@@ -16,8 +16,9 @@ import {
   TextField,
 } from '../../ui';
 import { List } from '../../ui/layout/list';
+import { getCityName } from './city-name';
 import { messages } from './messages';
-import { getCityName, useScheduleText } from './use-schedule-text';
+import { useScheduleText } from './use-schedule-text';
 
 function toSearchKey(text: string): string {
   return text
@@ -33,7 +34,9 @@ function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
   const { data, error, refetch } = useEndpointQuery(weeklyQuestionsApi.listTimeZones, {});
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
   const matches = data.timeZones.filter((timeZone) =>
-    toSearchKey(timeZone).includes(toSearchKey(searchText)),
+    [timeZone, getCityName(timeZone)].some((name) =>
+      toSearchKey(name).includes(toSearchKey(searchText)),
+    ),
   );
   return (
     <>

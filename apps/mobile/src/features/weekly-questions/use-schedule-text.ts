@@ -2,10 +2,6 @@ import { isTimeZone, MAX_UNANSWERED_QUESTIONS, type QuestionSchedule } from '@st
 import { useLocale, useMessages } from '../../i18n';
 import { messages } from './messages';
 
-export function getCityName(timeZone: string): string {
-  return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
-}
-
 export function useScheduleText() {
   const t = useMessages(messages);
   const { locale } = useLocale();
