@@ -2,6 +2,7 @@ import './native-mocks';
 import { mkdtempSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
+import { setImmediate } from 'node:timers/promises';
 import { createClient } from '@storytelling/client';
 import { createNodeServices } from '@storytelling/client/test/node';
 import type { Role, User } from '@storytelling/domain';
@@ -60,7 +61,8 @@ export async function renderApp(
       reportError: (error) => reportedErrors.push(error),
     }),
     permissions: {
-      getStatus: async () => 'granted',
+      // A microtask would update the screen before the test can wait for it.
+      getStatus: () => setImmediate('granted'),
       requestPermission: async () => 'granted',
       openSettings: jest.fn(),
     },

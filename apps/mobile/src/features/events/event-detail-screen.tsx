@@ -10,6 +10,7 @@ import {
   Card,
   CATEGORY_ICONS,
   Column,
+  getTitleVariant,
   IconCircle,
   Row,
   Screen,
@@ -25,8 +26,6 @@ import { useOpenViewer } from '../viewer';
 import { EventFooter } from './event-footer';
 import { useEventFacts } from './event-text';
 import { messages } from './messages';
-
-const MAX_DISPLAY_TITLE_LENGTH = 50;
 
 function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: number }) {
   const t = useMessages(messages);
@@ -48,11 +47,7 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
   );
   return (
     <Column style={{ paddingBottom: spacing.md }}>
-      <Text
-        variant={event.title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display'}
-        headingLevel={2}
-        selectable
-      >
+      <Text variant={getTitleVariant(event.title)} headingLevel={2} selectable>
         {event.title}
       </Text>
       <Row gap="md">

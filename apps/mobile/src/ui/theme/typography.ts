@@ -40,3 +40,10 @@ export function getTextStyle(variant: TextVariant, textScale: number) {
     lineHeight: Math.round((lineHeight * scaledSize) / fontSize),
   };
 }
+
+const MAX_DISPLAY_TITLE_LENGTH = 48;
+
+/** The variant of an item's title on its own screen. */
+export function getTitleVariant(title: string): TextVariant {
+  return title.length > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
+}

@@ -7,6 +7,7 @@ import {
   Card,
   Column,
   createStyles,
+  getTitleVariant,
   radii,
   Row,
   spacing,
@@ -21,7 +22,6 @@ import { useMemoryText } from '../memory-text';
 import { messages } from '../messages';
 
 const MAX_IMAGE_HEIGHT_FRACTION = 0.62;
-const MAX_DISPLAY_TITLE_LENGTH = 48;
 
 interface MemoryContentProps {
   memory: Memory;
@@ -82,7 +82,7 @@ export function MemoryContent({
   const dateText = useMemoryText().getDateText(memory);
   const { type, title } = memory;
   const text = type === 'quote' ? memory.quoteContext : memory.body;
-  const titleVariant = (title?.length ?? 0) > MAX_DISPLAY_TITLE_LENGTH ? 'title' : 'display';
+  const titleVariant = getTitleVariant(title ?? '');
   return (
     <Column>
       {type === 'photo' && <MemoryImages memory={memory} files={files} />}
