@@ -69,7 +69,6 @@ function StoryFrame({ children }: { children: ReactNode }) {
   const t = useMessages(messages);
   const styles = useStyles();
   const isWide = useIsWide();
-  const storyId = useStoryId();
   const subjectName = useStory((view) => view.story.subjectName);
   const tabs = <StoryTabs activeRouteName={use(ActiveRouteContext)} />;
   return (
