@@ -62,6 +62,7 @@ async function createContext(
     connection: createConnection(services, scope, readToken),
     replica: createReplica({ database, tables, userId, getServerTime }),
     rejections: createEmitter(),
+    purgedMediaIds: createEmitter(),
     cancelledCommits: new Map(),
     files: createFileDirectory({
       fileStore,

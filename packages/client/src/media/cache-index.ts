@@ -80,6 +80,7 @@ export async function loadCacheIndex(
   return {
     flushIndex,
     evictAllFiles: () => evictFiles(() => true),
+    evictPaths: (paths: ReadonlySet<string>) => evictFiles((_file, path) => paths.has(path)),
     evictRemovedStories: () => evictFiles(isStoryRemoved),
     /** Marks `path` as the most recently used. Returns false when it is not cached. */
     touchFile: (path: string): boolean => {

@@ -63,6 +63,15 @@ export function createMediaCache(
     storyCount = tables.stories.records.size;
   });
 
+  context.purgedMediaIds.subscribe((ids) => {
+    if (ids.length === 0) return;
+    // A tombstone has no MIME type, so the paths of both media kinds are evicted.
+    const paths = ids
+      .flatMap((id) => ['audio/mp4', 'image/jpeg'].map((mime) => ({ id, mime })))
+      .flatMap((file) => FALLBACK_VARIANTS.map((variant) => getVariantFile(file, variant).path));
+    scope.runInBackground(updateIndex((index) => index.evictPaths(new Set(paths))));
+  });
+
   function getVariantFile(
     { id, mime }: Pick<MediaFile, 'id' | 'mime'>,
     variant: MediaVariant,

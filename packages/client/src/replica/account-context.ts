@@ -17,6 +17,7 @@ export interface AccountContext {
   files: FileDirectory;
   replica: Replica;
   rejections: Emitter<UnsavedReason>;
+  purgedMediaIds: Emitter<readonly string[]>;
   /** By row id: the held work that the row's deletion cancelled, in case the user undoes it. */
   cancelledCommits: Map<string, CommitInput>;
   getAccount: () => AccountRecord;

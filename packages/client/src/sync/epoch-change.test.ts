@@ -138,7 +138,7 @@ async function copyLinkAnswer(fixture) {
   await fixture.device.synchronize();
 }
 
-test('a purge deletes kept uploads and copies of answers, but no file that was never sent', async () => {
+test('a purge deletes kept uploads, answers and downloads, but no file that was never sent', async () => {
   const fixture = await createStoryFixture();
   const { device, network, owner, storyId, saveFiles, getView } = fixture;
   await saveFiles();
@@ -159,7 +159,9 @@ test('a purge deletes kept uploads and copies of answers, but no file that was n
   await pushOperation('delete', [unsent.memoryId]);
   await pushOperation('purge', memoryIds);
   await device.synchronize();
-  expect(await listKeptPaths(device)).toEqual([unsent.files[0].path]);
+  await expect
+    .poll(() => device.services.fileStore.listFiles('accounts'))
+    .toEqual([unsent.files[0].path]);
 });
 
 test('above their size limit the oldest copy of an answer is evicted, and not copied again', async () => {

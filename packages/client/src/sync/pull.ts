@@ -47,10 +47,16 @@ function settleOwnFiles(story: StoryTransaction, changes: readonly Change[]): Un
   return reasons;
 }
 
+function listPurgedMediaIds(changes: readonly Change[]): string[] {
+  return changes.flatMap(({ entity, id, isPurged }) =>
+    isPurged && entity === 'mediaFile' ? id : [],
+  );
+}
+
 /** Deletes the records of the files that `changes` purge, and returns their paths. */
 function releasePurgedFiles(story: StoryTransaction, changes: readonly Change[]): string[] {
-  return changes.flatMap(({ entity, id, isPurged }) => {
-    const ownFile = isPurged && entity === 'mediaFile' && findOwnFile(story.tables, id);
+  return listPurgedMediaIds(changes).flatMap((id) => {
+    const ownFile = findOwnFile(story.tables, id);
     if (!ownFile || ownFile.storyId !== story.storyId) return [];
     story.deleteOwnFile(id);
     return ownFile.file.path;
@@ -87,7 +93,7 @@ async function applyPage(
 
 /** Pulls to the head of `storyId`. Each page is stored with its cursor in one transaction. */
 export async function pullChanges(
-  { connection, tables, replica, rejections, files }: AccountContext,
+  { connection, tables, replica, rejections, purgedMediaIds, files }: AccountContext,
   storyId: string,
 ): Promise<void> {
   for (let hasMore = true; hasMore && tables.stories.records.has(storyId);) {
@@ -100,6 +106,7 @@ export async function pullChanges(
       applyPage(story, page, cursor),
     );
     reasons.forEach(rejections.emit);
+    purgedMediaIds.emit(listPurgedMediaIds(page.changes));
     await files.deleteUnretainedFiles(purgedPaths);
     hasMore = page.hasMore;
   }
