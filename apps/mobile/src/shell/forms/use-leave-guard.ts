@@ -1,6 +1,6 @@
 import { router, useIsFocused, useNavigation, usePathname } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent, useRef } from 'react';
 import { sharedMessages, useMessages } from '../../i18n';
 import { useConfirm, useGoBack } from '../../ui';
 import { messages } from '../messages';
@@ -28,8 +28,18 @@ export function useLeaveGuard({
   const pathname = usePathname();
   const isFocused = useIsFocused();
   const goBack = useGoBack();
-  const [exit, setExit] = useState<{ navigate: () => void } | null>(null);
-  const isGuarding = isDirty && exit === null;
+  const isOpenRef = useRef(true);
+  useEffect(() => {
+    isOpenRef.current = true;
+    return () => void (isOpenRef.current = false);
+  }, []);
+
+  // A save can end after the user has closed the editor, and must not close the screen below it.
+  function exitEditor(navigate: () => void): void {
+    if (!isOpenRef.current) return;
+    isOpenRef.current = false;
+    navigate();
+  }
 
   const confirmExit = useAction(
     async (navigate: () => void) => {
@@ -43,21 +53,21 @@ export function useLeaveGuard({
       });
       if (!isConfirmed) return;
       await discard?.();
-      setExit({ navigate });
+      exitEditor(navigate);
     },
     { hasErrorToast: true },
   );
 
-  usePreventRemove(isGuarding, ({ data }) =>
-    confirmExit.run(() => navigation.dispatch(data.action)),
-  );
+  usePreventRemove(isDirty, ({ data }) => {
+    const navigate = () => navigation.dispatch(data.action);
+    if (isOpenRef.current) confirmExit.run(navigate);
+    else navigate();
+  });
   const handleBlockedNavigation = useEffectEvent(() => confirmExit.run(goBack));
   useEffect(() => {
-    if (isGuarding && isFocused)
+    if (isDirty && isFocused)
       return blockHistoryNavigation(pathname, () => handleBlockedNavigation());
-  }, [isGuarding, isFocused, pathname]);
-  // Navigates after the render that turns both guards off.
-  useEffect(() => exit?.navigate(), [exit]);
+  }, [isDirty, isFocused, pathname]);
 
-  return (path) => setExit({ navigate: path === undefined ? goBack : () => router.replace(path) });
+  return (path) => exitEditor(path === undefined ? goBack : () => router.replace(path));
 }
