@@ -13,7 +13,8 @@ export function trackDatabaseRequests(context: BrowserContext) {
       }
 
       postMessage(message, transfer) {
-        if (message?.data?.nativeDatabaseId !== undefined) {
+        const { nativeDatabaseId, nativeStatementId } = message?.data ?? {};
+        if ((nativeDatabaseId ?? nativeStatementId) !== undefined) {
           window.hasDatabaseRequests = true;
           window.pendingDatabaseRequestIds.add(message.id);
         }
