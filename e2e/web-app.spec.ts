@@ -180,6 +180,12 @@ test('downloads a new version during an edit, and runs it only from the next loa
   await expect(getNameField(page)).toBeFocused();
   await expect(page.locator('body')).not.toHaveAttribute('data-version');
 
+  // The first activation does not happen, as when Chromium postpones it.
+  await page.addInitScript(() => {
+    if (sessionStorage.getItem('hasSkippedActivation')) return;
+    sessionStorage.setItem('hasSkippedActivation', 'true');
+    ServiceWorker.prototype.postMessage = () => undefined;
+  });
   await waitForDatabaseWrites(page);
   await page.reload({ waitUntil: 'commit' });
   await expect(page.locator('body')).toHaveAttribute('data-version', 'new');

@@ -2,6 +2,8 @@ import { HOUR_MS } from '@storytelling/domain';
 
 const SERVICE_WORKER_URL = '/service-worker.js';
 const UPDATE_CHECK_INTERVAL_MS = HOUR_MS;
+/** A request that meets the old worker while it stops, as the page's icon can, postpones activation. */
+const ACTIVATION_DELAY_MS = 500;
 const ACTIVATION_TIMEOUT_MS = 3_000;
 
 // Expo's development server serves no service worker, and some private windows allow none.
@@ -9,7 +11,8 @@ const hasServiceWorker = process.env.NODE_ENV === 'production' && 'serviceWorker
 
 /**
  * Activates a version that an earlier page load downloaded, and resolves to whether there was one.
- * Call only at start: activation deletes the running version's files from the cache.
+ * The page must then reload, even if the activation is still pending: it deletes the running version's
+ * files from the cache, and a worker that is loading at that moment never starts.
  */
 export async function activateDownloadedUpdate(): Promise<boolean> {
   if (!hasServiceWorker || !navigator.serviceWorker.controller) return false;
@@ -17,8 +20,8 @@ export async function activateDownloadedUpdate(): Promise<boolean> {
   if (!waitingWorker) return false;
   return new Promise((resolve) => {
     navigator.serviceWorker.addEventListener('controllerchange', () => resolve(true));
-    setTimeout(() => resolve(false), ACTIVATION_TIMEOUT_MS);
-    waitingWorker.postMessage({ type: 'SKIP_WAITING' });
+    setTimeout(() => resolve(true), ACTIVATION_TIMEOUT_MS);
+    setTimeout(() => waitingWorker.postMessage({ type: 'SKIP_WAITING' }), ACTIVATION_DELAY_MS);
   });
 }
 

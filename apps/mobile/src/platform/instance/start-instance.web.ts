@@ -9,14 +9,21 @@ import { createDatabaseActivity } from './database-activity';
 
 // Keys of sessionStorage, which belongs to one tab and survives its reload.
 const SUPERSEDED_KEY = 'isSuperseded';
-const OPEN_RETRY_COUNT_KEY = 'databaseOpenRetryCount';
+const RELOAD_COUNT_KEY = 'startReloadCount';
 
 const TAKEOVER_TIMEOUT_MS = 10_000;
-const MAX_OPEN_RETRY_COUNT = 5;
+const MAX_RELOAD_COUNT = 5;
 const OPEN_RETRY_DELAY_MS = 500;
 
 function reloadPage(delayMs = 0): Promise<never> {
   return new Promise(() => setTimeout(() => window.location.reload(), delayMs));
+}
+
+/** Returns false once a start has reloaded MAX_RELOAD_COUNT times without opening a database. */
+function reserveReload(): boolean {
+  const reloadCount = Number(sessionStorage.getItem(RELOAD_COUNT_KEY));
+  sessionStorage.setItem(RELOAD_COUNT_KEY, String(reloadCount + 1));
+  return reloadCount < MAX_RELOAD_COUNT;
 }
 
 /**
@@ -24,10 +31,8 @@ function reloadPage(delayMs = 0): Promise<never> {
  * and expo-sqlite cannot initialize a second time in one page.
  */
 function reloadIfFilesLocked(error: unknown): Promise<never> {
-  const retryCount = Number(sessionStorage.getItem(OPEN_RETRY_COUNT_KEY));
   const isLocked = /NoModificationAllowedError|InvalidStateError/.test(String(error));
-  if (!isLocked || retryCount >= MAX_OPEN_RETRY_COUNT) throw error;
-  sessionStorage.setItem(OPEN_RETRY_COUNT_KEY, String(retryCount + 1));
+  if (!isLocked || !reserveReload()) throw error;
   return reloadPage(OPEN_RETRY_DELAY_MS);
 }
 
@@ -65,12 +70,12 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
     const timer = setTimeout(() => state.setState('superseded'), TAKEOVER_TIMEOUT_MS);
     await acquireTabLock(() => void releaseToNewerTab()).finally(() => clearTimeout(timer));
     state.setState('active');
-    if (await activateDownloadedUpdate()) await reloadPage();
+    if ((await activateDownloadedUpdate()) && reserveReload()) await reloadPage();
   }
 
   // Runs after the first open, so that precaching does not compete with the first screen.
   function enableOfflineUse() {
-    sessionStorage.removeItem(OPEN_RETRY_COUNT_KEY);
+    sessionStorage.removeItem(RELOAD_COUNT_KEY);
     navigator.storage.persist().catch(reportError);
     keepFileSystemAlive();
     registerServiceWorker(() => isUpdateAvailable.setState(true)).catch(reportError);
