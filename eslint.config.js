@@ -67,6 +67,7 @@ export default defineConfig(
       ].map((rule) => [`import/${rule}`, 'off']),
     ),
   },
+  { files: ['apps/mobile/*.js'], languageOptions: { globals: { __dirname: 'readonly' } } },
   {
     files: ['**/*.{ts,tsx,mts}'],
     extends: [typescript.configs.recommendedTypeChecked, typescript.configs.strict],
