@@ -18,7 +18,9 @@ export const messages = defineMessages('history', {
     deleteForever: 'Delete forever',
     purgeTitle_one: 'Delete this item forever?',
     purgeTitle_other: 'Delete {{count}} items forever?',
-    purgeMessage:
+    purgeMessage_one:
+      "Its words, photos and recordings are erased for everyone. This can't be undone.",
+    purgeMessage_other:
       "Their words, photos and recordings are erased for everyone. This can't be undone.",
     'completed.restore_one': '{{count}} item restored',
     'completed.restore_other': '{{count}} items restored',
@@ -76,7 +78,9 @@ export const messages = defineMessages('history', {
     deleteForever: 'Eliminar para siempre',
     purgeTitle_one: '¿Eliminar este elemento para siempre?',
     purgeTitle_other: '¿Eliminar {{count}} elementos para siempre?',
-    purgeMessage: 'Sus textos, fotos y grabaciones se borran para todos. No se puede deshacer.',
+    purgeMessage_one: 'Sus textos, fotos y grabaciones se borran para todos. No se puede deshacer.',
+    purgeMessage_other:
+      'Sus textos, fotos y grabaciones se borran para todos. No se puede deshacer.',
     'completed.restore_one': 'Se restauró {{count}} elemento',
     'completed.restore_other': 'Se restauraron {{count}} elementos',
     'completed.purge_one': 'Se eliminó {{count}} elemento para siempre',

@@ -72,7 +72,7 @@ export function useDeletedItems(onApplied: () => void) {
     purge: useAction(async (items: readonly DeletedItem[]) => {
       const isConfirmed = await confirm({
         title: t('purgeTitle', { count: items.length }),
-        message: t('purgeMessage'),
+        message: t('purgeMessage', { count: items.length }),
         confirmLabel: t('deleteForever'),
         isDestructive: true,
       });
