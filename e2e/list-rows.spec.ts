@@ -62,6 +62,12 @@ test('a voice memo keeps playing while its row is scrolled out of view', async (
   const pauseButton = getButton(page, /^Pause ./);
   await expect(pauseButton).toBeVisible();
 
+  await page.getByRole('tab', { name: 'Albums' }).click();
+  await expect(getButton(page, 'Pause')).toBeVisible();
+  await page.getByRole('tab', { name: 'Memories' }).click();
+  await expect(getButton(page, 'Pause')).toBeHidden();
+
+  await pauseButton.hover();
   await expect(async () => {
     await page.mouse.wheel(0, 5_000);
     await expect(page.getByText('Saying 0')).toBeInViewport({ timeout: 500 });

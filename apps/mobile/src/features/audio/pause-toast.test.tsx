@@ -18,19 +18,38 @@ function Providers({ children }) {
   );
 }
 
+jest.mock('expo-router', () => ({
+  ...jest.requireActual('expo-router'),
+  useIsFocused: () => true,
+}));
 jest.useFakeTimers();
 
 test('offers Pause without a timeout', () => {
   const onPause = jest.fn();
-  render(<PauseToast title="The harbor" onPause={onPause} />, { wrapper: Providers });
+  render(<PauseToast title="The harbor" isRowOffscreen onPause={onPause} />, {
+    wrapper: Providers,
+  });
   act(() => void jest.advanceTimersByTime(MINUTE_MS));
   fireEvent.press(screen.getByRole('button', { name: 'Pause' }));
   expect(onPause).toHaveBeenCalledTimes(1);
 });
 
 test('dismisses its toast on unmount', () => {
-  render(<PauseToast title="The harbor" onPause={jest.fn()} />, { wrapper: Providers });
+  render(<PauseToast title="The harbor" isRowOffscreen onPause={jest.fn()} />, {
+    wrapper: Providers,
+  });
   expect(screen.getByText('Playing: The harbor')).toBeOnTheScreen();
   screen.rerender(<></>);
+  expect(screen.queryByText('Playing: The harbor')).not.toBeOnTheScreen();
+});
+
+test('shows no toast while another player of the track is visible', () => {
+  render(
+    <>
+      <PauseToast title="The harbor" isRowOffscreen onPause={jest.fn()} />
+      <PauseToast title="The harbor" isRowOffscreen={false} onPause={jest.fn()} />
+    </>,
+    { wrapper: Providers },
+  );
   expect(screen.queryByText('Playing: The harbor')).not.toBeOnTheScreen();
 });

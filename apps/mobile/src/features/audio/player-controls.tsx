@@ -120,7 +120,13 @@ export function PlayerControls({
           {notice}
         </Text>
       )}
-      {isPlayingOffscreen && <PauseToast {...labelParameters} onPause={togglePlayback} />}
+      {isPlaying && (
+        <PauseToast
+          {...labelParameters}
+          isRowOffscreen={isPlayingOffscreen}
+          onPause={togglePlayback}
+        />
+      )}
     </Column>
   );
 }
