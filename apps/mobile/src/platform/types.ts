@@ -31,8 +31,11 @@ export interface RecordingResult {
 }
 
 export interface RecorderState {
-  /** `interrupted` is a pause by the system, such as during a call. `resumeRecording` ends both. */
-  status: 'idle' | 'starting' | 'recording' | 'paused' | 'interrupted' | 'stopping';
+  /**
+   * `interrupted` is a pause by the system, such as during a call. `resumeRecording` ends both.
+   * While `silenced`, the recording goes on but receives no signal from the microphone.
+   */
+  status: 'idle' | 'starting' | 'recording' | 'silenced' | 'paused' | 'interrupted' | 'stopping';
   /** Null while `idle`. */
   path: string | null;
   /** Excludes pauses. */

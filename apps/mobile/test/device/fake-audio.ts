@@ -48,6 +48,7 @@ class AudioRecorder extends SharedObject {
   /** What the system's recorder does. `getStatus` reports `isStarted`, the module's own state. */
   isRecording = false;
   isStarted = false;
+  isSilenced = audioDevice.isInCall;
   durationMillis = 0;
 
   constructor(options) {
@@ -61,7 +62,8 @@ class AudioRecorder extends SharedObject {
     if (Platform.OS === 'android' && mode.allowsBackgroundRecording && !hasNotificationPermission) {
       throw new Error('POST_NOTIFICATIONS has not been granted');
     }
-    if (audioDevice.isInCall) throw new Error('Failed to configure audio session');
+    if (Platform.OS === 'ios' && audioDevice.isInCall)
+      throw new Error('Failed to configure audio session');
     const { directory = 'cache', extension } = this.options;
     const subdirectory = Platform.OS === 'ios' ? 'ExpoAudio' : 'Audio';
     const file = new File(Paths[directory], subdirectory, `recording-${randomUUID()}${extension}`);
@@ -77,7 +79,8 @@ class AudioRecorder extends SharedObject {
   }
   getStatus() {
     if (this.isReleased) throw new Error('The shared object was already released');
-    return { isRecording: this.isStarted, durationMillis: this.durationMillis, metering: -30 };
+    const metering = this.isSilenced ? -160 : -30;
+    return { isRecording: this.isStarted, durationMillis: this.durationMillis, metering };
   }
   /** Reports no error, even when the file is empty. */
   async stop() {
@@ -95,17 +98,21 @@ class AudioRecorder extends SharedObject {
 
 export const AudioModule = { AudioRecorder };
 
-/** The system pauses the recorder without an event. */
+/** Without an event, iOS pauses the recorder and Android replaces its input with zeros. */
 export function beginCall() {
   audioDevice.isInCall = true;
-  audioDevice.recorder.isRecording = false;
+  if (Platform.OS === 'ios') audioDevice.recorder.isRecording = false;
+  else audioDevice.recorder.isSilenced = true;
 }
 
-/** The module resumes a recorder that was not stopped, which starts its file again. */
+/**
+ * On iOS the module resumes a recorder that was not stopped, which starts its file again. On
+ * Android 12 the recorder stays silenced.
+ */
 export function endCall() {
   const { recorder } = audioDevice;
   audioDevice.isInCall = false;
-  if (!recorder.isStarted) return;
+  if (Platform.OS !== 'ios' || !recorder.isStarted) return;
   new File(recorder.uri).write(EMPTY_FILE);
   recorder.isRecording = true;
 }

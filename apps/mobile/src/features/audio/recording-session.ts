@@ -100,7 +100,8 @@ export function createRecordingSession({ recorder, draftStore, draft }: Recordin
   function attachRecorder(): () => void {
     isAttached = true;
     const unsubscribeFromState = recorder.state.subscribe(({ status, level }) => {
-      if (status === 'recording') livePeaks.push(convertLevelToPeak(level));
+      if (status === 'recording' || status === 'silenced')
+        livePeaks.push(convertLevelToPeak(level));
     });
     const unsubscribeFromResults = recorder.subscribeToResults((result) => {
       if (result.recording) storeResult(result, result.reason);

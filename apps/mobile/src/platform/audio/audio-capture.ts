@@ -1,5 +1,6 @@
 import { StorageFullError } from '@storytelling/client';
 import { Mutex } from 'async-mutex';
+import { Platform } from 'react-native';
 import { reportError } from '../report-error';
 import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
 import { detectStorageFull } from '../storage/storage-full';
@@ -7,7 +8,9 @@ import type { AudioCapture } from './audio-drivers';
 import { enterPlaybackMode, enterRecordingMode } from './audio-mode';
 import { storePendingSegments } from './pending-segments';
 import { getStoredFormat, RECORDING_FORMAT } from './recording-format';
-import { startSegment, type Segment } from './start-segment';
+import { startSegment, ZERO_AMPLITUDE_DB, type Segment } from './start-segment';
+
+const SILENCE_TIMEOUT_SEC = 3;
 
 function finalizeRecording(path: string): Promise<number> {
   return detectStorageFull(async () => {
@@ -30,6 +33,7 @@ const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
   });
   const transitionMutex = new Mutex();
   let isResuming = false;
+  let isSilenced = false;
   let hasStoreFailed = false;
   let storedDurationSec = 0;
   let durationSec = 0;
@@ -50,26 +54,36 @@ const startCapture: AudioCapture['startCapture'] = async (path, onEnd) => {
     if (endedSegment) void transitionMutex.runExclusive(() => storeSegment(endedSegment));
   }
 
+  function resume(): void {
+    isResuming = true;
+    void transitionMutex.runExclusive(async () => {
+      // During a call the start fails on iOS, and the session stays paused.
+      if (!hasStoreFailed) segment ??= await startSegment(path, onEnd).catch(() => null);
+      isResuming = false;
+    });
+  }
+
   return {
     getStatus() {
       const status = segment?.getStatus();
-      if (status?.isCapturing) {
-        durationSec = storedDurationSec + status.durationSec;
-        return { ...status, durationSec };
+      if (!status?.isCapturing) {
+        // expo-audio would resume a recorder that the system has paused.
+        pause();
+        return { isCapturing: isResuming, isSilenced, durationSec, levelDb: -Infinity };
       }
-      // expo-audio would resume a recorder that the system has paused.
-      pause();
-      return { isCapturing: isResuming, durationSec, levelDb: -Infinity };
+      const { levelDb, silenceDurationSec } = status;
+      durationSec = storedDurationSec + status.durationSec;
+      if (levelDb > ZERO_AMPLITUDE_DB) isSilenced = false;
+      // Android silences a recorder during a call, and some versions leave it silenced afterwards.
+      if (Platform.OS === 'android' && silenceDurationSec >= SILENCE_TIMEOUT_SEC) {
+        isSilenced = true;
+        pause();
+        resume();
+      }
+      return { isCapturing: true, isSilenced, durationSec, levelDb };
     },
     pause,
-    resume() {
-      isResuming = true;
-      void transitionMutex.runExclusive(async () => {
-        // During a call the start fails, and the session stays paused.
-        if (!hasStoreFailed) segment ??= await startSegment(path, onEnd).catch(() => null);
-        isResuming = false;
-      });
-    },
+    resume,
     stop: () =>
       transitionMutex.runExclusive(async () => segment?.stop()).finally(enterPlaybackMode),
   };

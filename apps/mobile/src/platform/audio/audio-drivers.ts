@@ -3,9 +3,17 @@ import type { PlayerState, RecordingStopReason } from '../types';
 export const RECORDING_BITS_PER_SECOND = 96_000;
 export const STATUS_INTERVAL_MS = 100;
 
+export interface CaptureStatus {
+  isCapturing: boolean;
+  /** The capture goes on, but the system replaces the microphone's samples with zeros. */
+  isSilenced?: boolean;
+  durationSec: number;
+  /** Relative to full scale. */
+  levelDb: number;
+}
+
 export interface CaptureSession {
-  /** `levelDb` is relative to full scale. */
-  getStatus: () => { isCapturing: boolean; durationSec: number; levelDb: number };
+  getStatus: () => CaptureStatus;
   pause: () => void;
   resume: () => void;
   /** Releases the microphone. Rejects if a part of the audio could not be stored. */

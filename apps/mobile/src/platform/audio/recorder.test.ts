@@ -116,24 +116,49 @@ test('records when notifications are denied', async () => {
   expect((await recorder.stopRecording()).recording).toEqual(EXPECTED_RECORDING);
 });
 
-test('keeps the audio from before a call, and resumes only after the call', async () => {
-  await recordAudio();
-  beginCall();
-  await pollStatus();
-  expect(recorder.state.getState()).toMatchObject({ status: 'interrupted', level: 0 });
-  recorder.resumeRecording();
-  await pollStatus();
-  expect(recorder.state.getState().status).toBe('interrupted');
+if (Platform.OS === 'ios') {
+  test('keeps the audio from before a call, and resumes only after the call', async () => {
+    await recordAudio();
+    beginCall();
+    await pollStatus();
+    expect(recorder.state.getState()).toMatchObject({ status: 'interrupted', level: 0 });
+    recorder.resumeRecording();
+    await pollStatus();
+    expect(recorder.state.getState().status).toBe('interrupted');
 
-  endCall();
-  await resumeAndRecordAudio();
+    endCall();
+    await resumeAndRecordAudio();
 
-  expect(recorder.state.getState()).toMatchObject({
-    status: 'recording',
-    durationSec: describeRecording(2).durationSec,
+    expect(recorder.state.getState()).toMatchObject({
+      status: 'recording',
+      durationSec: describeRecording(2).durationSec,
+    });
+    expect((await recorder.stopRecording()).recording).toEqual(describeRecording(2));
   });
-  expect((await recorder.stopRecording()).recording).toEqual(describeRecording(2));
-});
+} else {
+  test('reports the silence of a call, and replaces the silenced recorder after it', async () => {
+    const captureNextInterval = async () => {
+      audioDevice.recorder.captureAudio();
+      await pollStatus();
+      await pollStatus();
+    };
+    await recordAudio();
+    beginCall();
+    await pollStatus();
+    expect(recorder.state.getState().status).toBe('recording');
+    await captureNextInterval();
+    expect(recorder.state.getState()).toMatchObject({ status: 'silenced', level: 0 });
+
+    endCall();
+    await captureNextInterval();
+    expect(recorder.state.getState()).toMatchObject({ status: 'recording', level: 0.5 });
+    const nativeRecorder = audioDevice.recorder;
+    await captureNextInterval();
+
+    expect(audioDevice.recorder).toBe(nativeRecorder);
+    expect((await recorder.stopRecording()).recording).toEqual(describeRecording(4));
+  });
+}
 
 test('the empty file of a failed start does not replace a later segment', async () => {
   await recordAudio(0);

@@ -42,10 +42,11 @@ export function createRecorder(capture: AudioCapture, fileStore: FileStore): Rec
     if (!active || active.result) return;
     try {
       command?.(active);
-      const { isCapturing, durationSec, levelDb } = active.session.getStatus();
+      const { isCapturing, isSilenced, durationSec, levelDb } = active.session.getStatus();
       // Checked on every poll, since in a browser the end of a call undoes the user's pause.
       if (isCapturing && active.isPausedByUser) active.session.pause();
-      const status = active.isPausedByUser ? 'paused' : isCapturing ? 'recording' : 'interrupted';
+      const captureStatus = isSilenced ? 'silenced' : 'recording';
+      const status = active.isPausedByUser ? 'paused' : isCapturing ? captureStatus : 'interrupted';
       const level = Math.min(1, Math.max(0, 1 - levelDb / SILENCE_LEVEL_DB));
       state.setState({ status, durationSec, level: status === 'recording' ? level : 0 });
       if (durationSec >= MAX_RECORDING_DURATION_SEC) void stopRecording('durationLimit');

@@ -3,15 +3,20 @@ import { File } from 'expo-file-system';
 import { getFileSize } from '../storage/phone-file-access';
 import { getStoredFile, hasSpaceFor } from '../storage/phone-files';
 import type { RecordingStopReason } from '../types';
-import type { CaptureSession } from './audio-drivers';
+import type { CaptureSession, CaptureStatus } from './audio-drivers';
 import { markPendingSegment, storePendingSegments } from './pending-segments';
 import { FULL_RECORDING_BYTES, RECORDING_FORMAT } from './recording-format';
 
 /** Enforces the duration limit on Android, where JavaScript timers stop in the background. */
 const MAX_RECORDING_BYTES = Math.round(FULL_RECORDING_BYTES * 1.05);
+/** The `metering` of expo-audio when every sample since the previous status is zero. */
+export const ZERO_AMPLITUDE_DB = -160;
 
 /** The audio between two pauses, with a native recorder and a file of its own. */
-export type Segment = Pick<CaptureSession, 'getStatus' | 'stop'>;
+export interface Segment extends Pick<CaptureSession, 'stop'> {
+  /** `silenceDurationSec` is the time since the last sample that was not zero. */
+  getStatus: () => CaptureStatus & { silenceDurationSec: number };
+}
 
 function getEndReason(recordedBytes: number): RecordingStopReason {
   if (!hasSpaceFor(0)) return 'storageFull';
@@ -49,12 +54,16 @@ export async function startSegment(
   const subscription = recorder.addListener('recordingStatusUpdate', ({ isFinished }) => {
     if (isFinished) onEnd(getEndReason(offset + getFileSize(segmentFile)));
   });
+  let lastSignalSec = 0;
   return {
     getStatus() {
       const { durationMillis, metering = -Infinity } = recorder.getStatus();
       // On iOS the status's `isRecording` holds the last command, even if the system has undone it.
       const isCapturing = recorder.isRecording;
-      return { isCapturing, durationSec: durationMillis / 1_000, levelDb: metering };
+      const durationSec = durationMillis / 1_000;
+      if (metering > ZERO_AMPLITUDE_DB) lastSignalSec = durationSec;
+      const silenceDurationSec = durationSec - lastSignalSec;
+      return { isCapturing, durationSec, silenceDurationSec, levelDb: metering };
     },
     async stop() {
       subscription.remove();
