@@ -3,6 +3,7 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { ToastProvider, useTheme } from '../../ui';
 import { AccountGuard } from '../account/account-guard';
+import { useReleasePlaybackOnAccountChange } from '../media/use-release-playback';
 import { useSession } from '../services';
 import { SyncObserver } from '../sync/sync-observer';
 import { AppStack } from './app-stack';
@@ -17,6 +18,7 @@ function guardScreen(screen: ReactNode, routeName: string): ReactNode {
 export function RootLayout() {
   const { colors, isDark } = useTheme();
   const session = useSession();
+  useReleasePlaybackOnAccountChange();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
