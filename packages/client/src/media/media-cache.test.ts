@@ -121,6 +121,30 @@ test('an expired download URL is refreshed, and removal from the story empties t
   expect(await reader.services.fileStore.listFiles('accounts')).toEqual([]);
 });
 
+test.each([
+  ['removal from the story', ({ removeMember }) => removeMember()],
+  [
+    'purge of its memory',
+    ({ owner, storyId, rows: [{ memoryId: entityId }] }) =>
+      owner.push(
+        storyId,
+        ...['delete', 'purge'].map((operation) => ({ entity: 'memory', entityId, operation })),
+      ),
+  ],
+])('a download that ends after a %s leaves no file', async (_name, removeAccess) => {
+  const fixture = await createReadyFixture();
+  const { reader, rows } = fixture;
+  reader.network.intercept(DOWNLOAD_ROUTE, async ({ forward }) => {
+    const response = await forward();
+    await removeAccess(fixture);
+    await reader.account.synchronize();
+    return response;
+  });
+
+  expect(await reader.account.media.getUri(rows[0], 'full')).toBeNull();
+  expect(await reader.services.fileStore.listFiles('accounts')).toEqual([]);
+});
+
 test('a full device shows a photo from its signed URL', async () => {
   const { reader, rows } = await createReadyFixture();
   vi.spyOn(reader.services.fileStore, 'downloadFile').mockRejectedValue(new StorageFullError());

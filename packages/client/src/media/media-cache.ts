@@ -26,6 +26,7 @@ export function createMediaCache(
 ): MediaCache & { evictAllFiles: () => Promise<void> } {
   const { services, scope, database, tables } = context;
   const urisByPath = new Map<string, string>();
+  const purgedIds = new Set<string>();
   let indexPromise: Promise<CacheIndex> | null = null;
 
   function getIndex(): Promise<CacheIndex> {
@@ -45,8 +46,13 @@ export function createMediaCache(
     return result;
   }
 
-  const { loadUrl, downloadVariant } = createDownloader(context, (path, { storyId }, bytes) =>
-    updateIndex((index) => index.addFile(path, storyId, bytes)),
+  const { loadUrl, downloadVariant } = createDownloader(context, (path, { id, storyId }, bytes) =>
+    updateIndex((index) =>
+      // The file can be purged, or its story removed, during the download.
+      purgedIds.has(id) || !tables.stories.records.has(storyId)
+        ? services.fileStore.deleteFile(path)
+        : index.addFile(path, storyId, bytes),
+    ),
   );
 
   // A download can be repeated, so it yields its space to the user's own work.
@@ -65,6 +71,7 @@ export function createMediaCache(
 
   context.purgedMediaIds.subscribe((ids) => {
     if (ids.length === 0) return;
+    for (const id of ids) purgedIds.add(id);
     // A tombstone has no MIME type, so the paths of both media kinds are evicted.
     const paths = ids
       .flatMap((id) => ['audio/mp4', 'image/jpeg'].map((mime) => ({ id, mime })))
