@@ -1,16 +1,12 @@
 import {
   API_PREFIX,
+  formatEndpointPath,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
   type Problem,
+  type RequestParts,
 } from '@storytelling/domain';
-
-interface RequestParts {
-  params?: Record<string, string>;
-  query?: Record<string, string>;
-  body?: unknown;
-}
 
 /** Calls the API at `serverUrl` over HTTP, with a session if `token` is given. */
 export function createApiCaller(serverUrl: string, token?: string) {
@@ -39,12 +35,8 @@ export function createApiCaller(serverUrl: string, token?: string) {
     input: EndpointInput<E>,
   ): Promise<EndpointResponse<E>> {
     const parts = input as RequestParts;
-    const path = endpoint.path.replace(
-      /:(\w+)/g,
-      (_match, name: string) => parts.params?.[name] ?? '',
-    );
-    const query = parts.query ? `?${new URLSearchParams(parts.query).toString()}` : '';
-    const { status, body } = await request(endpoint.method, path + query, parts.body);
+    const path = formatEndpointPath(endpoint, parts);
+    const { status, body } = await request(endpoint.method, path, parts.body);
     if (status >= 400)
       throw Object.assign(
         new Error(`${endpoint.method} ${path} answered ${status}: ${(body as Problem).detail}`),

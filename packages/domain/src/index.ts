@@ -2,6 +2,7 @@ export * from './api';
 export * from './codes';
 export * from './dates';
 export * from './entities';
+export * from './group-by';
 export * from './limits';
 export * from './media-types';
 export * from './mutations';

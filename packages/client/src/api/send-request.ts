@@ -1,11 +1,13 @@
 import {
   API_PREFIX,
+  formatEndpointPath,
   problemSchema,
   SECOND_MS,
   type Endpoint,
   type EndpointInput,
   type EndpointResponse,
   type ProblemCode,
+  type RequestParts,
 } from '@storytelling/domain';
 import { ApiError, NetworkError } from '../errors';
 import type { ClientServices } from '../services';
@@ -15,12 +17,6 @@ export const API_TIMEOUT_MS = 15 * SECOND_MS;
 const BASE_TRANSFER_TIMEOUT_MS = 60 * SECOND_MS;
 const MIN_TRANSFER_BYTES_PER_SEC = 4_000;
 const GATEWAY_STATUSES = [502, 503, 504];
-
-interface RequestParts {
-  params?: Record<string, string | number>;
-  query?: Record<string, string | number | boolean | null | undefined>;
-  body?: unknown;
-}
 
 export function getTransferTimeoutMs(bytes: number): number {
   return BASE_TRANSFER_TIMEOUT_MS + Math.ceil(bytes / MIN_TRANSFER_BYTES_PER_SEC) * SECOND_MS;
@@ -49,18 +45,6 @@ export function parseErrorResponse(
     : new ApiError(status, 'internal_error', message);
 }
 
-function formatPath({ path }: Endpoint, { params = {}, query = {} }: RequestParts): string {
-  const search = Object.entries(query)
-    .flatMap(([name, value]) =>
-      value === undefined || value === null ? [] : [`${name}=${encodeURIComponent(value)}`],
-    )
-    .join('&');
-  const pathname = path.replace(/:(\w+)/g, (_match, name: string) =>
-    encodeURIComponent(params[name] ?? ''),
-  );
-  return `${API_PREFIX}${pathname}${search && `?${search}`}`;
-}
-
 export async function sendRequest<E extends Endpoint>(
   { services: { fetch, serverUrl }, scope }: { services: ClientServices; scope: TaskScope },
   endpoint: E,
@@ -69,7 +53,7 @@ export async function sendRequest<E extends Endpoint>(
 ): Promise<EndpointResponse<E>> {
   const parts = input as RequestParts;
   const route = `${endpoint.method} ${endpoint.path}`;
-  const url = serverUrl + formatPath(endpoint, parts);
+  const url = serverUrl + API_PREFIX + formatEndpointPath(endpoint, parts);
   const init = {
     method: endpoint.method,
     headers: {

@@ -1,4 +1,4 @@
-import { getDescriptor, toTimestamp, type Fields } from '@storytelling/domain';
+import { getDescriptor, groupBy, toTimestamp, type Fields } from '@storytelling/domain';
 import { createId } from '../create-id';
 import { hasUserContent } from '../outbox';
 import {
@@ -17,16 +17,6 @@ export interface ItemFailure {
   reason: UnsavedReason;
   /** The refused entry. Absent when a file or a confirmed row failed. */
   entry?: OutboxEntry;
-}
-
-function groupByItemId<T extends { item: RowKey }>(values: readonly T[]) {
-  const groups = new Map<string, [T, ...T[]]>();
-  for (const value of values) {
-    const group = groups.get(value.item.id);
-    if (group) group.push(value);
-    else groups.set(value.item.id, [value]);
-  }
-  return groups;
 }
 
 /** An item that the user has deleted since is kept too: they expect to be able to restore it. */
@@ -93,11 +83,11 @@ export function recordUnsavedItems(
 ): void {
   if (failures.length === 0) return;
   const { unsavedItems } = story.tables;
-  const filesByItemId = groupByItemId(listOwnFiles(story.tables));
+  const filesByItemId = groupBy(listOwnFiles(story.tables), ({ item }) => item.id);
   const recordsByContent = new Map(
     [...unsavedItems.records.values()].map((record) => [getContentKey(record), record]),
   );
-  for (const [itemId, itemFailures] of groupByItemId(failures)) {
+  for (const [itemId, itemFailures] of groupBy(failures, ({ item }) => item.id)) {
     if (!hasContentToKeep(itemFailures)) continue;
     const record = createUnsavedRecord(story, itemFailures, filesByItemId.get(itemId) ?? []);
     const listedRecord = recordsByContent.get(getContentKey(record)) ?? record;

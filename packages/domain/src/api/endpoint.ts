@@ -25,6 +25,30 @@ export function defineEndpoint<const E extends Endpoint>(endpoint: E): E {
   return endpoint;
 }
 
+export type PathParams = Record<string, string | number>;
+
+export interface RequestParts {
+  params?: PathParams;
+  query?: Record<string, string | number | boolean | null | undefined>;
+  body?: unknown;
+}
+
+/** Returns the path with its query, relative to API_PREFIX. Nullish query values are omitted. */
+export function formatEndpointPath(
+  { path }: Endpoint,
+  { params = {}, query = {} }: RequestParts,
+): string {
+  const search = Object.entries(query)
+    .flatMap(([name, value]) =>
+      value === undefined || value === null ? [] : [`${name}=${encodeURIComponent(value)}`],
+    )
+    .join('&');
+  const pathname = path.replace(/:(\w+)/g, (_match, name: string) =>
+    encodeURIComponent(params[name] ?? ''),
+  );
+  return search ? `${pathname}?${search}` : pathname;
+}
+
 type RequestPart = 'params' | 'query' | 'body';
 
 /** The request as the caller states it. */

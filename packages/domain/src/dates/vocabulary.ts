@@ -1,3 +1,5 @@
+import { createWordSet } from '../text';
+
 // English and Spanish date words, in lower case and without accents.
 
 /** Maps each space-separated word of `entries[index]` to `firstValue + index`. */
@@ -5,10 +7,6 @@ function indexWords(firstValue: number, entries: string[]): ReadonlyMap<string, 
   return new Map(
     entries.flatMap((words, index) => words.split(' ').map((word) => [word, firstValue + index])),
   );
-}
-
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
 }
 
 export const MONTH_BY_WORD = indexWords(1, [

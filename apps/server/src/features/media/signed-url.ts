@@ -1,5 +1,12 @@
 import { timingSafeEqual } from 'node:crypto';
-import { API_PREFIX, MINUTE_MS, SIGNED_URL_TTL_MINUTES, type Endpoint } from '@storytelling/domain';
+import {
+  API_PREFIX,
+  formatEndpointPath,
+  MINUTE_MS,
+  SIGNED_URL_TTL_MINUTES,
+  type Endpoint,
+  type PathParams,
+} from '@storytelling/domain';
 import { z } from 'zod';
 import { defineStatement } from '../../database';
 import { ProblemError } from '../../http';
@@ -18,11 +25,6 @@ const selectSessionStatement = defineStatement<object>('SELECT FROM session WHER
 
 type SignedQuery = z.infer<typeof signedQuerySchema>;
 type SigningServices = Pick<ServerServices, 'config' | 'clock'>;
-type PathParams = Record<string, string | number>;
-
-function formatPath({ path }: Endpoint, params: PathParams): string {
-  return path.replace(/:(\w+)/g, (_match, name: string) => String(params[name]));
-}
 
 function computeSignature(
   { config }: SigningServices,
@@ -30,11 +32,12 @@ function computeSignature(
   params: PathParams,
   { userId, sessionId = '', expires }: Omit<SignedQuery, 'signature'>,
 ): string {
-  const values = [endpoint.method, formatPath(endpoint, params), userId, sessionId, expires];
+  const path = formatEndpointPath(endpoint, { params });
+  const values = [endpoint.method, path, userId, sessionId, expires];
   return computeKeyedHash(config, 'signed-url', ...values).toString('base64url');
 }
 
-/** Signs the method, every path parameter, the claims and the expiry. `params` must be URL-safe. */
+/** Signs the method, every path parameter, the claims and the expiry. */
 export function createSignedUrl(
   services: SigningServices,
   endpoint: Endpoint,
@@ -51,8 +54,8 @@ export function createSignedUrl(
     expires: String(Math.floor(services.clock.now() + ttlMs)),
   };
   const signature = computeSignature(services, endpoint, params, claims);
-  const query = new URLSearchParams({ ...claims, signature }).toString();
-  return `${services.config.PUBLIC_URL}${API_PREFIX}${formatPath(endpoint, params)}?${query}`;
+  const path = formatEndpointPath(endpoint, { params, query: { ...claims, signature } });
+  return `${services.config.PUBLIC_URL}${API_PREFIX}${path}`;
 }
 
 /** Returns the id of the user that the URL was issued to. The caller checks their current access. */

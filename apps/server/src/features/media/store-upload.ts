@@ -60,6 +60,6 @@ export async function storeUpload(
     await enqueueConversion(transaction, file);
     return false;
   });
-  // On success the sender deletes its copy.
+  // After a 204 the sender would treat the file as stored.
   if (isPurged) throw createRemovedError();
 }

@@ -1,6 +1,7 @@
 import {
   compareTimelineItems,
   ENTITY_NAMES,
+  groupBy,
   type EntityName,
   type Language,
   type Row,
@@ -8,7 +9,6 @@ import {
 } from '@storytelling/domain';
 import { findPrompt, getPromptText } from '@storytelling/domain/prompts';
 import { defineStatement, type Connection, type Database } from '../../database';
-import { groupBy } from '../../group-by';
 import { getRowJsonSql, toSnakeCase } from '../sync';
 import type { ContentEvent, ContentMemory, StoryContent } from './story-content';
 
@@ -29,7 +29,7 @@ async function selectLiveRows({ execute }: Connection, storyId: string): Promise
 /** Returns a function that lists the items with a key, in their order in `items`. */
 function createLookup<T>(items: T[], getKey: (item: T) => string | null) {
   const groups = groupBy(items, getKey);
-  return (key: string | null) => groups.get(key) ?? [];
+  return (key: string | null): T[] => groups.get(key) ?? [];
 }
 
 function resolveContent(rows: StoryRows, story: Story, language: Language): StoryContent {

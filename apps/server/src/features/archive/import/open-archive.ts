@@ -1,6 +1,6 @@
 import { createHash } from 'node:crypto';
+import { groupBy } from '@storytelling/domain';
 import { fromRandomAccessReaderPromise, type Entry, type ZipFile } from 'yauzl';
-import { groupBy } from '../../../group-by';
 import { MANIFEST_PATH, type ManifestEntry } from '../manifest';
 import { ArchiveError, checkLimit } from './archive-error';
 import { MAX_MANIFEST_BYTES, parseManifest } from './parse-manifest';

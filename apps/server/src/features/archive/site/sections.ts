@@ -1,6 +1,5 @@
-import { getAgeAtDate, truncateDate } from '@storytelling/domain';
+import { getAgeAtDate, groupBy, truncateDate } from '@storytelling/domain';
 import type { ContentEvent, ContentMemory, TimelineEntry } from '../../story-content';
-import { groupBy } from '../../../group-by';
 import { markup, type Markup } from '../../../markup';
 import { formatYearRange } from '../../../year-range';
 import { formatRatioStyle, renderImage } from './render-files';

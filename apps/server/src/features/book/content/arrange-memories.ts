@@ -1,5 +1,4 @@
-import { getYear } from '@storytelling/domain';
-import { groupBy } from '../../../group-by';
+import { getYear, groupBy } from '@storytelling/domain';
 import type { ContentMemory } from '../../story-content';
 import { listMemories, type Chapter, type Section } from './manuscript';
 

@@ -18,7 +18,7 @@ function encodeQrCode(url: string) {
   return { qrPath: rows.flat().join(''), qrSize: size };
 }
 
-function formatDuration(durationSec: number): string {
+function formatRoundedDuration(durationSec: number): string {
   return durationSec < 60 ? `${Math.ceil(durationSec)} s` : `${Math.round(durationSec / 60)} min`;
 }
 
@@ -33,7 +33,7 @@ export function createRecordingBlock(memory: ContentMemory, manuscript: Manuscri
     ...encodeQrCode(url),
     label: joinDetails([
       messages.recording,
-      file?.durationSec ? formatDuration(file.durationSec) : null,
+      file?.durationSec ? formatRoundedDuration(file.durationSec) : null,
     ]),
     hint: file ? messages.scanHint : messages.missingRecording,
     peaks: file?.waveformPeaks ?? [],

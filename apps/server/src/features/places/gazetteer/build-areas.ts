@@ -1,4 +1,4 @@
-import { getDistanceKm, type Position } from '@storytelling/domain';
+import { getDistanceKm, groupBy, type Position } from '@storytelling/domain';
 import { createNameKey } from '../name-keys';
 import { ALTERNATE_NAME_PENALTY, removeAreaType, type NamedEntry } from './entry-names';
 import { readAreaNames, readRegionTranslations, type SourceTown } from './sources';
@@ -14,13 +14,7 @@ const COUNTRY_NAME_LANGUAGES = ['de', 'fr', 'it', 'pt'];
 type AreaKind = 'country' | 'region' | 'county';
 
 function groupTowns(towns: readonly SourceTown[], kind: AreaKind) {
-  const townsByCode = new Map<string, [SourceTown, ...SourceTown[]]>();
-  for (const town of towns) {
-    const members = townsByCode.get(town[`${kind}Code`]);
-    if (members) members.push(town);
-    else townsByCode.set(town[`${kind}Code`], [town]);
-  }
-  return townsByCode;
+  return groupBy(towns, (town) => town[`${kind}Code`]);
 }
 
 export function getImportance(population: number): number {

@@ -1,6 +1,4 @@
-function createWordSet(words: string): ReadonlySet<string> {
-  return new Set(words.trim().split(/\s+/));
-}
+import { createWordSet } from '@storytelling/domain';
 
 /** Follow a street's name, as in "Elm Street". */
 export const STREET_SUFFIXES = createWordSet(`
