@@ -1,4 +1,5 @@
-import { defineStatement, type Connection, type Database } from './database';
+import { defineStatement, type Connection } from './connection';
+import type { Database } from './database';
 
 const BACKUP_LOCK_ID = 1;
 

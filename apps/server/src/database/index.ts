@@ -1,4 +1,5 @@
 export * from './backup-snapshot';
+export { defineStatement, type Connection, type Statement } from './connection';
 export * from './database';
 export * from './errors';
 export * from './migrate';

@@ -1,4 +1,4 @@
-import { defineStatement, type Connection } from './database';
+import { defineStatement, type Connection } from './connection';
 
 const lockStatement = defineStatement<object>(
   'SELECT FROM story_counter WHERE story_id = $1 FOR NO KEY UPDATE',

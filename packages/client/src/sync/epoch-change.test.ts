@@ -1,11 +1,9 @@
-import { createHash } from 'node:crypto';
-import { answerLinksApi } from '@storytelling/domain';
-import { downloadFile, readFixture } from '@storytelling/server/test';
-import { expect, test, vi } from 'vitest';
-import { createProblemResponse, dropRequest, PULL_ROUTE, UPLOAD_ROUTE } from '../../test';
+import { downloadFile } from '@storytelling/server/test';
+import { expect, test } from 'vitest';
+import { dropRequest, PULL_ROUTE } from '../../test';
+import { addLinkAnswer, getDigest } from '../../test/link-answer';
 import { startFixtureServer } from '../../test/story-fixture';
 import { buildCreate, buildFileMemory, buildUpdate } from '../../test/test-content';
-import { StorageFullError } from '../errors';
 import { mergeCommits } from '../mutation-builders';
 
 const { server, createStoryFixture } = await startFixtureServer({
@@ -100,121 +98,6 @@ test('a lost upload is sent again, and its memory stays if the device has lost i
   expect(getStatus().pendingItemCount).toBe(0);
 });
 
-const getDigest = (content) => ({
-  bytes: content.length,
-  sha256: createHash('sha256').update(content).digest('hex'),
-});
-
-/** Adds a voice answer. The returned function uploads and converts its file, and resolves to its id. */
-async function addLinkAnswer({ device, user, storyId }) {
-  const { url } = await user.call(answerLinksApi.createLink, {
-    params: { storyId },
-    body: { question: 'Who taught you to cook?' },
-  });
-  const original = readFixture('audio/voice-memo.m4a');
-  const { uploadUrl } = await server.call(answerLinksApi.addAnswer, {
-    params: { token: url.split('/').at(-1) },
-    body: { type: 'voice', file: { mime: 'audio/mp4', ...getDigest(original) } },
-  });
-  return async () => {
-    await fetch(uploadUrl, { method: 'PUT', body: original });
-    await device.synchronize();
-    const { id: mediaId, memoryId } = [...device.getView(storyId).tables.mediaFile.values()].find(
-      ({ mime, status }) => mime === 'audio/mp4' && status !== 'ready',
-    );
-    await server.runJob('convert_audio', { storyId, memoryId, mediaId });
-    return mediaId;
-  };
-}
-
-const listKeptPaths = async (device) =>
-  (await device.services.fileStore.listFiles('accounts')).filter((path) =>
-    path.includes('/files/'),
-  );
-
-async function copyLinkAnswer(fixture) {
-  const uploadAnswer = await addLinkAnswer(fixture);
-  await uploadAnswer();
-  await fixture.device.synchronize();
-}
-
-test('a purge deletes kept uploads, answers and downloads, but no file that was never sent', async () => {
-  const fixture = await createStoryFixture();
-  const { device, network, owner, storyId, saveFiles, getView } = fixture;
-  await saveFiles();
-  await copyLinkAnswer(fixture);
-  network.intercept(UPLOAD_ROUTE, () => createProblemResponse('internal_error'));
-  const unsent = await saveFiles();
-  await device.synchronize();
-  const memoryIds = [...getView().tables.memory.keys()];
-  const pushOperation = (operation, ids) =>
-    owner.push(storyId, ...ids.map((entityId) => ({ entity: 'memory', entityId, operation })));
-
-  await pushOperation(
-    'delete',
-    memoryIds.filter((id) => id !== unsent.memoryId),
-  );
-  await device.synchronize();
-  expect(await listKeptPaths(device)).toHaveLength(3);
-  await pushOperation('delete', [unsent.memoryId]);
-  await pushOperation('purge', memoryIds);
-  await device.synchronize();
-  await expect
-    .poll(() => device.services.fileStore.listFiles('accounts'))
-    .toEqual([unsent.files[0].path]);
-});
-
-test('above their size limit the oldest copy of an answer is evicted, and not copied again', async () => {
-  const fixture = await createStoryFixture();
-  const { device } = fixture;
-  await copyLinkAnswer(fixture);
-  const [oldestPath] = await listKeptPaths(device);
-  const { bytes } = await device.services.fileStore.digestFile(oldestPath);
-  device.services.maxAnswerCopyBytes = bytes * 1.5;
-  const importFile = vi.spyOn(device.services.fileStore, 'importFile');
-  await copyLinkAnswer(fixture);
-  await fixture.saveText('Causes a pull');
-  await device.synchronize();
-  expect(await listKeptPaths(device)).toEqual([expect.not.stringContaining(oldestPath)]);
-  expect(importFile).toHaveBeenCalledOnce();
-});
-
-test("on a full disk the copies of answers yield to the user's file, and own uploads stay", async () => {
-  const fixture = await createStoryFixture();
-  const { device, saveFiles } = fixture;
-  const first = await saveFiles();
-  await copyLinkAnswer(fixture);
-  expect(await listKeptPaths(device)).toHaveLength(2);
-  vi.spyOn(device.services.fileStore, 'importFile').mockRejectedValueOnce(new StorageFullError());
-  const second = await saveFiles();
-  await device.synchronize();
-  expect(new Set(await listKeptPaths(device))).toEqual(
-    new Set([first.files[0].path, second.files[0].path]),
-  );
-});
-
-test('the copy of an answer by link that ends after a sign-out leaves no file', async () => {
-  let isCopied = false;
-  const { device, user, storyId } = await createStoryFixture({
-    overrideServices: ({ fileStore }) => ({
-      fileStore: {
-        ...fileStore,
-        async importFile(_source, path) {
-          await device.client.signOut();
-          await fileStore.importFile({ content: Buffer.from('answer') }, path);
-          isCopied = true;
-        },
-      },
-    }),
-  });
-  const uploadAnswer = await addLinkAnswer({ device, user, storyId });
-  await uploadAnswer();
-  await device.account.synchronize();
-  await expect.poll(() => isCopied, { timeout: 20_000 }).toBe(true);
-
-  await expect.poll(() => device.services.fileStore.listFiles('accounts')).toEqual([]);
-});
-
 test.each(['row', 'file'])(
   "the asker's device can save an answer by link again when the backup lacks its %s",
   async (missingPart) => {
@@ -222,7 +105,7 @@ test.each(['row', 'file'])(
       await createStoryFixture();
     const listFiles = () => [...getView().tables.mediaFile.values()];
     if (missingPart === 'row') await createBackup();
-    const uploadAnswer = await addLinkAnswer({ device, user, storyId });
+    const uploadAnswer = await addLinkAnswer(server, { device, user, storyId });
     if (missingPart === 'file') await createBackup();
     const mediaId = await uploadAnswer();
     const expectedFile = getDigest(await downloadFile(user, storyId, mediaId));
