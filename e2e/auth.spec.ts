@@ -7,15 +7,23 @@ import {
 } from '@storytelling/domain';
 import { expect, signIn, test, waitForDatabaseWrites } from './support';
 
-test('an invite link survives a restart and the first sign-in', async ({ server, openApp }) => {
+test('an invite link survives a reload, a restart and the first sign-in', async ({
+  server,
+  openApp,
+}) => {
   const owner = await server.createUser();
   const storyId = await owner.createStory();
   const { url } = await owner.call(membersApi.createInvite, {
     params: { storyId },
     body: { role: 'contributor' },
   });
-  const page = await openApp(null, url);
+  const page = await openApp(null, 'about:blank');
+  await page.context().route('**/*.wasm', (route) => route.abort());
+  await page.goto(url);
   const greeting = page.getByRole('heading', { name: "You're invited to a family story" });
+  await expect(greeting).toBeVisible();
+  await page.context().unrouteAll();
+  await page.reload();
   await expect(greeting).toBeVisible();
   await waitForDatabaseWrites(page);
   await page.goto('/');

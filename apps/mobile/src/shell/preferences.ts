@@ -32,9 +32,3 @@ export const useTextScalePreference = defineDevicePreference(
   'textScale',
   z.number().min(1).max(MAX_TEXT_SCALE).catch(1),
 );
-
-/** The in-app path to open after sign-in. It is stored, so that it survives a restart. */
-export const useRequestedPath = defineDevicePreference(
-  'requestedPath',
-  z.string().regex(/^\/\w/).nullable().catch(null),
-);

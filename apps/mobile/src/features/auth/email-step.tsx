@@ -2,17 +2,16 @@ import { ApiError } from '@storytelling/client';
 import { emailSchema } from '@storytelling/domain';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
-import { routes, useAction, useRequestedPath, useSession } from '../../shell';
+import { routes, useAction, useSession } from '../../shell';
 import { Button, TextField, useGoBack } from '../../ui';
 import { messages } from './messages';
 import { SignInStep } from './sign-in-step';
 import { useCodeRequest } from './use-code-request';
 
-export function EmailStep() {
+export function EmailStep({ returnPath }: { returnPath: string | null }) {
   const t = useMessages(messages);
   const session = useSession();
   const goBack = useGoBack();
-  const [requestedPath] = useRequestedPath();
   const { requestCode, openCodeStep } = useCodeRequest();
   const isExpired = session.status === 'expired';
   const [text, setText] = useState(isExpired ? session.account.user.getState().email : '');
@@ -23,7 +22,7 @@ export function EmailStep() {
 
   // The codes that used up the limit can still be valid.
   const isRateLimited = submit.error instanceof ApiError && submit.error.code === 'rate_limited';
-  const isInvited = requestedPath?.startsWith(routes.joinWithCode(''));
+  const isInvited = returnPath?.startsWith(routes.joinWithCode(''));
   const greeting = isExpired ? 'expired' : isInvited ? 'invited' : 'welcome';
   return (
     <SignInStep

@@ -4,7 +4,6 @@ import { useCallback, useState, type ReactNode } from 'react';
 import { useStore } from 'zustand';
 import { ScreenBannerContext } from '../../ui';
 import { routes } from '../navigation/routes';
-import { useRequestedPath } from '../preferences';
 import { useSession } from '../services';
 import { StatusBanner } from '../sync/status-banner';
 import { AccountContext } from './account-context';
@@ -13,14 +12,13 @@ const STATUS_BANNER = <StatusBanner />;
 
 function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }) {
   const [href] = useState(useUnstableGlobalHref());
-  const [, setRequestedPath] = useRequestedPath();
   useFocusEffect(
     useCallback(() => {
       // The home screen is the default, and must not replace a link from before a restart.
-      if (shouldReturn && /^\/\w/.test(href)) setRequestedPath(href);
+      const hasReturnPath = shouldReturn && /^\/\w/.test(href);
       if (router.canDismiss()) router.dismissAll();
-      router.replace(routes.signIn);
-    }, [shouldReturn, href, setRequestedPath]),
+      router.replace(hasReturnPath ? routes.signInAndOpen(href) : routes.signIn);
+    }, [shouldReturn, href]),
   );
   return null;
 }

@@ -26,6 +26,7 @@ export const AUTO_RECORD_TOKEN = createId();
 export const routes = {
   stories: '/',
   signIn: '/sign-in',
+  signInAndOpen: (path: string) => appendQuery('/sign-in', { next: path }),
   join: '/join',
   joinWithCode: (code: string) => `/join/${code}`,
   settings: '/settings',
