@@ -3,7 +3,7 @@ import { cp, readFile, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { answerLinksApi, MINUTE_MS } from '@storytelling/domain';
 import { expect, signIn, test as baseTest, waitForDatabaseWrites } from './support';
-import { getButton } from './support/memory-editor';
+import { chooseFiles, getButton } from './support/memory-editor';
 import { waitForServiceWorker } from './support/service-worker';
 
 const BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dist');
@@ -114,7 +114,10 @@ test('the answer page shows without SQLite or the account screens, and records o
   // Metro adds a module that two on-demand files share to the page's own scripts.
   for (const scriptPath of requestedPaths.filter((name) => name.endsWith('.js'))) {
     const script = await readFile(path.join(BUILD_DIRECTORY, scriptPath), 'utf8');
-    expect(script.match(/LegendList|MemoryPicker/)?.[0], scriptPath).toBeUndefined();
+    expect(
+      script.match(/LegendList|MemoryPicker|DateTimeOriginal/)?.[0],
+      scriptPath,
+    ).toBeUndefined();
   }
 });
 
@@ -137,19 +140,27 @@ test("looks up a file before Chromium's 10 idle minutes end a private session's 
     .toContain('keep-alive');
 });
 
-test('offers to load the account screens again after their download failed', async ({
+test('loads the account screens again after a failure, and with them the reader of photo tags', async ({
   server,
   openApp,
 }) => {
   const page = await openApp(null, 'about:blank');
   await page.route('**/screens-*.js', (route) => route.abort());
-  await page.goto('/');
-  await signIn(page, server, (await server.createUser()).email);
+  await page.context().route('**/photo-worker-*.js', (route) => route.abort());
+  const user = await server.createUser();
+  await page.goto(`/stories/${await user.createStory()}/memories/new?type=photo`);
+  await signIn(page, server, user.email);
   await expect(getButton(page, 'Try again')).toBeVisible();
 
   await page.unrouteAll();
   await getButton(page, 'Try again').click();
-  await expect(getButton(page, 'New story')).toBeVisible();
+  await expect(getButton(page, 'Choose photos')).toBeVisible();
+
+  await page.context().setOffline(true);
+  await chooseFiles(page, 'Choose photos', 'test-fixtures/photos/caption-xmp.jpg');
+  await expect(page.getByRole('textbox', { name: 'Caption' })).toHaveValue(
+    'Cumpleaños de José & María',
+  );
 });
 
 test('can be installed, and asks for persistent storage', async ({ server, profilePage: page }) => {

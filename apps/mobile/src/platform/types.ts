@@ -121,8 +121,6 @@ export interface PhotoService {
   pickPhotos: (selectionLimit: number) => Promise<PickedFile[]>;
   /** Limits its own concurrency. Import each result before preparing many more. */
   preparePhoto: (file: PickedFile) => Promise<PreparePhotoResult>;
-  /** Downloads the code of `preparePhoto` ahead of an outage. Absent where it is built in. */
-  preloadCode?: () => void;
 }
 
 export interface CameraPreviewHandle {

@@ -2,10 +2,10 @@ import { canAddContent } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, memo, use, useEffect, type ReactNode } from 'react';
+import { createContext, memo, use, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n';
-import { PausableStoryScope, routes, useServices, useStory, useStoryId } from '../../shell';
+import { PausableStoryScope, routes, useStory, useStoryId } from '../../shell';
 import {
   Button,
   createStyles,
@@ -105,8 +105,6 @@ function StoryFrame({ children }: { children: ReactNode }) {
 }
 
 export function StoryHomeLayout() {
-  const { photos } = useServices();
-  useEffect(() => photos.preloadCode?.(), [photos]);
   return (
     <Tabs
       backBehavior={Platform.OS === 'web' ? 'fullHistory' : 'history'}

@@ -1,13 +1,13 @@
-import { readFileNameDate } from '@storytelling/domain';
+import { readFileNameDate, type PhotoMetadata } from '@storytelling/domain';
 import { Semaphore } from 'async-mutex';
 import { wrap, type Remote } from 'comlink';
-import { createBlobFile } from '../files/blob-file';
 import { filePicker } from '../files/file-picker';
 import { reportError } from '../report-error';
 import type { PhotoService, PickedFile, PreparePhotoResult } from '../types';
 import { convertToJpeg } from './convert-to-jpeg';
 import type { ProcessBlob } from './photo-worker';
 import { processPhoto } from './process-photo';
+import { importTagReader } from './tag-reader.web';
 
 // Each worker holds one decoded photo, which can take hundreds of megabytes.
 const MAX_WORKER_COUNT = 3;
@@ -23,7 +23,6 @@ const semaphore = new Semaphore(
 );
 const idleWorkers: PhotoWorker[] = [];
 let idleTimer: ReturnType<typeof setTimeout> | undefined;
-let hasPreloaded = false;
 
 function startWorker(): PhotoWorker {
   const worker = new Worker(new URL('./photo-worker', window.location.href));
@@ -54,34 +53,26 @@ async function processInWorker(file: PickedFile): Promise<PreparePhotoResult> {
   }
 }
 
-/** Offline, the worker's script with its tag parsers loads only once a cache has it. */
-function processWithoutTags(file: PickedFile): Promise<PreparePhotoResult> {
-  const metadata = {
-    date: null,
-    datePrecision: null,
-    caption: null,
-    latitude: null,
-    longitude: null,
-  };
-  return processPhoto(file, convertToJpeg, () => ({ ...metadata, ...readFileNameDate(file.name) }));
+function readFileNameMetadata(_bytes: Uint8Array, fileName: string): PhotoMetadata {
+  const { date = null, datePrecision = null } = readFileNameDate(fileName) ?? {};
+  return { date, datePrecision, caption: null, latitude: null, longitude: null };
 }
 
-/** Until a service worker has the whole app, one run puts the worker's script in the HTTP cache. */
-function preloadCode(): void {
-  if (hasPreloaded || ('serviceWorker' in navigator && navigator.serviceWorker.controller)) return;
-  hasPreloaded = true;
-  processInWorker(createBlobFile(new Blob(), '')).catch(() => (hasPreloaded = false));
+/** Offline, the worker's script loads only once a cache has it. */
+async function processInPage(file: PickedFile): Promise<PreparePhotoResult> {
+  // The answer page uses no tags, and does not preload their reader.
+  const readMetadata = await importTagReader().catch(() => readFileNameMetadata);
+  return processPhoto(file, convertToJpeg, readMetadata);
 }
 
 export const photos: PhotoService = {
-  preloadCode,
   pickPhotos: (selectionLimit) =>
     filePicker.pickFiles(['image'], { multiple: selectionLimit !== 1 }),
   preparePhoto: (file) =>
     semaphore.runExclusive(() =>
       processInWorker(file).catch((error: unknown) => {
         reportError(error);
-        return processWithoutTags(file);
+        return processInPage(file);
       }),
     ),
 };

@@ -1,0 +1,4 @@
+/** A phone's bundle includes the tag parsers. */
+export function preloadTagReader(): Promise<void> {
+  return Promise.resolve();
+}
