@@ -331,6 +331,13 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
     const label = getButton(page, name).getByText(name);
     await expect(label).toHaveCSS('font-size', '34px');
     await expect(label).toBeInViewport({ ratio: 1 });
-    await label.click();
+    if (name === 'Save') await label.click();
   }
+  const toastBox = await page.getByRole('status').filter({ hasText: 'View' }).boundingBox();
+  const panelBox = await page.getByRole('tabpanel').boundingBox();
+  expect(toastBox.y).toBeGreaterThanOrEqual(panelBox.y + panelBox.height);
+  expect(toastBox.y + toastBox.height).toBeCloseTo(
+    (await getButton(page, 'Add').boundingBox()).y,
+    0,
+  );
 });

@@ -1,5 +1,6 @@
 export { audioInputSchema } from './audio-input';
 export { LiveWaveform } from './live-waveform';
+export { PlaybackObserver } from './playback-observer';
 export { RecorderControls } from './recorder-controls';
 export { RecorderDisplay, RecorderNotices } from './recorder-display';
 export { RecordingPreview } from './recording-preview';

@@ -3,7 +3,6 @@ import Play from 'lucide-react-native/icons/play';
 import { formatDuration, useMessages } from '../../i18n';
 import { Column, IconButton, Row, Text, useLiveRegion } from '../../ui';
 import { messages } from './messages';
-import { PauseToast } from './pause-toast';
 import { SeekBar } from './seek-bar';
 import { usePlayback, type PlaybackSource } from './use-playback';
 
@@ -14,12 +13,12 @@ const DIMENSIONS_BY_SIZE = {
 
 export interface PlayerAppearance {
   size?: keyof typeof DIMENSIONS_BY_SIZE;
-  /** Names the controls for screen readers. */
+  /** Names the controls for screen readers, and the track in the Pause toast. */
   title?: string | null;
 }
 
 interface PlayerControlsProps extends PlayerAppearance {
-  source: PlaybackSource;
+  source: Omit<PlaybackSource, 'title'>;
   peaks: readonly number[] | null;
   /** False for a file as it was recorded or picked, which this device may be unable to decode. */
   isConverted: boolean;
@@ -49,17 +48,12 @@ export function PlayerControls({
   title,
 }: PlayerControlsProps) {
   const t = useMessages(messages);
-  const {
-    status,
-    isPlaying,
-    isPlayingOffscreen,
-    positionSec,
-    durationSec,
-    togglePlayback,
-    seekTo,
-  } = usePlayback(source);
-  const { buttonSize, waveformHeight } = DIMENSIONS_BY_SIZE[size];
   const labelParameters = { title: title || t('recording') };
+  const { status, isPlaying, positionSec, durationSec, togglePlayback, seekTo } = usePlayback({
+    ...source,
+    ...labelParameters,
+  });
+  const { buttonSize, waveformHeight } = DIMENSIONS_BY_SIZE[size];
   const noticeByStatus: Partial<Record<typeof status, string>> = {
     offline: t('playbackOffline'),
     failed: t(isConverted ? 'playbackFailed' : 'playbackUnconverted'),
@@ -119,13 +113,6 @@ export function PlayerControls({
         >
           {notice}
         </Text>
-      )}
-      {isPlaying && (
-        <PauseToast
-          {...labelParameters}
-          isRowOffscreen={isPlayingOffscreen}
-          onPause={togglePlayback}
-        />
       )}
     </Column>
   );

@@ -1,21 +1,22 @@
 import { NetworkError } from '@storytelling/client';
+import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
 import { useStore } from 'zustand';
 import { useServices } from '../../shell';
 import { useKeepRowMounted } from '../../ui';
+import { playbackStore, registerVisibleButton, type Track } from './playback-store';
 
 type UriStatus = 'idle' | 'loading' | 'offline' | 'failed';
 
-export interface PlaybackSource {
-  id: string;
+export interface PlaybackSource extends Track {
   durationSec: number | null;
   /** Called on each play, since a signed URL expires. Resolves to null for a missing file. */
   getUri: () => Promise<string | null>;
 }
 
 /** The state and the commands of one track of the app's single player. */
-export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
-  const { player, reportError } = useServices();
+export function usePlayback({ id, title, file, durationSec, getUri }: PlaybackSource) {
+  const { player, recorder, reportError } = useServices();
   const trackState = useStore(player.state, (state) => (state.trackId === id ? state : null));
   // A recycled list row keeps this state when its `id` changes.
   const [uriState, setUriState] = useState<{ id: string; status: UriStatus }>();
@@ -24,12 +25,13 @@ export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
   const setUriStatus = (status: UriStatus) => setUriState({ id, status });
   const latestRequestRef = useRef<object | null>(null);
 
+  const isPreview = file === undefined;
   useEffect(
     () => () => {
       latestRequestRef.current = null;
-      if (player.state.getState().trackId === id) player.pausePlayback();
+      if (isPreview && player.state.getState().trackId === id) player.stopPlayback();
     },
-    [player, id],
+    [player, id, isPreview],
   );
 
   async function playFrom(startSec?: number) {
@@ -39,7 +41,11 @@ export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
       const uri = await getUri();
       if (latestRequestRef.current !== request) return;
       setUriStatus(uri === null ? 'failed' : 'idle');
-      if (uri !== null) player.playTrack({ id, uri, durationSec }, startSec);
+      // A recording can have started during the request.
+      if (uri === null || ['starting', 'recording'].includes(recorder.state.getState().status))
+        return;
+      playbackStore.setState({ track: { id, title, file } });
+      player.playTrack({ id, uri, durationSec }, startSec);
     } catch (error) {
       setUriStatus(error instanceof NetworkError ? 'offline' : 'failed');
       if (!(error instanceof NetworkError)) reportError(error);
@@ -48,11 +54,12 @@ export function usePlayback({ id, durationSec, getUri }: PlaybackSource) {
 
   const status = uriStatus === 'idle' ? (trackState?.status ?? 'idle') : uriStatus;
   const isPlaying = status === 'playing' || status === 'loading';
-  const isPlayingOffscreen = useKeepRowMounted(isPlaying);
+  const isRowOffscreen = useKeepRowMounted(isPlaying);
+  const isPauseVisible = useIsFocused() && isPlaying && !isRowOffscreen;
+  useEffect(() => (isPauseVisible ? registerVisibleButton() : undefined), [isPauseVisible]);
   return {
     status,
     isPlaying,
-    isPlayingOffscreen,
     positionSec: status === 'ended' ? 0 : (trackState?.positionSec ?? 0),
     durationSec: trackState?.durationSec ?? durationSec,
     togglePlayback: () => {

@@ -27,6 +27,7 @@ export function VoicePlayer({ file, ...appearance }: PlayerAppearance & { file: 
       {...appearance}
       source={{
         id: file.id,
+        file,
         durationSec: file.durationSec,
         getUri: () => media.getPlaybackUri(file),
       }}

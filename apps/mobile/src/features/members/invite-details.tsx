@@ -25,7 +25,6 @@ export function InviteDetails({ invite, onRevoke }: InviteDetailsProps) {
   const code = formatInviteCode(invite.code);
   const params = { storyId: useStoryId(), inviteId: invite.id };
   const revokeInvite = useEndpointMutation(membersApi.revokeInvite, { onSuccess: onRevoke });
-  // A toast would appear behind the dialog.
   const [copiedPart, setCopiedPart] = useState<'message' | 'link' | 'code' | null>(null);
 
   const share = useAction(async () => {

@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
 import { useLocale, useMessages } from '../../i18n';
 import {
   routes,
@@ -34,8 +34,6 @@ export function useMemoryEditor({ draftKey, memoryId, initialForm }: MemoryEdito
   const { recorder } = useServices();
   const commit = useCommit();
   const showToast = useToast();
-  // The toast of the previous save would cover this editor's controls.
-  useEffect(() => showToast(null), [showToast]);
   const getView = useViewGetter();
   const draft = useMemoryDraft(draftKey, initialForm);
   const leaveEditor = useLeaveGuard({

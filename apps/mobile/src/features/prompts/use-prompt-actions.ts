@@ -50,6 +50,7 @@ export function usePromptActions(promptId: string) {
       showToast({
         message: t('marked'),
         action: { label: tShared('undo'), onPress: () => deleteMarks.run([entityId]) },
+        isUndo: true,
       });
     },
     { hasErrorToast: true },

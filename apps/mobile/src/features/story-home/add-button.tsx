@@ -24,7 +24,6 @@ import {
   spacing,
   TYPE_ICONS,
   useTheme,
-  useToast,
 } from '../../ui';
 import { AskRow } from '../ask';
 import { importMessages } from '../import';
@@ -37,7 +36,6 @@ export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<
   const tShared = useMessages(sharedMessages);
   const tImport = useMessages(importMessages);
   const { isCompact, isNarrow } = useTheme();
-  const showToast = useToast();
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
   const requireWriteAccess = useRequireWriteAccess();
@@ -46,7 +44,6 @@ export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<
 
   const openScreen = (path: string) => {
     setIsChooserOpen(false);
-    showToast(null);
     router.push(path);
   };
   const openEditor = (type: (typeof ITEM_TYPES)[number]) =>

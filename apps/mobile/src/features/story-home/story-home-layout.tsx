@@ -2,7 +2,7 @@ import { canAddContent } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { Tabs } from 'expo-router/js-tabs';
 import ChevronLeft from 'lucide-react-native/icons/chevron-left';
-import { createContext, memo, use, type ReactNode } from 'react';
+import { createContext, memo, use, useState, type ReactNode } from 'react';
 import { Platform, ScrollView, useWindowDimensions, View } from 'react-native';
 import { useMessages } from '../../i18n';
 import { PausableStoryScope, routes, useStory, useStoryId } from '../../shell';
@@ -14,6 +14,7 @@ import {
   ScreenBanner,
   ScreenFrame,
   spacing,
+  ToastOutlet,
   useIsWide,
   useTheme,
 } from '../../ui';
@@ -43,12 +44,24 @@ function TabPanel({ routeName, children }: { routeName: string; children: ReactN
   );
 }
 
-function FloatingAddButton() {
+/** The floating Add button, and the toasts above it. */
+function TabFooter() {
   const styles = useStyles();
-  const { textScale } = useTheme();
+  const { isWide, textScale } = useTheme();
   const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_PROMPT * textScale;
-  if (isShort && use(ActiveRouteContext) === 'prompts') return null;
-  return <AddButton style={styles.floatingButton} />;
+  const hasButton = !isWide && !(isShort && use(ActiveRouteContext) === 'prompts');
+  const [buttonHeight, setButtonHeight] = useState(0);
+  return (
+    <>
+      <View
+        style={styles.buttonFrame}
+        onLayout={({ nativeEvent }) => setButtonHeight(nativeEvent.layout.height)}
+      >
+        {hasButton && <AddButton style={styles.floatingButton} />}
+      </View>
+      <ToastOutlet bottomInset={buttonHeight > 0 ? buttonHeight + spacing.lg : 0} />
+    </>
+  );
 }
 
 const StoryBanners = memo(function StoryBanners() {
@@ -91,10 +104,10 @@ function StoryFrame({ children }: { children: ReactNode }) {
         <View style={styles.fill}>
           <StoryHeader />
           <StoryBanners />
-          <View style={styles.tabsAndContent}>
+          <View style={styles.reversedColumn}>
             {!isWide && tabs}
-            <View style={styles.fill}>
-              {!isWide && <FloatingAddButton />}
+            <View style={styles.reversedColumn}>
+              <TabFooter />
               {children}
             </View>
           </View>
@@ -123,8 +136,8 @@ export function StoryHomeLayout() {
 const useStyles = createStyles(({ colors }) => ({
   columns: { flex: 1, flexDirection: 'row' },
   fill: { flex: 1 },
-  // The tab bar precedes the tab's long list in the focus order.
-  tabsAndContent: { flex: 1, flexDirection: 'column-reverse' },
+  // The tab bar, the Add button and the toasts precede the tab's long list in the focus order.
+  reversedColumn: { flex: 1, flexDirection: 'column-reverse', overflow: 'hidden' },
   rail: {
     width: 240,
     flexGrow: 0,
@@ -136,12 +149,6 @@ const useStyles = createStyles(({ colors }) => ({
   railContent: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.md },
   draftBanner: { ...getContentColumnStyle(), paddingBottom: spacing.sm },
   allStories: { alignSelf: 'flex-start' },
-  // It precedes the tab's long list in the focus order, and is drawn above it.
-  floatingButton: {
-    position: 'absolute',
-    right: spacing.lg,
-    bottom: spacing.lg,
-    zIndex: 1,
-    boxShadow: FLOATING_SHADOW,
-  },
+  buttonFrame: { position: 'absolute', right: spacing.lg, bottom: spacing.lg, zIndex: 1 },
+  floatingButton: { boxShadow: FLOATING_SHADOW },
 }));

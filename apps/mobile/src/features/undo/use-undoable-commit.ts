@@ -17,6 +17,6 @@ export function useUndoableCommit() {
   return async ({ mutations, undoMutations }: UndoableChange, message: string) => {
     await commit({ mutations });
     const onPress = () => undo.run({ mutations: undoMutations });
-    showToast({ message, action: { label: tShared('undo'), onPress } });
+    showToast({ message, action: { label: tShared('undo'), onPress }, isUndo: true });
   };
 }

@@ -16,6 +16,7 @@ import {
   ScreenFrame,
   spacing,
   Text,
+  ToastOutlet,
   useGoBack,
   useLiveRegion,
 } from '../../ui';
@@ -136,6 +137,7 @@ export function Viewer({ slides, index, memory, file, hasDetailsLink, onMove }: 
             />
           )}
         </View>
+        <ToastOutlet />
         <ViewerFooter
           memory={memory}
           index={index}

@@ -3,7 +3,6 @@ import { StatusBar } from 'expo-status-bar';
 import { useMemo, type ReactNode } from 'react';
 import { ToastProvider, useTheme } from '../../ui';
 import { AccountGuard } from '../account/account-guard';
-import { useReleasePlaybackOnAccountChange } from '../media/use-release-playback';
 import { useSession } from '../services';
 import { SyncObserver } from '../sync/sync-observer';
 import { AppStack } from './app-stack';
@@ -15,10 +14,10 @@ function guardScreen(screen: ReactNode, routeName: string): ReactNode {
   return PUBLIC_ROUTE_NAMES.has(routeName) ? screen : <AccountGuard>{screen}</AccountGuard>;
 }
 
-export function RootLayout() {
+/** `children` are observers that outlive every screen. */
+export function RootLayout({ children }: { children: ReactNode }) {
   const { colors, isDark } = useTheme();
   const session = useSession();
-  useReleasePlaybackOnAccountChange();
   const navigationTheme = useMemo(
     () => ({
       ...DefaultTheme,
@@ -33,6 +32,7 @@ export function RootLayout() {
       <ToastProvider>
         <AppStack wrapScreen={guardScreen} />
         {session.status !== 'signedOut' && <SyncObserver account={session.account} />}
+        {children}
       </ToastProvider>
     </ThemeProvider>
   );

@@ -6,7 +6,6 @@ import { useStore } from 'zustand';
 import { errorMessages, sharedMessages, useMessages } from '../../i18n';
 import { ErrorState, Screen } from '../../ui';
 import { useAccount } from '../account/account-context';
-import { useReleaseStoryPlayback } from '../media/use-release-playback';
 import { messages } from '../messages';
 import { AppStack } from '../navigation/app-stack';
 import { LoadingScreen, NotFoundScreen } from '../navigation/not-found-screen';
@@ -49,7 +48,6 @@ function StoryProvider({ storyId, children }: { storyId: string; children: React
     [account, storyId],
   );
   const status = useStore(context.store, (state) => state.status);
-  useReleaseStoryPlayback(context.store);
   useEffect(() => account.retainStory(storyId), [account, storyId]);
 
   switch (status) {

@@ -1,5 +1,5 @@
 import X from 'lucide-react-native/icons/x';
-import { useEffect, useState, type ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
@@ -10,7 +10,6 @@ import {
   SaveAttemptContext,
   type SaveAttempt,
 } from '../fields/field-error';
-import { useToast } from '../overlays/toast';
 import { createStyles, FLOATING_SHADOW, radii, spacing, useIsWide } from '../theme';
 import { Header } from './header';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
@@ -54,9 +53,6 @@ export function EditorScreen({
   const containerRef = usePage(title, closeEditor);
   const hasFooter = Boolean(error || footer || onSave);
   const [saveAttempt, setSaveAttempt] = useState<SaveAttempt | null>(null);
-  const showToast = useToast();
-  // The toast of the previous screen would cover the form.
-  useEffect(() => showToast(null), [showToast]);
 
   return (
     <View style={[styles.backdrop, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
@@ -72,6 +68,7 @@ export function EditorScreen({
           actions={actions}
         />
         <ScreenBody
+          isModal
           isScrollable={isScrollable}
           bottomInset={isWide ? 0 : bottom}
           footer={

@@ -1,5 +1,6 @@
 import { createContext, use, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { TOAST_AREA_STYLE, ToastOutlet } from '../overlays/toast-outlet';
 import { createStyles, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
@@ -32,27 +33,33 @@ export function ScreenBody({
   width,
   footer,
   bottomInset,
+  isModal,
   children,
-}: ScreenBodyProps & { bottomInset: number }) {
+}: ScreenBodyProps & { bottomInset: number; isModal?: boolean }) {
   const styles = useStyles();
   const columnStyle = getContentColumnStyle(width);
   return (
     <>
       <ScreenBanner width={width} />
-      {isScrollable ? (
-        <KeyboardScrollView
-          style={styles.scrollView}
-          contentContainerStyle={[
-            columnStyle,
-            styles.content,
-            { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
-          ]}
-        >
-          {children}
-        </KeyboardScrollView>
-      ) : (
-        <View style={styles.fixedContent}>{children}</View>
-      )}
+      <View style={TOAST_AREA_STYLE}>
+        {isScrollable ? (
+          <KeyboardScrollView
+            style={styles.scrollView}
+            contentContainerStyle={[
+              columnStyle,
+              styles.content,
+              { paddingBottom: spacing.xl + (footer ? 0 : bottomInset) },
+            ]}
+          >
+            {children}
+          </KeyboardScrollView>
+        ) : (
+          <View style={styles.fixedContent}>{children}</View>
+        )}
+        <KeyboardFooter>
+          <ToastOutlet isModal={isModal} bottomInset={footer ? 0 : bottomInset + spacing.sm} />
+        </KeyboardFooter>
+      </View>
       {footer ? (
         <KeyboardFooter>
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>

@@ -18,6 +18,7 @@ import {
 } from '../theme';
 import { Entrance } from './entrance';
 import { Overlay } from './overlay';
+import { TOAST_AREA_STYLE, ToastOutlet } from './toast-outlet';
 
 /** Closes an overlay on a press outside it. It is no focus stop: Escape and Close do the same. */
 export function Backdrop({ onPress }: { onPress: () => void }) {
@@ -91,17 +92,20 @@ export function Dialog({
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          {isScrollable ? (
-            <ScrollView
-              key={contentKey}
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}
-            >
-              {children}
-            </ScrollView>
-          ) : (
-            <View style={styles.fullHeight}>{children}</View>
-          )}
+          <View style={TOAST_AREA_STYLE}>
+            {isScrollable ? (
+              <ScrollView
+                key={contentKey}
+                keyboardShouldPersistTaps="handled"
+                contentContainerStyle={styles.content}
+              >
+                {children}
+              </ScrollView>
+            ) : (
+              <View style={styles.fullHeight}>{children}</View>
+            )}
+            <ToastOutlet isModal />
+          </View>
           {footer ? (
             <PinnedArea kind="actions" contentStyle={styles.footer}>
               {footer}

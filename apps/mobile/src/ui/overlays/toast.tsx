@@ -1,143 +1,76 @@
 import { SECOND_MS } from '@storytelling/domain';
-import X from 'lucide-react-native/icons/x';
-import {
-  createContext,
-  use,
-  useEffect,
-  useState,
-  type Dispatch,
-  type ReactNode,
-  type SetStateAction,
-} from 'react';
-import { View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { sharedMessages, useMessages } from '../../i18n';
-import { Touchable } from '../controls/touchable';
-import { useLiveRegion } from '../feedback/use-live-region';
-import { getCircleStyle, Icon } from '../icon';
-import { Row } from '../layout/flex';
-import { PinnedArea } from '../layout/pinned-area';
-import { Text } from '../text';
-import { createStyles, FLOATING_SHADOW, MIN_TARGET_SIZE, radii, spacing } from '../theme';
-import { Entrance } from './entrance';
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { createStore, useStore } from 'zustand';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
 const ACTION_TOAST_DURATION_MS = 15 * SECOND_MS;
 
-interface Toast {
+export interface Toast {
   message: string;
   action?: { label: string; onPress: () => void };
-  /** Has no timeout. */
-  isPersistent?: boolean;
+  /** A later toast does not remove it: it shows again once that one is gone. */
+  isUndo?: boolean;
 }
 
-type ShowToast = Dispatch<SetStateAction<Toast | null>>;
+interface ToastState {
+  /** Only the last one shows, and only its timeout runs. */
+  toasts: readonly Toast[];
+  persistentToast: Toast | null;
+  /** The last one renders the toasts. */
+  outletIds: readonly string[];
+}
 
-const ToastContext = createContext<ShowToast | null>(null);
+function createToastStore() {
+  const store = createStore<ToastState>(() => ({
+    toasts: [],
+    persistentToast: null,
+    outletIds: [],
+  }));
+  return {
+    ...store,
+    showToast: (toast: Toast | null) =>
+      store.setState(({ toasts }) => ({
+        toasts: toasts.filter(({ isUndo }) => isUndo).concat(toast ?? []),
+      })),
+    dismissToast: (toast: Toast) =>
+      store.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) })),
+  };
+}
 
+const ToastContext = createContext<ReturnType<typeof createToastStore> | null>(null);
+
+/** Holds the toasts, which the topmost `ToastOutlet` renders. */
 export function ToastProvider({ children }: { children: ReactNode }) {
-  const t = useMessages(sharedMessages);
-  const styles = useStyles();
-  const { bottom } = useSafeAreaInsets();
-  const [toast, setToast] = useState<Toast | null>(null);
-  const liveRegionProps = useLiveRegion(toast?.message);
-
+  const [store] = useState(createToastStore);
+  const toast = useStore(store, ({ toasts }) => toasts.at(-1));
   useEffect(() => {
-    if (!toast || toast.isPersistent) return;
+    if (!toast) return;
     const timer = setTimeout(
-      () => setToast(null),
+      // The Undo of an earlier change expires with that of the latest.
+      () => (toast.isUndo ? store.setState({ toasts: [] }) : store.dismissToast(toast)),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
-  }, [toast]);
-
-  return (
-    <ToastContext value={setToast}>
-      {children}
-      <View {...liveRegionProps} style={[styles.region, { marginBottom: bottom }]}>
-        {toast && (
-          <Entrance key={toast.message} style={styles.toast}>
-            <View style={styles.message}>
-              <PinnedArea kind="notices">
-                <Text color="background">{toast.message}</Text>
-              </PinnedArea>
-            </View>
-            <Row gap="none">
-              {toast.action && (
-                <Touchable
-                  label={toast.action.label}
-                  overlayColor="background"
-                  style={styles.action}
-                  onPress={() => {
-                    setToast(null);
-                    toast.action?.onPress();
-                  }}
-                >
-                  <Text variant="label" color="background" style={styles.actionLabel}>
-                    {toast.action.label}
-                  </Text>
-                </Touchable>
-              )}
-              <Touchable
-                label={t('dismiss')}
-                overlayColor="background"
-                style={getCircleStyle(MIN_TARGET_SIZE)}
-                onPress={() => setToast(null)}
-              >
-                <Icon icon={X} color="background" size={20} />
-              </Touchable>
-            </Row>
-          </Entrance>
-        )}
-      </View>
-    </ToastContext>
-  );
+  }, [store, toast]);
+  return <ToastContext value={store}>{children}</ToastContext>;
 }
 
-/**
- * Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen.
- * Null dismisses it.
- */
-export function useToast(): ShowToast {
-  const showToast = use(ToastContext);
-  if (!showToast) throw new Error('useToast requires a ToastProvider ancestor');
-  return showToast;
+export function useToastStore() {
+  const store = use(ToastContext);
+  if (!store) throw new Error('useToastStore requires a ToastProvider ancestor');
+  return store;
 }
 
-const useStyles = createStyles(({ colors, isWide, textScale }) => ({
-  // On a phone it clears the tab bar and the Add button.
-  region: {
-    position: 'absolute',
-    left: spacing.lg,
-    right: spacing.lg,
-    bottom: isWide ? spacing.xxl : 140 + 16 * textScale,
-    alignItems: 'center',
-    pointerEvents: 'box-none',
-  },
-  toast: {
-    width: '100%',
-    maxWidth: 480,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    justifyContent: 'flex-end',
-    alignItems: 'center',
-    padding: spacing.xs,
-    borderRadius: radii.card,
-    backgroundColor: colors.text,
-    boxShadow: FLOATING_SHADOW,
-  },
-  message: {
-    flexGrow: 1,
-    flexShrink: 1,
-    flexBasis: 130 * textScale,
-    padding: spacing.md,
-    paddingRight: 0,
-  },
-  action: {
-    minHeight: MIN_TARGET_SIZE,
-    justifyContent: 'center',
-    paddingHorizontal: spacing.md,
-    borderRadius: radii.control,
-  },
-  actionLabel: { textDecorationLine: 'underline' },
-}));
+/** Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen. */
+export function useToast(): (toast: Toast) => void {
+  return useToastStore().showToast;
+}
+
+/** Shows `toast` beside any other, with no timeout and no Dismiss button, until it is null. */
+export function usePersistentToast(toast: Toast | null): void {
+  const store = useToastStore();
+  useEffect(() => {
+    store.setState({ persistentToast: toast });
+    return () => store.setState({ persistentToast: null });
+  }, [store, toast]);
+}

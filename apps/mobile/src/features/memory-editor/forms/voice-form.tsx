@@ -174,7 +174,7 @@ function SavedVoiceForm({ editor }: EditorProps) {
       <Question editor={editor} />
       {file && (
         <Card>
-          <VoicePlayer file={file} size="large" />
+          <VoicePlayer file={file} title={memory?.title} size="large" />
         </Card>
       )}
       <VoiceFields editor={editor} />
