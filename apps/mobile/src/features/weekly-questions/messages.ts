@@ -15,7 +15,7 @@ export const messages = defineMessages('weeklyQuestions', {
     timeZone: 'Their time zone',
     timeZoneHint: 'It is {{time}} there now. Questions go out at {{hour}} in the morning.',
     searchTimeZones: 'Search for a large city near them',
-    noTimeZones: 'No match. Try the capital or another large city, by its English name.',
+    noTimeZones: 'No match. Try the capital or another large city.',
     start: 'Start sending',
     duplicate: 'That address already gets weekly questions for this story.',
     summary: 'Every {{weekday}} · {{city}} time · {{language}}',
@@ -59,7 +59,7 @@ export const messages = defineMessages('weeklyQuestions', {
     timeZoneHint: 'Hora actual allí: {{time}}. Las preguntas salen a las {{hour}} de la mañana.',
     searchTimeZones: 'Busca una ciudad grande cercana',
     noTimeZones:
-      'Sin resultados. Prueba con la capital u otra ciudad grande, por su nombre en inglés.',
+      'Sin resultados. Prueba con la capital u otra ciudad grande.',
     start: 'Empezar a enviar',
     duplicate: 'Ese correo ya recibe preguntas semanales de esta historia.',
     summary: 'Cada {{weekday}} · hora de {{city}} · {{language}}',

@@ -10,7 +10,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { LANGUAGE_NAMES, sharedMessages, useDescribeError, useMessages } from '../../i18n';
+import { LANGUAGE_NAMES, sharedMessages, useDescribeError, useLocale, useMessages } from '../../i18n';
 import {
   routes,
   useConfirmedAction,
@@ -74,6 +74,7 @@ function ScheduleMenu({ schedule }: ScheduleProps) {
 
 function ScheduleSummary({ schedule }: ScheduleProps) {
   const t = useMessages(messages);
+  const displayLanguage = useLocale().language;
   const { describeStatus, formatWeekday } = useScheduleText();
   const { recipientName, recipientEmail, weekday, timeZone, language } = schedule;
   const senderName = useMemberName(schedule.senderId);
@@ -94,7 +95,7 @@ function ScheduleSummary({ schedule }: ScheduleProps) {
       <Text>
         {t('summary', {
           weekday: formatWeekday(weekday),
-          city: getCityName(timeZone),
+          city: getCityName(timeZone, displayLanguage),
           language: LANGUAGE_NAMES[language],
         })}
       </Text>

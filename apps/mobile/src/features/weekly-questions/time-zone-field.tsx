@@ -2,7 +2,7 @@ import { QUESTION_SEND_HOUR, weeklyQuestionsApi } from '@storytelling/domain';
 import Globe from 'lucide-react-native/icons/globe';
 import Search from 'lucide-react-native/icons/search';
 import { useState } from 'react';
-import { useMessages } from '../../i18n';
+import { useLocale, useMessages } from '../../i18n';
 import { useEndpointQuery } from '../../shell';
 import {
   Column,
@@ -16,28 +16,18 @@ import {
   TextField,
 } from '../../ui';
 import { List } from '../../ui/layout/list';
-import { getCityName } from './city-name';
+import { getCityName, searchTimeZones } from './city-name';
 import { messages } from './messages';
 import { useScheduleText } from './use-schedule-text';
 
-function toSearchKey(text: string): string {
-  return text
-    .normalize('NFD')
-    .toLowerCase()
-    .replace(/[^a-z]/g, '');
-}
-
 function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
   const t = useMessages(messages);
+  const { language } = useLocale();
   const { formatCurrentTime } = useScheduleText();
   const [searchText, setSearchText] = useState('');
   const { data, error, refetch } = useEndpointQuery(weeklyQuestionsApi.listTimeZones, {});
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
-  const matches = data.timeZones.filter((timeZone) =>
-    [timeZone, getCityName(timeZone)].some((name) =>
-      toSearchKey(name).includes(toSearchKey(searchText)),
-    ),
-  );
+  const matches = searchTimeZones(data.timeZones, searchText, language);
   return (
     <>
       <Column style={getContentColumnStyle()}>
@@ -57,7 +47,7 @@ function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
         keyExtractor={(timeZone) => timeZone}
         renderItem={({ item }) => (
           <ListRow
-            title={getCityName(item)}
+            title={getCityName(item, language)}
             trailing={<Text color="textMuted">{formatCurrentTime(item)}</Text>}
             onPress={() => onSelect(item)}
           />
@@ -75,6 +65,7 @@ export function TimeZoneField({
   onChange: (timeZone: string) => void;
 }) {
   const t = useMessages(messages);
+  const { language } = useLocale();
   const time = useScheduleText().formatCurrentTime(value);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -83,7 +74,7 @@ export function TimeZoneField({
       <ListGroup>
         <ListRow
           icon={Globe}
-          title={getCityName(value)}
+          title={getCityName(value, language)}
           description={t('timeZoneHint', { time, hour: QUESTION_SEND_HOUR })}
           onPress={() => setIsOpen(true)}
         />
