@@ -45,6 +45,10 @@ test('the owner sets up weekly questions, reorders and pauses them, and turns th
   const { owner, storyId, storyPath } = await createStoryFixture(server);
   const page = await openApp(owner, `${storyPath}/sent-questions`);
   await page.getByRole('button', { name: 'Set up weekly questions' }).click();
+  for (let attemptCount = 0; attemptCount < 2; attemptCount++) {
+    await getButton(page, 'Start sending').click();
+    await expect(page.getByLabel('Their e-mail address')).toBeFocused();
+  }
   await page.getByLabel('Their e-mail address').fill(' Rosa@example.test');
   await page.getByRole('radio', { name: 'Español' }).click();
   await page.getByRole('radio', { name: 'Tuesday' }).click();

@@ -13,6 +13,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
+import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { RecorderControls, RecorderDisplay, RecorderNotices, RecordingPreview } from '../audio';
 import { AlternativeButtons, PhotoFields, WrittenFields } from './answer-fields';
 import { messages } from './messages';
@@ -77,8 +78,10 @@ export function AnswerComposer({ link, form, children }: AnswerComposerProps) {
         {isIdle && <ReadAloudButton text={link.question} />}
         {isRecording && !isQuestionTall && <RecorderDisplay recorder={recorder} />}
         {type === 'voice' && <RecordingPreview recorder={recorder} />}
-        {type === 'written' && <WrittenFields form={form} />}
-        {type === 'photo' && <PhotoFields form={form} />}
+        <SaveAttemptContext value={form.send.saveAttempt}>
+          {type === 'written' && <WrittenFields form={form} />}
+          {type === 'photo' && <PhotoFields form={form} />}
+        </SaveAttemptContext>
       </Column>
       {isIdle && (
         <>

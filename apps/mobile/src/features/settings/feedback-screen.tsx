@@ -18,6 +18,7 @@ import {
   useGoBack,
   useToast,
 } from '../../ui';
+import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { messages } from './messages';
 
 const draftSchema = z.object({ category: feedbackSchema.shape.category, message: z.string() });
@@ -59,21 +60,23 @@ export function FeedbackScreen() {
         value={draft.value.category}
         onChange={(category) => draft.update({ category })}
       />
-      <TextField
-        label={t('feedbackMessage')}
-        hint={t('feedbackPrivacy')}
-        value={draft.value.message}
-        onChangeText={(message) => draft.update({ message })}
-        maxLength={MAX_FEEDBACK_LENGTH}
-        error={
-          send.isSubmitted && !feedback
-            ? t('feedbackTooShort', { count: MIN_FEEDBACK_LENGTH })
-            : null
-        }
-        readOnly={send.isPending}
-        multiline
-        minLineCount={7}
-      />
+      <SaveAttemptContext value={send.saveAttempt}>
+        <TextField
+          label={t('feedbackMessage')}
+          hint={t('feedbackPrivacy')}
+          value={draft.value.message}
+          onChangeText={(message) => draft.update({ message })}
+          maxLength={MAX_FEEDBACK_LENGTH}
+          error={
+            send.isSubmitted && !feedback
+              ? t('feedbackTooShort', { count: MIN_FEEDBACK_LENGTH })
+              : null
+          }
+          readOnly={send.isPending}
+          multiline
+          minLineCount={7}
+        />
+      </SaveAttemptContext>
     </Screen>
   );
 }

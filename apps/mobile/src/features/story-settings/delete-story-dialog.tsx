@@ -5,6 +5,7 @@ import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { routes, useAction, useEndpointMutation, useStory } from '../../shell';
 import { Button, Card, Dialog, Text, TextField, useToast } from '../../ui';
+import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { OnlineButton } from '../connection';
 import { messages } from './messages';
 
@@ -55,15 +56,17 @@ export function DeleteStoryDialog({ onClose }: { onClose: () => void }) {
           }}
         />
       </Card>
-      <TextField
-        label={t('typeName', { subjectName })}
-        value={typedName}
-        onChangeText={setTypedName}
-        error={submit.isSubmitted && !isMatch ? t('nameMismatch', { subjectName }) : null}
-        autoCapitalize="words"
-        autoComplete="off"
-        autoCorrect={false}
-      />
+      <SaveAttemptContext value={submit.saveAttempt}>
+        <TextField
+          label={t('typeName', { subjectName })}
+          value={typedName}
+          onChangeText={setTypedName}
+          error={submit.isSubmitted && !isMatch ? t('nameMismatch', { subjectName }) : null}
+          autoCapitalize="words"
+          autoComplete="off"
+          autoCorrect={false}
+        />
+      </SaveAttemptContext>
     </Dialog>
   );
 }

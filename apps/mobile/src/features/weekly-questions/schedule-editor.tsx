@@ -17,8 +17,10 @@ import {
   useStory,
 } from '../../shell';
 import { ChoiceGroup, EditorScreen, Text } from '../../ui';
+import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { EmailField, LanguageField, NameField } from '../ask';
 import { OnlineButton } from '../connection';
+import { capitalizeText } from '../memories';
 import { messages } from './messages';
 import { ScheduleRoute } from './schedule-route';
 import { TimeZoneField } from './time-zone-field';
@@ -107,29 +109,31 @@ function ScheduleEditor({ schedule }: { schedule?: QuestionSchedule }) {
         value={form.isForRelative ? 'relative' : 'subject'}
         onChange={(audience) => setAudience(audience === 'relative')}
       />
-      {form.isForRelative && (
-        <>
-          <Text variant="caption" color="textMuted">
-            {t('relativeHint', { subjectName })}
-          </Text>
-          <NameField
-            value={form.recipientName}
+      <SaveAttemptContext value={save.saveAttempt}>
+        {form.isForRelative && (
+          <>
+            <Text variant="caption" color="textMuted">
+              {t('relativeHint', { subjectName })}
+            </Text>
+            <NameField
+              value={form.recipientName}
+              isSubmitted={isSubmitted}
+              onChangeText={(recipientName) => updateForm({ recipientName })}
+            />
+          </>
+        )}
+        {!schedule && (
+          <EmailField
+            value={form.recipientEmail}
             isSubmitted={isSubmitted}
-            onChangeText={(recipientName) => updateForm({ recipientName })}
+            onChangeText={(recipientEmail) => updateForm({ recipientEmail })}
           />
-        </>
-      )}
-      {!schedule && (
-        <EmailField
-          value={form.recipientEmail}
-          isSubmitted={isSubmitted}
-          onChangeText={(recipientEmail) => updateForm({ recipientEmail })}
-        />
-      )}
+        )}
+      </SaveAttemptContext>
       <LanguageField value={form.language} onChange={(language) => updateForm({ language })} />
       <ChoiceGroup
         label={t('weekday')}
-        options={WEEKDAYS.map((value) => ({ value, label: formatWeekday(value) }))}
+        options={WEEKDAYS.map((value) => ({ value, label: capitalizeText(formatWeekday(value)) }))}
         value={form.weekday}
         onChange={(weekday) => updateForm({ weekday })}
       />

@@ -2,11 +2,13 @@ import { isExpectedError } from '@storytelling/client';
 import { useRef, useState } from 'react';
 import { useDescribeError } from '../../i18n';
 import { useToast } from '../../ui';
+import { createSaveAttempt, type SaveAttempt } from '../../ui/fields/field-error';
 import { useServices } from '../services';
 
 /**
  * Runs an asynchronous handler, such as Save, at most once at a time. A failure becomes
- * `errorMessage`, and with `hasErrorToast` also a toast.
+ * `errorMessage`, and with `hasErrorToast` also a toast. Given to `SaveAttemptContext`,
+ * `saveAttempt` makes each run reveal the first field error.
  */
 export function useAction<Parameters extends unknown[]>(
   action: (...parameters: Parameters) => Promise<unknown>,
@@ -21,6 +23,7 @@ export function useAction<Parameters extends unknown[]>(
     isPending: false,
     error: null,
   });
+  const [saveAttempt, setSaveAttempt] = useState<SaveAttempt | null>(null);
 
   const finishAction = (error: unknown) => {
     isRunningRef.current = false;
@@ -30,6 +33,7 @@ export function useAction<Parameters extends unknown[]>(
     if (isRunningRef.current) return;
     isRunningRef.current = true;
     setState({ isSubmitted: true, isPending: true, error: null });
+    setSaveAttempt(createSaveAttempt());
     action(...parameters).then(
       () => finishAction(null),
       (error: unknown) => {
@@ -39,5 +43,10 @@ export function useAction<Parameters extends unknown[]>(
       },
     );
   };
-  return { ...state, run, errorMessage: state.error === null ? null : describeError(state.error) };
+  return {
+    ...state,
+    saveAttempt,
+    run,
+    errorMessage: state.error === null ? null : describeError(state.error),
+  };
 }
