@@ -79,12 +79,13 @@ function renderHtml(content: MailContent): string {
     sections.map(({ heading, lines, link }) => [
       markup`<h2 style="${STYLES.heading}">${heading}</h2>`,
       lines.map((line) => markup`<p style="${STYLES.paragraph};margin-bottom:8px">${line}</p>`),
-      markup`<p style="${STYLES.paragraph}">${renderLink(link, 'font-weight:600;color:#A0432A')}</p>`,
+      renderLink(link, `${STYLES.button};margin-top:20px`),
     ]),
   ];
-  const footerLines = [footer, unsubscribe && renderLink(unsubscribe, 'color:#675C53')].map(
-    (line) => line && markup`<p style="${STYLES.footer}">${line}</p>`,
-  );
+  const footerLines = [
+    footer,
+    unsubscribe && renderLink(unsubscribe, 'display:inline-block;padding:12px 16px;color:#675C53'),
+  ].map((line) => line && markup`<p style="${STYLES.footer}">${line}</p>`);
   return renderDocument(content.language, content.subject, card, footerLines);
 }
 
