@@ -27,6 +27,7 @@ test('acceptance 12: feedback of 20 characters is confirmed and stored', async (
   await page.getByLabel('Your message').fill('Too short');
   await getButton(page, 'Send').click();
   await expect(page.getByText('Please write at least 10 characters.')).toBeVisible();
+  await expect(page.getByLabel('Your message')).toBeFocused();
 
   await page.getByRole('radio', { name: 'An idea' }).click();
   await page.getByLabel('Your message').fill(FEEDBACK_MESSAGE);
@@ -132,9 +133,10 @@ test('sign-out counts the work that is not on the server, then erases it', async
   await getButton(page, 'Back').click();
 
   await getButton(page, 'Sign out').click();
-  await expect(page.getByRole('dialog')).toContainText(
-    "• 1 draft • 1 item that hasn't uploaded yet",
-  );
+  await expect(page.getByRole('dialog').getByRole('listitem')).toHaveText([
+    '•1 draft',
+    "•1 item that hasn't uploaded yet",
+  ]);
   await getButton(page, 'Erase and sign out').click();
   await expect(page).toHaveURL('/sign-in');
   await page.context().setOffline(false);
@@ -158,7 +160,7 @@ test('account deletion requires a choice for each owned story, and applies it', 
   await expect(getButton(page, 'Export a copy first: Grandpa')).toBeVisible();
   await chooseOption('Rosa Alvarez', 'Pass it on to Marco');
   await getButton(page, 'Delete my account').click();
-  await expect(page.getByText('Choose what happens to the story of Grandpa.')).toBeVisible();
+  await expect(page.getByText('Choose what happens to the story of Grandpa.')).toBeInViewport();
   await chooseOption('Grandpa', 'Delete the story');
   await getButton(page, 'Delete my account').click();
   await expect(page.getByRole('dialog')).toContainText('The story of Grandpa');

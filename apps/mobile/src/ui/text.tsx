@@ -5,6 +5,9 @@ import { getTextStyle, MAX_TEXT_SCALE, useTheme, type ColorName, type TextVarian
 
 const BALANCED_STYLE: object | undefined = Platform.select({ web: { textWrapStyle: 'balance' } });
 
+/** Approximately how many characters of body text fit on a line of a list row. */
+const MAX_LINE_LENGTHS = { narrow: 12, compact: 20, regular: 28 };
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ColorName;
@@ -39,6 +42,7 @@ export function Text({
 }: TextProps) {
   const { colors, isCompact, isNarrow, textScale } = useTheme();
   const fittedVariant = isNarrow && variant === 'display' ? 'title' : variant;
+  const maxLineLength = MAX_LINE_LENGTHS[isNarrow ? 'narrow' : isCompact ? 'compact' : 'regular'];
   return (
     <NativeText
       // `textScale` already includes the system text size.
@@ -47,8 +51,8 @@ export function Text({
       {...textProps}
       style={[getStyle(fittedVariant, Math.min(textScale, maxScale), colors[color], align), style]}
     >
-      {isCompact && typeof children === 'string'
-        ? addAddressBreaks(children, textProps.selectable ?? false)
+      {typeof children === 'string'
+        ? addAddressBreaks(children, maxLineLength, textProps.selectable ?? false)
         : children}
     </NativeText>
   );

@@ -25,6 +25,7 @@ import {
   radii,
   Text,
 } from '../../ui';
+import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { OnlineButton } from '../connection';
 import { LinkDetails } from './link-details';
 import { messages } from './messages';
@@ -53,7 +54,7 @@ function PhotoPreview({ memoryId }: { memoryId: string }) {
 function AskEditor() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
-  const { form, updateForm, discard, isDirty, isValid, photoMemoryId, submit, link } = useAskForm();
+  const { form, updateForm, discard, isDirty, photoMemoryId, submit, link } = useAskForm();
   const leaveEditor = useLeaveGuard({ isDirty, discard });
   const storyId = useStoryId();
   const canSchedule = useStory((view) => canEditAllContent(view.actor));
@@ -94,52 +95,52 @@ function AskEditor() {
           label={t(`submit.${form.channel}`)}
           icon={CHANNEL_ICONS[form.channel]}
           isBusy={submit.isPending}
-          error={isSubmitted && !isValid ? t('incomplete') : submit.errorMessage}
+          error={submit.errorMessage}
           onPress={submit.run}
         />
       }
     >
+      {photoMemoryId !== null && <PhotoPreview memoryId={photoMemoryId} />}
+      <SaveAttemptContext value={submit.saveAttempt}>
+        <QuestionField {...form} isSubmitted={isSubmitted} onChange={updateForm} />
+        <NameField
+          value={form.narratorName}
+          isSubmitted={isSubmitted}
+          onChangeText={(narratorName) => updateForm({ narratorName })}
+        />
+        <LanguageField value={form.language} onChange={(language) => updateForm({ language })} />
+        <ChoiceGroup
+          label={t('channel')}
+          options={(['link', 'email'] as const).map((value) => ({
+            value,
+            label: t(`channel.${value}`),
+            icon: CHANNEL_ICONS[value],
+          }))}
+          value={form.channel}
+          onChange={(channel) => updateForm({ channel })}
+        />
+        {isEmail && (
+          <EmailField
+            value={form.email}
+            isSubmitted={isSubmitted}
+            onChangeText={(email) => updateForm({ email })}
+          />
+        )}
+      </SaveAttemptContext>
       <ListGroup>
+        {canSchedule && photoMemoryId === null && (
+          <ListRow
+            icon={CalendarPlus}
+            title={t('askWeekly')}
+            onPress={() => leaveEditor(routes.newSchedule(storyId))}
+          />
+        )}
         <ListRow
           icon={MailCheck}
           title={t('sentQuestions')}
           onPress={() => leaveEditor(routes.sentQuestions(storyId))}
         />
       </ListGroup>
-      {photoMemoryId !== null && <PhotoPreview memoryId={photoMemoryId} />}
-      <QuestionField {...form} isSubmitted={isSubmitted} onChange={updateForm} />
-      <NameField
-        value={form.narratorName}
-        isSubmitted={isSubmitted}
-        onChangeText={(narratorName) => updateForm({ narratorName })}
-      />
-      <LanguageField value={form.language} onChange={(language) => updateForm({ language })} />
-      <ChoiceGroup
-        label={t('channel')}
-        options={(['link', 'email'] as const).map((value) => ({
-          value,
-          label: t(`channel.${value}`),
-          icon: CHANNEL_ICONS[value],
-        }))}
-        value={form.channel}
-        onChange={(channel) => updateForm({ channel })}
-      />
-      {isEmail && (
-        <EmailField
-          value={form.email}
-          isSubmitted={isSubmitted}
-          onChangeText={(email) => updateForm({ email })}
-        />
-      )}
-      {canSchedule && photoMemoryId === null && (
-        <ListGroup>
-          <ListRow
-            icon={CalendarPlus}
-            title={t('askWeekly')}
-            onPress={() => leaveEditor(routes.newSchedule(storyId))}
-          />
-        </ListGroup>
-      )}
     </EditorScreen>
   );
 }

@@ -5,7 +5,7 @@ import { routes, useOpenEditor, useStory, useStoryId } from '../../shell';
 import { Button, IconCircle, ListRow } from '../../ui';
 import { messages } from './messages';
 
-export function AskRow({ onOpen }: { onOpen?: () => void }) {
+export function AskRow({ hasIcon = true, onOpen }: { hasIcon?: boolean; onOpen?: () => void }) {
   const t = useMessages(messages);
   const path = routes.ask(useStoryId());
   const openEditor = useOpenEditor();
@@ -13,7 +13,7 @@ export function AskRow({ onOpen }: { onOpen?: () => void }) {
     <ListRow
       title={t('title')}
       description={t('hint')}
-      leading={<IconCircle icon={Send} size={44} />}
+      leading={hasIcon && <IconCircle icon={Send} size={44} />}
       onPress={() => {
         onOpen?.();
         openEditor(path);

@@ -1,31 +1,27 @@
-import { answerLinksApi, canAddContent, type AnswerLink } from '@storytelling/domain';
+import type { AnswerLink } from '@storytelling/domain';
 import Check from 'lucide-react-native/icons/check';
 import Link from 'lucide-react-native/icons/link';
 import { useState } from 'react';
 import { sharedMessages, useMessages } from '../../i18n';
-import { useEndpointQuery, useStory, useStoryId } from '../../shell';
-import { Banner, IconCircle, ListGroup, ListRow, useTheme } from '../../ui';
+import { useStory } from '../../shell';
+import { Banner, IconCircle, ListGroup, ListRow, LoadingRow, useTheme } from '../../ui';
 import { useIsOnline, useRefetchOnChange } from '../connection';
 import { AskRow } from './entry-points';
 import { LinkDialog } from './link-dialog';
 import { messages } from './messages';
+import { useLinks } from './use-links';
 
-/** The user's valid links, or for the owner everyone's. */
 export function LinkList() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { isNarrow } = useTheme();
-  const canAsk = useStory((view) => canAddContent(view.actor));
-  const memories = useStory((view) => view.tables.memory);
-  const enabled = useIsOnline() && canAsk;
-  const query = useEndpointQuery(
-    answerLinksApi.listLinks,
-    { params: { storyId: useStoryId() } },
-    { enabled },
+  const isOnline = useIsOnline();
+  const query = useLinks();
+  useRefetchOnChange(
+    query,
+    useStory((view) => view.tables.memory),
   );
-  useRefetchOnChange(query, canAsk && memories);
   const [openLink, setOpenLink] = useState<AnswerLink | null>(null);
-  if (!canAsk) return null;
 
   return (
     <>
@@ -46,9 +42,10 @@ export function LinkList() {
             onPress={() => setOpenLink(link)}
           />
         ))}
-        <AskRow />
+        {query.isLoading && <LoadingRow />}
+        <AskRow hasIcon={!isNarrow} />
       </ListGroup>
-      {enabled && query.isLoadingError && (
+      {isOnline && query.isLoadingError && (
         <Banner
           message={t('linksFailed')}
           action={{ label: tShared('retry'), onPress: () => void query.refetch() }}

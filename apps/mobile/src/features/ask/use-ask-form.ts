@@ -80,7 +80,6 @@ export function useAskForm() {
     updateForm: draft.update,
     discard: draft.discard,
     isDirty: draft.isDirty && !createLink.data,
-    isValid,
     photoMemoryId,
     submit,
     link: createLink.data,

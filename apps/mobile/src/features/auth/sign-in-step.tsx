@@ -11,11 +11,12 @@ import {
   Illustration,
   Screen,
   Text,
+  useTheme,
   type IllustrationName,
 } from '../../ui';
 import { messages } from './messages';
 
-/** Below this window height, the full-size layout would push the button out of view. */
+/** Below this window height, divided by the text scale, the full-size layout would push the button out of view. */
 const MIN_FULL_LAYOUT_HEIGHT = 700;
 
 interface SignInStepProps {
@@ -44,13 +45,14 @@ export function SignInStep({
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const describeError = useDescribeError();
-  const isWindowShort = useWindowDimensions().height < MIN_FULL_LAYOUT_HEIGHT;
+  const { isNarrow, textScale } = useTheme();
+  const isWindowShort = useWindowDimensions().height / textScale < MIN_FULL_LAYOUT_HEIGHT;
   const isUnreachable =
     error instanceof NetworkError || (error instanceof ApiError && error.status >= 500);
   return (
     <Screen title={t('signIn')} header="none" width="form">
       <Column gap={isWindowShort ? 'lg' : 'xl'} justify="center" style={{ flexGrow: 1 }}>
-        <Illustration name={illustration} width={isWindowShort ? 140 : 260} />
+        {!isNarrow && <Illustration name={illustration} width={isWindowShort ? 140 : 260} />}
         <Column gap="sm">
           <Text variant="captionStrong" color="accent" align="center">
             {tShared('appName')}
@@ -58,7 +60,7 @@ export function SignInStep({
           <Text variant="display" align="center" headingLevel={1}>
             {title}
           </Text>
-          <Text color="textMuted" align="center">
+          <Text variant={isNarrow ? 'caption' : 'body'} color="textMuted" align="center">
             {message}
           </Text>
         </Column>
@@ -68,6 +70,11 @@ export function SignInStep({
             <Banner tone="danger" icon={CloudOff} message={t('unreachable')} />
           ) : (
             error !== null && <FieldError message={describeError(error)} />
+          )}
+          {error instanceof NetworkError && (
+            <Text variant="caption" color="textMuted">
+              {t('checkConnection')}
+            </Text>
           )}
           <Button
             label={isUnreachable ? tShared('retry') : submitLabel}

@@ -9,8 +9,23 @@ import {
 import { useRouter } from 'expo-router';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import { useLocale, useMessages } from '../../i18n';
-import { routes, useAction, useEndpointMutation, useStoryId } from '../../shell';
-import { ChoiceGroup, Disclosure, Screen, Text, TextField, useTheme } from '../../ui';
+import {
+  routes,
+  useAction,
+  useEndpointMutation,
+  useIsStoryComplete,
+  useStoryId,
+} from '../../shell';
+import {
+  Button,
+  ChoiceGroup,
+  Disclosure,
+  EmptyState,
+  Screen,
+  Text,
+  TextField,
+  useTheme,
+} from '../../ui';
 import { OnlineButton } from '../connection';
 import { ExclusionFields } from './exclusion-fields';
 import { messages } from './messages';
@@ -22,6 +37,7 @@ export function BookScreen() {
   const { isNarrow } = useTheme();
   const router = useRouter();
   const storyId = useStoryId();
+  const isStoryComplete = useIsStoryComplete();
   const { language } = useLocale();
   const { form, updateForm } = useBookForm();
   const { chapters, memoryCount, isEmpty } = useBookContents(form);
@@ -47,6 +63,19 @@ export function BookScreen() {
     });
     router.dismissTo(routes.export(storyId));
   });
+
+  if (isStoryComplete && chapters.length === 0) {
+    return (
+      <Screen title={t('screenTitle')}>
+        <EmptyState illustration="album" title={t('empty')} message={t('emptyMessage')}>
+          <Button
+            label={t('openStory')}
+            onPress={() => router.dismissTo(routes.timeline(storyId))}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
 
   const summary = (
     <Text variant="caption" color="textMuted" align="center" role="status">

@@ -17,12 +17,13 @@ export function useIsOnline(): boolean {
 /** Explains, while the server is unreachable, why the controls beside it are disabled. */
 export function OfflineNote({ message }: { message?: string }) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const text = useIsOnline() ? null : (message ?? t('connectionRequired'));
   const liveRegionProps = useLiveRegion(text);
   if (text === null) return null;
   return (
     <Row justify="center" {...liveRegionProps}>
-      <Icon icon={WifiOff} color="textMuted" size={18} />
+      {!isNarrow && <Icon icon={WifiOff} color="textMuted" size={18} />}
       <Text variant="caption" color="textMuted">
         {text}
       </Text>

@@ -29,7 +29,7 @@ export const messages = defineMessages('drafts', {
     comment: 'Comentario',
     ask: 'Pregunta',
     schedule: 'Preguntas semanales',
-    feedback: 'Opinión',
+    feedback: 'Comentarios sobre la app',
     other: 'Borrador',
     continueHint: 'Toca para continuar',
     moreDrafts_one: 'Y {{count}} borrador más',

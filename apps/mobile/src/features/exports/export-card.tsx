@@ -51,7 +51,7 @@ export function ExportCard({ storyExport, isLatest, refetchExports }: ExportCard
         <FormatHeading
           format={format}
           headingLevel={3}
-          caption={[formatRelativeTime(storyExport.createdAt), fileSize]
+          caption={[t('created', { time: formatRelativeTime(storyExport.createdAt) }), fileSize]
             .filter(Boolean)
             .join(' · ')}
         />

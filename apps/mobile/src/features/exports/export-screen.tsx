@@ -50,8 +50,7 @@ export function ExportScreen() {
       {hasUnsentChanges && <Banner message={t('unsentChanges')} />}
       {isOnline && query.isError && (
         <Banner
-          tone="danger"
-          message={describeError(query.error)}
+          message={t('listFailed')}
           action={{ label: tShared('retry'), onPress: () => void query.refetch() }}
         />
       )}

@@ -74,9 +74,6 @@ function ImportSteps() {
   return (
     <>
       <Illustration name="album" />
-      <Text color="textMuted" align="center">
-        {t('introduction')}
-      </Text>
       {uploadProgress && !isImporting && <UploadCard {...uploadProgress} onCancel={cancelUpload} />}
       {isImporting && (
         <Card>
@@ -90,7 +87,11 @@ function ImportSteps() {
               tone="danger"
               message={`${t(`failure.${failureReason}`)} ${path ? t('failurePath', { path }) : ''}`}
             />
-          ) : null}
+          ) : (
+            <Text color="textMuted" align="center">
+              {t('introduction')}
+            </Text>
+          )}
           <OnlineButton
             label={t('chooseFile')}
             icon={Archive}

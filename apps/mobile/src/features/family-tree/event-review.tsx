@@ -1,7 +1,7 @@
 import { listTreeEvents, type FamilyTree, type TreeIndividual } from '@storytelling/domain/gedcom';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
-import { useFormat, useMessages } from '../../i18n';
+import { useFormat, useLocale, useMessages } from '../../i18n';
 import {
   Button,
   CATEGORY_ICONS,
@@ -19,7 +19,7 @@ import {
   useTheme,
 } from '../../ui';
 import { capitalizeText, joinDetails } from '../memories';
-import { spellOutDateKeywords } from './event-text';
+import { formatDateText } from './event-text';
 import { messages } from './messages';
 import { useEventReview, type EventChoice, type EventOffer } from './use-event-review';
 
@@ -32,6 +32,7 @@ interface OfferRowProps {
 function OfferRow({ offer, isSubmitted, onChange }: OfferRowProps) {
   const t = useMessages(messages);
   const { formatDate } = useFormat();
+  const { locale } = useLocale();
   const { isNarrow } = useTheme();
   const { event, title, status, isSelected, dateInput } = offer;
   if (status === 'imported') {
@@ -43,7 +44,7 @@ function OfferRow({ offer, isSubmitted, onChange }: OfferRowProps) {
     isUndated ? t('needsDate') : capitalizeText(formatDate(event)),
     (isUndated || event.isApproximate) &&
       event.dateText &&
-      `“${spellOutDateKeywords(t, event.dateText)}”`,
+      t('quotedDate', { text: formatDateText(t, event.dateText, locale) }),
   );
   const lines = [dateLine, event.place, status === 'similar' && t('similarEvent')];
   return (

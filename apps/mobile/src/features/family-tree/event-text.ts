@@ -1,4 +1,10 @@
-import { countCodePoints, MAX_BODY_LENGTH, MAX_EVENT_TITLE_LENGTH } from '@storytelling/domain';
+import {
+  countCodePoints,
+  formatPartialDate,
+  MAX_BODY_LENGTH,
+  MAX_EVENT_TITLE_LENGTH,
+  parsePartialDate,
+} from '@storytelling/domain';
 import type { TreeEvent } from '@storytelling/domain/gedcom';
 import type { Translate } from '../../i18n';
 import type { messages } from './messages';
@@ -8,13 +14,20 @@ type TranslateTree = Translate<typeof messages>;
 const DATE_KEYWORDS = ['ABT', 'CAL', 'EST', 'BEF', 'AFT', 'BET', 'AND', 'FROM', 'TO'] as const;
 /** A word that precedes a date. */
 const DATE_PREFIX_PATTERN = /\b([a-z]+)\.?(?= (?:[a-z]{3} )?\d)/gi;
+const ABBREVIATED_DATE_PATTERN =
+  /\b(?:\d{1,2} )?(?:JAN|FEB|MAR|APR|MAY|JUN|JUL|AUG|SEP|OCT|NOV|DEC) \d{4}\b/gi;
 
-/** Replaces GEDCOM's keywords: "about 1947" for "ABT 1947". */
-export function spellOutDateKeywords(t: TranslateTree, dateText: string): string {
-  return dateText.replace(DATE_PREFIX_PATTERN, (prefix, word: string) => {
-    const keyword = DATE_KEYWORDS.find((candidate) => candidate === word.toUpperCase());
-    return keyword ? t(`keyword.${keyword}`) : prefix;
-  });
+/** Replaces GEDCOM's keywords and month codes: "about June 1947" for "ABT JUN 1947". */
+export function formatDateText(t: TranslateTree, dateText: string, locale: string): string {
+  return dateText
+    .replace(DATE_PREFIX_PATTERN, (prefix, word: string) => {
+      const keyword = DATE_KEYWORDS.find((candidate) => candidate === word.toUpperCase());
+      return keyword ? t(`keyword.${keyword}`) : prefix;
+    })
+    .replace(ABBREVIATED_DATE_PATTERN, (abbreviatedDate) => {
+      const result = parsePartialDate(abbreviatedDate, 'en');
+      return result.ok ? formatPartialDate(result, locale) : abbreviatedDate;
+    });
 }
 
 /** The smallest jurisdiction: "Lyon" for "Lyon, Rhône, France". */
@@ -50,13 +63,14 @@ export function getEventDescription(
   t: TranslateTree,
   event: TreeEvent,
   isPlaceExact: boolean,
+  locale: string,
 ): string {
   const { date, dateText, isApproximate, place, detail, relatedName } = event;
   const title = getEventTitle(t, event);
   const lines = [
     dateText &&
       (isApproximate || date === null) &&
-      t('dateNote', { text: spellOutDateKeywords(t, dateText) }),
+      t('dateNote', { text: formatDateText(t, dateText, locale) }),
     place && !isPlaceExact && t('placeNote', { text: place }),
     ...[relatedName, detail].filter((text) => text && !title.includes(text)),
   ];

@@ -8,7 +8,7 @@ import Search from 'lucide-react-native/icons/search';
 import { useDeferredValue, useMemo, useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { Avatar, Card, Column, ListRow, spacing, Text, TextField } from '../../ui';
+import { Avatar, Card, Column, ListRow, spacing, Text, TextField, useTheme } from '../../ui';
 import { List } from '../../ui/layout/list';
 import { joinDetails } from '../memories';
 import { messages } from './messages';
@@ -21,6 +21,7 @@ interface SubjectPickerProps {
 /** Lists the tree's people, those most like the story's subject first. */
 export function SubjectPicker({ tree, onSelect }: SubjectPickerProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const story = useStory((view) => view.story);
   const [text, setText] = useState('');
   const query = useDeferredValue(text);
@@ -31,13 +32,11 @@ export function SubjectPicker({ tree, onSelect }: SubjectPickerProps) {
   );
   const header = (
     <Column gap="md" style={{ paddingBottom: spacing.md }}>
-      <Text variant="question" headingLevel={2}>
+      <Text variant={isNarrow ? 'story' : 'question'} headingLevel={2}>
         {t('subjectQuestion', { name: story.subjectName })}
       </Text>
       <TextField
         label={t('searchPeople')}
-        isLabelHidden
-        placeholder={t('searchPeople')}
         icon={Search}
         autoCorrect={false}
         value={text}
@@ -62,7 +61,7 @@ export function SubjectPicker({ tree, onSelect }: SubjectPickerProps) {
               item.birthYear !== null && t('born', { year: item.birthYear }),
               item.deathYear !== null && t('died', { year: item.deathYear }),
             )}
-            leading={<Avatar name={item.name ?? '?'} size={40} />}
+            leading={!isNarrow && <Avatar name={item.name ?? '?'} size={40} />}
             onPress={() => onSelect(item)}
           />
         </Card>

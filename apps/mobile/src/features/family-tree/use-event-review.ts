@@ -82,7 +82,7 @@ export function useEventReview(events: readonly TreeEvent[]) {
     if (date === null) return [];
     const place = await resolvePlace(event, searchPlaces);
     const placeId = createId();
-    const description = getEventDescription(t, event, place?.isExact ?? false);
+    const description = getEventDescription(t, event, place?.isExact ?? false, locale);
     const { importKey, category } = event;
     const fields = {
       importKey,

@@ -14,6 +14,7 @@ import {
   ListGroup,
   ListRow,
   Text,
+  useTheme,
 } from '../../ui';
 import { useIsOnline } from '../connection';
 import { messages } from './messages';
@@ -35,6 +36,7 @@ export function useTransferOwnership(onTransferred: () => void) {
 
 function EditorChoices({ onClose }: { onClose: () => void }) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const tShared = useMessages(sharedMessages);
   const storyId = useStoryId();
   const editors = useStory(selectActiveMembers).filter(({ role }) => role === 'editor');
@@ -63,7 +65,7 @@ function EditorChoices({ onClose }: { onClose: () => void }) {
             <ListRow
               key={userId}
               title={name}
-              leading={<Avatar name={name} size={40} />}
+              leading={!isNarrow && <Avatar name={name} size={40} />}
               onPress={() => transfer.run(userId, name)}
             />
           );

@@ -4,7 +4,7 @@ import { router } from 'expo-router';
 import { useStore } from 'zustand';
 import { sharedMessages, useDescribeError, useMessages } from '../../i18n';
 import { routes, useAccount, useAction } from '../../shell';
-import { Avatar, Button, Dialog, ListGroup, ListRow, Text, useToast } from '../../ui';
+import { Avatar, Button, Dialog, ListGroup, ListRow, Text, useTheme, useToast } from '../../ui';
 import { messages } from './messages';
 
 interface SaveToStoryDialogProps {
@@ -14,6 +14,7 @@ interface SaveToStoryDialogProps {
 
 export function SaveToStoryDialog({ items, onClose }: SaveToStoryDialogProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const tShared = useMessages(sharedMessages);
   const account = useAccount();
   const showToast = useToast();
@@ -44,7 +45,7 @@ export function SaveToStoryDialog({ items, onClose }: SaveToStoryDialogProps) {
             {summaries.map(({ story, role }) => (
               <ListRow
                 key={story.id}
-                leading={<Avatar name={story.subjectName} size={40} />}
+                leading={!isNarrow && <Avatar name={story.subjectName} size={40} />}
                 title={story.subjectName}
                 description={tShared(`role.${role}`)}
                 isDisabled={save.isPending}

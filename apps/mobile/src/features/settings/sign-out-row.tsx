@@ -3,7 +3,7 @@ import { useMessages } from '../../i18n';
 import { useClient, useConfirmedAction } from '../../shell';
 import { ListRow } from '../../ui';
 import { messages } from './messages';
-import { formatBulletList, useLocalWorkSummary } from './use-local-work-summary';
+import { useLocalWorkSummary } from './use-local-work-summary';
 
 export function SignOutRow() {
   const t = useMessages(messages);
@@ -14,7 +14,8 @@ export function SignOutRow() {
       ? { title: t('signOutTitle'), message: t('signOutMessage'), confirmLabel: t('signOut') }
       : {
           title: t('signOutLossTitle'),
-          message: formatBulletList(t('signOutLossMessage'), localWork),
+          message: t('signOutLossMessage'),
+          items: localWork,
           confirmLabel: t('signOutAndErase'),
           isDestructive: true,
         };

@@ -16,7 +16,3 @@ export function useLocalWorkSummary(): string[] {
   ] as const;
   return counts.flatMap(([kind, count]) => (count > 0 ? t(`loss.${kind}`, { count }) : []));
 }
-
-export function formatBulletList(introduction: string, items: readonly string[]): string {
-  return [introduction, '', ...items.map((item) => `• ${item}`)].join('\n');
-}

@@ -8,12 +8,13 @@ import { router, useLocalSearchParams, useNavigation } from 'expo-router';
 import { useEffect, useEffectEvent, useState } from 'react';
 import { errorMessages, useMessages } from '../../i18n';
 import { routes, useAccount, useAction } from '../../shell';
-import { Button, Illustration, Screen, Text, TextField } from '../../ui';
+import { Button, Illustration, Screen, Text, TextField, useTheme } from '../../ui';
 import { messages } from './messages';
 
 function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
   const t = useMessages(messages);
   const tError = useMessages(errorMessages);
+  const { isNarrow } = useTheme();
   const account = useAccount();
   const navigation = useNavigation();
   const [text, setText] = useState(linkedCode ?? '');
@@ -43,7 +44,7 @@ function JoinForm({ linkedCode }: { linkedCode: string | undefined }) {
       </Text>
       <TextField
         label={t('inviteCode')}
-        variant="code"
+        variant={isNarrow ? 'label' : 'code'}
         value={text}
         onChangeText={setText}
         error={error}

@@ -26,6 +26,7 @@ import {
   IconButton,
   ListRow,
   LoadingState,
+  MAX_PINNED_TEXT_SCALE,
   Row,
   Screen,
   spacing,
@@ -78,11 +79,12 @@ function FirstLoadState() {
 
 const StoryList = memo(function StoryList({ storyList }: Pick<AccountClient, 'storyList'>) {
   const t = useMessages(messages);
-  const { isWide, isNarrow } = useTheme();
+  const { isWide, isNarrow, textScale } = useTheme();
   const { width, height } = useWindowDimensions();
   // Two pinned buttons would cover a third of a phone in landscape.
   const isPortrait = height > width;
-  const cellWidth = isWide ? '33.33%' : isPortrait ? '100%' : '50%';
+  const wideCellWidth = textScale > MAX_PINNED_TEXT_SCALE ? '50%' : '33.33%';
+  const cellWidth = isWide ? wideCellWidth : isPortrait ? '100%' : '50%';
   const openEditor = useOpenEditor();
   const { isLoaded, summaries } = useStore(storyList);
   usePreloadedStory(summaries[0]?.story.id);

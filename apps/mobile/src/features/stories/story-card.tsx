@@ -2,7 +2,7 @@ import type { StorySummary } from '@storytelling/client';
 import { router } from 'expo-router';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes } from '../../shell';
-import { Avatar, Badge, Card, Column, Row, spacing, Text, useIsWide } from '../../ui';
+import { Avatar, Badge, Card, Column, Row, spacing, Text, useIsWide, useTheme } from '../../ui';
 import { messages } from './messages';
 import { COVER_ASPECT_RATIO, StoryCover } from './story-cover';
 
@@ -10,10 +10,11 @@ function LastActivity({ summary: { story, lastActivity } }: { summary: StorySumm
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { formatRelativeTime } = useFormat();
+  const { isNarrow } = useTheme();
   const name = lastActivity?.authorName ?? tShared('unnamedMember');
   return (
     <Row>
-      {lastActivity && <Avatar name={name} />}
+      {lastActivity && !isNarrow && <Avatar name={name} />}
       <Text variant="caption" color="textMuted">
         {lastActivity
           ? `${t(`activity.${lastActivity.type}`, { name })} ${formatRelativeTime(lastActivity.createdAt)}`

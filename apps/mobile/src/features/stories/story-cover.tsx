@@ -1,7 +1,7 @@
 import type { MediaFile } from '@storytelling/domain';
 import type { StyleProp, ViewStyle } from 'react-native';
-import { MediaImage, useStory } from '../../shell';
-import { Column, getInitial, getNameTone, Text, TONES, useTheme } from '../../ui';
+import { useMediaUri, useStory } from '../../shell';
+import { Column, getInitial, getNameTone, Picture, Text, TONES, useTheme } from '../../ui';
 
 export const COVER_ASPECT_RATIO = 1.8;
 
@@ -21,11 +21,8 @@ interface StoryCoverProps {
   style: StyleProp<ViewStyle>;
 }
 
-/** The cover photo, or the subject's initial. Decorative: the name is beside it. */
-export function StoryCover({ subjectName, file, variant, style }: StoryCoverProps) {
+function CoverInitial({ subjectName, variant, style }: StoryCoverProps) {
   const { colors } = useTheme();
-  if (file && file.status !== 'rejected')
-    return <MediaImage file={file} variant={variant} label={null} style={style} />;
   const { foreground, background } = TONES[getNameTone(subjectName)];
   return (
     <Column
@@ -38,5 +35,31 @@ export function StoryCover({ subjectName, file, variant, style }: StoryCoverProp
         {getInitial(subjectName)}
       </Text>
     </Column>
+  );
+}
+
+function CoverPhoto(props: StoryCoverProps & { file: MediaFile }) {
+  const { file, variant, style } = props;
+  const { uri, hasFailed } = useMediaUri(file, variant);
+  if (uri === null && (hasFailed || file.status !== 'ready')) return <CoverInitial {...props} />;
+  return (
+    <Picture
+      uri={uri}
+      label={null}
+      recyclingKey={file.id}
+      thumbHash={file.thumbHash}
+      rotationDegrees={file.rotationDegrees}
+      style={style}
+    />
+  );
+}
+
+/** The cover photo, or the subject's initial while there is none to show. Decorative: the name is beside it. */
+export function StoryCover(props: StoryCoverProps) {
+  const { file } = props;
+  return file && file.status !== 'rejected' ? (
+    <CoverPhoto {...props} file={file} />
+  ) : (
+    <CoverInitial {...props} />
   );
 }

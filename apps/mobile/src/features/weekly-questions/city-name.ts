@@ -68,11 +68,18 @@ function toSearchKey(text: string): string {
 }
 
 /** Returns the zones whose identifier or city name contains `searchText`, ordered by city name. */
-export function searchTimeZones(timeZones: string[], searchText: string, language: Language): string[] {
+export function searchTimeZones(
+  timeZones: string[],
+  searchText: string,
+  language: Language,
+): string[] {
   const searchKey = toSearchKey(searchText);
   return timeZones
     .map((timeZone) => ({ timeZone, nameKey: toSearchKey(getCityName(timeZone, language)) }))
-    .filter(({ timeZone, nameKey }) => nameKey.includes(searchKey) || toSearchKey(timeZone).includes(searchKey))
+    .filter(
+      ({ timeZone, nameKey }) =>
+        nameKey.includes(searchKey) || toSearchKey(timeZone).includes(searchKey),
+    )
     .sort((left, right) => (left.nameKey < right.nameKey ? -1 : 1))
     .map(({ timeZone }) => timeZone);
 }

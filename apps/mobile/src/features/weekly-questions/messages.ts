@@ -58,8 +58,7 @@ export const messages = defineMessages('weeklyQuestions', {
     timeZone: 'Su zona horaria',
     timeZoneHint: 'Hora actual allí: {{time}}. Las preguntas salen a las {{hour}} de la mañana.',
     searchTimeZones: 'Busca una ciudad grande cercana',
-    noTimeZones:
-      'Sin resultados. Prueba con la capital u otra ciudad grande.',
+    noTimeZones: 'Sin resultados. Prueba con la capital u otra ciudad grande.',
     start: 'Empezar a enviar',
     duplicate: 'Ese correo ya recibe preguntas semanales de esta historia.',
     summary: 'Cada {{weekday}} · hora de {{city}} · {{language}}',

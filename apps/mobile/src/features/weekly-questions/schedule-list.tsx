@@ -4,7 +4,7 @@ import CalendarPlus from 'lucide-react-native/icons/calendar-plus';
 import Pause from 'lucide-react-native/icons/pause';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useOpenEditor, useStoryId } from '../../shell';
-import { Banner, IconCircle, ListGroup, ListRow, useTheme } from '../../ui';
+import { Banner, IconCircle, ListGroup, ListRow, LoadingRow, useTheme } from '../../ui';
 import { useIsOnline } from '../connection';
 import { messages } from './messages';
 import { useScheduleText } from './use-schedule-text';
@@ -39,6 +39,7 @@ export function ScheduleList() {
             onPress={() => router.push(routes.schedule(storyId, schedule.id))}
           />
         ))}
+        {isOnline && query.isLoading && <LoadingRow />}
         <ListRow
           leading={!isNarrow && <IconCircle icon={CalendarPlus} size={44} />}
           title={t('create')}

@@ -10,7 +10,13 @@ import Pause from 'lucide-react-native/icons/pause';
 import Pencil from 'lucide-react-native/icons/pencil';
 import Play from 'lucide-react-native/icons/play';
 import Trash from 'lucide-react-native/icons/trash';
-import { LANGUAGE_NAMES, sharedMessages, useDescribeError, useLocale, useMessages } from '../../i18n';
+import {
+  LANGUAGE_NAMES,
+  sharedMessages,
+  useDescribeError,
+  useLocale,
+  useMessages,
+} from '../../i18n';
 import {
   routes,
   useConfirmedAction,
@@ -32,6 +38,7 @@ import {
   spacing,
   Text,
   useGoBack,
+  useTheme,
   useToast,
 } from '../../ui';
 import { useRefetchOnChange } from '../connection';
@@ -74,6 +81,7 @@ function ScheduleMenu({ schedule }: ScheduleProps) {
 
 function ScheduleSummary({ schedule }: ScheduleProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const displayLanguage = useLocale().language;
   const { describeStatus, formatWeekday } = useScheduleText();
   const { recipientName, recipientEmail, weekday, timeZone, language } = schedule;
@@ -82,7 +90,7 @@ function ScheduleSummary({ schedule }: ScheduleProps) {
   return (
     <>
       <Row gap="md">
-        <Avatar name={recipientName} size={48} />
+        {!isNarrow && <Avatar name={recipientName} size={48} />}
         <Column gap="none" isFlexible>
           <Text variant="title" headingLevel={2}>
             {recipientName}

@@ -14,6 +14,7 @@ import {
   LoadingState,
   Text,
   TextField,
+  useTheme,
 } from '../../ui';
 import { List } from '../../ui/layout/list';
 import { getCityName, searchTimeZones } from './city-name';
@@ -24,6 +25,7 @@ function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
   const t = useMessages(messages);
   const { language } = useLocale();
   const { formatCurrentTime } = useScheduleText();
+  const { isNarrow } = useTheme();
   const [searchText, setSearchText] = useState('');
   const { data, error, refetch } = useEndpointQuery(weeklyQuestionsApi.listTimeZones, {});
   if (!data) return error ? <ErrorState error={error} onRetry={refetch} /> : <LoadingState />;
@@ -48,7 +50,8 @@ function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
         renderItem={({ item }) => (
           <ListRow
             title={getCityName(item, language)}
-            trailing={<Text color="textMuted">{formatCurrentTime(item)}</Text>}
+            description={isNarrow ? formatCurrentTime(item) : undefined}
+            trailing={!isNarrow && <Text color="textMuted">{formatCurrentTime(item)}</Text>}
             onPress={() => onSelect(item)}
           />
         )}

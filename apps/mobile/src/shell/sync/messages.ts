@@ -7,9 +7,11 @@ export const messages = defineMessages('sync', {
     offlineViewer: "You're offline. You can still see what is already on this device.",
     offlineViewerShort: "You're offline.",
     sessionExpired: 'Sign in again to keep sharing. Everything on this device is safe.',
+    sessionExpiredShort: 'Signed out.',
     signIn: 'Sign in',
     held_one: '{{count}} item is kept on this device and will upload when you subscribe.',
     held_other: '{{count}} items are kept on this device and will upload when you subscribe.',
+    heldShort: '{{count}} not uploaded.',
     seePlans: 'See plans',
     'storage.deviceFull':
       "This device is out of space, so new memories can't arrive. Please free some up.",
@@ -34,11 +36,13 @@ export const messages = defineMessages('sync', {
     offlineViewerShort: 'Sin conexión.',
     sessionExpired:
       'Vuelve a iniciar sesión para seguir compartiendo. Todo lo de este dispositivo está a salvo.',
+    sessionExpiredShort: 'Sesión cerrada.',
     signIn: 'Iniciar sesión',
     held_one:
       '{{count}} elemento está guardado en este dispositivo y se subirá cuando te suscribas.',
     held_other:
       '{{count}} elementos están guardados en este dispositivo y se subirán cuando te suscribas.',
+    heldShort: '{{count}} sin subir.',
     seePlans: 'Ver planes',
     'storage.deviceFull':
       'No queda espacio en este dispositivo y no pueden llegar recuerdos nuevos. Libera un poco.',

@@ -31,7 +31,7 @@ function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
   const { isOnline, storageProblem, heldItemCount } = useSyncStatus();
   if (session.status === 'expired') {
     return {
-      message: t('sessionExpired'),
+      message: t(isNarrow ? 'sessionExpiredShort' : 'sessionExpired'),
       action: { label: t('signIn'), onPress: () => router.push(routes.signIn) },
     };
   }
@@ -42,7 +42,7 @@ function useMostUrgentNotice(): ComponentProps<typeof Banner> | null {
   }
   if (heldItemCount > 0 && pathname !== routes.paywall) {
     return {
-      message: t('held', { count: heldItemCount }),
+      message: t(isNarrow ? 'heldShort' : 'held', { count: heldItemCount }),
       action: { label: t('seePlans'), onPress: () => router.push(routes.paywall) },
     };
   }

@@ -63,10 +63,12 @@ export function ChipRow({ label, children }: { label: string; children: ReactNod
 
 const useStyles = createStyles(({ colors, isCompact, textScale }) => ({
   chip: {
+    minWidth: MIN_TARGET_SIZE,
     minHeight: MIN_TARGET_SIZE,
     maxWidth: '100%',
     flexDirection: 'row',
     alignItems: 'center',
+    justifyContent: 'center',
     gap: spacing.sm,
     paddingHorizontal: isCompact ? spacing.md : spacing.lg,
     paddingVertical: spacing.sm,

@@ -88,11 +88,28 @@ export function LoadingState({ cardCount = 3 }: { cardCount?: number }) {
   );
 }
 
-const useStyles = createStyles(({ isCompact }) => ({
+/** Stands in a `ListGroup` for the rows that are loading. */
+export function LoadingRow() {
+  const t = useMessages(sharedMessages);
+  return (
+    <Column
+      gap="sm"
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={{ padding: spacing.lg }}
+    >
+      <Skeleton width="55%" height={18} />
+      <Skeleton width="35%" height={14} />
+    </Column>
+  );
+}
+
+const useStyles = createStyles(({ isCompact, textScale }) => ({
   emptyState: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 400,
+    maxWidth: 400 * textScale,
     marginHorizontal: 'auto',
     paddingHorizontal: isCompact ? spacing.xs : spacing.lg,
     paddingVertical: isCompact ? spacing.sm : spacing.xl,

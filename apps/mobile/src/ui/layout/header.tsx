@@ -19,7 +19,7 @@ export function Header({ title, subtitle, leading, actions, width }: HeaderProps
   return (
     <View style={[getContentColumnStyle(width), styles.header]}>
       {leading}
-      <View style={[styles.titles, !leading && styles.largeTitles]}>
+      <View style={[styles.titles, !leading && styles.largeTitles, !actions && styles.lastTitles]}>
         <Text
           variant={leading ? 'title' : 'display'}
           headingLevel={1}
@@ -54,5 +54,6 @@ const useStyles = createStyles(({ isWide }) => ({
     paddingVertical: isWide ? spacing.lg : spacing.sm,
   },
   titles: { flex: 1 },
+  lastTitles: { paddingRight: spacing.md },
   largeTitles: { paddingLeft: spacing.md, paddingVertical: spacing.sm },
 }));

@@ -4,7 +4,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { sharedMessages, useMessages } from '../../i18n';
 import { IconButton } from '../controls/button';
-import { useTheme } from '../theme';
+import { MAX_PINNED_TEXT_SCALE, useTheme } from '../theme';
 import { Header } from './header';
 import { ScreenBody, type ScreenBodyProps } from './screen-body';
 import { useGoBack } from './use-go-back';
@@ -54,9 +54,12 @@ export function Screen({
   header = 'back',
   onBack,
   actions,
+  width,
   ...bodyProps
 }: ScreenProps) {
   const { bottom } = useSafeAreaInsets();
+  const { textScale } = useTheme();
+  const fittedWidth = width === 'form' && textScale > MAX_PINNED_TEXT_SCALE ? 'text' : width;
   return (
     <ScreenFrame title={title}>
       {header !== 'none' && (
@@ -65,10 +68,10 @@ export function Screen({
           subtitle={subtitle}
           leading={header === 'back' && <BackButton onPress={onBack} />}
           actions={actions}
-          width={bodyProps.width}
+          width={fittedWidth}
         />
       )}
-      <ScreenBody {...bodyProps} bottomInset={bottom} />
+      <ScreenBody {...bodyProps} width={fittedWidth} bottomInset={bottom} />
     </ScreenFrame>
   );
 }

@@ -1,16 +1,5 @@
 import { createContext, use, useCallback, useState, type ReactNode } from 'react';
-import { sharedMessages, useMessages } from '../../i18n';
-import { Button } from '../controls/button';
-import { Text } from '../text';
-import { Dialog } from './dialog';
-
-interface ConfirmOptions {
-  title: string;
-  message: string;
-  confirmLabel: string;
-  cancelLabel?: string;
-  isDestructive?: boolean;
-}
+import { ConfirmDialog, type ConfirmOptions } from './confirm-dialog';
 
 type Confirm = (options: ConfirmOptions) => Promise<boolean>;
 type ConfirmRequest = ConfirmOptions & { resolve: (isConfirmed: boolean) => void };
@@ -19,7 +8,6 @@ const ConfirmContext = createContext<Confirm | null>(null);
 
 /** Each screen has its own, since iOS presents a dialog only from the topmost view controller. */
 export function ConfirmProvider({ children }: { children: ReactNode }) {
-  const t = useMessages(sharedMessages);
   const [request, setRequest] = useState<ConfirmRequest | null>(null);
   const confirm = useCallback<Confirm>(
     (options) =>
@@ -39,29 +27,7 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {request && (
-        <Dialog
-          isOpen
-          title={request.title}
-          onClose={() => settleRequest(false)}
-          footer={
-            <>
-              <Button
-                label={request.confirmLabel}
-                variant={request.isDestructive ? 'danger' : 'primary'}
-                onPress={() => settleRequest(true)}
-              />
-              <Button
-                label={request.cancelLabel ?? t('cancel')}
-                variant="secondary"
-                onPress={() => settleRequest(false)}
-              />
-            </>
-          }
-        >
-          <Text color="textMuted">{request.message}</Text>
-        </Dialog>
-      )}
+      {request && <ConfirmDialog {...request} onSettle={settleRequest} />}
     </ConfirmContext>
   );
 }

@@ -50,12 +50,13 @@ export function Menu({ label, items, icon = EllipsisVertical }: MenuProps) {
   const visibleItems = items.filter((item) => item !== false);
   if (visibleItems.length === 0) return null;
 
+  const showMenu = (style: ViewStyle | undefined) => {
+    setPopoverStyle(style);
+    setIsOpen(true);
+  };
   const openMenu = () => {
-    if (!isWide) return setIsOpen(true);
-    anchorRef.current?.measureInWindow((...frame) => {
-      setPopoverStyle(getPopoverStyle(...frame));
-      setIsOpen(true);
-    });
+    if (!isWide) return showMenu(undefined);
+    anchorRef.current?.measureInWindow((...frame) => showMenu(getPopoverStyle(...frame)));
   };
   const closeMenu = () => setIsOpen(false);
   const selectItem = (item: MenuItem) => {
@@ -87,7 +88,8 @@ export function Menu({ label, items, icon = EllipsisVertical }: MenuProps) {
   return (
     <View ref={anchorRef} collapsable={false}>
       <IconButton icon={icon} label={label} aria-haspopup="menu" onPress={openMenu} />
-      {isWide ? (
+      {/* A sheet that is open when the window becomes wide has no `popoverStyle`. */}
+      {isWide && popoverStyle ? (
         <Overlay
           visible={isOpen}
           aria-label={label}

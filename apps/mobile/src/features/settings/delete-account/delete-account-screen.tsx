@@ -4,6 +4,7 @@ import { useStore } from 'zustand';
 import { useMessages } from '../../../i18n';
 import { useAccount, useUser } from '../../../shell';
 import { Banner, Column, LoadingState, Screen, Text } from '../../../ui';
+import { SaveAttemptContext } from '../../../ui/fields/field-error';
 import { OnlineButton } from '../../connection';
 import { ContributionsField } from './contributions-field';
 import { messages } from './messages';
@@ -24,14 +25,17 @@ export function DeleteAccountScreen() {
       {isSubscribed && <Banner icon={Info} message={t('subscription')} />}
       {!isLoaded && <LoadingState cardCount={1} />}
       <Column gap="xl">
-        {deletion.ownedSummaries.map(({ story }) => (
-          <OwnedStoryField
-            key={story.id}
-            story={story}
-            choice={deletion.choiceByStoryId[story.id] ?? null}
-            onChange={(choice) => deletion.setChoice(story.id, choice)}
-          />
-        ))}
+        <SaveAttemptContext value={deletion.submit.saveAttempt}>
+          {deletion.ownedSummaries.map(({ story }) => (
+            <OwnedStoryField
+              key={story.id}
+              story={story}
+              choice={deletion.choiceByStoryId[story.id] ?? null}
+              isSubmitted={deletion.submit.isSubmitted}
+              onChange={(choice) => deletion.setChoice(story.id, choice)}
+            />
+          ))}
+        </SaveAttemptContext>
         {/* A user with no story may have left one that still holds their memories. */}
         <ContributionsField
           joinedStories={summaries.flatMap((summary) =>
@@ -46,7 +50,7 @@ export function DeleteAccountScreen() {
           variant="danger"
           isDisabled={!isLoaded}
           isBusy={deletion.submit.isPending}
-          error={deletion.errorMessage}
+          error={deletion.submit.errorMessage}
           onPress={deletion.submit.run}
         />
       </Column>

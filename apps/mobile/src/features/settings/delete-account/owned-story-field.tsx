@@ -6,7 +6,7 @@ import { useEffect } from 'react';
 import { useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { routes, useAccount } from '../../../shell';
-import { Button, ChoiceGroup, Column, Skeleton, Text } from '../../../ui';
+import { Button, ChoiceGroup, Column, FieldError, Skeleton, Text } from '../../../ui';
 import { messages } from './messages';
 
 /** The choice that deletes a story. Any other choice is the user id of its new owner. */
@@ -24,12 +24,14 @@ function useOtherMembers(storyId: string) {
 interface OwnedStoryFieldProps {
   story: Story;
   choice: string | null;
+  isSubmitted: boolean;
   onChange: (choice: string) => void;
 }
 
 export function OwnedStoryField({
   story: { id, subjectName },
   choice,
+  isSubmitted,
   onChange,
 }: OwnedStoryFieldProps) {
   const t = useMessages(messages);
@@ -47,6 +49,9 @@ export function OwnedStoryField({
       <Text variant="caption" color="textMuted">
         {t('ownedStory')}
       </Text>
+      <FieldError
+        message={isSubmitted && choice === null ? t('choiceRequired', { subjectName }) : null}
+      />
       {transferOptions ? (
         <ChoiceGroup
           label={subjectName}

@@ -4,7 +4,7 @@ import { useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { useAccount, useAction, useClient, useUser } from '../../../shell';
 import { useConfirm, useToast } from '../../../ui';
-import { formatBulletList, useLocalWorkSummary } from '../use-local-work-summary';
+import { useLocalWorkSummary } from '../use-local-work-summary';
 import { messages } from './messages';
 import { DELETE_STORY } from './owned-story-field';
 
@@ -21,7 +21,6 @@ export function useAccountDeletion() {
   // No story has a default: each one that is deleted was chosen to be.
   const [choiceByStoryId, setChoiceByStoryId] = useState<Record<string, string>>({});
   const [keepContributions, setKeepContributions] = useState(true);
-  const undecidedStory = ownedSummaries.find(({ story }) => !choiceByStoryId[story.id])?.story;
 
   const listErasedItems = () => [
     t('erased.account', { email }),
@@ -35,10 +34,11 @@ export function useAccountDeletion() {
   ];
 
   const submit = useAction(async () => {
-    if (undecidedStory) return;
+    if (ownedSummaries.some(({ story }) => !choiceByStoryId[story.id])) return;
     const isConfirmed = await confirm({
       title: t('confirmTitle'),
-      message: formatBulletList(t('confirmMessage'), listErasedItems()),
+      message: t('confirmMessage'),
+      items: listErasedItems(),
       confirmLabel: t('confirm'),
       isDestructive: true,
     });
@@ -60,9 +60,5 @@ export function useAccountDeletion() {
     keepContributions,
     setKeepContributions,
     submit,
-    errorMessage:
-      submit.isSubmitted && undecidedStory
-        ? t('choiceRequired', { subjectName: undecidedStory.subjectName })
-        : submit.errorMessage,
   };
 }
