@@ -15,7 +15,7 @@ export * from './feedback/use-live-region';
 export * from './fields/choice-group';
 export * from './fields/date-field';
 export * from './fields/date-input';
-export { FieldError } from './fields/field-error';
+export * from './fields/field-error';
 export * from './fields/text-field';
 export * from './icon';
 export * from './layout/card';

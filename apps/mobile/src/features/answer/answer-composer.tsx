@@ -8,12 +8,12 @@ import {
   FieldError,
   MAX_PINNED_TEXT_SCALE,
   radii,
+  SaveAttemptContext,
   Screen,
   spacing,
   Text,
   useTheme,
 } from '../../ui';
-import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { RecorderControls, RecorderDisplay, RecorderNotices, RecordingPreview } from '../audio';
 import { AlternativeButtons, PhotoFields, WrittenFields } from './answer-fields';
 import { messages } from './messages';

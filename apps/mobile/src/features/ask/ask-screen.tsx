@@ -23,9 +23,9 @@ import {
   ListGroup,
   ListRow,
   radii,
+  SaveAttemptContext,
   Text,
 } from '../../ui';
-import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { OnlineButton } from '../connection';
 import { LinkDetails } from './link-details';
 import { messages } from './messages';

@@ -12,13 +12,13 @@ import {
   Button,
   ChoiceGroup,
   FieldError,
+  SaveAttemptContext,
   Screen,
   Text,
   TextField,
   useGoBack,
   useToast,
 } from '../../ui';
-import { SaveAttemptContext } from '../../ui/fields/field-error';
 import { messages } from './messages';
 
 const draftSchema = z.object({ category: feedbackSchema.shape.category, message: z.string() });

@@ -4,8 +4,7 @@ import Download from 'lucide-react-native/icons/download';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { routes, useAction, useEndpointMutation, useStory } from '../../shell';
-import { Button, Card, Dialog, Text, TextField, useToast } from '../../ui';
-import { SaveAttemptContext } from '../../ui/fields/field-error';
+import { Button, Card, Dialog, SaveAttemptContext, Text, TextField, useToast } from '../../ui';
 import { OnlineButton } from '../connection';
 import { messages } from './messages';
 

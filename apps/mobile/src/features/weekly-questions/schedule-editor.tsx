@@ -16,8 +16,7 @@ import {
   useLeaveGuard,
   useStory,
 } from '../../shell';
-import { ChoiceGroup, EditorScreen, Text } from '../../ui';
-import { SaveAttemptContext } from '../../ui/fields/field-error';
+import { ChoiceGroup, EditorScreen, SaveAttemptContext, Text } from '../../ui';
 import { EmailField, LanguageField, NameField } from '../ask';
 import { OnlineButton } from '../connection';
 import { capitalizeText } from '../memories';

@@ -1,8 +1,7 @@
 import { isExpectedError } from '@storytelling/client';
 import { useRef, useState } from 'react';
 import { useDescribeError } from '../../i18n';
-import { useToast } from '../../ui';
-import { createSaveAttempt, type SaveAttempt } from '../../ui/fields/field-error';
+import { createSaveAttempt, useToast, type SaveAttempt } from '../../ui';
 import { useServices } from '../services';
 
 /**

@@ -117,7 +117,7 @@ export function Dialog({
   );
 }
 
-const useStyles = createStyles(({ colors, isWide }) => ({
+const useStyles = createStyles(({ colors, isCompact, isWide }) => ({
   scrim: {
     flex: 1,
     alignItems: 'center',
@@ -148,5 +148,11 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     paddingBottom: spacing.xs,
   },
   content: { gap: spacing.lg, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.sm },
+  footer: {
+    gap: spacing.md,
+    padding: spacing.lg,
+    paddingTop: isCompact ? spacing.md : spacing.sm,
+    borderTopWidth: isCompact ? 1 : 0,
+    borderColor: colors.border,
+  },
 }));
