@@ -6,5 +6,7 @@ export interface PictureImageProps {
   recyclingKey: string;
   thumbHash?: string | null;
   fit?: 'cover' | 'contain';
+  /** The share of the overflow that is cropped at the left and top edges. Defaults to half. */
+  position?: Record<'left' | 'top', `${number}%`>;
   onError: () => void;
 }

@@ -11,6 +11,7 @@ export function PictureImage({
   recyclingKey,
   thumbHash,
   fit,
+  position,
   onError,
 }: PictureImageProps) {
   const { isMotionReduced } = useTheme();
@@ -21,6 +22,7 @@ export function PictureImage({
       placeholder={thumbHash ? { thumbhash: thumbHash } : null}
       placeholderContentFit={fit}
       contentFit={fit}
+      contentPosition={position}
       transition={isMotionReduced ? 0 : FADE_DURATION_MS}
       // Every URI is already a local file.
       cachePolicy="memory"

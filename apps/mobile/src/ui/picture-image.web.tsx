@@ -35,11 +35,13 @@ export function PictureImage({
   recyclingKey,
   thumbHash,
   fit,
+  position,
   onError,
 }: PictureImageProps) {
   const { isMotionReduced } = useTheme();
   const placeholderRef = useRef<HTMLDivElement>(null);
   const isWaiting = uri === null;
+  const objectPosition = position ? `${position.left} ${position.top}` : 'center';
 
   useLayoutEffect(() => {
     placeholderRef.current?.style.removeProperty('background');
@@ -50,9 +52,9 @@ export function PictureImage({
     if (!placeholder || !thumbHash || !isWaiting) return;
     return observeVisibility(placeholder, () => {
       const bytes = Array.from(atob(thumbHash), (byte) => byte.charCodeAt(0));
-      placeholder.style.background = `url(${thumbHashToDataURL(bytes)}) center / ${fit} no-repeat`;
+      placeholder.style.background = `url(${thumbHashToDataURL(bytes)}) ${objectPosition} / ${fit} no-repeat`;
     });
-  }, [recyclingKey, thumbHash, fit, isWaiting]);
+  }, [recyclingKey, thumbHash, fit, objectPosition, isWaiting]);
 
   function fadeInImage({ currentTarget: image }: SyntheticEvent<HTMLImageElement>) {
     const placeholder = placeholderRef.current;
@@ -76,7 +78,7 @@ export function PictureImage({
           alt={label ?? ''}
           onLoad={fadeInImage}
           onError={onError}
-          style={{ ...LAYER_STYLE, objectFit: fit }}
+          style={{ ...LAYER_STYLE, objectFit: fit, objectPosition }}
         />
       )}
     </>

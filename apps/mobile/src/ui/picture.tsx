@@ -8,13 +8,21 @@ import type { PictureImageProps } from './picture-image-props';
 import { createStaticStyle } from './static-style';
 import { useTheme } from './theme';
 
-export interface PictureProps extends Omit<PictureImageProps, 'onError'> {
+export interface PictureProps extends Omit<PictureImageProps, 'position' | 'onError'> {
   rotationDegrees?: RotationDegrees;
   /** Must give the frame its size, so that nothing shifts when the image arrives. */
   style?: StyleProp<ViewStyle>;
   /** Shown instead of the image. */
   fallback?: ReactNode;
 }
+
+/** Faces are near the top of most photos, so a crop keeps the edge that is displayed on top. */
+const CROP_POSITIONS: Record<RotationDegrees, PictureImageProps['position']> = {
+  0: { left: '50%', top: '10%' },
+  90: { left: '10%', top: '50%' },
+  180: { left: '50%', top: '90%' },
+  270: { left: '90%', top: '50%' },
+};
 
 const getFrameStyle = createStaticStyle((backgroundColor?: string) => ({
   overflow: 'hidden',
@@ -48,7 +56,13 @@ export function Picture({
   const { colors } = useTheme();
   const [undecodableUri, setUndecodableUri] = useState<string | null>();
   const image = (
-    <PictureImage {...imageProps} uri={uri} fit={fit} onError={() => setUndecodableUri(uri)} />
+    <PictureImage
+      {...imageProps}
+      uri={uri}
+      fit={fit}
+      position={fit === 'cover' ? CROP_POSITIONS[rotationDegrees] : undefined}
+      onError={() => setUndecodableUri(uri)}
+    />
   );
   // Most browsers cannot decode HEIC or TIFF until the server has converted the file.
   const substitute =

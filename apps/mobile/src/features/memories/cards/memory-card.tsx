@@ -14,7 +14,8 @@ import { MemorySummary } from './memory-summary';
 import { useFirstFile } from './memory-thumbnail';
 import { useQuestion } from './use-question';
 
-const MAX_ASPECT_RATIO = 2;
+/** Fits the group portrait of a class or a reunion. */
+const MAX_ASPECT_RATIO = 3.5;
 const MIN_VISIBLE_FRACTION = 0.85;
 
 function CardPhoto({ memory }: { memory: Memory }) {
