@@ -5,7 +5,10 @@ import { defineEndpoint } from './endpoint';
 export const BASEMAP_TILE_SETS = {
   /** Layers: `land`, `lakes`, `rivers`, `countryBorders` and `regionBorders`. */
   shapes: { path: '/map/shapes', maxZoom: 5 },
-  /** One layer, `labels`, with the property `kind` and a name under each language code. */
+  /**
+   * One layer, `labels`, with a name under each language code, `kind`, and `importance`, which for
+   * a town is the base 10 logarithm of its population.
+   */
   labels: { path: '/map/labels', maxZoom: 10 },
 } as const;
 

@@ -1,3 +1,4 @@
+import type { Place } from '@storytelling/domain';
 import Minus from 'lucide-react-native/icons/minus';
 import Plus from 'lucide-react-native/icons/plus';
 import { useRef, useState } from 'react';
@@ -16,15 +17,17 @@ interface MapFrameProps
   extends
     Pick<MapViewProps, 'label' | 'camera' | 'markers' | 'interaction' | 'onPress'>,
     Partial<Pick<MapViewProps, 'onViewportChange' | 'onUnavailable'>> {
+  /** The basemap names it in preference to the towns around it. */
+  labeledPlace?: Place;
   style: StyleProp<ViewStyle>;
 }
 
 /** A map in the app's frame and colors, with zoom buttons unless it is still. */
-export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
+export function MapFrame({ camera, labeledPlace, style, ...mapProps }: MapFrameProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { colors, isMotionReduced } = useTheme();
-  const styleProps = useMapStyle();
+  const { mapStyle, onStyleError } = useMapStyle(labeledPlace);
   const [isUnavailable, setIsUnavailable] = useState(false);
   const [isLoading, setIsLoading] = useState(true);
   const currentCameraRef = useRef(camera);
@@ -50,11 +53,15 @@ export function MapFrame({ camera, style, ...mapProps }: MapFrameProps) {
     <Card isPadded={false} style={style}>
       <MapView
         {...mapProps}
-        {...styleProps}
+        mapStyle={mapStyle}
         camera={zoomRequest?.base === camera ? zoomRequest.target : camera}
         animationDurationMs={isMotionReduced ? 0 : ANIMATION_DURATION_MS}
-        onViewportChange={(viewport) => {
+        onLoad={() => setIsLoading(false)}
+        onStyleError={() => {
           setIsLoading(false);
+          onStyleError();
+        }}
+        onViewportChange={(viewport) => {
           currentCameraRef.current = viewport;
           mapProps.onViewportChange?.(viewport);
         }}

@@ -4,7 +4,7 @@ import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
 import { useSyncStatus } from '../../shell';
-import { Column, IconCircle, Row, Text } from '../../ui';
+import { Column, IconCircle, Row, Text, useTheme } from '../../ui';
 import { MapFrame } from './map-frame';
 import { messages } from './messages';
 import { createPinMarker } from './pin';
@@ -16,6 +16,7 @@ const PREVIEW_ZOOM = 7;
 export function PlaceMap({ place }: { place: Place }) {
   const t = useMessages(messages);
   const { isOnline } = useSyncStatus();
+  const { isNarrow } = useTheme();
   const { label, lat, lng } = place;
   const addressDetail = getAddressDetail(place);
   const camera = useMemo(
@@ -29,12 +30,13 @@ export function PlaceMap({ place }: { place: Place }) {
           label={t('mapOf', { label })}
           camera={camera}
           interaction="none"
+          labeledPlace={place}
           markers={[createPinMarker(place, t('pinAt', { label }))]}
           style={styles.map}
         />
       )}
       <Row gap="md">
-        <IconCircle icon={MapPin} />
+        {!isNarrow && <IconCircle icon={MapPin} />}
         <Column gap="none" isFlexible>
           <Text variant="label" selectable>
             {label}

@@ -1,4 +1,4 @@
-import { HOUR_MS, mapApi } from '@storytelling/domain';
+import { HOUR_MS, mapApi, type Place } from '@storytelling/domain';
 import { skipToken, useQuery } from '@tanstack/react-query';
 import { useMemo, useState } from 'react';
 import { useLocale } from '../../i18n';
@@ -21,10 +21,10 @@ function useReachableStyleUrl(): string | undefined {
 }
 
 /** The bundled basemap shows until the street map answers, and again if that fails to load. */
-export function useMapStyle() {
+export function useMapStyle(labeledPlace: Place | undefined) {
   const { serverUrl } = useServices();
   const { language } = useLocale();
-  const { colors, isDark, textScale } = useTheme();
+  const { colors, textScale } = useTheme();
   const styleUrl = useReachableStyleUrl();
   const [failedStyleUrl, setFailedStyleUrl] = useState<string>();
 
@@ -33,16 +33,18 @@ export function useMapStyle() {
       createBasemapStyle({
         serverUrl,
         language,
+        labeledPlace,
         textScale: Math.min(textScale, MAX_PINNED_TEXT_SCALE),
         colors: {
-          land: isDark ? colors.surfaceMuted : colors.background,
-          water: isDark ? colors.mediaBackground : colors.successSurface,
+          land: colors.mapLand,
+          water: colors.mapWater,
+          settlement: colors.mapSettlement,
           border: colors.controlBorder,
           townName: colors.text,
           areaName: colors.textMuted,
         },
       }),
-    [serverUrl, language, textScale, colors, isDark],
+    [serverUrl, language, labeledPlace, textScale, colors],
   );
 
   return {

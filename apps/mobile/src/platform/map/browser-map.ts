@@ -17,6 +17,8 @@ export function createBrowserMap(container: HTMLElement, props: MapViewProps) {
     zoom: camera.zoom,
     maxZoom: MAX_MAP_ZOOM,
     maxPitch: 0,
+    // Labels appear in the frame that fires `load`.
+    fadeDuration: 0,
     interactive: interaction !== 'none',
     scrollZoom: interaction === 'full',
     dragRotate: false,

@@ -92,6 +92,7 @@ export function MapView(props: MapViewProps) {
         setIsLoaded(true);
         mapRef.current?.getViewState().then(reportViewport, onStyleError);
       }}
+      onDidFinishLoadingMap={props.onLoad}
       onDidFailLoadingMap={onStyleError}
     >
       <Camera

@@ -29,6 +29,7 @@ export function MapView(props: MapViewProps) {
         const { map } = created;
         removeMap = () => map.remove();
         const reportViewport = () => getProps().onViewportChange(created.getViewport());
+        map.on('load', () => getProps().onLoad());
         map.on('moveend', reportViewport);
         map.on('error', () => getProps().onStyleError());
         map.on('click', ({ lngLat, originalEvent }: MapMouseEvent) => {

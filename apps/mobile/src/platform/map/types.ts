@@ -38,6 +38,8 @@ export interface MapViewProps {
   onPress?: (position: Position) => void;
   /** Called once the map has a size, and after each movement. */
   onViewportChange: (viewport: MapViewport) => void;
+  /** Called once the first view is drawn with its labels. */
+  onLoad: () => void;
   /** Called when `mapStyle` or one of its resources fails to load. */
   onStyleError: () => void;
   /** Called when the device cannot draw a map, as in a browser without WebGL. */

@@ -21,6 +21,9 @@ export const lightColors = {
   mediaBackground: '#12100E',
   /** Text and icons over `mediaBackground` or `scrim`. */
   onMedia: '#FFFFFF',
+  mapLand: '#F2EBD7',
+  mapWater: '#B4D3DA',
+  mapSettlement: '#E3C9A3',
 };
 
 export type Colors = typeof lightColors;
@@ -44,6 +47,9 @@ export const darkColors: Colors = {
   dangerSurface: '#47211E',
   border: '#40372F',
   scrim: 'rgba(0, 0, 0, 0.68)',
+  mapLand: '#383028',
+  mapWater: '#17292F',
+  mapSettlement: '#5C4934',
 };
 
 /** Pairs of a foreground and a background with a contrast of at least 4.5. */

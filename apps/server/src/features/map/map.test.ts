@@ -37,7 +37,9 @@ test('the basemap has borders, glyphs, and more town names at a higher zoom', as
   expect((await readMapFile('glyphs/Noto%20Sans%20Regular/0-255')).length).toBeGreaterThan(10_000);
   const labels = await readMapFile(`labels/${CHICAGO_TILE}`);
   expect(labels).toContain('Chicago');
+  expect(labels).toContain('importance');
   expect(labels).not.toContain('Oak Park');
+  expect(await readMapFile('labels/9/131/190')).toContain('Oak Park');
   expect(await readMapFile('labels/10/262/380')).toContain('Oak Park');
 });
 
