@@ -47,6 +47,8 @@ export function EditorScreen({
   const t = useMessages(sharedMessages);
   const styles = useStyles();
   const isWide = useIsWide();
+  // In a browser another role is another element, so a tablet's rotation would remount the form.
+  const [isDialog] = useState(isWide);
   const { top, bottom, left, right } = useSafeAreaInsets();
   const goBack = useGoBack();
   const closeEditor = onClose ?? goBack;
@@ -58,8 +60,8 @@ export function EditorScreen({
     <View style={[styles.backdrop, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <View
         ref={containerRef}
-        role={isWide ? 'dialog' : 'main'}
-        aria-label={isWide ? title : undefined}
+        role={isDialog ? 'dialog' : 'main'}
+        aria-label={isDialog ? title : undefined}
         style={[styles.panel, !isScrollable && styles.fullHeight]}
       >
         <Header
