@@ -285,7 +285,10 @@ test('the focus follows a moved page, and a held Enter key removes one page', as
   await expect(getButton(page, /^Remove page/)).toHaveCount(2);
 });
 
-test('each refused save scrolls to the first field error', async ({ server, openApp }) => {
+test('each refused save scrolls to the first field error, and a rotation keeps the focus', async ({
+  server,
+  openApp,
+}) => {
   const owner = await server.createUser();
   const page = await openApp(owner, `/stories/${await owner.createStory()}/events/new`, {
     viewport: { width: 320, height: 568 },
@@ -298,6 +301,14 @@ test('each refused save scrolls to the first field error', async ({ server, open
     await getButton(page, 'Save').click();
     await expect(titleError).toBeInViewport({ ratio: 1 });
   }
+
+  const dateField = page.getByRole('textbox', { name: 'Date' });
+  await dateField.focus();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect
+    .poll(async () => (await getButton(page, 'Close').boundingBox())?.y)
+    .toBeGreaterThan(30);
+  await expect(dateField).toBeFocused();
 });
 
 test('at 320 px and 200% text, pinned controls grow and cover no other control', async ({
@@ -322,7 +333,13 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   expect(creditBox.y + creditBox.height).toBeLessThan(
     (await getButton(page, 'Add').boundingBox()).y,
   );
-  await page.getByRole('tab', { name: 'Timeline' }).click();
+  await getButton(page, 'Guadalajara').click();
+  await expect(getButton(page.getByRole('dialog'), /^Place/)).toBeInViewport({ ratio: 1 });
+  await getButton(page, 'Close').click();
+  await page.getByRole('tab', { name: 'Memories' }).click();
+  await getButton(page, 'Select').click();
+  await expect(getButton(page, 'Add')).toBeHidden();
+  await getButton(page, 'Stop selecting').click();
   await openMemoryEditor(page, 'Quote');
   await page.getByLabel('What was said').fill('Eat first.');
   await getButton(page, 'Add details').click();

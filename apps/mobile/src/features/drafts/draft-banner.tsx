@@ -14,6 +14,7 @@ import {
   ListRow,
   Row,
   TYPE_ICONS,
+  useTheme,
 } from '../../ui';
 import { DraftContents } from './draft-contents';
 import { summarizeDrafts, type DraftSummary } from './draft-summary';
@@ -40,6 +41,7 @@ function DraftRow({
   const tShared = useMessages(sharedMessages);
   const isItem = isItemKind(kind);
   const [, excerpt, remainder] = EXCERPT_PATTERN.exec(text.trim()) ?? [];
+  const summary = remainder ? `${excerpt?.trimEnd()}…` : (excerpt ?? t('continueHint'));
   return (
     <Row gap="none">
       <View style={{ flex: 1 }}>
@@ -50,9 +52,7 @@ function DraftRow({
               ? t('recording')
               : t('draft', { kind: isItem ? tShared(`type.${kind}`) : t(kind) })
           }
-          description={
-            description ?? (remainder ? `${excerpt?.trimEnd()}…` : (excerpt ?? t('continueHint')))
-          }
+          description={description ?? summary}
           trailing={onShowContents && null}
           onPress={onPress}
         />
@@ -73,6 +73,7 @@ interface DraftBannerProps {
 function DraftOffer({ storyId, style }: DraftBannerProps) {
   const t = useMessages(messages);
   const account = useAccount();
+  const { isNarrow } = useTheme();
   const [dialog, setDialog] = useState<DraftSummary | 'list' | null>(null);
   const drafts = summarizeDrafts(useStore(account.drafts).values()).filter(
     (draft) => storyId === undefined || draft.storyId === storyId,
@@ -89,10 +90,11 @@ function DraftOffer({ storyId, style }: DraftBannerProps) {
     closeDialog();
     router.push(draft.path);
   }
-  const renderDraft = (draft: DraftSummary) => (
+  const renderDraft = (draft: DraftSummary, description?: string) => (
     <DraftRow
       key={draft.key}
       draft={draft}
+      description={description}
       onPress={() => openDraft(draft)}
       onShowContents={() => setDialog(draft)}
     />
@@ -102,7 +104,7 @@ function DraftOffer({ storyId, style }: DraftBannerProps) {
     <View style={style}>
       <Card tone="accent" isPadded={false}>
         {otherDrafts.length === 0 ? (
-          renderDraft(firstDraft)
+          renderDraft(firstDraft, isNarrow ? '' : undefined)
         ) : (
           <DraftRow
             draft={firstDraft}
@@ -113,10 +115,15 @@ function DraftOffer({ storyId, style }: DraftBannerProps) {
       </Card>
       <Dialog isOpen={dialog !== null} title={t('listTitle')} onClose={closeDialog}>
         {dialog === null || dialog === 'list' ? (
-          <ListGroup>{drafts.map(renderDraft)}</ListGroup>
+          <ListGroup>{drafts.map((draft) => renderDraft(draft))}</ListGroup>
         ) : (
           <ConfirmProvider>
-            <DraftContents draft={dialog} isStoryGone={isStoryGone(dialog)} onClose={closeDialog} />
+            <DraftContents
+              draft={dialog}
+              isStoryGone={isStoryGone(dialog)}
+              onContinue={() => openDraft(dialog)}
+              onClose={closeDialog}
+            />
           </ConfirmProvider>
         )}
       </Dialog>

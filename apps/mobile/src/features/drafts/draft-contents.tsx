@@ -8,11 +8,12 @@ import { messages } from './messages';
 interface DraftContentsProps {
   draft: DraftSummary;
   isStoryGone: boolean;
+  onContinue: () => void;
   onClose: () => void;
 }
 
 /** Gives access to a draft without its editor, which a deletion or a new role can take away. */
-export function DraftContents({ draft, isStoryGone, onClose }: DraftContentsProps) {
+export function DraftContents({ draft, isStoryGone, onContinue, onClose }: DraftContentsProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const account = useAccount();
@@ -43,6 +44,7 @@ export function DraftContents({ draft, isStoryGone, onClose }: DraftContentsProp
           </Text>
         </Card>
       )}
+      {!isStoryGone && <Button label={tShared('continue')} onPress={onContinue} />}
       {draft.filePaths.map((path, index) => (
         <Button
           key={path}

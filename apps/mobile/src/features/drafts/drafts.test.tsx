@@ -40,7 +40,9 @@ test('a draft that an earlier version stored with other fields keeps its text', 
       filePaths: [],
     }),
   );
-  await pressButton(/^Unfinished: Written/);
+  await screen.findByRole('button', { name: /^Unfinished: Written/ });
+  await pressButton('Show this draft');
+  await pressButton('Continue');
   expect(await screen.findByLabelText('Your memory')).toHaveDisplayValue(BODY);
 });
 

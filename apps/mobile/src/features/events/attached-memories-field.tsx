@@ -2,7 +2,7 @@ import Paperclip from 'lucide-react-native/icons/paperclip';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { Column, IconCircle, ListGroup, ListRow, Text } from '../../ui';
+import { Column, IconCircle, ListGroup, ListRow, Text, useTheme } from '../../ui';
 import { MemoryPicker, MemoryThumbnail, useMemoryText } from '../memories';
 import { messages } from './messages';
 
@@ -18,6 +18,7 @@ interface AttachedMemoriesFieldProps {
 
 export function AttachedMemoriesField({ memoryIds, onChange }: AttachedMemoriesFieldProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const { getTitle } = useMemoryText();
   const memoryTable = useStory((view) => view.tables.memory);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -37,7 +38,7 @@ export function AttachedMemoriesField({ memoryIds, onChange }: AttachedMemoriesF
         <ListRow
           title={t(count > 0 ? 'changeMemories' : 'attachMemories')}
           description={count > 0 ? t('attachedCount', { count }) : t('attachHint')}
-          leading={<IconCircle icon={Paperclip} />}
+          leading={!isNarrow && <IconCircle icon={Paperclip} />}
           onPress={() => setIsPickerOpen(true)}
         />
       </ListGroup>

@@ -16,6 +16,7 @@ import {
   Screen,
   spacing,
   Text,
+  useTheme,
 } from '../../ui';
 import { List } from '../../ui/layout/list';
 import { usePickPhotosForEditor } from '../capture';
@@ -31,6 +32,7 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { formatDate } = useFormat();
+  const { isNarrow } = useTheme();
   const facts = useEventFacts(event);
   const canAdd = useStory((view) => canAddContent(view.actor));
   const pickPhotos = usePickPhotosForEditor(
@@ -51,7 +53,7 @@ function EventHeader({ event, memoryCount }: { event: StoryEvent; memoryCount: n
         {event.title}
       </Text>
       <Row gap="md">
-        <IconCircle icon={CATEGORY_ICONS[event.category]} size={52} />
+        {!isNarrow && <IconCircle icon={CATEGORY_ICONS[event.category]} size={52} />}
         <Column gap="none" isFlexible>
           <Text variant="heading">{capitalizeText(formatDate(event))}</Text>
           {facts !== '' && (

@@ -1,7 +1,14 @@
 import { router } from 'expo-router';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes, useStoryId } from '../../shell';
-import { CATEGORY_ICONS, IconCircle, ListRow, MIN_TARGET_SIZE, TYPE_ICONS } from '../../ui';
+import {
+  CATEGORY_ICONS,
+  IconCircle,
+  ListRow,
+  MIN_TARGET_SIZE,
+  TYPE_ICONS,
+  useTheme,
+} from '../../ui';
 import { joinDetails, MemoryThumbnail, useMemoryText } from '../memories';
 import type { MapItem } from './locations';
 
@@ -13,6 +20,7 @@ export function getItemIcon({ entity, row }: MapItem) {
 export function ItemRow({ item }: { item: MapItem }) {
   const t = useMessages(sharedMessages);
   const storyId = useStoryId();
+  const { isNarrow } = useTheme();
   const { formatDate } = useFormat();
   const { getTitle, getDateText } = useMemoryText();
   const { entity, row } = item;
@@ -20,14 +28,18 @@ export function ItemRow({ item }: { item: MapItem }) {
     <ListRow
       title={row.title}
       description={joinDetails(t('type.event'), formatDate(row))}
-      leading={<IconCircle icon={getItemIcon(item)} size={MIN_TARGET_SIZE} />}
+      leading={!isNarrow && <IconCircle icon={getItemIcon(item)} size={MIN_TARGET_SIZE} />}
       onPress={() => router.navigate(routes.event(storyId, row.id))}
     />
   ) : (
     <ListRow
       title={getTitle(row)}
       description={joinDetails(t(`type.${row.type}`), getDateText(row))}
-      leading={<MemoryThumbnail memory={row} size={MIN_TARGET_SIZE} />}
+      leading={
+        (!isNarrow || row.type === 'photo') && (
+          <MemoryThumbnail memory={row} size={MIN_TARGET_SIZE} />
+        )
+      }
       onPress={() => router.navigate(routes.memory(storyId, row.id))}
     />
   );

@@ -1,20 +1,23 @@
+import { useIsFocused } from 'expo-router';
 import X from 'lucide-react-native/icons/x';
 import { FlatList, StyleSheet, View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import {
   Card,
+  Dialog,
   FLOATING_BUTTON_CLEARANCE,
   FLOATING_SHADOW,
   IconButton,
   Row,
   spacing,
   useLiveRegion,
+  useTheme,
 } from '../../ui';
 import { ItemRow } from './item-row';
 import { LocationHeading } from './location-heading';
 import type { MapLocation } from './locations';
 
-/** The items of the selected pin, over the map. */
+/** The items of the selected pin, over the map, or in a sheet where the map has no room. */
 export function LocationCard({
   location,
   onClose,
@@ -24,7 +27,24 @@ export function LocationCard({
 }) {
   const t = useMessages(sharedMessages);
   const { place, items } = location;
+  const isFocused = useIsFocused();
   const liveRegionProps = useLiveRegion(place.label);
+  const { isNarrow } = useTheme();
+  const itemList = (
+    <FlatList
+      data={items}
+      keyExtractor={({ row }) => row.id}
+      renderItem={({ item }) => <ItemRow item={item} />}
+    />
+  );
+  if (isNarrow) {
+    // A sheet would stay above the screen that a row opens.
+    return (
+      <Dialog isOpen={isFocused} title={place.label} isScrollable={false} onClose={onClose}>
+        {itemList}
+      </Dialog>
+    );
+  }
   return (
     <View role="region" aria-label={place.label} style={styles.overlay}>
       <Card isPadded={false} style={styles.card}>
@@ -34,11 +54,7 @@ export function LocationCard({
           </View>
           <IconButton label={t('close')} icon={X} onPress={onClose} />
         </Row>
-        <FlatList
-          data={items}
-          keyExtractor={({ row }) => row.id}
-          renderItem={({ item }) => <ItemRow item={item} />}
-        />
+        {itemList}
       </Card>
     </View>
   );

@@ -8,7 +8,17 @@ import { useMemo, useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
 import { routes, useOpenEditor, useStory, useSyncStatus } from '../../shell';
-import { Button, Chip, Column, getContentColumnStyle, Row, spacing, Text } from '../../ui';
+import {
+  Button,
+  Chip,
+  Column,
+  getContentColumnStyle,
+  MAX_PINNED_TEXT_SCALE,
+  Row,
+  spacing,
+  Text,
+  useTheme,
+} from '../../ui';
 import { EmptyTab } from '../memories';
 import { LocationList } from './location-list';
 import { groupByLocation } from './locations';
@@ -55,6 +65,7 @@ export function MapTab() {
   const t = useMessages(messages);
   const locations = useLocations();
   const { isOnline } = useSyncStatus();
+  const { isNarrow } = useTheme();
   const [isListChosen, setIsListChosen] = useState(false);
   const [isUnavailable, setIsUnavailable] = useState(false);
   if (locations.length === 0) return <EmptyMap />;
@@ -63,7 +74,7 @@ export function MapTab() {
   return (
     <Column gap="sm" isFlexible>
       <Row isWrapping justify="space-between" style={[styles.toolbar, getContentColumnStyle()]}>
-        <Text variant="label">{t('placeCount', { count: locations.length })}</Text>
+        {!isNarrow && <Text variant="label">{t('placeCount', { count: locations.length })}</Text>}
         {isOnline && (
           <Row role="group" aria-label={t('view')}>
             <Chip
@@ -84,7 +95,7 @@ export function MapTab() {
           </Row>
         )}
         {(isUnavailable || !isOnline) && (
-          <Text variant="caption" color="textMuted">
+          <Text variant="caption" color="textMuted" maxScale={MAX_PINNED_TEXT_SCALE}>
             {t(isOnline ? 'unavailable' : 'offline')}
           </Text>
         )}

@@ -6,6 +6,7 @@ export { EditActions } from './detail/edit-actions';
 export { MemoryDetailScreen } from './detail/memory-detail-screen';
 export { EmptyTab } from './empty-tab';
 export { MemoriesTab } from './feed/memories-tab';
+export { SelectionListenerContext } from './feed/selection-listener';
 export { buildAlbumChange, buildLinkMutations } from './memory-changes';
 export { capitalizeText, getExcerpt, joinDetails, quoteText, useMemoryText } from './memory-text';
 export { MemoryPicker } from './selection/memory-picker';

@@ -2,7 +2,16 @@ import type { Memory } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { sharedMessages, useMessages } from '../../i18n';
 import { routes, useMemberName } from '../../shell';
-import { Button, Dialog, IconCircle, ListGroup, ListRow, Text, TYPE_ICONS } from '../../ui';
+import {
+  Button,
+  Dialog,
+  IconCircle,
+  ListGroup,
+  ListRow,
+  Text,
+  TYPE_ICONS,
+  useTheme,
+} from '../../ui';
 import { AnswerButtons } from './answer-buttons';
 import { messages } from './messages';
 import { usePromptActions } from './use-prompt-actions';
@@ -12,6 +21,7 @@ function AnswerRow({ memory, onOpen }: { memory: Memory; onOpen: () => void }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const authorName = useMemberName(memory.authorId, memory.creditName);
+  const { isNarrow } = useTheme();
   const { narratorName } = memory;
   return (
     <ListRow
@@ -21,7 +31,7 @@ function AnswerRow({ memory, onOpen }: { memory: Memory; onOpen: () => void }) {
           ? t('addedBy', { name: authorName })
           : t('toldBy', { name: narratorName })
       }
-      leading={<IconCircle icon={TYPE_ICONS[memory.type]} />}
+      leading={!isNarrow && <IconCircle icon={TYPE_ICONS[memory.type]} />}
       onPress={() => {
         onOpen();
         router.push(routes.memory(memory.storyId, memory.id));

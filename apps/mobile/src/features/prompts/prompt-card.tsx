@@ -2,7 +2,7 @@ import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import CircleCheck from 'lucide-react-native/icons/circle-check';
 import { StyleSheet, View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
-import { Card, Column, Icon, radii, Row, spacing, Text, Touchable } from '../../ui';
+import { Card, Column, Icon, radii, Row, spacing, Text, Touchable, useTheme } from '../../ui';
 import { messages } from './messages';
 import { PromptMenu } from './prompt-menu';
 import { usePromptActions } from './use-prompt-actions';
@@ -18,6 +18,7 @@ export function PromptCard({ prompt, onShowAnswers }: PromptCardProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { isAnswered, memories, canAnswer, openRecorder } = usePromptActions(prompt.id);
+  const { isNarrow } = useTheme();
   const content = (
     <>
       <Column gap="xs" isFlexible>
@@ -32,16 +33,16 @@ export function PromptCard({ prompt, onShowAnswers }: PromptCardProps) {
           </Row>
         )}
       </Column>
-      {isAnswered && <Icon icon={ChevronRight} />}
+      {isAnswered && !isNarrow && <Icon icon={ChevronRight} />}
     </>
   );
   const hasMenu = canAnswer && !isAnswered;
   return (
-    <Card isPadded={false} style={styles.card}>
+    <Card isPadded={false} style={isNarrow ? styles.stackedCard : styles.card}>
       {isAnswered || canAnswer ? (
         <Touchable
           label={null}
-          style={[styles.content, hasMenu && { paddingRight: 0 }]}
+          style={[styles.content, hasMenu && !isNarrow && { paddingRight: 0 }]}
           onPress={() => (isAnswered ? onShowAnswers(prompt) : openRecorder())}
         >
           {content}
@@ -56,8 +57,11 @@ export function PromptCard({ prompt, onShowAnswers }: PromptCardProps) {
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center' },
+  // Beside the menu, a narrow card has no room for a long word.
+  stackedCard: { alignItems: 'flex-end' },
   content: {
-    flex: 1,
+    width: '100%',
+    flexShrink: 1,
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,

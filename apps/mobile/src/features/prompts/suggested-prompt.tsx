@@ -6,6 +6,7 @@ import {
   Card,
   Column,
   IconButton,
+  MAX_PINNED_TEXT_SCALE,
   Row,
   spacing,
   Text,
@@ -26,7 +27,13 @@ export function SuggestedPrompt({ prompt, onSkip }: { prompt: StoryPrompt; onSki
   return (
     <Card tone="accent" style={{ paddingTop: spacing.xs, gap: 0 }}>
       <Row gap="none" style={{ marginRight: -spacing.lg }}>
-        <Text variant="captionStrong" color="accent" headingLevel={2} style={{ flex: 1 }}>
+        <Text
+          variant="captionStrong"
+          color="accent"
+          headingLevel={2}
+          maxScale={MAX_PINNED_TEXT_SCALE}
+          style={{ flex: 1 }}
+        >
           {t('suggestedNext')}
         </Text>
         <IconButton icon={Shuffle} variant="text" label={t('suggestAnother')} onPress={onSkip} />

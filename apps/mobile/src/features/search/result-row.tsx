@@ -45,7 +45,7 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const styles = useStyles();
-  const { isNarrow } = useTheme();
+  const { isNarrow, textScale } = useTheme();
   const { formatDate } = useFormat();
   const { title, snippet } = describeMatch(fields, queryTerms);
   const { id, storyId, date, datePrecision } = item;
@@ -62,7 +62,7 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
             <MemoryThumbnail memory={item} size={THUMBNAIL_SIZE} />
           )
         : !isNarrow && <IconCircle icon={CATEGORY_ICONS[item.category]} size={THUMBNAIL_SIZE} />}
-      <Column gap="none" isFlexible style={{ alignSelf: 'center' }}>
+      <Column gap="none" style={styles.texts}>
         <Text variant="small" color="textMuted">
           {joinDetails(
             tShared(`type.${isMemory ? item.type : 'event'}`),
@@ -70,14 +70,14 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
           )}
         </Text>
         {title && (
-          <Text variant="heading" numberOfLines={2}>
+          <Text variant="heading" numberOfLines={Math.round(2 * textScale)}>
             <HighlightedText segments={title} />
           </Text>
         )}
         {snippet && (
           <Text
             variant={title || snippet.fieldName !== 'text' ? 'caption' : 'story'}
-            numberOfLines={3}
+            numberOfLines={Math.round(3 * textScale)}
           >
             {snippet.fieldName !== 'text' && (
               <NativeText style={styles.fieldName}>{t(`field.${snippet.fieldName}`)}: </NativeText>
@@ -90,8 +90,14 @@ export function ResultRow({ result: { item, fields }, queryTerms }: ResultRowPro
   );
 }
 
-const useStyles = createStyles(({ colors }) => ({
-  card: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md, padding: spacing.md },
+const useStyles = createStyles(({ colors, isNarrow }) => ({
+  card: {
+    flexDirection: isNarrow ? 'column' : 'row',
+    alignItems: 'flex-start',
+    gap: spacing.md,
+    padding: spacing.md,
+  },
+  texts: isNarrow ? { alignSelf: 'stretch' } : { flex: 1, alignSelf: 'center' },
   fieldName: { color: colors.textMuted },
   // The underline marks a match for those who cannot tell the colors apart.
   match: {

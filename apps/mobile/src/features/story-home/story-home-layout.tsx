@@ -20,6 +20,7 @@ import {
 } from '../../ui';
 import { DraftBanner } from '../drafts';
 import { ImportActivity } from '../import';
+import { SelectionListenerContext } from '../memories';
 import { NotSavedBanner } from '../not-saved';
 import { AddButton } from './add-button';
 import { messages } from './messages';
@@ -45,11 +46,11 @@ function TabPanel({ routeName, children }: { routeName: string; children: ReactN
 }
 
 /** The floating Add button, and the toasts above it. */
-function TabFooter() {
+function TabFooter({ isSelecting }: { isSelecting: boolean }) {
   const styles = useStyles();
   const { isWide, textScale } = useTheme();
   const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_PROMPT * textScale;
-  const hasButton = !isWide && !(isShort && use(ActiveRouteContext) === 'prompts');
+  const hasButton = !isWide && !isSelecting && !(isShort && use(ActiveRouteContext) === 'prompts');
   const [buttonHeight, setButtonHeight] = useState(0);
   return (
     <>
@@ -64,7 +65,7 @@ function TabFooter() {
   );
 }
 
-const StoryBanners = memo(function StoryBanners() {
+const StoryBanners = memo(function StoryBanners({ isSelecting }: { isSelecting: boolean }) {
   const styles = useStyles();
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
@@ -73,7 +74,7 @@ const StoryBanners = memo(function StoryBanners() {
       <NotSavedBanner />
       {canAdd && <ImportActivity />}
       <UploadProgress />
-      <DraftBanner storyId={storyId} style={styles.draftBanner} />
+      {!isSelecting && <DraftBanner storyId={storyId} style={styles.draftBanner} />}
     </ScreenBanner>
   );
 });
@@ -83,7 +84,11 @@ function StoryFrame({ children }: { children: ReactNode }) {
   const styles = useStyles();
   const isWide = useIsWide();
   const subjectName = useStory((view) => view.story.subjectName);
-  const tabs = <StoryTabs activeRouteName={use(ActiveRouteContext)} />;
+  const activeRouteName = use(ActiveRouteContext);
+  const [isFeedSelecting, setIsFeedSelecting] = useState(false);
+  // The selection bar needs the room, and the Add button would cover the checkboxes.
+  const isSelecting = isFeedSelecting && activeRouteName === 'memories';
+  const tabs = <StoryTabs activeRouteName={activeRouteName} />;
   return (
     <ScreenFrame title={subjectName}>
       <View style={styles.columns}>
@@ -103,12 +108,14 @@ function StoryFrame({ children }: { children: ReactNode }) {
         )}
         <View style={styles.fill}>
           <StoryHeader />
-          <StoryBanners />
+          <StoryBanners isSelecting={isSelecting} />
           <View style={styles.reversedColumn}>
             {!isWide && tabs}
             <View style={styles.reversedColumn}>
-              <TabFooter />
-              {children}
+              <TabFooter isSelecting={isSelecting} />
+              <SelectionListenerContext value={setIsFeedSelecting}>
+                {children}
+              </SelectionListenerContext>
             </View>
           </View>
         </View>

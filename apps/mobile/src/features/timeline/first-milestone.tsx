@@ -22,7 +22,13 @@ function MilestoneButtons() {
       />
       {birthDate && (
         <Button
-          label={t('addBirth', { date: formatDate(birthDate) })}
+          label={t('addBirth', {
+            date: formatDate(
+              birthDate.datePrecision === 'decade'
+                ? birthDate
+                : { ...birthDate, datePrecision: 'year' },
+            ),
+          })}
           icon={CATEGORY_ICONS.birth}
           variant="secondary"
           onPress={() => openEditor(routes.newEvent(story.id, { category: 'birth' }))}

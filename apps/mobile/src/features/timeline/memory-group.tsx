@@ -30,8 +30,8 @@ interface MemoryGroupProps {
 
 export function MemoryGroup({ memories, isExpanded, onToggle }: MemoryGroupProps) {
   const tShared = useMessages(sharedMessages);
-  const { isWide, textScale } = useTheme();
-  const thumbnailCount = Math.floor((isWide ? 6 : 2.5) / textScale);
+  const { isWide, isCompact, textScale } = useTheme();
+  const thumbnailCount = isCompact ? 1 : Math.floor((isWide ? 6 : 2.5) / textScale);
   const [firstMemory] = memories;
   return (
     <Column gap="xs">

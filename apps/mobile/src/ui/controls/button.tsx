@@ -61,7 +61,7 @@ export function Button({
   isDisabled,
   style,
 }: ButtonProps) {
-  const { colors, isNarrow } = useTheme();
+  const { colors, isNarrow, isCompact: isWindowCompact } = useTheme();
   const { foreground, colorStyle } = useButtonColors(variant);
   return (
     <Touchable
@@ -75,6 +75,7 @@ export function Button({
       style={[
         styles.button,
         isCompact && styles.compact,
+        isWindowCompact && styles.reducedPadding,
         isNarrow && styles.narrow,
         colorStyle,
         style,
@@ -139,5 +140,6 @@ const styles = StyleSheet.create({
     borderRadius: 28,
   },
   compact: { minHeight: MIN_TARGET_SIZE, paddingHorizontal: spacing.lg },
-  narrow: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
+  reducedPadding: { paddingHorizontal: spacing.lg },
+  narrow: { paddingVertical: spacing.xs },
 });

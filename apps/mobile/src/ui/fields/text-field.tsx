@@ -12,6 +12,8 @@ const COUNTER_THRESHOLD = 0.8;
 const INPUT_PADDING = 14;
 /** A phone's multiline input grows with its text by itself. */
 const GROWING_STYLE: object | undefined = Platform.select({ web: { fieldSizing: 'content' } });
+/** A browser would cut a long placeholder or value in the middle of a letter. */
+const ELLIPSIS_STYLE: object | undefined = Platform.select({ web: { textOverflow: 'ellipsis' } });
 
 const messages = defineMessages('textField', {
   en: {
@@ -62,7 +64,7 @@ export function TextField({
 }: TextFieldProps) {
   const t = useMessages(messages);
   const { formatNumber } = useLocale();
-  const { colors, textScale } = useTheme();
+  const { colors, isNarrow, textScale } = useTheme();
   const styles = useStyles();
   const descriptionId = useId();
   const inputRef = useRef<TextInput>(null);
@@ -90,7 +92,7 @@ export function TextField({
           isFocused && { boxShadow: `0 0 0 1.5px ${ringColor}` },
         ]}
       >
-        {icon && (
+        {icon && !isNarrow && (
           <View style={styles.icon}>
             <Icon icon={icon} color="textMuted" size={22} />
           </View>
@@ -116,7 +118,7 @@ export function TextField({
             styles.input,
             textStyle,
             { minHeight },
-            inputProps.multiline && [styles.multiline, GROWING_STYLE],
+            inputProps.multiline ? [styles.multiline, GROWING_STYLE] : ELLIPSIS_STYLE,
           ]}
         />
         {trailing}

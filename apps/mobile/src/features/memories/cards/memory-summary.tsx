@@ -73,25 +73,28 @@ export function DocumentFacts({
 function DocumentSummary({ memory }: { memory: Memory }) {
   const { getTitle } = useMemoryText();
   const files = useStory((view) => selectMemoryFiles(view, memory.id));
+  const { isNarrow } = useTheme();
+  const Layout = isNarrow ? Column : Row;
   return (
-    <Row gap="lg">
+    <Layout gap="lg">
       <PageStack files={files} />
-      <Column gap="xs" isFlexible>
+      <Column gap="xs" isFlexible={!isNarrow}>
         <Text variant="heading">{getTitle(memory)}</Text>
         <DocumentFacts memory={memory} pageCount={files.length} />
       </Column>
-    </Row>
+    </Layout>
   );
 }
 
 function PlaceSummary({ memory }: { memory: Memory }) {
   const { getTitle } = useMemoryText();
+  const { isNarrow } = useTheme();
   const place = useStory((view) => selectPlace(view, memory));
   const title = memory.title ?? place?.label ?? getTitle(memory);
   return (
     <>
       <Row gap="md">
-        <IconCircle icon={TYPE_ICONS.place} tone="success" size={52} />
+        {!isNarrow && <IconCircle icon={TYPE_ICONS.place} tone="success" size={52} />}
         <Column gap="none" isFlexible>
           <Text variant="heading">{title}</Text>
           {place?.address && place.address !== title ? (

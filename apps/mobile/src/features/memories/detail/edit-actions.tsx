@@ -11,17 +11,20 @@ export function EditActions({ editorPath, deletion }: { editorPath: string; dele
   const openEditor = useOpenEditor();
   const deleteItems = useDeleteItems();
   const goBack = useGoBack();
-  // Large text leaves the header no room for the word.
-  const EditButton = useTheme().textScale > MAX_PINNED_TEXT_SCALE ? IconButton : Button;
+  const { isCompact, textScale } = useTheme();
+  const editProps = {
+    label: tShared('edit'),
+    variant: 'text',
+    onPress: () => openEditor(editorPath),
+  } as const;
   return (
     <>
-      <EditButton
-        label={tShared('edit')}
-        icon={Pencil}
-        variant="text"
-        isCompact
-        onPress={() => openEditor(editorPath)}
-      />
+      {/* Large text leaves the header no room for the word, and a small phone none for both. */}
+      {textScale > MAX_PINNED_TEXT_SCALE ? (
+        <IconButton {...editProps} icon={Pencil} />
+      ) : (
+        <Button {...editProps} icon={isCompact ? undefined : Pencil} isCompact />
+      )}
       <IconButton
         label={tShared('delete')}
         icon={Trash}

@@ -129,7 +129,7 @@ export function MemoryContent({
   );
 }
 
-const useStyles = createStyles(({ colors, isWide }) => ({
+const useStyles = createStyles(({ colors, isWide, isNarrow }) => ({
   largeImage: { width: '100%', alignSelf: 'center', overflow: 'hidden', borderRadius: radii.card },
   pages: { margin: -spacing.sm },
   page: {
@@ -145,5 +145,5 @@ const useStyles = createStyles(({ colors, isWide }) => ({
     borderWidth: 1,
     borderColor: colors.border,
   },
-  quote: { padding: spacing.xl },
+  quote: { padding: isNarrow ? spacing.md : spacing.xl },
 }));

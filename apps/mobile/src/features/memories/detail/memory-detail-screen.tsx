@@ -25,6 +25,7 @@ import { PhotoAnswersSection } from './photo-answers-section';
 function MemoryActions({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
   const { getTitle } = useMemoryText();
+  const hasText = (memory.title ?? memory.body ?? memory.question) !== null;
   const restoreHint = t('restoreHint', { count: DELETED_ITEM_RETENTION_DAYS });
   return (
     <EditActions
@@ -32,7 +33,7 @@ function MemoryActions({ memory }: { memory: Memory }) {
       deletion={{
         entity: 'memory',
         ids: [memory.id],
-        title: t('deleteTitle', { title: getTitle(memory) }),
+        title: hasText ? t('deleteTitle', { title: getTitle(memory) }) : t('deleteUntitled'),
         message: `${t(`deleteMessage.${memory.type}`)} ${restoreHint}`,
         toastMessage: t('deleted', { count: 1 }),
       }}

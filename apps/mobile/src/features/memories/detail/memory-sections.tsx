@@ -14,6 +14,7 @@ import {
   ListRow,
   Row,
   Text,
+  useTheme,
 } from '../../../ui';
 import { ExpandableText } from '../../history';
 import { useQuestion } from '../cards/use-question';
@@ -57,6 +58,7 @@ export function LinksSection({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
   const { formatDate } = useFormat();
   const storyId = useStoryId();
+  const { isNarrow } = useTheme();
   const events = useStory((view) => selectMemoryEvents(view, memory.id));
   const album = useStory((view) => selectMemoryAlbum(view, memory));
   if (events.length === 0 && !album) return null;
@@ -67,7 +69,7 @@ export function LinksSection({ memory }: { memory: Memory }) {
           key={event.id}
           title={event.title}
           description={formatDate(event)}
-          leading={<IconCircle icon={CATEGORY_ICONS[event.category]} />}
+          leading={!isNarrow && <IconCircle icon={CATEGORY_ICONS[event.category]} />}
           onPress={() => router.navigate(routes.event(storyId, event.id))}
         />
       ))}
@@ -75,7 +77,7 @@ export function LinksSection({ memory }: { memory: Memory }) {
         <ListRow
           title={album.name}
           description={t('album')}
-          leading={<IconCircle icon={Images} tone="success" />}
+          leading={!isNarrow && <IconCircle icon={Images} tone="success" />}
           onPress={() => router.navigate(routes.album(storyId, album.id))}
         />
       )}

@@ -1,6 +1,6 @@
 import { selectFeed } from '@storytelling/client';
 import { canAddContent, type Memory, type MemoryType } from '@storytelling/domain';
-import { memo, useState } from 'react';
+import { memo, use, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
@@ -21,6 +21,7 @@ import { MemoryChecklist } from '../selection/memory-checklist';
 import { SelectButton, SelectionBar } from '../selection/selection-bar';
 import { useBulkSelection } from '../selection/use-selection';
 import { AuthorChips, TypeChips } from './filter-chips';
+import { SelectionListenerContext } from './selection-listener';
 import { useFeedPages } from './use-feed-pages';
 
 const getMemoryId = (memory: Memory) => memory.id;
@@ -48,10 +49,13 @@ export const MemoriesTab = memo(function MemoriesTab() {
   const memories = useStory((view) => selectFeed(view, { type, authorKey }));
   const isStoryEmpty = useStory((view) => view.tables.memory.size === 0);
   const selection = useBulkSelection(memories);
+  const reportSelection = use(SelectionListenerContext);
+  const isSelecting = selection.isActive && !isStoryEmpty;
+  useEffect(() => reportSelection?.(isSelecting), [reportSelection, isSelecting]);
   const pageProps = useFeedPages(memories);
   const countText = tShared('memoryCount', { count: memories.length });
   if (isStoryEmpty) return <EmptyFeed />;
-  if (selection.isActive) {
+  if (isSelecting) {
     return (
       <>
         <SelectionBar selection={selection} />

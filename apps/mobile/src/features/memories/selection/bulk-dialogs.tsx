@@ -17,6 +17,7 @@ import {
   spacing,
   Text,
   type IconComponent,
+  useTheme,
 } from '../../../ui';
 import { List } from '../../../ui/layout/list';
 import type { UndoableChange } from '../../undo';
@@ -80,6 +81,7 @@ interface TargetDialogProps {
 }
 
 function TargetDialog({ title, emptyMessage, targets, onClose }: TargetDialogProps) {
+  const { isNarrow } = useTheme();
   const isEmpty = targets.length === 0;
   return (
     <Dialog isOpen isScrollable={isEmpty} title={title} onClose={onClose}>
@@ -88,12 +90,13 @@ function TargetDialog({ title, emptyMessage, targets, onClose }: TargetDialogPro
       ) : (
         <List
           data={targets}
+          extraData={isNarrow}
           keyExtractor={(target) => target.id}
           estimatedItemSize={80}
           gap={spacing.sm}
           renderItem={({ item }) => (
             <Card isPadded={false}>
-              <ListRow {...item} leading={<IconCircle icon={item.icon} />} />
+              <ListRow {...item} leading={!isNarrow && <IconCircle icon={item.icon} />} />
             </Card>
           )}
         />

@@ -103,7 +103,7 @@ export function MemoryPicker({
           label={tShared('search')}
           isLabelHidden
           icon={Search}
-          placeholder={t('searchHint')}
+          placeholder={isNarrow ? tShared('search') : t('searchHint')}
           value={query}
           onChangeText={setQuery}
           autoCorrect={false}

@@ -82,10 +82,10 @@ export function SelectionBar({ selection, isInAlbum = false, width }: SelectionB
 }
 
 const styles = StyleSheet.create({
-  selectButton: { marginRight: -spacing.sm, paddingHorizontal: spacing.md },
+  selectButton: { marginHorizontal: -spacing.md, paddingHorizontal: spacing.md },
   toggleAll: {
     minHeight: MIN_TARGET_SIZE,
-    maxWidth: '45%',
+    maxWidth: '50%',
     justifyContent: 'center',
     paddingHorizontal: spacing.md,
     borderRadius: radii.control,

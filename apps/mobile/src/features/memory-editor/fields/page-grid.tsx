@@ -29,12 +29,11 @@ export function PageGrid({ imageList }: { imageList: ImageList }) {
                 />
               </Row>
               <ImagePreview image={page} label={null} fit="contain" style={styles.page} />
-              <Row justify="space-between" gap="none">
+              <Row justify="space-between" gap="none" style={styles.buttons}>
                 <IconButton
                   icon={ChevronLeft}
                   label={t('moveEarlier', { number })}
                   isDisabled={index === 0}
-                  style={styles.button}
                   onPress={() => moveImage(page, index - 1)}
                 />
                 <IconButton
@@ -46,7 +45,6 @@ export function PageGrid({ imageList }: { imageList: ImageList }) {
                   icon={ChevronRight}
                   label={t('moveLater', { number })}
                   isDisabled={number === images.length}
-                  style={styles.button}
                   onPress={() => moveImage(page, index + 1)}
                 />
               </Row>
@@ -58,9 +56,10 @@ export function PageGrid({ imageList }: { imageList: ImageList }) {
   );
 }
 
-const useStyles = createStyles(({ colors, isWide, isNarrow }) => ({
+const useStyles = createStyles(({ colors, isWide, isCompact, isNarrow }) => ({
   grid: { flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs },
   cell: { width: isWide ? '33.33%' : isNarrow ? '100%' : '50%', padding: spacing.xs },
   page: { width: '100%', aspectRatio: 0.85, backgroundColor: colors.surfaceMuted },
-  button: { flexShrink: 1 },
+  // At 320 px three targets are wider than the card's content.
+  buttons: { marginHorizontal: isCompact ? -3 : 0 },
 }));

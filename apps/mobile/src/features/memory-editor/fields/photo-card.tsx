@@ -62,9 +62,7 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
             )}
             {!isNarrow && duplicateBadge}
           </Column>
-          {!isNarrow && (
-            <Icon icon={isOpen ? ChevronUp : ChevronDown} color="textMuted" size={20} />
-          )}
+          <Icon icon={isOpen ? ChevronUp : ChevronDown} color="textMuted" size={20} />
         </Touchable>
         <IconButton
           icon={X}

@@ -105,11 +105,13 @@ function NewVoiceForm({ editor }: EditorProps) {
           style={{ flexGrow: 1, paddingTop: spacing.lg }}
         >
           <Question editor={editor} fallback={t('voiceInvitation')} align="center" />
-          {isTimerPinned ? (
-            <LiveWaveform isActive={recorder.status === 'recording'} />
-          ) : (
-            <RecorderDisplay recorder={recorder} />
-          )}
+          {/* Under the permission notice, the level would push the alternatives out of view. */}
+          {recorder.permission.status !== 'denied' &&
+            (isTimerPinned ? (
+              <LiveWaveform isActive={recorder.status === 'recording'} />
+            ) : (
+              <RecorderDisplay recorder={recorder} />
+            ))}
           <Row
             isWrapping
             gap="none"
