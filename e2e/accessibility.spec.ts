@@ -340,6 +340,10 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   await getButton(page, 'Select').click();
   await expect(getButton(page, 'Add')).toBeHidden();
   await getButton(page, 'Stop selecting').click();
+  await getButton(page, 'Add').click();
+  await expect(page.getByRole('dialog')).toBeVisible();
+  await page.goBack();
+  await expect(page.getByRole('dialog')).toBeHidden();
   await openMemoryEditor(page, 'Quote');
   await page.getByLabel('What was said').fill('Eat first.');
   await getButton(page, 'Add details').click();
