@@ -31,7 +31,7 @@ export { useScrollIntoView } from './layout/use-scroll-into-view';
 export * from './overlays/confirm';
 export { Dialog } from './overlays/dialog';
 export * from './overlays/menu';
-export { ToastProvider, usePersistentToast, useToast } from './overlays/toast';
+export { ToastProvider, useHasToast, usePersistentToast, useToast } from './overlays/toast';
 export { ToastOutlet } from './overlays/toast-outlet';
 export * from './picture';
 export * from './text';

@@ -10,6 +10,7 @@ import {
   IconButton,
   Row,
   spacing,
+  useHasToast,
   useLiveRegion,
   useTheme,
 } from '../../ui';
@@ -28,6 +29,7 @@ export function LocationCard({
   const t = useMessages(sharedMessages);
   const { place, items } = location;
   const isFocused = useIsFocused();
+  const hasToast = useHasToast();
   const liveRegionProps = useLiveRegion(place.label);
   const { isNarrow } = useTheme();
   const itemList = (
@@ -46,7 +48,11 @@ export function LocationCard({
     );
   }
   return (
-    <View role="region" aria-label={place.label} style={styles.overlay}>
+    <View
+      role="region"
+      aria-label={place.label}
+      style={[styles.overlay, hasToast && { bottom: spacing.sm }]}
+    >
       <Card isPadded={false} style={styles.card}>
         <Row align="flex-start" style={styles.header}>
           <View style={styles.heading} {...liveRegionProps}>

@@ -8,6 +8,7 @@ import {
   getContentColumnStyle,
   LoadingState,
   spacing,
+  useHasToast,
   useIsWide,
 } from '../../ui';
 
@@ -19,10 +20,11 @@ interface EmptyTabProps extends ComponentProps<typeof EmptyState> {
 /** Replaces an empty list of the open story. During the first download it shows skeletons. */
 export function EmptyTab({ hasAddButton = true, ...emptyStateProps }: EmptyTabProps) {
   const isWide = useIsWide();
+  const hasToast = useHasToast();
   const canAdd = useStory((view) => canAddContent(view.actor));
   // The viewport ends above the floating Add button, which would cover the state's own buttons.
   const marginBottom =
-    hasAddButton && canAdd && !isWide ? FLOATING_BUTTON_CLEARANCE - spacing.xl : 0;
+    hasAddButton && canAdd && !isWide && !hasToast ? FLOATING_BUTTON_CLEARANCE - spacing.xl : 0;
   return (
     <ScrollView
       style={{ marginBottom }}

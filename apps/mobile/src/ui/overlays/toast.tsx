@@ -66,6 +66,14 @@ export function useToast(): (toast: Toast) => void {
   return useToastStore().showToast;
 }
 
+/** While a toast shows, a tab's content ends above it and so needs no room for the Add button. */
+export function useHasToast(): boolean {
+  return useStore(
+    useToastStore(),
+    (state) => state.toasts.length > 0 || state.persistentToast !== null,
+  );
+}
+
 /** Shows `toast` beside any other, with no timeout and no Dismiss button, until it is null. */
 export function usePersistentToast(toast: Toast | null): void {
   const store = useToastStore();
