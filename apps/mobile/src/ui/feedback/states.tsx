@@ -26,24 +26,29 @@ interface EmptyStateProps {
 
 export function EmptyState({ illustration, title, message, children }: EmptyStateProps) {
   const styles = useStyles();
+  const { isNarrow } = useTheme();
+  const messageText = message !== undefined && (
+    <Text color="textMuted" align="center">
+      {message}
+    </Text>
+  );
+  // In a narrow window the message fills the screen, so the buttons precede it.
+  const isMessageLast = isNarrow && Boolean(children);
   return (
     <Column justify="center" style={styles.emptyState}>
-      <Illustration name={illustration} />
+      {!isMessageLast && <Illustration name={illustration} />}
       <Column gap="sm">
         <Text variant="title" align="center" headingLevel={2}>
           {title}
         </Text>
-        {message !== undefined && (
-          <Text color="textMuted" align="center">
-            {message}
-          </Text>
-        )}
+        {!isMessageLast && messageText}
       </Column>
       {children ? (
         <Column gap="md" style={styles.actions}>
           {children}
         </Column>
       ) : null}
+      {isMessageLast && messageText}
     </Column>
   );
 }
