@@ -49,6 +49,7 @@ export function SubjectPicker({ tree, onSelect }: SubjectPickerProps) {
     <List
       ListHeaderComponent={header}
       data={individuals}
+      extraData={isNarrow}
       gap={spacing.sm}
       estimatedItemSize={72}
       keyboardShouldPersistTaps="handled"

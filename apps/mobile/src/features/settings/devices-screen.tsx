@@ -61,6 +61,7 @@ function DeviceRow({ session, onSignOut }: { session: DeviceSession; onSignOut: 
 
 export function DevicesScreen() {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const query = useEndpointQuery(authApi.listSessions, {});
   useRefetchOnChange(query, useIsOnline());
   const deleteSession = useEndpointMutation(authApi.deleteSession);
@@ -84,20 +85,16 @@ export function DevicesScreen() {
     };
   });
 
+  const signOutButton = sessions.length > 1 && (
+    <OnlineButton
+      label={t('signOutOthers')}
+      isBusy={deleteOtherSessions.isPending}
+      error={signOut.errorMessage}
+      onPress={() => signOut.run(null)}
+    />
+  );
   return (
-    <Screen
-      title={t('devices')}
-      footer={
-        sessions.length > 1 && (
-          <OnlineButton
-            label={t('signOutOthers')}
-            isBusy={deleteOtherSessions.isPending}
-            error={signOut.errorMessage}
-            onPress={() => signOut.run(null)}
-          />
-        )
-      }
-    >
+    <Screen title={t('devices')} footer={!isNarrow && signOutButton}>
       {query.isPending && <LoadingState cardCount={1} />}
       {query.isLoadingError && <ErrorState error={query.error} onRetry={query.refetch} />}
       {query.data && (
@@ -112,6 +109,7 @@ export function DevicesScreen() {
               />
             ))}
           </ListGroup>
+          {isNarrow && signOutButton}
         </>
       )}
     </Screen>

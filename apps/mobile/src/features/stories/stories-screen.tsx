@@ -83,7 +83,8 @@ const StoryList = memo(function StoryList({ storyList }: Pick<AccountClient, 'st
   const { width, height } = useWindowDimensions();
   // Two pinned buttons would cover a third of a phone in landscape.
   const isPortrait = height > width;
-  const wideCellWidth = textScale > MAX_PINNED_TEXT_SCALE ? '50%' : '33.33%';
+  const isTextLarge = textScale > MAX_PINNED_TEXT_SCALE;
+  const wideCellWidth = isTextLarge ? '50%' : '33.33%';
   const cellWidth = isWide ? wideCellWidth : isPortrait ? '100%' : '50%';
   const openEditor = useOpenEditor();
   const { isLoaded, summaries } = useStore(storyList);
@@ -93,10 +94,11 @@ const StoryList = memo(function StoryList({ storyList }: Pick<AccountClient, 'st
     <Button
       label={t('joinWithCode')}
       variant="secondary"
+      style={isWide && !isEmpty && { alignSelf: 'flex-start' }}
       onPress={() => router.navigate(routes.join)}
     />
   );
-  const isJoinInContent = isNarrow && !isEmpty;
+  const isJoinInContent = (isWide ? isTextLarge : isNarrow) && !isEmpty;
   const buttons = (
     <>
       <Button label={t('newStory')} icon={Plus} onPress={() => openEditor(routes.newStory)} />

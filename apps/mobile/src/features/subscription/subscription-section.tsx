@@ -4,7 +4,17 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import Hourglass from 'lucide-react-native/icons/hourglass';
 import { useFormat, useMessages } from '../../i18n';
 import { routes, useServices } from '../../shell';
-import { Banner, Button, Card, Column, IconCircle, ProgressBar, Row, Text } from '../../ui';
+import {
+  Banner,
+  Button,
+  Card,
+  Column,
+  IconCircle,
+  ProgressBar,
+  Row,
+  Text,
+  useTheme,
+} from '../../ui';
 import { messages } from './messages';
 import { RestoreButton } from './restore-button';
 import { useAccessStatus, useEntitlementQuery } from './use-access-status';
@@ -17,6 +27,7 @@ interface StatusSummaryProps {
 
 function StatusSummary({ status, subscription }: StatusSummaryProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const { formatTimestamp } = useFormat();
   const isActive = status.kind === 'active';
 
@@ -31,10 +42,12 @@ function StatusSummary({ status, subscription }: StatusSummaryProps) {
   return (
     <>
       <Row gap="md">
-        <IconCircle
-          icon={isActive ? BadgeCheck : Hourglass}
-          tone={isActive ? 'success' : 'accent'}
-        />
+        {!isNarrow && (
+          <IconCircle
+            icon={isActive ? BadgeCheck : Hourglass}
+            tone={isActive ? 'success' : 'accent'}
+          />
+        )}
         <Column gap="none" isFlexible>
           <Text variant="label">{t(`status.${status.kind}`)}</Text>
           <Text variant="caption" color="textMuted">

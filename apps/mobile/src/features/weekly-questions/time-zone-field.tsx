@@ -45,6 +45,7 @@ function TimeZoneList({ onSelect }: { onSelect: (timeZone: string) => void }) {
       </Column>
       <List
         data={matches}
+        extraData={isNarrow}
         gap={0}
         keyExtractor={(timeZone) => timeZone}
         renderItem={({ item }) => (

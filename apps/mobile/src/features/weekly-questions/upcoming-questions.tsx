@@ -9,7 +9,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { Button, Card, Column, Menu, spacing, Text, useToast } from '../../ui';
+import { Button, Card, Column, Menu, spacing, Text, useTheme, useToast } from '../../ui';
 import { PromptPicker } from '../prompts';
 import { messages } from './messages';
 
@@ -20,6 +20,7 @@ interface UpcomingQuestionsProps {
 
 export function UpcomingQuestions({ questions, onChange }: UpcomingQuestionsProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const showToast = useToast();
   const answeredPrompts = useStory(selectAnsweredPrompts);
   const [isPickerOpen, setIsPickerOpen] = useState(false);
@@ -54,8 +55,11 @@ export function UpcomingQuestions({ questions, onChange }: UpcomingQuestionsProp
       <Column gap="sm" role="list">
         {questions.map(({ promptId, text }, index) => (
           <Column key={promptId} role="listitem">
-            <Card tone={index === 0 ? 'accent' : undefined} style={styles.question}>
-              <Text variant="story" style={styles.text}>
+            <Card
+              tone={index === 0 ? 'accent' : undefined}
+              style={isNarrow ? styles.stackedQuestion : styles.question}
+            >
+              <Text variant="story" style={isNarrow ? styles.stackedText : styles.text}>
                 {text}
               </Text>
               <Menu
@@ -97,4 +101,6 @@ export function UpcomingQuestions({ questions, onChange }: UpcomingQuestionsProp
 const styles = StyleSheet.create({
   question: { flexDirection: 'row', alignItems: 'center', paddingRight: spacing.xs },
   text: { flex: 1 },
+  stackedQuestion: { alignItems: 'flex-end', gap: 0, paddingBottom: spacing.xs },
+  stackedText: { alignSelf: 'stretch' },
 });
