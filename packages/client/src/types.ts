@@ -186,6 +186,8 @@ export interface AccountClient extends DraftStore {
   /** Sends the session token. A 401 marks the session as expired. */
   api: ApiClient;
   user: ReadonlyStore<User>;
+  /** The lower bound of `getEffectiveTime`. It is 0 until the first sync. */
+  lastServerTimeMs: ReadonlyStore<number>;
   storyList: ReadonlyStore<StoryListState>;
   syncStatus: ReadonlyStore<SyncStatus>;
   /** Newest first. */

@@ -52,6 +52,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
     [...tables.unsavedItems.records.values()].sort((left, right) => (left.id < right.id ? 1 : -1));
 
   const user = createStore(() => context.getAccount().user);
+  const lastServerTimeMs = createStore(() => context.getAccount().lastServerTimeMs);
   const storyList = createStore(() => getStoryList());
   const syncStatus = createStore(() => getSyncStatus());
   const unsavedItems = createStore(listUnsavedItems);
@@ -62,6 +63,7 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
     pendingWork.updateItems();
     publishStories(pendingWork.getSyncStates);
     publishState(user, context.getAccount().user);
+    publishState(lastServerTimeMs, context.getAccount().lastServerTimeMs);
     publishState(storyList, getStoryList(storyList.getState()));
     publishState(syncStatus, getSyncStatus(syncStatus.getState()));
   }
@@ -86,5 +88,5 @@ export function createAccountStores(context: AccountContext, engine: SyncEngine)
   for (const source of sources) source.subscribe(requestPublish);
   tables.unsavedItems.subscribe(() => publishState(unsavedItems, listUnsavedItems()));
 
-  return { ...storyStores, user, storyList, syncStatus, unsavedItems };
+  return { ...storyStores, user, lastServerTimeMs, storyList, syncStatus, unsavedItems };
 }

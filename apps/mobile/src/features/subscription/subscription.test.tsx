@@ -76,3 +76,18 @@ test.each([
   await screen.findByText('Rosa Alvarez');
   expect(screen.queryByText(new RegExp(`${daysLeft} days left`)) !== null).toBe(expected);
 });
+
+test("the trial notice follows a server clock that is ahead of the device's", async () => {
+  const fetchSample = createSampleFetch('owner', {});
+  let clockOffsetMs = 27 * DAY_MS;
+  const fetch = async (url) => {
+    const body = JSON.parse(await (await fetchSample(url)).text());
+    if (body.serverTime) body.serverTime = toTimestamp(Date.now() + clockOffsetMs);
+    return { status: 200, text: async () => JSON.stringify(body) };
+  };
+  const { account } = await renderApp('/', { services: { fetch } });
+  await screen.findByText(/3 days left/);
+  clockOffsetMs = 31 * DAY_MS;
+  await act(() => account.synchronize());
+  expect(screen.queryByText(/days left/)).toBeNull();
+});

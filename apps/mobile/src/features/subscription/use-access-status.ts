@@ -2,6 +2,7 @@ import { getTrialDaysLeft, hasActiveEntitlement } from '@storytelling/domain';
 import { useQuery } from '@tanstack/react-query';
 import { useIsFocused } from 'expo-router';
 import { useSyncExternalStore } from 'react';
+import { useStore } from 'zustand';
 import { useAccount, useServices, useUser } from '../../shell';
 import { useIsOnline } from '../connection';
 
@@ -10,8 +11,10 @@ export function useAccessStatus() {
   const account = useAccount();
   const user = useUser();
   const { subscribeToEvents } = useServices().lifecycle;
-  // A screen can stay mounted for days, so the time is read again on focus and in the foreground.
+  // A screen can stay mounted for days, so the time is read again on focus, in the foreground and
+  // after each sync.
   useIsFocused();
+  useStore(account.lastServerTimeMs);
   const daysLeft = useSyncExternalStore(subscribeToEvents, () =>
     getTrialDaysLeft(user, account.getEffectiveTime()),
   );
