@@ -1,3 +1,4 @@
+import { readdirSync, readFileSync } from 'node:fs';
 import { ApiError, NetworkError, StorageFullError } from '@storytelling/client';
 import { DAY_MS, HOUR_MS, MINUTE_MS, toTimestamp } from '@storytelling/domain';
 import { renderHook } from '@testing-library/react-native';
@@ -83,4 +84,16 @@ test.each([
   [new TypeError('value is undefined'), /^Something went wrong/],
 ])('describes %s in plain words', (error, expected) => {
   expect(renderLocalizedHook(useDescribeError)(error)).toMatch(expected);
+});
+
+test('every Spanish catalogue quotes with « and »', () => {
+  const sourceDirectory = `${__dirname}/..`;
+  const catalogues = readdirSync(sourceDirectory, { recursive: true })
+    .filter((file) => /\.tsx?$/.test(file))
+    .flatMap(
+      (file) =>
+        readFileSync(`${sourceDirectory}/${file}`, 'utf8').match(/^ {2}es: \{.*?^\}/gms) ?? [],
+    );
+  expect(catalogues.join()).toContain('«');
+  expect(catalogues.join().match(/^.*["“”‘].*$/gm)).toBeNull();
 });

@@ -41,7 +41,7 @@ export const messages = defineMessages('albums', {
     nameRequired: 'Ponle un nombre a este álbum.',
     menu: 'Opciones del álbum',
     delete: 'Eliminar álbum',
-    deleteTitle: '¿Eliminar “{{name}}”?',
+    deleteTitle: '¿Eliminar «{{name}}»?',
     deleteMessage_zero: 'El álbum se eliminará para todos.',
     deleteMessage_one: 'El álbum se eliminará para todos. Su foto seguirá en la historia.',
     deleteMessage_other:

@@ -62,7 +62,7 @@ export const messages = defineMessages('events', {
     attach: 'Adjuntar',
     noMemories: 'Aún no hay recuerdos de esto.',
     noMemoriesHint: 'Añade una foto, una voz o un relato, o adjunta uno que ya esté aquí.',
-    deleteTitle: '¿Eliminar “{{title}}”?',
+    deleteTitle: '¿Eliminar «{{title}}»?',
     deleteMessage_zero: 'El evento se eliminará de la cronología para todos.',
     deleteMessage_one: 'El evento se eliminará para todos. Su recuerdo seguirá en la historia.',
     deleteMessage_other:

@@ -87,7 +87,7 @@ export const messages = defineMessages('memories', {
     automaticTranscript: 'Automática, puede tener errores',
     album: 'Álbum',
     notUploaded: 'Aún sin subir',
-    deleteTitle: '¿Eliminar “{{title}}”?',
+    deleteTitle: '¿Eliminar «{{title}}»?',
     deleteUntitled: '¿Eliminar este recuerdo?',
     'deleteMessage.photo': 'La foto y sus comentarios se eliminarán para todos.',
     'deleteMessage.voice': 'La grabación y sus comentarios se eliminarán para todos.',
