@@ -1,5 +1,13 @@
-import { createContext, use, useEffect, useMemo, useState, type ReactNode } from 'react';
-import { AccessibilityInfo, StyleSheet, useColorScheme, useWindowDimensions } from 'react-native';
+import {
+  createContext,
+  use,
+  useEffect,
+  useMemo,
+  useState,
+  useSyncExternalStore,
+  type ReactNode,
+} from 'react';
+import { AccessibilityInfo, Appearance, StyleSheet, useWindowDimensions } from 'react-native';
 import {
   COMPACT_BREAKPOINT,
   darkColors,
@@ -45,13 +53,26 @@ function useIsMotionReduced(): boolean {
   return isReduced;
 }
 
+function subscribeToAppearance(onChange: () => void): () => void {
+  const subscription = Appearance.addChangeListener(onChange);
+  return () => subscription.remove();
+}
+
+/**
+ * Chromium can omit the change event of a media query whose new value was already read. The web's
+ * `useColorScheme` reads and discards that value on each render, as during a resize.
+ */
+function useIsDark(): boolean {
+  return useSyncExternalStore(subscribeToAppearance, () => Appearance.getColorScheme() === 'dark');
+}
+
 interface ThemeProviderProps {
   preferredTextScale: number;
   children: ReactNode;
 }
 
 export function ThemeProvider({ preferredTextScale, children }: ThemeProviderProps) {
-  const isDark = useColorScheme() === 'dark';
+  const isDark = useIsDark();
   const { width } = useWindowDimensions();
   const isWide = width >= WIDE_BREAKPOINT;
   const isMotionReduced = useIsMotionReduced();
