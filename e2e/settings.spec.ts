@@ -47,7 +47,8 @@ test('feedback keeps its draft, and is queued while offline', async ({ server, o
   const page = await openApp(await server.createUser(), '/settings');
   await openRow(page, 'Send feedback');
   await page.getByLabel('Your message').fill(FEEDBACK_MESSAGE);
-  await getButton(page, 'Back').click();
+  await page.goBack();
+  await expect(getButton(page, /^Send feedback/)).toBeFocused();
   await page.context().setOffline(true);
   await openRow(page, 'Send feedback');
   await getButton(page, 'Send').click();

@@ -1,4 +1,5 @@
-import { useIsFocused } from 'expo-router';
+import { useIsFocused, useNavigation } from 'expo-router';
+import { CommonActions } from 'expo-router/react-navigation';
 import { useEffect, useRef } from 'react';
 import type { View } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
@@ -13,6 +14,7 @@ export function usePage(title: string, onEscape?: () => void) {
   const containerRef = useRef<View & HTMLElement>(null);
   const lastControlRef = useRef<HTMLElement>(null);
   const isFocused = useIsFocused();
+  const navigation = useNavigation();
 
   useEffect(() => {
     if (isFocused) document.title = title === appName ? title : `${title} · ${appName}`;
@@ -44,6 +46,16 @@ export function usePage(title: string, onEscape?: () => void) {
       container.removeEventListener('keydown', handleKeyDown);
     };
   }, [isFocused]);
+
+  useEffect(() => {
+    const container = containerRef.current;
+    if (!container || navigation.canGoBack()) return;
+    // The router stores the first history entry without route keys, so Back would remount its screen
+    // and lose the focus. Any state change stores the keys, and none is needed before the first input.
+    const storeRouteKeys = () => navigation.dispatch((state) => CommonActions.reset({ ...state }));
+    container.addEventListener('focusin', storeRouteKeys, { once: true });
+    return () => container.removeEventListener('focusin', storeRouteKeys);
+  }, [navigation]);
 
   useEffect(() => {
     const container = containerRef.current;
