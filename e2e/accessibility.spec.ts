@@ -341,7 +341,10 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   await expect(getButton(page, 'Add')).toBeHidden();
   await getButton(page, 'Stop selecting').click();
   await getButton(page, 'Add').click();
+  await page.setViewportSize({ width: 1180, height: 820 });
+  await expect(page.getByText('All stories')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeVisible();
+  await page.setViewportSize({ width: 320, height: 568 });
   await page.goBack();
   await expect(page.getByRole('dialog')).toBeHidden();
   await openMemoryEditor(page, 'Quote');
@@ -361,4 +364,7 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
     (await getButton(page, 'Add').boundingBox()).y,
     0,
   );
+  await getButton(page, 'View').click();
+  await getButton(page, 'Delete').click();
+  await expect(getButton(page, 'Cancel')).toBeInViewport({ ratio: 1 });
 });

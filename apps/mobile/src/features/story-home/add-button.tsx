@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import FolderUp from 'lucide-react-native/icons/folder-up';
 import Network from 'lucide-react-native/icons/network';
 import Plus from 'lucide-react-native/icons/plus';
-import { memo, useState } from 'react';
+import { createContext, memo, use, useState, type ReactNode } from 'react';
 import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { sharedMessages, useMessages } from '../../i18n';
 import {
@@ -31,19 +31,19 @@ import { messages } from './messages';
 
 const ITEM_TYPES = [...MEMORY_TYPES, 'event'] as const;
 
-export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
+const SetChooserOpenContext = createContext<((isOpen: boolean) => void) | null>(null);
+
+function AddChooser({ onClose }: { onClose: () => void }) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const tImport = useMessages(importMessages);
   const { isCompact, isNarrow } = useTheme();
   const storyId = useStoryId();
   const canAdd = useStory((view) => canAddContent(view.actor));
-  const requireWriteAccess = useRequireWriteAccess();
-  const [isChooserOpen, setIsChooserOpen] = useState(false);
   if (!canAdd) return null;
 
   const openScreen = (path: string) => {
-    setIsChooserOpen(false);
+    onClose();
     router.push(path);
   };
   const openEditor = (type: (typeof ITEM_TYPES)[number]) =>
@@ -74,33 +74,53 @@ export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<
     </Row>
   );
   return (
-    <>
-      <Button
-        label={tShared('add')}
-        icon={Plus}
-        style={style}
-        onPress={() => setIsChooserOpen(requireWriteAccess())}
-      />
-      <Dialog isOpen={isChooserOpen} title={t('addTitle')} onClose={() => setIsChooserOpen(false)}>
-        <ListGroup>
-          {ITEM_TYPES.map((type) => (type === 'voice' ? voiceRow : renderTypeRow(type)))}
-          <AskRow onOpen={() => setIsChooserOpen(false)} />
-        </ListGroup>
-        <ListGroup>
-          <ListRow
-            title={tImport('importPhotos')}
-            description={isNarrow ? undefined : tImport('importPhotosHint')}
-            leading={<IconCircle icon={FolderUp} tone="success" size={44} />}
-            onPress={() => openScreen(routes.import(storyId))}
-          />
-          <ListRow
-            title={tImport('importFamilyTree')}
-            description={isNarrow ? undefined : tImport('importFamilyTreeHint')}
-            leading={<IconCircle icon={Network} tone="success" size={44} />}
-            onPress={() => openScreen(routes.familyTree(storyId))}
-          />
-        </ListGroup>
-      </Dialog>
-    </>
+    <Dialog isOpen title={t('addTitle')} onClose={onClose}>
+      <ListGroup>
+        {ITEM_TYPES.map((type) => (type === 'voice' ? voiceRow : renderTypeRow(type)))}
+        <AskRow onOpen={onClose} />
+      </ListGroup>
+      <ListGroup>
+        <ListRow
+          title={tImport('importPhotos')}
+          description={isNarrow ? undefined : tImport('importPhotosHint')}
+          leading={<IconCircle icon={FolderUp} tone="success" size={44} />}
+          onPress={() => openScreen(routes.import(storyId))}
+        />
+        <ListRow
+          title={tImport('importFamilyTree')}
+          description={isNarrow ? undefined : tImport('importFamilyTreeHint')}
+          leading={<IconCircle icon={Network} tone="success" size={44} />}
+          onPress={() => openScreen(routes.familyTree(storyId))}
+        />
+      </ListGroup>
+    </Dialog>
+  );
+}
+
+/** Holds the chooser, since its button remounts when the window crosses the wide breakpoint. */
+export function AddChooserProvider({ children }: { children: ReactNode }) {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <SetChooserOpenContext value={setIsOpen}>
+      {children}
+      {isOpen && <AddChooser onClose={() => setIsOpen(false)} />}
+    </SetChooserOpenContext>
+  );
+}
+
+export const AddButton = memo(function AddButton({ style }: { style?: StyleProp<ViewStyle> }) {
+  const tShared = useMessages(sharedMessages);
+  const canAdd = useStory((view) => canAddContent(view.actor));
+  const requireWriteAccess = useRequireWriteAccess();
+  const setIsChooserOpen = use(SetChooserOpenContext);
+  if (!setIsChooserOpen) throw new Error('AddButton requires an AddChooserProvider ancestor');
+  if (!canAdd) return null;
+  return (
+    <Button
+      label={tShared('add')}
+      icon={Plus}
+      style={style}
+      onPress={() => setIsChooserOpen(requireWriteAccess())}
+    />
   );
 });

@@ -22,7 +22,7 @@ import { DraftBanner } from '../drafts';
 import { ImportActivity } from '../import';
 import { SelectionListenerContext } from '../memories';
 import { NotSavedBanner } from '../not-saved';
-import { AddButton } from './add-button';
+import { AddButton, AddChooserProvider } from './add-button';
 import { messages } from './messages';
 import { StoryHeader } from './story-header';
 import { StoryTabs } from './story-tabs';
@@ -91,35 +91,37 @@ function StoryFrame({ children }: { children: ReactNode }) {
   const tabs = <StoryTabs activeRouteName={activeRouteName} />;
   return (
     <ScreenFrame title={subjectName}>
-      <View style={styles.columns}>
-        {isWide && (
-          <ScrollView style={styles.rail} contentContainerStyle={styles.railContent}>
-            <Button
-              label={t('allStories')}
-              icon={ChevronLeft}
-              variant="plain"
-              isCompact
-              style={styles.allStories}
-              onPress={() => router.dismissTo(routes.stories)}
-            />
-            <AddButton />
-            {tabs}
-          </ScrollView>
-        )}
-        <View style={styles.fill}>
-          <StoryHeader />
-          <StoryBanners isSelecting={isSelecting} />
-          <View style={styles.reversedColumn}>
-            {!isWide && tabs}
+      <AddChooserProvider>
+        <View style={styles.columns}>
+          {isWide && (
+            <ScrollView style={styles.rail} contentContainerStyle={styles.railContent}>
+              <Button
+                label={t('allStories')}
+                icon={ChevronLeft}
+                variant="plain"
+                isCompact
+                style={styles.allStories}
+                onPress={() => router.dismissTo(routes.stories)}
+              />
+              <AddButton />
+              {tabs}
+            </ScrollView>
+          )}
+          <View style={styles.fill}>
+            <StoryHeader />
+            <StoryBanners isSelecting={isSelecting} />
             <View style={styles.reversedColumn}>
-              <TabFooter isSelecting={isSelecting} />
-              <SelectionListenerContext value={setIsFeedSelecting}>
-                {children}
-              </SelectionListenerContext>
+              {!isWide && tabs}
+              <View style={styles.reversedColumn}>
+                <TabFooter isSelecting={isSelecting} />
+                <SelectionListenerContext value={setIsFeedSelecting}>
+                  {children}
+                </SelectionListenerContext>
+              </View>
             </View>
           </View>
         </View>
-      </View>
+      </AddChooserProvider>
     </ScreenFrame>
   );
 }

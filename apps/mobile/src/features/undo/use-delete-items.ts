@@ -23,7 +23,8 @@ export function useDeleteItems(): (deletion: Deletion) => void {
   return useAction(
     async ({ entity, ids, title, message, toastMessage, onConfirm }: Deletion) => {
       const confirmLabel = tShared('delete');
-      if (!(await confirm({ title, message, confirmLabel, isDestructive: true }))) return;
+      const options = { title, message, confirmLabel, isDestructive: true, isUndoable: true };
+      if (!(await confirm(options))) return;
       onConfirm?.();
       const buildMutations = (operation: 'delete' | 'restore') =>
         ids.map((entityId) => ({ entity, entityId, operation }));

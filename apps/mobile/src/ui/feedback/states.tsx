@@ -15,6 +15,9 @@ const messages = defineMessages('states', {
   es: { offlineTitle: 'Sin conexión', errorTitle: 'No funcionó' },
 });
 
+/** Gives a title the size of body text at 200%, which keeps the button under it on screen. */
+const MAX_NARROW_TITLE_SCALE = 1.65;
+
 interface EmptyStateProps {
   illustration: IllustrationName;
   title: string;
@@ -38,7 +41,12 @@ export function EmptyState({ illustration, title, message, children }: EmptyStat
     <Column justify="center" style={styles.emptyState}>
       {!isMessageLast && <Illustration name={illustration} />}
       <Column gap="sm">
-        <Text variant="title" align="center" headingLevel={2}>
+        <Text
+          variant="title"
+          align="center"
+          headingLevel={2}
+          maxScale={isNarrow ? MAX_NARROW_TITLE_SCALE : undefined}
+        >
           {title}
         </Text>
         {!isMessageLast && messageText}

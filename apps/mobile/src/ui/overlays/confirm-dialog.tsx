@@ -13,6 +13,8 @@ export interface ConfirmOptions {
   confirmLabel: string;
   cancelLabel?: string;
   isDestructive?: boolean;
+  /** The action offers Undo, so its buttons need not follow the end of `message`. */
+  isUndoable?: boolean;
 }
 
 function BulletList({ items }: { items: readonly string[] }) {
@@ -37,11 +39,13 @@ export function ConfirmDialog({
   confirmLabel,
   cancelLabel,
   isDestructive,
+  isUndoable = false,
   onSettle,
 }: ConfirmOptions & { onSettle: (isConfirmed: boolean) => void }) {
   const t = useMessages(sharedMessages);
   // In a narrow window, pinned buttons would hide the end of what they confirm.
   const { isNarrow } = useTheme();
+  const areButtonsPinned = !isNarrow || isUndoable;
   const buttons = (
     <Column gap="md">
       <Button
@@ -57,10 +61,15 @@ export function ConfirmDialog({
     </Column>
   );
   return (
-    <Dialog isOpen title={title} onClose={() => onSettle(false)} footer={!isNarrow && buttons}>
+    <Dialog
+      isOpen
+      title={title}
+      onClose={() => onSettle(false)}
+      footer={areButtonsPinned && buttons}
+    >
       <Text color="textMuted">{message}</Text>
       {items && <BulletList items={items} />}
-      {isNarrow && buttons}
+      {!areButtonsPinned && buttons}
     </Dialog>
   );
 }
