@@ -1,9 +1,12 @@
 import type { StoryView } from '@storytelling/client';
-import { useLocalSearchParams } from 'expo-router';
+import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
 import { ItemRemovedScreen, useStory } from '../../shell';
 import { listSlides, type ViewerParameters } from './slides';
 import { Viewer } from './viewer';
+
+/** Safari limits the rate of URL changes, which a held arrow key would exceed. */
+const URL_UPDATE_DELAY_MS = 200;
 
 export function ViewerScreen() {
   const { memoryId, albumId, eventId, fileId } = useLocalSearchParams<ViewerParameters>();
@@ -15,6 +18,14 @@ export function ViewerScreen() {
   );
   // `fileId` follows the slide when the list changes, and `index` applies once it is removed.
   const [cursor, setCursor] = useState({ fileId, index: 0 });
+  useFocusEffect(
+    useCallback(() => {
+      if (cursor.fileId === fileId) return;
+      const updateUrl = () => router.setParams({ fileId: cursor.fileId });
+      const timer = setTimeout(updateUrl, URL_UPDATE_DELAY_MS);
+      return () => clearTimeout(timer);
+    }, [cursor.fileId, fileId]),
+  );
   const foundIndex = slides.findIndex(({ memory, file }) =>
     cursor.fileId === undefined ? memory.id === memoryId : file.id === cursor.fileId,
   );
