@@ -54,6 +54,10 @@ test('an owner creates, fills, renames and deletes an album, and the photos stay
   await expect(page.getByRole('textbox', { name: 'Album name' })).toBeFocused();
   await page.getByRole('textbox', { name: 'Album name' }).fill('Home');
   await clickButton('Save');
+  await clickButton('Back');
+  const albumCard = page.getByRole('button', { name: 'Home' });
+  await expect.poll(() => albumCard.boundingBox()).toMatchObject({ x: 16, width: 171 });
+  await albumCard.click();
   await clickButton('Album options');
   await page.getByRole('menuitem', { name: 'Delete album' }).click();
   await expect(page.getByRole('dialog', { name: 'Delete “Home”?' })).toBeVisible();
@@ -121,8 +125,11 @@ test('the viewer swipes, zooms, rotates and saves the photos of an album', async
   const download = await downloadEvent;
   expect(download.suggestedFilename()).toBe('Porch.jpg');
   expect(await sharp(await download.path()).metadata()).toMatchObject({ orientation: 6 });
+  await expect(page).toHaveURL(new RegExp(`fileId=${mediaId}`));
   await page.keyboard.press('Escape');
   await expect(heading).toHaveText('Summer');
+  await page.goForward();
+  await expect(heading).toHaveText('Photo 2 of 3');
 });
 
 test('a document opens in the reader at the chosen page', async ({ openApp }) => {

@@ -28,10 +28,18 @@ export { ScreenBanner, ScreenBannerContext } from './layout/screen-body';
 export * from './layout/use-go-back';
 export { useKeepRowMounted } from './layout/use-keep-row-mounted';
 export { useScrollIntoView } from './layout/use-scroll-into-view';
+export { useIsScrolledOut } from './layout/viewport';
 export * from './overlays/confirm';
 export { Dialog } from './overlays/dialog';
 export * from './overlays/menu';
-export { ToastProvider, useHasToast, usePersistentToast, useToast } from './overlays/toast';
+export { useIsUnderDialog } from './overlays/overlay';
+export {
+  ToastProvider,
+  useClearToasts,
+  useHasToast,
+  usePersistentToast,
+  useToast,
+} from './overlays/toast';
 export { ToastOutlet } from './overlays/toast-outlet';
 export * from './picture';
 export * from './text';

@@ -16,20 +16,25 @@ async function pressButton(name) {
   await act(async () => fireEvent.press(button));
 }
 
-/** Plays the sample memo on its own screen, and goes back to the Stories screen. */
-async function playAndLeaveStory() {
+/** Plays the sample memo on its own screen. */
+async function playMemo() {
   const app = await renderApp(routes.stories);
   jest.spyOn(app.account.media, 'getUri').mockResolvedValue('file:///memo.aac');
   jest.spyOn(app.account.media, 'getPlaybackUri').mockResolvedValue('file:///memo.aac');
   await act(async () => router.push(routes.memory(SAMPLE_IDS.story, SAMPLE_IDS.voice)));
   await pressButton('Play Sunday mornings');
+  return app;
+}
+
+async function playAndLeaveStory() {
+  const app = await playMemo();
   await act(async () => router.back());
   await screen.findByText(TOAST_TEXT);
   return app;
 }
 
-test('a saved memo plays on after Back, and offers Pause beside another toast', async () => {
-  await playAndLeaveStory();
+test('a saved memo plays on after Back, and offers Pause beside an Undo that ends at sign-out', async () => {
+  const { client } = await playAndLeaveStory();
   await act(async () => router.push(routes.memory(SAMPLE_IDS.story, SAMPLE_IDS.written)));
   await pressButton('Delete');
   await act(async () => fireEvent.press(screen.getAllByRole('button', { name: 'Delete' }).at(-1)));
@@ -40,6 +45,19 @@ test('a saved memo plays on after Back, and offers Pause beside another toast', 
   expect(audioDevice.player.isPlayRequested).toBe(false);
   expect(screen.queryByText(TOAST_TEXT)).not.toBeOnTheScreen();
   expect(screen.getByRole('button', { name: 'Undo' })).toBeOnTheScreen();
+
+  await act(() => client.signOut());
+  await screen.findByLabelText('E-mail address');
+  // A new screen shows its toasts after a delay.
+  await expect(screen.findByText('Undo', {}, { timeout: 300 })).rejects.toThrow('Unable to find');
+});
+
+test('a dialog over the player offers Pause', async () => {
+  await playMemo();
+  await pressButton('Delete');
+  await screen.findByText(TOAST_TEXT);
+  await pressButton('Pause');
+  expect(audioDevice.player.isPlayRequested).toBe(false);
 });
 
 test.each([

@@ -1,5 +1,6 @@
 import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
+import { View } from 'react-native';
 import { formatDuration, useMessages } from '../../i18n';
 import { Column, IconButton, Row, Text, useLiveRegion } from '../../ui';
 import { messages } from './messages';
@@ -49,10 +50,11 @@ export function PlayerControls({
 }: PlayerControlsProps) {
   const t = useMessages(messages);
   const labelParameters = { title: title || t('recording') };
-  const { status, isPlaying, positionSec, durationSec, togglePlayback, seekTo } = usePlayback({
-    ...source,
-    ...labelParameters,
-  });
+  const { buttonRef, status, isPlaying, positionSec, durationSec, togglePlayback, seekTo } =
+    usePlayback({
+      ...source,
+      ...labelParameters,
+    });
   const { buttonSize, waveformHeight } = DIMENSIONS_BY_SIZE[size];
   const noticeByStatus: Partial<Record<typeof status, string>> = {
     offline: t('playbackOffline'),
@@ -62,15 +64,17 @@ export function PlayerControls({
   const liveRegionProps = useLiveRegion(noticeByStatus[status]);
 
   const playButton = (
-    <IconButton
-      variant="primary"
-      icon={isPlaying ? Pause : Play}
-      isIconFilled
-      size={buttonSize}
-      label={t(isPlaying ? 'pausePlayback' : 'play', labelParameters)}
-      isDisabled={unavailableReason !== null}
-      onPress={togglePlayback}
-    />
+    <View ref={buttonRef} collapsable={false}>
+      <IconButton
+        variant="primary"
+        icon={isPlaying ? Pause : Play}
+        isIconFilled
+        size={buttonSize}
+        label={t(isPlaying ? 'pausePlayback' : 'play', labelParameters)}
+        isDisabled={unavailableReason !== null}
+        onPress={togglePlayback}
+      />
+    </View>
   );
   const seekBar = (
     <SeekBar

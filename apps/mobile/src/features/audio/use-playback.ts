@@ -1,9 +1,10 @@
 import { NetworkError } from '@storytelling/client';
 import { useIsFocused } from 'expo-router';
 import { useEffect, useRef, useState } from 'react';
+import type { View } from 'react-native';
 import { useStore } from 'zustand';
 import { useServices } from '../../shell';
-import { useKeepRowMounted } from '../../ui';
+import { useIsScrolledOut, useIsUnderDialog, useKeepRowMounted } from '../../ui';
 import { playbackStore, registerVisibleButton, type Track } from './playback-store';
 
 type UriStatus = 'idle' | 'loading' | 'offline' | 'failed';
@@ -54,10 +55,15 @@ export function usePlayback({ id, title, file, durationSec, getUri }: PlaybackSo
 
   const status = uriStatus === 'idle' ? (trackState?.status ?? 'idle') : uriStatus;
   const isPlaying = status === 'playing' || status === 'loading';
-  const isRowOffscreen = useKeepRowMounted(isPlaying);
-  const isPauseVisible = useIsFocused() && isPlaying && !isRowOffscreen;
+  useKeepRowMounted(isPlaying);
+  const buttonRef = useRef<View>(null);
+  const isScrolledOut = useIsScrolledOut(buttonRef, isPlaying);
+  const isUnderDialog = useIsUnderDialog(isPlaying);
+  const isPauseVisible = useIsFocused() && isPlaying && !isScrolledOut && !isUnderDialog;
   useEffect(() => (isPauseVisible ? registerVisibleButton() : undefined), [isPauseVisible]);
   return {
+    /** For the Pause button's parent. While it is not visible, a toast offers Pause. */
+    buttonRef,
     status,
     isPlaying,
     positionSec: status === 'ended' ? 0 : (trackState?.positionSec ?? 0),

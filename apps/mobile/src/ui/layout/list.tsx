@@ -4,6 +4,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { FLOATING_BUTTON_CLEARANCE, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 import { RetainRowContext, RowKeyContext, type RetainRow } from './use-keep-row-mounted';
+import { Viewport } from './viewport';
 
 export type ListRef = LegendListRef;
 
@@ -28,42 +29,43 @@ type ListProps<Item> = Omit<
   ref?: Ref<ListRef>;
 };
 
-type RetentionProps<Item> = Pick<LegendListProps<Item>, 'alwaysRender' | 'onViewableItemsChanged'>;
-
 /**
  * A virtualized list or, with `numColumns`, a grid. It fills its parent and centers its content.
  * A row renders again only when its item or `extraData` changes.
  */
 export function List<Item>({ width, gap = spacing.md, renderItem, ...listProps }: ListProps<Item>) {
-  const [retentionProps, setRetentionProps] = useState<RetentionProps<Item>>();
-  const retainRow = useCallback<RetainRow>((key, setIsOffscreen) => {
-    const props: RetentionProps<Item> = {
-      alwaysRender: { keys: [key] },
-      onViewableItemsChanged: ({ viewableItems }) =>
-        setIsOffscreen(!viewableItems.some((token) => token.key === key)),
-    };
+  const [retentionProps, setRetentionProps] = useState<Pick<ListProps<Item>, 'alwaysRender'>>();
+  const retainRow = useCallback<RetainRow>((key) => {
+    const props = { alwaysRender: { keys: [key] } };
     setRetentionProps(props);
     return () => setRetentionProps((current) => (current === props ? undefined : current));
   }, []);
+  // LegendList's `columnGap` insets a grid in a browser and widens it on a phone.
+  const cellPadding = (listProps.numColumns ?? 1) > 1 ? gap / 2 : 0;
+  const cellStyle =
+    cellPadding > 0 ? { paddingLeft: cellPadding, paddingRight: cellPadding } : undefined;
   const contentContainerStyle = useMemo(
     () => ({
       ...getContentColumnStyle(width),
-      gap,
+      rowGap: gap,
+      paddingLeft: spacing.lg - cellPadding,
+      paddingRight: spacing.lg - cellPadding,
       paddingTop: spacing.xs,
       paddingBottom: FLOATING_BUTTON_CLEARANCE,
     }),
-    [width, gap],
+    [width, gap, cellPadding],
   );
   return (
-    <View style={styles.frame}>
+    <Viewport style={styles.frame}>
       <RetainRowContext value={retainRow}>
         <LegendList
           recycleItems={false}
           drawDistance={DRAW_DISTANCE}
+          ListHeaderComponentStyle={cellStyle}
           {...listProps}
           renderItem={(info) => (
             <RowKeyContext value={listProps.keyExtractor(info.item, info.index)}>
-              {renderItem(info)}
+              {cellStyle ? <View style={cellStyle}>{renderItem(info)}</View> : renderItem(info)}
             </RowKeyContext>
           )}
           {...retentionProps}
@@ -71,7 +73,7 @@ export function List<Item>({ width, gap = spacing.md, renderItem, ...listProps }
           contentContainerStyle={contentContainerStyle}
         />
       </RetainRowContext>
-    </View>
+    </Viewport>
   );
 }
 

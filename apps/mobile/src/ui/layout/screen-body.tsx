@@ -5,6 +5,7 @@ import { createStyles, spacing, type ColumnWidth } from '../theme';
 import { getContentColumnStyle } from './flex';
 import { KeyboardFooter, KeyboardScrollView } from './keyboard';
 import { PinnedArea } from './pinned-area';
+import { Viewport } from './viewport';
 
 /** The account-wide notices, such as being offline, that every screen shows under its header. */
 export const ScreenBannerContext = createContext<ReactNode>(null);
@@ -41,7 +42,7 @@ export function ScreenBody({
   return (
     <>
       <ScreenBanner width={width} />
-      <View style={TOAST_AREA_STYLE}>
+      <Viewport style={TOAST_AREA_STYLE}>
         {isScrollable ? (
           <KeyboardScrollView
             style={styles.scrollView}
@@ -59,7 +60,7 @@ export function ScreenBody({
         <KeyboardFooter>
           <ToastOutlet isModal={isModal} bottomInset={footer ? 0 : bottomInset + spacing.sm} />
         </KeyboardFooter>
-      </View>
+      </Viewport>
       {footer ? (
         <KeyboardFooter>
           <View style={[styles.footer, { paddingBottom: bottomInset }]}>

@@ -1,24 +1,15 @@
-import { createContext, use, useEffect, useState } from 'react';
+import { createContext, use, useEffect } from 'react';
 
 export const RowKeyContext = createContext<string | null>(null);
 
 /** Keeps the row with `key` mounted, until the function that it returns is called. */
-export type RetainRow = (key: string, setIsOffscreen: (isOffscreen: boolean) => void) => () => void;
+export type RetainRow = (key: string) => () => void;
 
 export const RetainRowContext = createContext<RetainRow | null>(null);
 
-/**
- * While `isEnabled`, the enclosing `List` row is neither unmounted nor recycled by scrolling.
- * Returns true while that retained row is scrolled out of view.
- */
-export function useKeepRowMounted(isEnabled: boolean): boolean {
+/** While `isEnabled`, the enclosing `List` row is neither unmounted nor recycled by scrolling. */
+export function useKeepRowMounted(isEnabled: boolean): void {
   const rowKey = isEnabled ? use(RowKeyContext) : null;
   const retainRow = use(RetainRowContext);
-  const [isOffscreen, setIsOffscreen] = useState(false);
-  if (isOffscreen && !isEnabled) setIsOffscreen(false);
-  useEffect(
-    () => (rowKey === null ? undefined : retainRow?.(rowKey, setIsOffscreen)),
-    [rowKey, retainRow],
-  );
-  return isOffscreen;
+  useEffect(() => (rowKey === null ? undefined : retainRow?.(rowKey)), [rowKey, retainRow]);
 }

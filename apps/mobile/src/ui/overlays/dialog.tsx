@@ -7,6 +7,7 @@ import { IconButton } from '../controls/button';
 import { Row } from '../layout/flex';
 import { KeyboardAvoidingArea } from '../layout/keyboard';
 import { PinnedArea } from '../layout/pinned-area';
+import { Viewport } from '../layout/viewport';
 import { Text } from '../text';
 import {
   createStyles,
@@ -64,6 +65,7 @@ export function Dialog({
   const { top, bottom } = useSafeAreaInsets();
   return (
     <Overlay
+      isDialog
       statusBarTranslucent
       navigationBarTranslucent
       visible={isOpen}
@@ -92,7 +94,7 @@ export function Dialog({
             </Text>
             <IconButton icon={X} label={t('close')} onPress={onClose} />
           </Row>
-          <View style={TOAST_AREA_STYLE}>
+          <Viewport style={TOAST_AREA_STYLE}>
             {isScrollable ? (
               <ScrollView
                 key={contentKey}
@@ -105,7 +107,7 @@ export function Dialog({
               <View style={styles.fullHeight}>{children}</View>
             )}
             <ToastOutlet isModal />
-          </View>
+          </Viewport>
           {footer ? (
             <PinnedArea kind="actions" contentStyle={styles.footer}>
               {footer}

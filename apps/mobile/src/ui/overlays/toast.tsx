@@ -34,6 +34,7 @@ function createToastStore() {
       })),
     dismissToast: (toast: Toast) =>
       store.setState(({ toasts }) => ({ toasts: toasts.filter((other) => other !== toast) })),
+    clearToasts: () => store.setState({ toasts: [] }),
   };
 }
 
@@ -47,7 +48,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     if (!toast) return;
     const timer = setTimeout(
       // The Undo of an earlier change expires with that of the latest.
-      () => (toast.isUndo ? store.setState({ toasts: [] }) : store.dismissToast(toast)),
+      () => (toast.isUndo ? store.clearToasts() : store.dismissToast(toast)),
       toast.action ? ACTION_TOAST_DURATION_MS : TOAST_DURATION_MS,
     );
     return () => clearTimeout(timer);
@@ -64,6 +65,11 @@ export function useToastStore() {
 /** Returns `showToast`. A toast is announced, replaces the previous one and outlives its screen. */
 export function useToast(): (toast: Toast) => void {
   return useToastStore().showToast;
+}
+
+/** Returns `clearToasts`, which also removes every pending Undo. */
+export function useClearToasts(): () => void {
+  return useToastStore().clearToasts;
 }
 
 /** While a toast shows, a tab's content ends above it and so needs no room for the Add button. */

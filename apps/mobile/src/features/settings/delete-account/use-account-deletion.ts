@@ -48,8 +48,8 @@ export function useAccountDeletion() {
       return choice ? { storyId, newOwnerId: choice === DELETE_STORY ? null : choice } : [];
     });
     await account.api.call(erasureApi.deleteAccount, { body: { ownedStories, keepContributions } });
-    showToast({ message: t('deleted') });
     await client.signOut();
+    showToast({ message: t('deleted') });
   });
 
   return {
