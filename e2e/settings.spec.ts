@@ -191,5 +191,6 @@ test('a user who has left every story deletes their account with its contributio
   await getButton(page, 'Delete forever').click();
 
   await expect(page).toHaveURL('/sign-in');
+  await expect(page.getByText('Your account was deleted')).toBeVisible();
   expect((await owner.pullRow(storyId, memoryId))?.body).toBeUndefined();
 });
