@@ -39,6 +39,21 @@ test('an invite link survives a reload, a restart and the first sign-in', async 
   await expect(page.getByRole('button', { name: /^Rosa Alvarez/ })).toContainText('Contributor');
 });
 
+test("sign-in works after a first visit was closed while SQLite's files were being created", async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(null, '/api/v1/health');
+  await page.evaluate(async () => {
+    const root = await navigator.storage.getDirectory();
+    const pool = await root.getDirectoryHandle('expo-sqlite', { create: true });
+    for (const name of ['first', 'second']) await pool.getFileHandle(name, { create: true });
+  });
+  await page.goto('/');
+  await signIn(page, server, (await server.createUser()).email);
+  await expect(page.getByRole('button', { name: 'New story' })).toBeVisible();
+});
+
 test('sign-in recovers from an unreachable server, a wrong code, the hourly limit and a reload', async ({
   server,
   openApp,

@@ -2,7 +2,7 @@ import type { DatabaseDriver } from '@storytelling/client';
 import { createStore } from 'zustand/vanilla';
 import { reportError } from '../report-error';
 import type { AppInstance, Recorder } from '../types';
-import { isFileSystemEmpty, keepFileSystemAlive } from './browser-file-system';
+import { isFileSystemEmpty, keepFileSystemAlive, replenishFilePool } from './browser-file-system';
 import { activateDownloadedUpdate, registerServiceWorker } from './browser-service-worker';
 import { acquireTabLock } from './browser-tab-lock';
 import { createDatabaseActivity } from './database-activity';
@@ -46,6 +46,7 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
   const isUpdateAvailable = createStore(() => false);
   const activity = createDatabaseActivity();
   let hasOpenedDatabase = false;
+  let poolCheck: Promise<void> | undefined;
 
   async function releaseToNewerTab() {
     await Promise.allSettled([recorder.stopRecording('interrupted')]);
@@ -91,6 +92,7 @@ export function startInstance(driver: DatabaseDriver, recorder: Recorder) {
   const databaseDriver: DatabaseDriver = {
     async openDatabase(name) {
       await activation;
+      await (poolCheck ??= replenishFilePool().catch(reportError));
       const connection = await driver.openDatabase(name).catch(reloadIfFilesLocked);
       if (!hasOpenedDatabase) enableOfflineUse();
       hasOpenedDatabase = true;
