@@ -34,11 +34,12 @@ function createRecognizer() {
 }
 
 sharp.cache(false);
-const recognizer = createRecognizer();
+let recognizer: Promise<tesseract.Worker> | undefined;
 
 serveRequests(async (source: PageSource) => {
   const image = await preparePage(source);
   if (!image) return '';
+  recognizer ??= createRecognizer();
   const { data } = await (await recognizer).recognize(image, {}, { text: false, blocks: true });
   return extractConfidentText(data.blocks ?? []);
 });

@@ -39,7 +39,7 @@ async function flattenLighting(page: Grayscale): Promise<Grayscale> {
   return { data, info };
 }
 
-/** Resolves to an evenly lit PNG with level lines, or to null for an image too small to hold text. */
+/** Resolves to an evenly lit PNG with level lines, or to null for a blank or tiny image. */
 export async function preparePage({
   filePath,
   rotationDegrees,
@@ -47,6 +47,7 @@ export async function preparePage({
   const upright = await toGrayscale(sharp(filePath).rotate(rotationDegrees));
   if (Math.min(upright.info.width, upright.info.height) < MIN_EDGE_PX) return null;
   const page = await flattenLighting(upright);
+  if (page.data.every((level) => level === WHITE_LEVEL)) return null;
   const { data, info } = await toGrayscale(
     openGrayscale(page)
       .resize(SKEW_EDGE_PX, SKEW_EDGE_PX, { fit: 'inside' })
