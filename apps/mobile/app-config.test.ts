@@ -1,6 +1,5 @@
 import { execFileSync } from 'node:child_process';
 import path from 'node:path';
-import { expect, test } from '@jest/globals';
 
 // The configuration after every plugin has run, as the native projects receive it.
 const output = execFileSync(

@@ -32,6 +32,7 @@ function createMetroConfig(projectRoot) {
   const config = getDefaultConfig(isExport ? __dirname : projectRoot);
   // Assets of the web app: expo-sqlite's WebAssembly module, and the fonts.
   config.resolver.assetExts.push('wasm', 'woff2');
+  config.transformer.minifierPath = require.resolve('./minifier');
   // A release bundle inlines this setting, and the transform cache key does not include it.
   if (isExport) {
     config.cacheVersion = `server:${process.env.EXPO_PUBLIC_SERVER_URL ?? ''}`;

@@ -1,37 +1,48 @@
-// Packages that are published as ES modules, JSX or TypeScript. Babel takes a minute for them.
-const ESBUILD_PACKAGES = [
+// Packages that are published as ES modules, JSX, Flow or TypeScript.
+const UNCOMPILED_PACKAGES = [
   '@?expo',
+  '@?react-native',
   '@legendapp',
   '@maplibre',
   '@noble',
   'image-dimensions',
   'kdbush',
   'lucide-react-native',
-  'react-native-',
   'standard-navigation',
   'supercluster',
   'uuid',
 ].join('|');
 
+function createSwcTransform(platform, parser) {
+  const transform = {
+    react: { runtime: 'automatic' },
+    // As in Babel, a class field that only declares a type assigns nothing.
+    useDefineForClassFields: false,
+    optimizer: { simplify: false, globals: { envs: { EXPO_OS: JSON.stringify(platform) } } },
+  };
+  return ['@swc/jest', { swcrc: false, inputSourceMap: false, jsc: { parser, transform } }];
+}
+
 module.exports = {
-  // The first render transforms every route.
-  testTimeout: 120_000,
+  testTimeout: 60_000,
   projects: ['ios', 'android'].map((platform) => ({
     displayName: platform,
     preset: `jest-expo/${platform}`,
     testMatch: ['<rootDir>/**/*.test.{ts,tsx}'],
     modulePathIgnorePatterns: ['<rootDir>/(dev/)?dist'],
-    // The preset's Babel transforms the rest: this project's code, and React Native's Flow.
+    // These come before the preset's Babel, which takes five times as long.
     transform: {
-      [`/node_modules/(${ESBUILD_PACKAGES}).*\\.m?[jt]sx?$`]: [
-        '<rootDir>/test/esbuild-transformer.js',
-        { platform },
-      ],
+      '\\.tsx$': createSwcTransform(platform, { syntax: 'typescript', tsx: true }),
+      '\\.ts$': createSwcTransform(platform, { syntax: 'typescript' }),
+      '/node_modules/@?react-native/.*\\.js$': createSwcTransform(platform, {
+        syntax: 'flow',
+        jsx: true,
+        all: true,
+        enums: true,
+        components: true,
+      }),
+      '\\.m?jsx?$': createSwcTransform(platform, { syntax: 'ecmascript', jsx: true }),
     },
-    transformIgnorePatterns: [
-      `/node_modules/(?!@?react-native|${ESBUILD_PACKAGES})`,
-      '/node_modules/react-native-reanimated/plugin/',
-      '/node_modules/@react-native/babel-preset/',
-    ],
+    transformIgnorePatterns: [`/node_modules/(?!${UNCOMPILED_PACKAGES})`],
   })),
 };

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { act, renderHook } from '@testing-library/react-native';
 import { createStore, useStore } from 'zustand';
 import { usePausableStore } from './use-pausable-store';

@@ -21,8 +21,8 @@ export const routeContext = getMockContext(
   path.dirname(require.resolve('../../src/app/_layout.tsx')),
 );
 
-// Transforming the routes is slow with a cold cache, so it happens outside any test's timeout.
-for (const file of routeContext.keys()) routeContext(file);
+// React captures a stack for every element, and Jest raises the limit to 100 frames.
+Error.stackTraceLimit = 10;
 
 interface RenderAppOptions {
   /** The user's role in the sample story. */

@@ -1,4 +1,3 @@
-import { jest } from '@jest/globals';
 import { Platform } from 'react-native';
 import sharp from 'sharp';
 import { File } from './fake-file-system';

@@ -2,7 +2,6 @@ import fs from 'node:fs';
 import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
-import { afterEach, beforeEach, jest } from '@jest/globals';
 
 // expo-file-system over a temporary directory, which stands for the app's container.
 

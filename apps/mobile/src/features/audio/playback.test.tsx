@@ -1,6 +1,6 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renderApp, SAMPLE_IDS } from '../../../test/app';
+import { pressButton, renderApp, SAMPLE_IDS } from '../../../test/app';
 import { audioDevice } from '../../../test/device/fake-audio';
 import { routes } from '../../shell';
 
@@ -10,11 +10,6 @@ const deleteMemory = ({ account }, entityId) =>
   account.commit(SAMPLE_IDS.story, {
     mutations: [{ entity: 'memory', entityId, operation: 'delete' }],
   });
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 /** Plays the sample memo on its own screen. */
 async function playMemo() {

@@ -1,15 +1,9 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { renderApp, SAMPLE_IDS } from '../../../test/app';
+import { pressButton, renderApp, SAMPLE_IDS } from '../../../test/app';
 
 const STORY_PATH = `/stories/${SAMPLE_IDS.story}`;
 const BODY = 'It was April, and the truck broke down twice before the border.';
-
-/** Presses the last match, which is in the topmost dialog. */
-async function pressButton(name) {
-  const buttons = await screen.findAllByRole('button', { name });
-  await act(async () => fireEvent.press(buttons.at(-1)));
-}
 
 test('a comment can be read and discarded after its memory is deleted', async () => {
   const { account } = await renderApp(`${STORY_PATH}/memories/${SAMPLE_IDS.written}`);

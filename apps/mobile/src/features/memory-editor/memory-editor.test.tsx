@@ -1,5 +1,4 @@
-import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, SAMPLE_IDS } from '../../../test/app';
+import { pressButton, renderApp, SAMPLE_IDS } from '../../../test/app';
 
 const PREPARED_PAGE = {
   source: { content: Buffer.from('page') },
@@ -9,11 +8,6 @@ const PREPARED_PAGE = {
   sourceSha256: '0'.repeat(64),
   metadata: { date: null, datePrecision: null, caption: null, latitude: null, longitude: null },
 };
-
-async function pressButton(name) {
-  const button = await screen.findByRole('button', { name });
-  await act(async () => fireEvent.press(button));
-}
 
 test('undoing the removal of the only scanned page brings back its file', async () => {
   const { account, services } = await renderApp(

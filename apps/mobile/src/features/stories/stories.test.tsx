@@ -1,9 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { renderApp, SAMPLE_IDS } from '../../../test/app';
+import { pressButton, renderApp, SAMPLE_IDS } from '../../../test/app';
 
 const STORY_PATH = `/stories/${SAMPLE_IDS.story}`;
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 test('an edit keeps a concurrent change to another field', async () => {
   const { account } = await renderApp(`${STORY_PATH}/edit`);

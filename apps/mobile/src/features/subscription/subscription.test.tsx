@@ -1,7 +1,7 @@
 import { DAY_MS, toTimestamp } from '@storytelling/domain';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { Linking, Platform } from 'react-native';
-import { renderApp } from '../../../test/app';
+import { pressButton, renderApp } from '../../../test/app';
 import { createSampleFetch } from '../../../test/app/sample-server';
 import { fakeStore } from '../../../test/device/fake-iap';
 
@@ -13,8 +13,6 @@ const entitlement = {
   termsUrl: 'https://example.test/terms',
   privacyUrl: 'https://example.test/privacy',
 };
-
-const pressButton = async (name) => fireEvent.press(await screen.findByRole('button', { name }));
 
 /** The server offers plans, and does not answer a submitted purchase. */
 function renderPaywall(entitlementFields = {}) {

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { audioDevice } from '../../../test/device/fake-audio';
 import { openPlayback } from './playback';
 import { createPlayer } from './player';

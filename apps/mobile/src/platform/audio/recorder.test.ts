@@ -1,4 +1,3 @@
-import { afterEach, beforeEach, expect, jest, test } from '@jest/globals';
 import { StorageFullError } from '@storytelling/client';
 import { MAX_RECORDING_DURATION_SEC } from '@storytelling/domain';
 import { activateKeepAwakeAsync, deactivateKeepAwake } from 'expo-keep-awake';

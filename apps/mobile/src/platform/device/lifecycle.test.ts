@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import NetInfo from '@react-native-community/netinfo';
 import { AppState } from 'react-native';
 import { createLifecycle } from './lifecycle';

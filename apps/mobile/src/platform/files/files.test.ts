@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { shareAsync } from 'expo-sharing';
 import {
   Directory,

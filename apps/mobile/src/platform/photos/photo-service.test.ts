@@ -1,5 +1,4 @@
 import path from 'node:path';
-import { beforeEach, expect, jest, test } from '@jest/globals';
 import { MAX_IMAGE_BYTES, MAX_IMAGE_EDGE_PX } from '@storytelling/domain';
 import { Image, Platform } from 'react-native';
 import { Image as ImageCompressor } from 'react-native-compressor';

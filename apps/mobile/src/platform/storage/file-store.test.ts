@@ -1,5 +1,4 @@
 import { randomBytes } from 'node:crypto';
-import { expect, jest, test } from '@jest/globals';
 import { StorageFullError } from '@storytelling/client';
 import { Platform } from 'react-native';
 import { getSha256 } from '../../../test/device/fake-crypto';

@@ -1,4 +1,3 @@
-import { expect, jest, test } from '@jest/globals';
 import { getItemAsync, setItemAsync } from 'expo-secure-store';
 import { secureStorage } from './secure-storage';
 
