@@ -4,14 +4,13 @@ import { createTemporaryDatabase } from '../apps/server/dev/temporary-database';
 import { OperatorError } from '../apps/server/src/config';
 import { runEntryPoint, waitForShutdownSignal } from '../apps/server/src/run-entry-point';
 import { getGazetteerTemplate } from '../apps/server/test/gazetteer-template';
-import createTemplateDatabase from '../apps/server/test/global-setup';
+import prepareTestRun from '../apps/server/test/global-setup';
 import { findChromium } from './chromium';
 import { ROOT_DIRECTORY } from './expo';
 
 const REQUIRED_COMMANDS = ['ffmpeg', 'pg_dump', 'pg_restore'];
 
 const BUILD_COMMANDS = [
-  'npm run build --workspace @storytelling/server',
   'npm run build --workspace @storytelling/mobile',
   'npm run build --workspace @storytelling/mobile -- --development-entry',
 ];
@@ -83,7 +82,7 @@ await runEntryPoint(async () => {
   void waitForShutdownSignal().then((signal) =>
     shutdown.abort(new OperatorError(`Stopped by ${signal}.`)),
   );
-  const dropTemplateDatabase = await createTemplateDatabase();
+  const dropTemplateDatabase = await prepareTestRun();
   const failedCommands = await runSuites(shutdown.signal).finally(dropTemplateDatabase);
   if (failedCommands.length > 0) throw new OperatorError(`Failed: ${failedCommands.join(', ')}`);
 });

@@ -5,7 +5,7 @@ import { startTestServer } from '@storytelling/server/test';
 import sharp from 'sharp';
 import { createSampleStory } from '../../apps/server/dev/seed/sample-story';
 import { synthesizeMelody } from '../../apps/server/dev/seed/synthesize-melody';
-import createTemplateDatabase from '../../apps/server/test/global-setup';
+import prepareTestRun from '../../apps/server/test/global-setup';
 import { chromiumLaunchOptions } from '../../scripts/chromium';
 import { signIn } from '../support/sign-in';
 
@@ -15,7 +15,7 @@ const OUTPUT_PATH = 'docs/images/screens.webp';
 const VIEWPORT = { width: 390, height: 844 };
 const GAP_PX = 28;
 
-const dropTemplate = await createTemplateDatabase();
+const dropTemplate = await prepareTestRun();
 const server = await startTestServer();
 const microphonePath = path.join(server.settings.MEDIA_DIRECTORY, 'microphone.wav');
 await writeFile(microphonePath, synthesizeMelody(20));

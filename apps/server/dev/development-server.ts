@@ -8,6 +8,7 @@ import { parseConfig, type Environment } from '../src/config';
 import { resolvePackagePath } from '../src/package-paths';
 import { createServices } from '../src/services';
 import { startServer } from '../src/start-server';
+import { buildServer } from './build-server';
 import { DATA_DIRECTORY, getMailPath, INBOX_DIRECTORY } from './data-directory';
 import { installFakeStore } from './fake-store';
 import { findSignInCode, startInbox, type ReceivedMail } from './inbox';
@@ -33,6 +34,7 @@ function printMail(mail: ReceivedMail): void {
 /** Starts the API, the worker and an SMTP inbox, for a web app that Expo serves at `webUrl`. */
 export async function startDevelopmentServer(settings: Environment, webUrl: string) {
   await createDatabaseIfMissing();
+  await buildServer();
   mkdirSync(INBOX_DIRECTORY, { recursive: true });
   const inbox = await startInbox(printMail);
   const config = parseConfig({

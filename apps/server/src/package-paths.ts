@@ -10,12 +10,7 @@ export function resolvePackagePath(relativePath: string): string {
   return path.join(packageDirectory, relativePath);
 }
 
-/**
- * Returns what `fork` needs to start `src/<name>.process.ts`. The build makes each such file an
- * entry point of its own.
- */
-export function resolveProcessEntry(name: string): { modulePath: string; execArgv: string[] } {
-  return import.meta.url.endsWith('.ts')
-    ? { modulePath: resolvePackagePath(`src/${name}.process.ts`), execArgv: ['--import', 'tsx'] }
-    : { modulePath: resolvePackagePath(`dist/${name}.process.js`), execArgv: [] };
+/** Returns the path of the entry point that the build makes from `src/<name>.process.ts`. */
+export function resolveProcessPath(name: string): string {
+  return resolvePackagePath(`dist/${name}.process.js`);
 }

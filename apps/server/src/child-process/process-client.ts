@@ -1,5 +1,5 @@
 import { fork, type ChildProcess } from 'node:child_process';
-import { resolvePackagePath, resolveProcessEntry } from '../package-paths';
+import { resolvePackagePath, resolveProcessPath } from '../package-paths';
 import { lowerPriority } from './lower-priority';
 import type { RequestMessage, ResponseMessage } from './messages';
 
@@ -38,11 +38,10 @@ export function createProcessClient<Input, Output>(name: string, options: Proces
   }
 
   function startProcess(): RunningProcess<Output> {
-    const { modulePath, execArgv } = resolveProcessEntry(name);
     const { PATH, TMPDIR } = process.env;
     const { isTrusted, environment } = options;
-    const child = fork(modulePath, {
-      execArgv,
+    const child = fork(resolveProcessPath(name), {
+      execArgv: [],
       cwd: isTrusted ? process.cwd() : resolvePackagePath('.'),
       env: { ...(isTrusted ? process.env : { PATH, TMPDIR }), ...environment },
       serialization: 'advanced',

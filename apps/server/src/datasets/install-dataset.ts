@@ -9,7 +9,7 @@ export interface Dataset {
   schema: string;
   /** Increment it with any change to the tables or their content, to reload the dataset. */
   version: number;
-  /** The `resolveProcessEntry` name of the process that calls `installDataset`. */
+  /** The `resolveProcessPath` name of the process that calls `installDataset`. */
   processName: string;
   tablesSql: string;
   indexesSql: string;

@@ -1,6 +1,6 @@
 import { execFile } from 'node:child_process';
 import { promisify } from 'node:util';
-import { resolveProcessEntry } from '../package-paths';
+import { resolveProcessPath } from '../package-paths';
 import type { ServerServices } from '../services';
 import { isDatasetInstalled, type Dataset } from './install-dataset';
 
@@ -20,10 +20,9 @@ export async function loadDatasets(
 }
 
 export async function runDatasetProcess(databaseUrl: string, dataset: Dataset): Promise<void> {
-  const { modulePath, execArgv } = resolveProcessEntry(dataset.processName);
   await promisify(execFile)(
     process.execPath,
-    [...execArgv, `--max-old-space-size=${MAX_HEAP_MIB}`, modulePath],
+    [`--max-old-space-size=${MAX_HEAP_MIB}`, resolveProcessPath(dataset.processName)],
     {
       env: { ...process.env, DATABASE_URL: databaseUrl },
     },

@@ -2,7 +2,7 @@ import { cp, writeFile } from 'node:fs/promises';
 import path from 'node:path';
 import { historyApi } from '@storytelling/domain';
 import { readFixture, startTestServer } from '@storytelling/server/test';
-import createTemplateDatabase from '../../../../apps/server/test/global-setup';
+import prepareTestRun from '../../../../apps/server/test/global-setup';
 import { mergeCommits } from '../../src';
 import { createTestClient } from '../test-client';
 import {
@@ -18,7 +18,7 @@ import {
 // Writes a server backup and a device's storage, in today's formats, to the given directory.
 
 const outputDirectory = path.resolve(process.argv[2]);
-const dropTemplate = await createTemplateDatabase();
+const dropTemplate = await prepareTestRun();
 const server = await startTestServer();
 const owner = await server.createUser('Elena', 'elena@example.test');
 const storyId = await owner.createStory({ subjectBirthDate: '1944-03-12' });
