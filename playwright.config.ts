@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumLaunchOptions } from './scripts/chromium';
+import { headlessShellOptions } from './e2e/support/launch-options';
 import { TEST_WORKER_COUNT } from './scripts/test-workers';
 
 export default defineConfig({
@@ -20,14 +20,6 @@ export default defineConfig({
     serviceWorkers: 'block',
     actionTimeout: 30_000,
     screenshot: 'only-on-failure',
-    launchOptions: {
-      ...chromiumLaunchOptions,
-      // Drawing in software costs less than emulating a GPU. WebGL still works.
-      args: [
-        ...chromiumLaunchOptions.args,
-        '--disable-gpu-compositing',
-        '--disable-gpu-rasterization',
-      ],
-    },
+    launchOptions: headlessShellOptions,
   },
 });

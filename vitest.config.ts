@@ -2,8 +2,10 @@ import { defaultExclude, defineConfig } from 'vitest/config';
 import { BaseSequencer, type TestSpecification } from 'vitest/node';
 import { TEST_WORKER_COUNT } from './scripts/test-workers.ts';
 
-/** These mock a module or need its initial state. Other server tests share their worker's modules. */
+/** These mock a module, need its initial state, or load pdf.js, whose polyfills replace built-ins. */
 const ISOLATED_FILES = [
+  'apps/server/src/features/book/book.test.ts',
+  'apps/server/src/features/book/page-breaks.test.ts',
   'apps/server/src/features/media/failures.test.ts',
   'apps/server/src/privacy/transport.test.ts',
 ];
@@ -37,7 +39,14 @@ export default defineConfig({
           ...databaseOptions,
         },
       },
-      { test: { name: 'domain', include: ['packages/domain/**/*.test.ts'], testTimeout: 30_000 } },
+      {
+        test: {
+          name: 'domain',
+          include: ['packages/domain/**/*.test.ts'],
+          isolate: false,
+          testTimeout: 30_000,
+        },
+      },
       { test: { name: 'isolated', include: ISOLATED_FILES, ...databaseOptions } },
     ],
   },

@@ -127,9 +127,7 @@ test('TEXT_BY_ROUTE covers every route file', () => {
 test('axe finds no violation on any route or main dialog', async ({ server, openApp }) => {
   test.slow();
   const { owner, resolveRoute, findMemoryId } = await createRouteFixture(server);
-  const page = await openApp(null, resolveRoute('/answer/[token]'), {
-    reducedMotion: 'reduce',
-  });
+  const page = await openApp(null, resolveRoute('/answer/[token]'));
   // A history entry opens a route without loading the app again.
   async function openRoute(route, text = TEXT_BY_ROUTE[route]) {
     await page.evaluate((path) => {

@@ -1,6 +1,6 @@
 import { chromium } from '@playwright/test';
-import { chromiumLaunchOptions } from '../scripts/chromium';
 import { expect, signIn, test } from './support';
+import { headlessShellOptions } from './support/launch-options';
 import {
   chooseFiles,
   createAudioFile,
@@ -108,7 +108,7 @@ test('20 photos saved offline survive closing the browser, and upload after reco
   const { owner, storyPath, listRows, waitForReadyFiles } = await createStoryFixture(server);
   async function runInBrowser({ offline }, runSteps) {
     const context = await chromium.launchPersistentContext(testInfo.outputPath('profile'), {
-      ...chromiumLaunchOptions,
+      ...headlessShellOptions,
       serviceWorkers: 'allow',
       offline,
     });

@@ -18,7 +18,7 @@ test('acceptance 11: with the camera denied, the Document editor explains why an
   openApp,
 }) => {
   const { owner, storyPath, waitForReadyFiles } = await createStoryFixture(server);
-  const page = await openApp(owner, storyPath);
+  const page = await openApp(owner, storyPath, { isFullBrowser: true });
   await denyPermission(page, 'camera');
   await openMemoryEditor(page, 'Document');
 

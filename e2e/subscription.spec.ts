@@ -24,7 +24,7 @@ test('acceptance 6: after 31 days Add opens the paywall, and memories stay viewa
   server,
   openApp,
 }) => {
-  const page = await openApp(owner, `/stories/${storyId}/memories`);
+  const page = await openApp(owner, `/stories/${storyId}/memories`, { isPrivate: true });
   await expect(page.getByText(QUOTE)).toBeVisible();
   server.clock.offsetMs = 31 * DAY_MS;
   await page.clock.setSystemTime(Date.parse(owner.trialStartedAt) + 31 * DAY_MS);

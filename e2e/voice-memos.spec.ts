@@ -87,7 +87,7 @@ test('at 15 minutes a recording stops, is kept, and goes on in a second memo', a
   openApp,
 }) => {
   const { owner, storyPath, listRows, waitForReadyFiles } = await createStoryFixture(server);
-  const page = await openApp(owner, storyPath);
+  const page = await openApp(owner, storyPath, { isPrivate: true });
   await openMemoryEditor(page, 'Voice');
   await page.clock.install();
   await recordAudio(page, 2);
@@ -114,7 +114,7 @@ test('with the microphone denied the editor explains why, and every kind of audi
   openApp,
 }) => {
   const { owner, storyPath, listRows, waitForReadyFiles } = await createStoryFixture(server);
-  const page = await openApp(owner, storyPath);
+  const page = await openApp(owner, storyPath, { isFullBrowser: true });
   await denyPermission(page, 'microphone');
   await openMemoryEditor(page, 'Voice');
   await getButton(page, 'Record').click();

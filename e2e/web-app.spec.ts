@@ -4,17 +4,17 @@ import path from 'node:path';
 import { answerLinksApi, MINUTE_MS } from '@storytelling/domain';
 import { expect, signIn, test as baseTest, waitForDatabaseWrites } from './support';
 import { chooseFiles, getButton } from './support/memory-editor';
+import { fullBrowserOptions } from './support/launch-options';
 import { waitForServiceWorker } from './support/service-worker';
 
 const BUILD_DIRECTORY = path.resolve(import.meta.dirname, '../apps/mobile/dist');
 const LONG_BODY = 'The kitchen smelled of cinnamon. '.repeat(600).trim();
 
 const test = baseTest.extend({
-  // `page` and `openApp` use private windows, which cannot install and keep their files in memory.
-  async profilePage({ playwright, launchOptions }, use, testInfo) {
+  async fullBrowserPage({ playwright }, use, testInfo) {
     const context = await playwright.chromium.launchPersistentContext(
       testInfo.outputPath('profile'),
-      launchOptions,
+      fullBrowserOptions,
     );
     await use(await context.newPage());
     await context.close();
@@ -124,7 +124,7 @@ test('the answer page shows without SQLite or the account screens, and records o
 test("looks up a file before Chromium's 10 idle minutes end a private session's databases", async ({
   openApp,
 }) => {
-  const page = await openApp(null, 'about:blank');
+  const page = await openApp(null, 'about:blank', { isPrivate: true });
   await page.clock.install();
   await page.goto('/');
   await waitForDatabaseWrites(page);
@@ -163,7 +163,10 @@ test('loads the account screens again after a failure, and with them the reader 
   );
 });
 
-test('can be installed, and asks for persistent storage', async ({ server, profilePage: page }) => {
+test('can be installed, and asks for persistent storage', async ({
+  server,
+  fullBrowserPage: page,
+}) => {
   await page.addInitScript(() => {
     navigator.storage.persist = async () => (window.isPersistenceRequested = true);
   });
@@ -232,7 +235,9 @@ test('reports full storage instead of saving, and saves once there is space', as
 }) => {
   const user = await server.createUser();
   const storyId = await user.createStory();
-  const page = await openApp(user, `/stories/${storyId}/memories/new?type=written`);
+  const page = await openApp(user, `/stories/${storyId}/memories/new?type=written`, {
+    isPrivate: true,
+  });
   const bodyField = page.getByRole('textbox', { name: 'Your memory' });
   const listBodies = async () =>
     (await user.pull(storyId)).changes
@@ -253,7 +258,7 @@ test('reports full storage instead of saving, and saves once there is space', as
 
 test('can write again after a sync has filled the storage', async ({
   server,
-  profilePage: page,
+  fullBrowserPage: page,
 }) => {
   const user = await server.createUser();
   const storyId = await user.createStory();

@@ -9,7 +9,8 @@ const APPLICATION_PATHS = [
 ];
 
 const DISABLED_FEATURES = [
-  // The address bar's popups start a renderer process for every browser context.
+  // Each of these starts an unused renderer process for every browser context.
+  'SpareRendererForSitePerProcess',
   'WebUIOmniboxPopup',
   'WebUIOmniboxAimPopup',
   // `--disable-features` replaces Playwright's own list, so this repeats what applies from it.
@@ -37,6 +38,12 @@ export function findChromium(): string | undefined {
         ...APPLICATION_PATHS,
       ];
   return candidates.find((candidate) => existsSync(candidate));
+}
+
+/** As `findChromium`, but prefers the build without a browser window, which needs less CPU time. */
+export function findHeadlessChromium(): string | undefined {
+  const shellPath = which.sync('chromium-headless-shell', { nothrow: true });
+  return shellPath && !process.env.CHROMIUM_PATH ? shellPath : findChromium();
 }
 
 /** Playwright launch options: a synthetic microphone and camera, and no host but loopback. */

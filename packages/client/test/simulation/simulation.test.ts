@@ -4,7 +4,8 @@ import { startFixtureServer } from '../story-fixture';
 import { runSimulation } from './run-simulation';
 import { stepsArbitrary } from './steps';
 
-const DEFAULT_SEED_COUNT = 60;
+/** CI sets 60. */
+const DEFAULT_SEED_COUNT = 15;
 const { SIMULATION_SEED, SIMULATION_SEED_COUNT = DEFAULT_SEED_COUNT } = process.env;
 const seeds = SIMULATION_SEED
   ? [Number(SIMULATION_SEED)]
