@@ -130,6 +130,9 @@ test('the viewer swipes, zooms, rotates and saves the photos of an album', async
   await expect(heading).toHaveText('Summer');
   await page.goForward();
   await expect(heading).toHaveText('Photo 2 of 3');
+  await page.reload();
+  await page.getByRole('button', { name: 'Close' }).click();
+  await expect(heading).toHaveText('Summer');
 });
 
 test('a document opens in the reader at the chosen page', async ({ openApp }) => {

@@ -1,12 +1,17 @@
 import type { StoryView } from '@storytelling/client';
 import { router, useFocusEffect, useLocalSearchParams } from 'expo-router';
 import { useCallback, useState } from 'react';
-import { ItemRemovedScreen, useStory } from '../../shell';
+import { ItemRemovedScreen, routes, useStory } from '../../shell';
 import { listSlides, type ViewerParameters } from './slides';
 import { Viewer } from './viewer';
 
 /** Safari limits the rate of URL changes, which a held arrow key would exceed. */
 const URL_UPDATE_DELAY_MS = 200;
+
+function getParentPath(storyId: string, { memoryId, albumId, eventId }: ViewerParameters): string {
+  if (albumId) return routes.album(storyId, albumId);
+  return eventId ? routes.event(storyId, eventId) : routes.memory(storyId, memoryId);
+}
 
 export function ViewerScreen() {
   const { memoryId, albumId, eventId, fileId } = useLocalSearchParams<ViewerParameters>();
@@ -44,6 +49,7 @@ export function ViewerScreen() {
       slides={slides}
       index={index}
       hasDetailsLink={Boolean(albumId ?? eventId)}
+      parentPath={getParentPath(slide.memory.storyId, { memoryId, albumId, eventId })}
       onMove={moveBy}
     />
   );

@@ -43,10 +43,20 @@ interface ViewerProps extends Slide {
   index: number;
   /** False when the viewer was opened from the memory's own screen. */
   hasDetailsLink: boolean;
+  /** The screen that Close opens after a deep link or a reload. */
+  parentPath: string;
   onMove: (slideCount: number) => void;
 }
 
-export function Viewer({ slides, index, memory, file, hasDetailsLink, onMove }: ViewerProps) {
+export function Viewer({
+  slides,
+  index,
+  memory,
+  file,
+  hasDetailsLink,
+  parentPath,
+  onMove,
+}: ViewerProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const { formatNumber } = useLocale();
@@ -58,7 +68,7 @@ export function Viewer({ slides, index, memory, file, hasDetailsLink, onMove }: 
   const fileActions = useFileActions(memory, file);
   const zoomRef = useRef<ZoomHandle>(null);
   const [frame, setFrame] = useState<LayoutRectangle>();
-  const close = useGoBack();
+  const close = useGoBack(parentPath);
   const zoomBy: ViewerControls['zoomBy'] = (...zoomArguments) =>
     zoomRef.current?.zoomBy(...zoomArguments);
   useDesktopInput({ moveBy: onMove, zoomBy, close });

@@ -7,11 +7,14 @@ function getParentPath(pathname: string): string {
   return PARENT_PATH_PATTERNS.map((pattern) => pattern.exec(pathname)?.[1]).find(Boolean) ?? '/';
 }
 
-/** Returns to the previous screen, or to the parent screen after a deep link or a reload. */
-export function useGoBack(): () => void {
+/**
+ * Returns to the previous screen, or to `parentPath` after a deep link or a reload.
+ * `parentPath` defaults to the parent of the current pathname.
+ */
+export function useGoBack(parentPath?: string): () => void {
   const pathname = usePathname();
   return useCallback(() => {
     if (router.canGoBack()) router.back();
-    else router.replace(getParentPath(pathname));
-  }, [pathname]);
+    else router.replace(parentPath ?? getParentPath(pathname));
+  }, [parentPath, pathname]);
 }
