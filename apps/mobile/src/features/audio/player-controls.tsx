@@ -2,7 +2,7 @@ import Pause from 'lucide-react-native/icons/pause';
 import Play from 'lucide-react-native/icons/play';
 import { View } from 'react-native';
 import { formatDuration, useMessages } from '../../i18n';
-import { Column, IconButton, Row, Text, useLiveRegion } from '../../ui';
+import { Column, IconButton, Row, Text, useLiveRegion, useTheme } from '../../ui';
 import { messages } from './messages';
 import { SeekBar } from './seek-bar';
 import { usePlayback, type PlaybackSource } from './use-playback';
@@ -49,6 +49,7 @@ export function PlayerControls({
   title,
 }: PlayerControlsProps) {
   const t = useMessages(messages);
+  const { isNarrow } = useTheme();
   const labelParameters = { title: title || t('recording') };
   const { buttonRef, status, isPlaying, positionSec, durationSec, togglePlayback, seekTo } =
     usePlayback({
@@ -101,11 +102,12 @@ export function PlayerControls({
             <Row isFlexible>
               <TimeText seconds={positionSec} />
             </Row>
-            {playButton}
+            {!isNarrow && playButton}
             <Row isFlexible justify="flex-end">
               <TimeText seconds={durationSec} />
             </Row>
           </Row>
+          {isNarrow && <Row justify="center">{playButton}</Row>}
         </Column>
       )}
       {notice !== undefined && (

@@ -16,7 +16,9 @@ import {
 } from '../../ui';
 import { ItemRow } from './item-row';
 import { LocationHeading } from './location-heading';
-import type { MapLocation } from './locations';
+import type { MapItem, MapLocation } from './locations';
+
+const getItemId = ({ row }: MapItem) => row.id;
 
 /** The items of the selected pin, over the map, or in a sheet where the map has no room. */
 export function LocationCard({
@@ -32,18 +34,20 @@ export function LocationCard({
   const hasToast = useHasToast();
   const liveRegionProps = useLiveRegion(place.label);
   const { isNarrow } = useTheme();
-  const itemList = (
-    <FlatList
-      data={items}
-      keyExtractor={({ row }) => row.id}
-      renderItem={({ item }) => <ItemRow item={item} />}
-    />
-  );
   if (isNarrow) {
     // A sheet would stay above the screen that a row opens.
     return (
       <Dialog isOpen={isFocused} title={place.label} isScrollable={false} onClose={onClose}>
-        {itemList}
+        <FlatList
+          data={items}
+          keyExtractor={getItemId}
+          contentContainerStyle={styles.sheetContent}
+          renderItem={({ item }) => (
+            <Card isPadded={false}>
+              <ItemRow item={item} />
+            </Card>
+          )}
+        />
       </Dialog>
     );
   }
@@ -60,7 +64,11 @@ export function LocationCard({
           </View>
           <IconButton label={t('close')} icon={X} onPress={onClose} />
         </Row>
-        {itemList}
+        <FlatList
+          data={items}
+          keyExtractor={getItemId}
+          renderItem={({ item }) => <ItemRow item={item} />}
+        />
       </Card>
     </View>
   );
@@ -77,6 +85,7 @@ const styles = StyleSheet.create({
     justifyContent: 'flex-end',
     pointerEvents: 'box-none',
   },
+  sheetContent: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs },
   card: { flexShrink: 1, boxShadow: FLOATING_SHADOW },
   header: { paddingTop: spacing.xs, paddingRight: spacing.xs, paddingLeft: spacing.lg },
   heading: { flex: 1, paddingTop: spacing.sm },
