@@ -132,6 +132,8 @@ export const EventCard = memo(function EventCard({ event, memories }: EventCardP
           </Text>
         )}
         <MemoryLines memories={others} />
+        {/* The line above the player is read as its title. */}
+        {voice && others.length > 0 && <MemoryLines memories={[voice]} />}
       </Touchable>
       {voice && <MemoryPlayer memory={voice} />}
       <StatusBadges item={event} nestedItems={memories} />
