@@ -11,6 +11,8 @@ const deletedItemSchema = z.object({
   memoryType: z.enum(MEMORY_TYPES).nullable(),
   /** The start of the item's title, name or text. */
   excerpt: z.string().nullable(),
+  /** The prompt that the memory answers, which names an item without an `excerpt`. */
+  promptId: z.string().nullable(),
   /** The item's first image. No URL is issued for it, but a device may have it cached. */
   image: z
     .object({ id: idSchema, thumbHash: z.string(), rotationDegrees: z.literal(ROTATION_DEGREES) })

@@ -15,6 +15,7 @@ import {
   Touchable,
   useTheme,
 } from '../../ui';
+import { usePromptText } from '../prompts';
 import { messages } from './messages';
 import { useItemKind } from './use-item-kind';
 
@@ -52,15 +53,17 @@ export function DeletedItemRow({ item, isSelected, onToggle }: DeletedItemRowPro
   const { isNarrow } = useTheme();
   const kind = useItemKind(item.entity, item.memoryType);
   const name = useMemberName(item.authorId);
+  const promptText = usePromptText(item.promptId);
+  const title = item.excerpt ?? promptText;
   const elapsedMs = Math.max(0, useAccount().getEffectiveTime() - Date.parse(item.deletedAt));
   const daysLeft = Math.max(0, Math.ceil(DELETED_ITEM_RETENTION_DAYS - elapsedMs / DAY_MS));
   const texts = (
     <Column gap="none" isFlexible={!isNarrow}>
       <Text variant="heading" numberOfLines={2}>
-        {item.excerpt ?? kind.label}
+        {title ?? kind.label}
       </Text>
       <Text variant="caption" color="textMuted">
-        {item.excerpt !== null && `${kind.label} · `}
+        {title !== null && `${kind.label} · `}
         <Text variant="captionStrong" color={daysLeft <= URGENT_DAYS_LEFT ? 'danger' : 'textMuted'}>
           {t('daysLeft', { count: daysLeft })}
         </Text>

@@ -1,8 +1,3 @@
-import type { Memory } from '@storytelling/domain';
-import { useFormat, useMessages } from '../../i18n';
-import { messages } from './messages';
-
-const TITLE_EXCERPT_LENGTH = 80;
 const CARD_EXCERPT_LENGTH = 400;
 const ENCLOSING_QUOTES_PATTERN = /^["“„«]([^"“”„«»]*)["“”»]$/;
 
@@ -21,20 +16,6 @@ export function quoteText(text: string): string {
 /** For a date that starts a line: Spanish writes months and "década" in lower case. */
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
-}
-
-export function useMemoryText() {
-  const t = useMessages(messages);
-  const { formatDate } = useFormat();
-  return {
-    /** A short name, also for a memory without a title. */
-    getTitle: ({ title, body, question, type }: Memory) =>
-      getExcerpt(title ?? body ?? question ?? t(`name.${type}`), TITLE_EXCERPT_LENGTH),
-    getDateText: ({ date, datePrecision }: Memory) =>
-      date === null || datePrecision === null
-        ? null
-        : capitalizeText(formatDate({ date, datePrecision })),
-  };
 }
 
 /** Joins the parts that are present: "Letter · 3 pages". */

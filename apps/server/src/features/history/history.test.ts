@@ -21,6 +21,13 @@ async function listExcerpts(user) {
   return items.map(({ entity, excerpt }) => `${entity}: ${excerpt}`).sort();
 }
 
+test('a deleted answer without text is listed with its prompt', async () => {
+  const fields = { type: 'voice', promptId: 'love-song' };
+  const entityId = await createDeletedRow(owner, 'memory', fields);
+  const { items } = await owner.call(historyApi.listDeletedItems, { params: { storyId } });
+  expect(items).toMatchObject([{ id: entityId, excerpt: null, promptId: 'love-song' }]);
+});
+
 test('each member sees the deleted items that they could have deleted', async () => {
   const contributor = await server.createMember(owner, storyId, 'contributor');
   const memoryId = await contributor.createRow(storyId, 'memory', {

@@ -12,9 +12,10 @@ const IMAGE_SQL = `CASE WHEN thumb_hash IS NOT NULL THEN
 // A file's permissions are those of its memory, so its row carries the memory's author.
 const selectDeletedItemsStatement = defineStatement<DeletedItem>(`
   SELECT entity, id, type AS "memoryType", left(text, ${EXCERPT_LENGTH}) AS excerpt, image,
-    author_id AS "authorId", created_at AS "createdAt", deleted_at AS "deletedAt"
+    prompt_id AS "promptId", author_id AS "authorId",
+    created_at AS "createdAt", deleted_at AS "deletedAt"
   FROM (
-    SELECT 'memory' AS entity, story_id, id, author_id, created_at, deleted_at, type,
+    SELECT 'memory' AS entity, story_id, id, author_id, created_at, deleted_at, type, prompt_id,
       coalesce(title, body, question, transcript) AS text,
       (
         SELECT ${IMAGE_SQL} FROM media_file AS child
@@ -22,17 +23,17 @@ const selectDeletedItemsStatement = defineStatement<DeletedItem>(`
       ) AS image
     FROM memory
     UNION ALL
-    SELECT 'event', story_id, id, author_id, created_at, deleted_at, NULL, title, NULL FROM event
+    SELECT 'event', story_id, id, author_id, created_at, deleted_at, NULL, NULL, title, NULL FROM event
     UNION ALL
-    SELECT 'album', story_id, id, author_id, created_at, deleted_at, NULL, name, NULL FROM album
+    SELECT 'album', story_id, id, author_id, created_at, deleted_at, NULL, NULL, name, NULL FROM album
     UNION ALL
     SELECT 'comment', child.story_id, child.id, child.author_id, child.created_at, child.deleted_at,
-      type, child.body, NULL
+      type, prompt_id, child.body, NULL
     FROM comment AS child JOIN memory ON (memory.story_id, memory.id) = (child.story_id, memory_id)
     WHERE memory.deleted_at IS NULL
     UNION ALL
     SELECT 'mediaFile', child.story_id, child.id, memory.author_id, child.created_at, child.deleted_at,
-      type, title, ${IMAGE_SQL}
+      type, prompt_id, title, ${IMAGE_SQL}
     FROM media_file AS child JOIN memory ON (memory.story_id, memory.id) = (child.story_id, memory_id)
     WHERE memory.deleted_at IS NULL AND status <> 'rejected'
   ) AS item

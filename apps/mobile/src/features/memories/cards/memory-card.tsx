@@ -5,7 +5,7 @@ import { StyleSheet } from 'react-native';
 import { useMessages } from '../../../i18n';
 import { getAspectRatio, MediaImage, useStory } from '../../../shell';
 import { Card, Column, spacing, Text, Touchable, useTheme } from '../../../ui';
-import { useMemoryText } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { useOpenMemory } from '../use-open-memory';
 import { Byline } from './byline';

@@ -13,7 +13,8 @@ import {
   useTheme,
   type TextVariant,
 } from '../../../ui';
-import { getExcerpt, joinDetails, quoteText, useMemoryText } from '../memory-text';
+import { getExcerpt, joinDetails, quoteText } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { PageStack } from './page-stack';
 

@@ -14,7 +14,8 @@ import {
   spacing,
   Touchable,
 } from '../../../ui';
-import { joinDetails, useMemoryText } from '../memory-text';
+import { joinDetails } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { MemoryThumbnail } from './memory-thumbnail';
 

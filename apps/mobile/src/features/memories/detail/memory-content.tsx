@@ -18,7 +18,7 @@ import {
 import { useOpenViewer } from '../../viewer';
 import { MemoryPlayer } from '../cards/memory-player';
 import { DocumentFacts, PullQuote } from '../cards/memory-summary';
-import { useMemoryText } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 
 const MAX_IMAGE_HEIGHT_FRACTION = 0.62;

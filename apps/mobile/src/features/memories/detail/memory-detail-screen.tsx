@@ -15,7 +15,7 @@ import { EarlierVersions } from '../../history';
 import { PlaceMap } from '../../places';
 import { useFileActions } from '../../viewer';
 import { Byline } from '../cards/byline';
-import { useMemoryText } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { EditActions } from './edit-actions';
 import { MemoryContent } from './memory-content';
@@ -24,8 +24,7 @@ import { PhotoAnswersSection } from './photo-answers-section';
 
 function MemoryActions({ memory }: { memory: Memory }) {
   const t = useMessages(messages);
-  const { getTitle } = useMemoryText();
-  const hasText = (memory.title ?? memory.body ?? memory.question) !== null;
+  const title = useMemoryText().findTitle(memory);
   const restoreHint = t('restoreHint', { count: DELETED_ITEM_RETENTION_DAYS });
   return (
     <EditActions
@@ -33,7 +32,7 @@ function MemoryActions({ memory }: { memory: Memory }) {
       deletion={{
         entity: 'memory',
         ids: [memory.id],
-        title: hasText ? t('deleteTitle', { title: getTitle(memory) }) : t('deleteUntitled'),
+        title: title === null ? t('deleteUntitled') : t('deleteTitle', { title }),
         message: `${t(`deleteMessage.${memory.type}`)} ${restoreHint}`,
         toastMessage: t('deleted', { count: 1 }),
       }}

@@ -5,7 +5,7 @@ import { useMessages } from '../../../i18n';
 import { routes, useStory } from '../../../shell';
 import { ListGroup, ListRow } from '../../../ui';
 import { MemoryThumbnail } from '../cards/memory-thumbnail';
-import { useMemoryText } from '../memory-text';
+import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 
 function RelatedMemories({ title, memories }: { title: string; memories: Memory[] }) {
