@@ -11,12 +11,17 @@ test('a member asks about a photo, finds the answer beside it, and revokes the l
   const { memoryId } = await createPhotoMemory(owner, storyId);
   const page = await openApp(owner, `${storyPath}/memories/${memoryId}`, {
     permissions: ['clipboard-read', 'clipboard-write'],
+    viewport: { width: 320, height: 568 },
   });
   await getButton(page, 'Ask someone about this photo').click();
   await page.getByLabel('Who are you asking?').fill('Lupe');
   await getButton(page, 'Create link').click();
+  await expect(getButton(page, 'Share link')).toBeInViewport({ ratio: 1 });
+  // At this height the confirmation renders outside the viewport, unless the screen scrolls.
+  await page.setViewportSize({ width: 320, height: 360 });
   await getButton(page, 'Copy link').click();
-  await expect(page.getByText('Copied.')).toBeVisible();
+  await expect(page.getByText('Copied.')).toBeInViewport({ ratio: 1 });
+  await page.setViewportSize({ width: 320, height: 568 });
   const url = await page.evaluate(() => navigator.clipboard.readText());
   await getButton(page, 'Done').click();
 

@@ -17,7 +17,6 @@ import {
 import {
   Button,
   ChoiceGroup,
-  Column,
   EditorScreen,
   Illustration,
   ListGroup,
@@ -25,6 +24,7 @@ import {
   radii,
   SaveAttemptContext,
   Text,
+  useTheme,
 } from '../../ui';
 import { OnlineButton } from '../connection';
 import { LinkDetails } from './link-details';
@@ -54,6 +54,7 @@ function PhotoPreview({ memoryId }: { memoryId: string }) {
 function AskEditor() {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
+  const { isNarrow } = useTheme();
   const { form, updateForm, discard, isDirty, photoMemoryId, submit, link } = useAskForm();
   const leaveEditor = useLeaveGuard({ isDirty, discard });
   const storyId = useStoryId();
@@ -74,16 +75,14 @@ function AskEditor() {
           />
         }
       >
-        <Illustration name={isEmail ? 'done' : 'conversation'} width={180} />
-        <Column gap="xs">
-          <Text variant="title" align="center" headingLevel={2}>
-            {isEmail ? t('done.email', { email: form.email.trim() }) : t('done.link')}
-          </Text>
-          <Text color="textMuted" align="center">
-            {t('doneMessage')}
-          </Text>
-        </Column>
+        {!isNarrow && <Illustration name={isEmail ? 'done' : 'conversation'} width={180} />}
+        <Text variant="title" align="center" headingLevel={2}>
+          {isEmail ? t('done.email', { email: form.email.trim() }) : t('done.link')}
+        </Text>
         <LinkDetails link={link} isSharePrimary={!isEmail} />
+        <Text variant="caption" color="textMuted" align="center">
+          {t('doneMessage')}
+        </Text>
       </EditorScreen>
     );
   }
