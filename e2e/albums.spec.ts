@@ -102,7 +102,9 @@ test('the viewer swipes, zooms, rotates and saves the photos of an album', async
   await expect(heading).toHaveText('Photo 1 of 3');
   // The neighboring slide is rendered once the gesture code has loaded.
   await expect.poll(() => page.getByAltText('Beach').count()).toBeGreaterThan(1);
-  await page.getByRole('img', { name: 'Beach' }).last().scrollIntoViewIfNeeded();
+  const firstImage = page.getByRole('img', { name: 'Beach' }).last();
+  await expect.poll(async () => (await firstImage.boundingBox())?.x).toBe(0);
+  await firstImage.scrollIntoViewIfNeeded();
   await dragFingers(page, [[340, 60]]);
   await expect(heading).toHaveText('Photo 2 of 3');
   await expect.poll(async () => (await image.boundingBox())?.x).toBe(0);

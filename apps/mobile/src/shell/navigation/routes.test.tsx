@@ -1,5 +1,6 @@
+import { setImmediate } from 'node:timers/promises';
 import { MEMORY_TYPES } from '@storytelling/domain';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
 import { renderApp, routeContext, SAMPLE_IDS } from '../../../test/app';
 
 const PARAMETER_VALUES = {
@@ -41,6 +42,8 @@ test.each(listRouteCases())('renders %s %s', async (route, type) => {
     expect(screen.getAllByRole('heading')).not.toHaveLength(0);
     expect(screen.queryByRole('heading', { name: FALLBACK_TITLES })).not.toBeOnTheScreen();
   });
+  // Permission statuses arrive one turn of the event loop later.
+  await act(() => setImmediate());
 });
 
 test.each([
