@@ -64,6 +64,11 @@ test('a voice memo keeps playing while its row is scrolled out of view', async (
 
   await page.getByRole('tab', { name: 'Albums' }).click();
   await expect(getButton(page, 'Pause')).toBeVisible();
+  const [pauseBox, addBox] = await Promise.all(
+    ['Pause', 'Add'].map((name) => getButton(page, name).boundingBox()),
+  );
+  expect(pauseBox.x + pauseBox.width).toBeLessThan(addBox.x);
+  expect(pauseBox.y).toBeGreaterThanOrEqual(addBox.y);
   await page.getByRole('tab', { name: 'Memories' }).click();
   await expect(getButton(page, 'Pause')).toBeHidden();
 

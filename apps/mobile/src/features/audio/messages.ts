@@ -42,7 +42,7 @@ export const messages = defineMessages('audio', {
   es: {
     recording: 'grabación',
     play: 'Reproducir {{title}}',
-    playing: 'Reproduciendo: {{title}}',
+    playing: 'Suena: {{title}}',
     pausePlayback: 'Pausar {{title}}',
     position: 'Posición en {{title}}',
     positionValue: '{{position}} de {{duration}}',

@@ -45,22 +45,24 @@ function TabPanel({ routeName, children }: { routeName: string; children: ReactN
   );
 }
 
-/** The floating Add button, and the toasts above it. */
+/** The floating Add button, and the toasts above and beside it. */
 function TabFooter({ isSelecting }: { isSelecting: boolean }) {
   const styles = useStyles();
   const { isWide, textScale } = useTheme();
   const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_PROMPT * textScale;
   const hasButton = !isWide && !isSelecting && !(isShort && use(ActiveRouteContext) === 'prompts');
-  const [buttonHeight, setButtonHeight] = useState(0);
+  const [buttonSize, setButtonSize] = useState({ width: 0, height: 0 });
   return (
     <>
       <View
         style={styles.buttonFrame}
-        onLayout={({ nativeEvent }) => setButtonHeight(nativeEvent.layout.height)}
+        onLayout={({ nativeEvent }) => setButtonSize(nativeEvent.layout)}
       >
         {hasButton && <AddButton style={styles.floatingButton} />}
       </View>
-      <ToastOutlet bottomInset={buttonHeight > 0 ? buttonHeight + spacing.lg : 0} />
+      <ToastOutlet
+        {...(buttonSize.height > 0 && { buttonSize, bottomInset: buttonSize.height + spacing.lg })}
+      />
     </>
   );
 }

@@ -10,7 +10,14 @@ import { getCircleStyle, Icon } from '../icon';
 import { getContentColumnStyle, Row } from '../layout/flex';
 import { PinnedArea } from '../layout/pinned-area';
 import { Text } from '../text';
-import { createStyles, MAX_PINNED_TEXT_SCALE, MIN_TARGET_SIZE, radii, spacing } from '../theme';
+import {
+  createStyles,
+  MAX_PINNED_TEXT_SCALE,
+  MIN_TARGET_SIZE,
+  radii,
+  spacing,
+  useTheme,
+} from '../theme';
 import { Entrance } from './entrance';
 import { useToastStore, type Toast } from './toast';
 
@@ -76,10 +83,13 @@ interface ToastOutletProps {
   isModal?: boolean;
   /** In pixels, kept free under a toast. */
   bottomInset?: number;
+  /** The size of a button at the right end of `bottomInset`. The persistent toast goes beside it. */
+  buttonSize?: { width: number; height: number };
 }
 
 /** Lays out the toasts under the content of a screen or a dialog, so that they cover nothing. */
-export function ToastOutlet({ isModal = false, bottomInset = 0 }: ToastOutletProps) {
+export function ToastOutlet({ isModal = false, bottomInset = 0, buttonSize }: ToastOutletProps) {
+  const { isNarrow } = useTheme();
   const styles = useStyles();
   const store = useToastStore();
   const id = useId();
@@ -108,17 +118,27 @@ export function ToastOutlet({ isModal = false, bottomInset = 0 }: ToastOutletPro
     state.outletIds.at(-1) === id ? state.persistentToast : null,
   );
   const message = (toast ?? persistentToast)?.message;
+  const sharedRow = persistentToast && !isNarrow ? buttonSize : undefined;
+  const marginBottom = sharedRow ? bottomInset - sharedRow.height - spacing.sm : bottomInset;
   return (
     <View
       {...useLiveRegion(message)}
-      style={message !== undefined && [styles.region, { marginBottom: bottomInset }]}
+      style={message !== undefined && [styles.region, { marginBottom }]}
     >
       {toast && (
         <Entrance key={toast.message}>
           <ToastView toast={toast} onDismiss={() => store.dismissToast(toast)} />
         </Entrance>
       )}
-      {persistentToast && <ToastView toast={persistentToast} />}
+      {persistentToast && (
+        <View
+          style={
+            sharedRow && { marginRight: sharedRow.width + spacing.sm, minHeight: sharedRow.height }
+          }
+        >
+          <ToastView toast={persistentToast} />
+        </View>
+      )}
     </View>
   );
 }
