@@ -1,3 +1,6 @@
+import type { Language } from '@storytelling/domain';
+
+const QUOTATION_MARKS: Record<Language, [string, string]> = { en: ['“', '”'], es: ['«', '»'] };
 const CARD_EXCERPT_LENGTH = 400;
 const ENCLOSING_QUOTES_PATTERN = /^["“„«]([^"“”„«»]*)["“”»]$/;
 
@@ -9,8 +12,8 @@ export function getExcerpt(text: string, maxLength = CARD_EXCERPT_LENGTH): strin
 }
 
 /** Encloses `text` in one pair of quotation marks, whether or not the user typed a pair. */
-export function quoteText(text: string): string {
-  return `“${text.replace(ENCLOSING_QUOTES_PATTERN, '$1')}”`;
+export function quoteText(text: string, language: Language): string {
+  return QUOTATION_MARKS[language].join(text.replace(ENCLOSING_QUOTES_PATTERN, '$1'));
 }
 
 /** For a date that starts a line: Spanish writes months and "década" in lower case. */

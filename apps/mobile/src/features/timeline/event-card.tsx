@@ -96,6 +96,7 @@ interface EventCardProps {
 export const EventCard = memo(function EventCard({ event, memories }: EventCardProps) {
   const styles = useStyles();
   const { formatDate } = useFormat();
+  const { language } = useLocale();
   const facts = useEventFacts(event);
   const images = memories.filter(hasImage);
   const quote = memories.find((memory) => memory.type === 'quote');
@@ -128,7 +129,7 @@ export const EventCard = memo(function EventCard({ event, memories }: EventCardP
         {images.length > 0 && <ThumbnailRow memories={images} />}
         {quote && (
           <Text variant="quote" numberOfLines={4}>
-            {quoteText(quote.body ?? '')}
+            {quoteText(quote.body ?? '', language)}
           </Text>
         )}
         <MemoryLines memories={others} />

@@ -1,6 +1,6 @@
 import { selectMemoryFiles, selectPlace } from '@storytelling/client';
 import type { Memory } from '@storytelling/domain';
-import { sharedMessages, useMessages } from '../../../i18n';
+import { sharedMessages, useLocale, useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
 import {
   Column,
@@ -37,6 +37,7 @@ function Excerpt({
 
 export function PullQuote({ memory }: { memory: Memory }) {
   const { colors, textScale } = useTheme();
+  const { language } = useLocale();
   const { fontSize } = getTextStyle('title', textScale);
   return (
     <Column
@@ -44,7 +45,7 @@ export function PullQuote({ memory }: { memory: Memory }) {
       style={{ paddingLeft: spacing.lg, borderLeftWidth: 3, borderLeftColor: colors.accent }}
     >
       <Text variant="quote" style={{ fontSize, lineHeight: fontSize * 1.45 }}>
-        {quoteText(memory.body ?? '')}
+        {quoteText(memory.body ?? '', language)}
       </Text>
       {memory.quoteSpeaker !== null && (
         <Text variant="captionStrong" color="accent">{`— ${memory.quoteSpeaker}`}</Text>

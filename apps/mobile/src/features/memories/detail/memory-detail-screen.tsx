@@ -32,7 +32,8 @@ function MemoryActions({ memory }: { memory: Memory }) {
       deletion={{
         entity: 'memory',
         ids: [memory.id],
-        title: title === null ? t('deleteUntitled') : t('deleteTitle', { title }),
+        title:
+          title === null || title.endsWith('?') ? t('deleteUntitled') : t('deleteTitle', { title }),
         message: `${t(`deleteMessage.${memory.type}`)} ${restoreHint}`,
         toastMessage: t('deleted', { count: 1 }),
       }}
