@@ -86,10 +86,10 @@ function CodeForm({ email }: { email: string }) {
   const showToast = useToast();
   const changeEmail = useEndpointMutation(authApi.changeEmail);
   const { requestCode, clearRequest } = useEmailChangeRequest();
-  const [code, setCode] = useState('');
+  const [text, setText] = useState('');
   const digits = { digitCount: SIGN_IN_CODE_LENGTH };
 
-  const submit = useAction(async () => {
+  const submit = useAction(async (code: string = text) => {
     if (!isCompleteCode(code)) return;
     await changeEmail.mutateAsync({ body: { email, code } });
     goBack();
@@ -100,7 +100,7 @@ function CodeForm({ email }: { email: string }) {
     requestCode(email).then(() => showToast({ message: tAuth('codeResent') })),
   );
   const restart = useAction(clearRequest, { hasErrorToast: true });
-  const isIncomplete = submit.isSubmitted && !isCompleteCode(code);
+  const isIncomplete = submit.isSubmitted && !isCompleteCode(text);
   return (
     <>
       <Text color="textMuted" align="center">
@@ -110,15 +110,22 @@ function CodeForm({ email }: { email: string }) {
         label={tAuth('code', digits)}
         hint={tAuth('codeHint', { minutes: SIGN_IN_CODE_TTL_MINUTES })}
         variant="code"
-        value={code}
-        onChangeText={setCode}
+        value={text}
+        onChangeText={(newText) => {
+          setText(newText);
+          if (isCompleteCode(newText)) submit.run(newText);
+        }}
         error={isIncomplete ? tAuth('codeIncomplete', digits) : submit.errorMessage}
         autoFocus
         inputMode="numeric"
         autoComplete="one-time-code"
         onSubmitEditing={() => submit.run()}
       />
-      <OnlineButton label={t('confirmEmail')} isBusy={submit.isPending} onPress={submit.run} />
+      <OnlineButton
+        label={t('confirmEmail')}
+        isBusy={submit.isPending}
+        onPress={() => submit.run()}
+      />
       <FieldError message={resend.errorMessage} />
       <Row gap="none" isWrapping justify="center">
         <Button label={tAuth('resendCode')} variant="text" isCompact onPress={resend.run} />
