@@ -15,7 +15,7 @@ function SignInRedirect({ shouldReturn }: { shouldReturn: boolean }) {
   useFocusEffect(
     useCallback(() => {
       // The home screen is the default, and must not replace a link from before a restart.
-      const hasReturnPath = shouldReturn && /^\/\w/.test(href);
+      const hasReturnPath = shouldReturn && /^\/\w/.test(href) && !href.startsWith(routes.signIn);
       if (router.canDismiss()) router.dismissAll();
       router.replace(hasReturnPath ? routes.signInAndOpen(href) : routes.signIn);
     }, [shouldReturn, href]),
