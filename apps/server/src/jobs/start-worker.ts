@@ -30,7 +30,9 @@ function createTask(services: ServerServices, job: Job, runningJobs: RunningJobs
         ? services.runBulkJob({ jobName: job.name, payload, attemptCount }, signal)
         : job.run(services, payload, { signal, attemptCount }));
     } catch (error) {
-      services.logger.error({ err: error, jobName: job.name, jobId: runningJob.id }, 'Job failed');
+      const details = { err: error, jobName: job.name, jobId: runningJob.id };
+      if (helpers.abortSignal.aborted) services.logger.info(details, 'Job interrupted');
+      else services.logger.error(details, 'Job failed');
       // The queue stores the message, which can outlive the story or account that it quotes.
       throw new Error(JSON.stringify(serializeError(error)), { cause: error });
     } finally {
