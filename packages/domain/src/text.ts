@@ -42,3 +42,8 @@ export function createNullableTextSchema(maxLength: number) {
     .nullable()
     .overwrite((text) => (text === '' ? null : text));
 }
+
+/** Joins the parts of a caption line, and omits the empty ones. */
+export function joinDetails(...details: (string | null | undefined | false)[]): string {
+  return details.filter(Boolean).join(' · ');
+}

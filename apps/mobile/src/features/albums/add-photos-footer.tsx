@@ -1,12 +1,12 @@
 import { selectMemoryAlbum } from '@storytelling/client';
-import { canEditItem, type Album } from '@storytelling/domain';
+import { canEditItem, joinDetails, type Album } from '@storytelling/domain';
 import Images from 'lucide-react-native/icons/images';
 import Plus from 'lucide-react-native/icons/plus';
 import { useState } from 'react';
 import { useMessages } from '../../i18n';
 import { routes, useAction, useOpenEditor, useRequireWriteAccess, useStory } from '../../shell';
 import { Button, COLUMN_WIDTHS, Row, spacing } from '../../ui';
-import { buildAlbumChange, joinDetails, MemoryPicker } from '../memories';
+import { buildAlbumChange, MemoryPicker } from '../memories';
 import { useUndoableCommit } from '../undo';
 import { messages } from './messages';
 

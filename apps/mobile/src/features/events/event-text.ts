@@ -1,8 +1,13 @@
 import { selectPlace } from '@storytelling/client';
-import { getAgeAtDate, type PartialDate, type Story, type StoryEvent } from '@storytelling/domain';
+import {
+  getAgeAtDate,
+  joinDetails,
+  type PartialDate,
+  type Story,
+  type StoryEvent,
+} from '@storytelling/domain';
 import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
-import { joinDetails } from '../memories';
 import { messages } from './messages';
 
 export function getBirthDate(story: Story): PartialDate | null {

@@ -1,4 +1,4 @@
-import { EXPORT_MIMES, exportsApi, type StoryExport } from '@storytelling/domain';
+import { EXPORT_MIMES, exportsApi, joinDetails, type StoryExport } from '@storytelling/domain';
 import Download from 'lucide-react-native/icons/download';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { sharedMessages, useFormat, useLocale, useMessages } from '../../i18n';
@@ -51,9 +51,10 @@ export function ExportCard({ storyExport, isLatest, refetchExports }: ExportCard
         <FormatHeading
           format={format}
           headingLevel={3}
-          caption={[t('created', { time: formatRelativeTime(storyExport.createdAt) }), fileSize]
-            .filter(Boolean)
-            .join(' · ')}
+          caption={joinDetails(
+            t('created', { time: formatRelativeTime(storyExport.createdAt) }),
+            fileSize,
+          )}
         />
         {status === 'pending' && (
           <JobProgress

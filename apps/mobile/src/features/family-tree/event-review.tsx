@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import { listTreeEvents, type FamilyTree, type TreeIndividual } from '@storytelling/domain/gedcom';
 import Check from 'lucide-react-native/icons/check';
 import { useMemo } from 'react';
@@ -18,7 +19,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
-import { capitalizeText, joinDetails } from '../memories';
+import { capitalizeText } from '../memories';
 import { formatDateText } from './event-text';
 import { messages } from './messages';
 import { useEventReview, type EventChoice, type EventOffer } from './use-event-review';

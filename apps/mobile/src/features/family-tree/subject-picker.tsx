@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import {
   filterIndividuals,
   rankIndividuals,
@@ -10,7 +11,6 @@ import { useMessages } from '../../i18n';
 import { useStory } from '../../shell';
 import { Avatar, Card, Column, ListRow, spacing, Text, TextField, useTheme } from '../../ui';
 import { List } from '../../ui/layout/list';
-import { joinDetails } from '../memories';
 import { messages } from './messages';
 
 interface SubjectPickerProps {

@@ -1,10 +1,11 @@
 import { selectPlace } from '@storytelling/client';
+import { joinDetails } from '@storytelling/domain';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Pencil from 'lucide-react-native/icons/pencil';
 import { useMessages } from '../../i18n';
 import { routes, useOpenEditor, useStory } from '../../shell';
 import { Button, Card, Icon, ListRow, spacing } from '../../ui';
-import { joinDetails, MemoryThumbnail, useMemoryText } from '../memories';
+import { MemoryThumbnail, useMemoryText } from '../memories';
 import type { AddedFile } from './import-store';
 import { messages } from './messages';
 import { hasPlaceOffer, useAddPlaces } from './use-add-places';

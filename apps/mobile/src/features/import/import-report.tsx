@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import Check from 'lucide-react-native/icons/check';
 import FolderUp from 'lucide-react-native/icons/folder-up';
 import MapPin from 'lucide-react-native/icons/map-pin';
@@ -22,7 +23,6 @@ import {
 } from '../../ui';
 import { List } from '../../ui/layout/list';
 import { ImportStatus } from '../capture';
-import { joinDetails } from '../memories';
 import { AddedFileRow } from './added-file-row';
 import { entryMessages } from './entry-messages';
 import { useImportStore, type AddedFile, type ImportRun } from './import-store';

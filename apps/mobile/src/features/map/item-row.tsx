@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes, useStoryId } from '../../shell';
@@ -9,7 +10,7 @@ import {
   TYPE_ICONS,
   useTheme,
 } from '../../ui';
-import { joinDetails, MemoryThumbnail, useMemoryText } from '../memories';
+import { MemoryThumbnail, useMemoryText } from '../memories';
 import type { MapItem } from './locations';
 
 export function getItemIcon({ entity, row }: MapItem) {

@@ -8,7 +8,7 @@ export { EmptyTab } from './empty-tab';
 export { MemoriesTab } from './feed/memories-tab';
 export { SelectionListenerContext } from './feed/selection-listener';
 export { buildAlbumChange, buildLinkMutations } from './memory-changes';
-export { capitalizeText, getExcerpt, joinDetails, quoteText } from './memory-text';
+export { capitalizeText, getExcerpt, quoteText } from './memory-text';
 export { useMemoryText } from './use-memory-text';
 export { MemoryPicker } from './selection/memory-picker';
 export { PhotoGrid } from './selection/photo-grid';

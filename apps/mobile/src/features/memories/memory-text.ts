@@ -20,8 +20,3 @@ export function quoteText(text: string, language: Language): string {
 export function capitalizeText(text: string): string {
   return text.charAt(0).toUpperCase() + text.slice(1);
 }
-
-/** Joins the parts that are present: "Letter · 3 pages". */
-export function joinDetails(...parts: (string | null | undefined | false)[]): string {
-  return parts.filter(Boolean).join(' · ');
-}

@@ -1,5 +1,5 @@
 import type { UnsavedItem } from '@storytelling/client';
-import { MEMORY_TYPES } from '@storytelling/domain';
+import { joinDetails, MEMORY_TYPES } from '@storytelling/domain';
 import Copy from 'lucide-react-native/icons/copy';
 import Download from 'lucide-react-native/icons/download';
 import Info from 'lucide-react-native/icons/info';
@@ -77,7 +77,7 @@ export function UnsavedItemCard({ item, onSave }: { item: UnsavedItem; onSave: (
               {name}
             </Text>
             <Text variant="caption" color="textMuted">
-              {[item.subjectName, formatRelativeTime(item.failedAt)].filter(Boolean).join(' · ')}
+              {joinDetails(item.subjectName, formatRelativeTime(item.failedAt))}
             </Text>
           </Column>
         </Row>

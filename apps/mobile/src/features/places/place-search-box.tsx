@@ -1,5 +1,5 @@
 import type { StoryView } from '@storytelling/client';
-import type { PlaceResult } from '@storytelling/domain';
+import { joinDetails, type PlaceResult } from '@storytelling/domain';
 import BookOpen from 'lucide-react-native/icons/book-open';
 import MapPin from 'lucide-react-native/icons/map-pin';
 import Search from 'lucide-react-native/icons/search';
@@ -130,8 +130,7 @@ export function PlaceSearchBox({ onSelect, error, isAutoFocused }: PlaceSearchBo
                 key={`${value.label} ${value.address} ${value.lat} ${zoom}`}
                 title={getPlaceLabel(value)}
                 description={
-                  [isRegion && t('region'), getAddressDetail(value)].filter(Boolean).join(' · ') ||
-                  undefined
+                  joinDetails(isRegion && t('region'), getAddressDetail(value)) || undefined
                 }
                 icon={icon}
                 trailing={null}

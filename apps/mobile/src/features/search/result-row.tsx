@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import {
   describeMatch,
   type QueryTerm,
@@ -18,7 +19,7 @@ import {
   Text,
   useTheme,
 } from '../../ui';
-import { joinDetails, MemoryThumbnail } from '../memories';
+import { MemoryThumbnail } from '../memories';
 import { messages } from './messages';
 
 const THUMBNAIL_SIZE = 56;

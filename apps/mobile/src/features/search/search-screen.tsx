@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import Search from 'lucide-react-native/icons/search';
 import X from 'lucide-react-native/icons/x';
 import { memo, useDeferredValue, useEffect, useMemo, useRef, useState } from 'react';
@@ -17,7 +18,7 @@ import {
   useTheme,
 } from '../../ui';
 import { List, type ListRef } from '../../ui/layout/list';
-import { getExcerpt, joinDetails } from '../memories';
+import { getExcerpt } from '../memories';
 import { useSearchIndex } from '../search-index';
 import { messages } from './messages';
 import { ResultRow } from './result-row';

@@ -1,4 +1,5 @@
 import type { StorySummary } from '@storytelling/client';
+import { joinDetails } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { sharedMessages, useFormat, useMessages } from '../../i18n';
 import { routes } from '../../shell';
@@ -49,9 +50,7 @@ export function StoryCard({ summary }: { summary: StorySummary }) {
         </Row>
         <Row isWrapping>
           <Text variant="caption" color="textMuted">
-            {[story.relationLabel, tShared('memoryCount', { count: memoryCount })]
-              .filter(Boolean)
-              .join(' · ')}
+            {joinDetails(story.relationLabel, tShared('memoryCount', { count: memoryCount }))}
           </Text>
           {newMemoryCount > 0 && (
             <Badge tone="success" label={t('newCount', { count: newMemoryCount })} />

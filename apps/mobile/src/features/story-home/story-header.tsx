@@ -1,4 +1,4 @@
-import type { Story } from '@storytelling/domain';
+import { joinDetails, type Story } from '@storytelling/domain';
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import { memo } from 'react';
@@ -33,7 +33,7 @@ export const StoryHeader = memo(function StoryHeader() {
   return (
     <Header
       title={story.subjectName}
-      subtitle={details.slice(0, isCompact ? 1 : undefined).join(' · ')}
+      subtitle={joinDetails(...details.slice(0, isCompact ? 1 : undefined))}
       leading={
         <>
           {!isWide && <BackButton onPress={() => router.dismissTo(routes.stories)} />}

@@ -1,5 +1,10 @@
 import { selectActiveMembers } from '@storytelling/client';
-import { canAddContent, canManageStory, DELETED_ITEM_RETENTION_DAYS } from '@storytelling/domain';
+import {
+  canAddContent,
+  canManageStory,
+  DELETED_ITEM_RETENTION_DAYS,
+  joinDetails,
+} from '@storytelling/domain';
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import Download from 'lucide-react-native/icons/download';
@@ -34,7 +39,7 @@ function StorySummary() {
         {subjectName}
       </Text>
       <Text variant="caption" color="textMuted" align="center">
-        {[relationLabel, tShared('memoryCount', { count })].filter(Boolean).join(' · ')}
+        {joinDetails(relationLabel, tShared('memoryCount', { count }))}
       </Text>
     </Column>
   );

@@ -1,4 +1,4 @@
-import type { Memory, StoryEvent } from '@storytelling/domain';
+import { joinDetails, type Memory, type StoryEvent } from '@storytelling/domain';
 import { router } from 'expo-router';
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -22,7 +22,6 @@ import {
   capitalizeText,
   getExcerpt,
   hasImage,
-  joinDetails,
   MemoryPlayer,
   MemoryThumbnail,
   quoteText,

@@ -1,8 +1,7 @@
-import type { Memory, StoryEvent } from '@storytelling/domain';
+import { joinDetails, type Memory, type StoryEvent } from '@storytelling/domain';
 import { sharedMessages, useMessages } from '../../../i18n';
 import { SyncBadge, useIsNew, useMemberName } from '../../../shell';
 import { Avatar, Badge, Column, Row, Text } from '../../../ui';
-import { joinDetails } from '../memory-text';
 import { messages } from '../messages';
 
 interface StatusBadgesProps {

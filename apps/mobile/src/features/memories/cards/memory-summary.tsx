@@ -1,5 +1,5 @@
 import { selectMemoryFiles, selectPlace } from '@storytelling/client';
-import type { Memory } from '@storytelling/domain';
+import { joinDetails, type Memory } from '@storytelling/domain';
 import { sharedMessages, useLocale, useMessages } from '../../../i18n';
 import { useStory } from '../../../shell';
 import {
@@ -13,7 +13,7 @@ import {
   useTheme,
   type TextVariant,
 } from '../../../ui';
-import { getExcerpt, joinDetails, quoteText } from '../memory-text';
+import { getExcerpt, quoteText } from '../memory-text';
 import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { PageStack } from './page-stack';

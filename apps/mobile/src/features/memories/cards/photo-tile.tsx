@@ -1,4 +1,4 @@
-import type { Memory } from '@storytelling/domain';
+import { joinDetails, type Memory } from '@storytelling/domain';
 import Clock from 'lucide-react-native/icons/clock';
 import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import { memo } from 'react';
@@ -14,7 +14,6 @@ import {
   spacing,
   Touchable,
 } from '../../../ui';
-import { joinDetails } from '../memory-text';
 import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { MemoryThumbnail } from './memory-thumbnail';
@@ -54,7 +53,9 @@ export const PhotoTile = memo(function PhotoTile({
       onPress={() => onPress(memory.id)}
       style={styles.tile}
     >
-      <MemoryThumbnail memory={memory} />
+      <View style={styles.underOutline}>
+        <MemoryThumbnail memory={memory} />
+      </View>
       {isSelected !== undefined && (
         <View style={[StyleSheet.absoluteFill, styles.selection, isSelected && styles.selected]}>
           <SelectionMark shape="circle" isSelected={isSelected} />
@@ -75,7 +76,8 @@ export const PhotoTile = memo(function PhotoTile({
 });
 
 const useStyles = createStyles(({ colors }) => ({
-  tile: { width: '100%', borderRadius: radii.image },
+  tile: { width: '100%', borderRadius: radii.image, outlineOffset: -4 },
+  underOutline: { zIndex: -1 },
   selection: {
     alignItems: 'flex-end',
     padding: spacing.xs,

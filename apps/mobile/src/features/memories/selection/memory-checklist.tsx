@@ -1,4 +1,4 @@
-import type { Memory } from '@storytelling/domain';
+import { joinDetails, type Memory } from '@storytelling/domain';
 import { memo } from 'react';
 import { useMessages } from '../../../i18n';
 import { useMemberName } from '../../../shell';
@@ -6,7 +6,6 @@ import { Card, ListRow, SelectionMark, spacing } from '../../../ui';
 import { List } from '../../../ui/layout/list';
 import { MemoryThumbnail } from '../cards/memory-thumbnail';
 import type { MemoryOptionProps } from '../cards/photo-tile';
-import { joinDetails } from '../memory-text';
 import { useMemoryText } from '../use-memory-text';
 import { messages } from '../messages';
 import { PhotoGrid } from './photo-grid';

@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronUp from 'lucide-react-native/icons/chevron-up';
 import X from 'lucide-react-native/icons/x';
@@ -39,7 +40,7 @@ export function PhotoCard({ photo, imageList, isDuplicate, isSubmitted }: PhotoC
 
   const number = imageList.images.indexOf(photo) + 1;
   const placeText = photo.place ? getPlaceLabel(photo.place) : photo.position && t('hasPosition');
-  const summary = [photo.date.text, placeText].filter(Boolean).join(' · ');
+  const summary = joinDetails(photo.date.text, placeText);
   const duplicateBadge = isDuplicate && <Badge tone="warning" label={t('duplicate')} />;
   return (
     <Card isPadded={false}>

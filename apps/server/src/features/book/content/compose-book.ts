@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import { formatYearRange } from '../../../year-range';
 import type { ContentEvent, ContentMemory } from '../../story-content';
 import type { Block } from '../layout/blocks';
@@ -11,7 +12,6 @@ import {
   createTextBlocks,
   groupBlocks,
   isolateText,
-  joinDetails,
   toDirectedText,
 } from './text-blocks';
 
@@ -27,10 +27,10 @@ function createSectionTitle(title: string, anchor: string): Block[] {
 
 function createEventBlocks(event: ContentEvent, anchor: string, manuscript: Manuscript): Block[] {
   const { title, place, authorName, description } = event;
-  const credit = joinDetails([
+  const credit = joinDetails(
     place && isolateText(place.label),
     formatAuthor(authorName, manuscript),
-  ]);
+  );
   const isLead =
     description && description.length <= MAX_LEAD_LENGTH && !description.includes('\n');
   return [

@@ -1,8 +1,8 @@
-import { formatPartialDate, getAgeAtDate, type Memory } from '@storytelling/domain';
+import { formatPartialDate, getAgeAtDate, joinDetails, type Memory } from '@storytelling/domain';
 import type { ContentEvent, ContentMemory } from '../../story-content';
 import { listEvents, listMemories, type Manuscript } from './manuscript';
 import { bookMessages } from './messages';
-import { isolateText, joinDetails } from './text-blocks';
+import { isolateText } from './text-blocks';
 
 const MAX_LISTED_CONTRIBUTORS = 40;
 const MAX_PRINTED_AGE = 110;
@@ -24,22 +24,22 @@ export function formatAuthor(authorName: string | null, { language }: Manuscript
 export function formatMemoryCredit(memory: ContentMemory, manuscript: Manuscript): string {
   const { place, narratorName, authorName } = memory;
   const isPlaceInTitle = memory.type === 'place' && (memory.title ?? place?.label) === place?.label;
-  return joinDetails([
+  return joinDetails(
     formatDate(memory, manuscript),
     place && !isPlaceInTitle && isolateText(place.label),
     narratorName && bookMessages[manuscript.language].formatNarrator(isolateText(narratorName)),
     (!narratorName || narratorName !== authorName) && formatAuthor(authorName, manuscript),
-  ]);
+  );
 }
 
 export function formatEventDate(event: ContentEvent, manuscript: Manuscript): string {
   const { subjectBirthDate: date, subjectBirthDatePrecision: datePrecision } = manuscript.story;
   const age = date && datePrecision ? getAgeAtDate({ date, datePrecision }, event) : null;
   const isAgePrinted = age !== null && age.years > 0 && age.years <= MAX_PRINTED_AGE;
-  return joinDetails([
+  return joinDetails(
     formatDate(event, manuscript),
     isAgePrinted && bookMessages[manuscript.language].formatAge(age),
-  ]);
+  );
 }
 
 /** Lists the narrators and authors in order of appearance. */

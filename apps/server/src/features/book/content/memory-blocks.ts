@@ -1,3 +1,4 @@
+import { joinDetails } from '@storytelling/domain';
 import type { ContentMemory } from '../../story-content';
 import type { Block } from '../layout/blocks';
 import { toBookImage } from './book-image';
@@ -5,13 +6,7 @@ import { formatMemoryCredit } from './credits';
 import type { Manuscript } from './manuscript';
 import { bookMessages } from './messages';
 import { createRecordingBlock } from './recording-blocks';
-import {
-  createHeadingBlocks,
-  createTextBlocks,
-  groupBlocks,
-  isolateText,
-  joinDetails,
-} from './text-blocks';
+import { createHeadingBlocks, createTextBlocks, groupBlocks, isolateText } from './text-blocks';
 
 const MEMORY_SPACE = 26;
 /** A longer caption is set as body text, which can continue on the next page. */
@@ -108,7 +103,7 @@ function createContentBlocks(memory: ContentMemory, manuscript: Manuscript): Blo
     ...createHeadingBlocks('title', title === memory.questionText ? null : title, 5),
     ...createHeadingBlocks(
       'byline',
-      joinDetails([kindLabel, formatMemoryCredit(memory, manuscript)]),
+      joinDetails(kindLabel, formatMemoryCredit(memory, manuscript)),
       2,
     ),
   ];

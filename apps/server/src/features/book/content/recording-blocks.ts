@@ -1,9 +1,9 @@
+import { joinDetails } from '@storytelling/domain';
 import qrcode from 'qrcode';
 import type { ContentMemory } from '../../story-content';
 import type { Block } from '../layout/blocks';
 import type { Manuscript } from './manuscript';
 import { bookMessages } from './messages';
-import { joinDetails } from './text-blocks';
 
 /** Returns SVG path data with one unit per module, and the number of modules per side. */
 function encodeQrCode(url: string) {
@@ -31,10 +31,10 @@ export function createRecordingBlock(memory: ContentMemory, manuscript: Manuscri
     kind: 'recording',
     url,
     ...encodeQrCode(url),
-    label: joinDetails([
+    label: joinDetails(
       messages.recording,
       file?.durationSec ? formatRoundedDuration(file.durationSec) : null,
-    ]),
+    ),
     hint: file ? messages.scanHint : messages.missingRecording,
     peaks: file?.waveformPeaks ?? [],
     spaceBefore: 10,

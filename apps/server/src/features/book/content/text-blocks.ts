@@ -35,10 +35,6 @@ export function isolateText(text: string): string {
   return RTL_LETTER_PATTERN.test(text) ? `\u2068${text}\u2069` : text;
 }
 
-export function joinDetails(details: (string | null | undefined | false)[]): string {
-  return details.filter(Boolean).join(' · ');
-}
-
 /** Returns one block for each line of `source` that is not blank. */
 export function createTextBlocks(style: TextStyle, source: string | null, spaceBefore = 0) {
   const blocks: Extract<Block, { kind: 'text' }>[] = [];
