@@ -1,7 +1,7 @@
 import { createContext, use, useEffect, useId } from 'react';
 import { Modal, Platform, type ModalProps } from 'react-native';
 import { createStore, useStore } from 'zustand';
-import { useHistoryChange } from './use-history-change';
+import { useBrowserBack } from './use-browser-back';
 
 /** The visible overlays, the topmost last. */
 const overlayStack = createStore<{ id: string; isDialog: boolean }[]>(() => []);
@@ -27,11 +27,10 @@ type OverlayProps = ModalProps & {
 export function Overlay({ isDialog = false, ...modalProps }: OverlayProps) {
   const id = useId();
   const { visible, onRequestClose } = modalProps;
-  // A tab stays mounted when the browser leaves it, so its overlay would cover the next screen.
-  useHistoryChange(visible, onRequestClose);
   const isCovered = useStore(overlayStack, (overlays) =>
     overlays.slice(0, -1).some((overlay) => overlay.id === id),
   );
+  useBrowserBack(visible, !isCovered, onRequestClose);
   useEffect(() => {
     if (!visible) return;
     overlayStack.setState((overlays) => [...overlays, { id, isDialog }], true);
