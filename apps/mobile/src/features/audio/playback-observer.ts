@@ -1,5 +1,6 @@
 import type { StoryState } from '@storytelling/client';
 import type { MediaFile } from '@storytelling/domain';
+import Pause from 'lucide-react-native/icons/pause';
 import { useEffect, useMemo } from 'react';
 import { useStore } from 'zustand';
 import { useMessages } from '../../i18n';
@@ -49,7 +50,7 @@ export function PlaybackObserver() {
     () =>
       track && {
         message: t('playing', { title: track.title }),
-        action: { label: t('pause'), onPress: player.pausePlayback },
+        action: { label: t('pause'), icon: Pause, onPress: player.pausePlayback },
       },
     [t, player, track],
   );

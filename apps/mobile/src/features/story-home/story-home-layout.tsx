@@ -51,17 +51,18 @@ function TabFooter({ isSelecting }: { isSelecting: boolean }) {
   const { isWide, textScale } = useTheme();
   const isShort = useWindowDimensions().height < MIN_HEIGHT_FOR_PROMPT * textScale;
   const hasButton = !isWide && !isSelecting && !(isShort && use(ActiveRouteContext) === 'prompts');
-  const [buttonSize, setButtonSize] = useState({ width: 0, height: 0 });
+  const [buttonHeight, setButtonHeight] = useState(0);
   return (
     <>
       <View
         style={styles.buttonFrame}
-        onLayout={({ nativeEvent }) => setButtonSize(nativeEvent.layout)}
+        onLayout={({ nativeEvent }) => setButtonHeight(nativeEvent.layout.height)}
       >
         {hasButton && <AddButton style={styles.floatingButton} />}
       </View>
       <ToastOutlet
-        {...(buttonSize.height > 0 && { buttonSize, bottomInset: buttonSize.height + spacing.lg })}
+        buttonHeight={buttonHeight}
+        bottomInset={buttonHeight > 0 ? buttonHeight + spacing.lg : 0}
       />
     </>
   );

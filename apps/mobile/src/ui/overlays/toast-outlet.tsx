@@ -4,6 +4,7 @@ import { useEffect, useId } from 'react';
 import { View, type ViewStyle } from 'react-native';
 import { useStore } from 'zustand';
 import { sharedMessages, useMessages } from '../../i18n';
+import { Button } from '../controls/button';
 import { Touchable } from '../controls/touchable';
 import { useLiveRegion } from '../feedback/use-live-region';
 import { getCircleStyle, Icon } from '../icon';
@@ -83,12 +84,16 @@ interface ToastOutletProps {
   isModal?: boolean;
   /** In pixels, kept free under a toast. */
   bottomInset?: number;
-  /** The size of a button at the right end of `bottomInset`. The persistent toast goes beside it. */
-  buttonSize?: { width: number; height: number };
+  /** Of a button at the right end of `bottomInset`. The persistent toast's action goes beside it. */
+  buttonHeight?: number;
 }
 
 /** Lays out the toasts under the content of a screen or a dialog, so that they cover nothing. */
-export function ToastOutlet({ isModal = false, bottomInset = 0, buttonSize }: ToastOutletProps) {
+export function ToastOutlet({
+  isModal = false,
+  bottomInset = 0,
+  buttonHeight = 0,
+}: ToastOutletProps) {
   const { isNarrow } = useTheme();
   const styles = useStyles();
   const store = useToastStore();
@@ -118,8 +123,8 @@ export function ToastOutlet({ isModal = false, bottomInset = 0, buttonSize }: To
     state.outletIds.at(-1) === id ? state.persistentToast : null,
   );
   const message = (toast ?? persistentToast)?.message;
-  const sharedRow = persistentToast && !isNarrow ? buttonSize : undefined;
-  const marginBottom = sharedRow ? bottomInset - sharedRow.height - spacing.sm : bottomInset;
+  const rowAction = buttonHeight > 0 && !isNarrow ? persistentToast?.action : undefined;
+  const marginBottom = rowAction ? bottomInset - buttonHeight - spacing.sm : bottomInset;
   return (
     <View
       {...useLiveRegion(message)}
@@ -130,14 +135,14 @@ export function ToastOutlet({ isModal = false, bottomInset = 0, buttonSize }: To
           <ToastView toast={toast} onDismiss={() => store.dismissToast(toast)} />
         </Entrance>
       )}
-      {persistentToast && (
-        <View
-          style={
-            sharedRow && { marginRight: sharedRow.width + spacing.sm, minHeight: sharedRow.height }
-          }
-        >
-          <ToastView toast={persistentToast} />
-        </View>
+      {rowAction ? (
+        <Button
+          {...rowAction}
+          variant="secondary"
+          style={{ alignSelf: 'flex-start', minHeight: buttonHeight }}
+        />
+      ) : (
+        persistentToast && <ToastView toast={persistentToast} />
       )}
     </View>
   );

@@ -1,13 +1,14 @@
 import { SECOND_MS } from '@storytelling/domain';
 import { createContext, use, useEffect, useState, type ReactNode } from 'react';
 import { createStore, useStore } from 'zustand';
+import type { IconComponent } from '../icon';
 
 const TOAST_DURATION_MS = 6 * SECOND_MS;
 const ACTION_TOAST_DURATION_MS = 15 * SECOND_MS;
 
 export interface Toast {
   message: string;
-  action?: { label: string; onPress: () => void };
+  action?: { label: string; icon?: IconComponent; onPress: () => void };
   /** A later toast does not remove it: it shows again once that one is gone. */
   isUndo?: boolean;
 }
