@@ -2,8 +2,9 @@ import { readdirSync } from 'node:fs';
 import { answerLinksApi, weeklyQuestionsApi } from '@storytelling/domain';
 import { PLACES } from '../apps/server/dev/seed/sample-content';
 import { createSampleStory } from '../apps/server/dev/seed/sample-story';
-import { expect, signIn, test } from './support';
+import { expect, pressBrowserBack, signIn, test } from './support';
 import { listAxeViolations } from './support/axe';
+import { listClippedFocusRings } from './support/focus-rings';
 import {
   chooseFiles,
   createPhotoFiles,
@@ -118,6 +119,7 @@ async function createRouteFixture(server) {
 async function expectNoViolations(page, screenName) {
   await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
   expect.soft(await listAxeViolations(page), screenName).toEqual([]);
+  expect.soft(await listClippedFocusRings(page), screenName).toEqual([]);
 }
 
 test('TEXT_BY_ROUTE covers every route file', () => {
@@ -343,8 +345,9 @@ test('at 320 px and 200% text, pinned controls grow and cover no other control',
   await expect(page.getByText('All stories')).toBeVisible();
   await expect(page.getByRole('dialog')).toBeVisible();
   await page.setViewportSize({ width: 320, height: 568 });
-  await page.goBack();
+  await pressBrowserBack(page);
   await expect(page.getByRole('dialog')).toBeHidden();
+  await expect(page).toHaveURL(`/stories/${storyId}/memories`);
   await openMemoryEditor(page, 'Quote');
   await page.getByLabel('What was said').fill('Eat first.');
   await getButton(page, 'Add details').click();

@@ -41,7 +41,8 @@ export function AlbumCard({ album, photos }: AlbumWithPhotos) {
 }
 
 const useStyles = createStyles(({ colors }) => ({
-  link: { borderRadius: radii.card },
+  // The padding holds the focus ring, which the list's row would cut off outside the card.
+  link: { marginHorizontal: -2, padding: 2, borderRadius: radii.card, outlineOffset: -2 },
   backPage: {
     height: 6,
     marginHorizontal: spacing.lg,

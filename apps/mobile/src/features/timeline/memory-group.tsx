@@ -57,8 +57,11 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.sm,
+    marginLeft: -2,
+    padding: 2,
     paddingRight: spacing.md,
     borderRadius: radii.image,
+    outlineOffset: -2,
   },
   texts: { paddingLeft: spacing.xs },
 });
