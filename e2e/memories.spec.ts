@@ -210,6 +210,10 @@ test('a comment keeps its draft, posts offline, and is edited only by its author
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Sunday soup' }).click();
   await expect(commentField).toHaveValue('It was Friday.');
+  await expect(commentField).not.toBeFocused();
+  await page.getByRole('button', { name: 'Back' }).click();
+  await page.getByRole('button', { name: 'Unfinished: Comment' }).click();
+  await expect(commentField).toBeFocused();
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Post comment' }).click();

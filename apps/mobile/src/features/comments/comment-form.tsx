@@ -5,6 +5,7 @@ import {
   type MemoryComment,
   type MutationInput,
 } from '@storytelling/domain';
+import { useLocalSearchParams } from 'expo-router';
 import { useState } from 'react';
 import { z } from 'zod';
 import { sharedMessages, useMessages } from '../../i18n';
@@ -33,6 +34,7 @@ export function CommentForm({ memoryId, comment, onClose }: CommentFormProps) {
   const draft = useDraft(getCommentDraftKey(memoryId, comment), draftSchema, {
     body: comment?.body ?? '',
   });
+  const isDraftRequested = useLocalSearchParams().draft === 'comment';
   const [isInvalid, setIsInvalid] = useState(false);
 
   const resetForm = () => {
@@ -67,7 +69,7 @@ export function CommentForm({ memoryId, comment, onClose }: CommentFormProps) {
         }}
         multiline
         minLineCount={2}
-        autoFocus={comment !== undefined}
+        autoFocus={comment !== undefined || (draft.isRestored && isDraftRequested)}
         maxLength={MAX_COMMENT_LENGTH}
         error={isInvalid ? t('required') : save.errorMessage}
       />

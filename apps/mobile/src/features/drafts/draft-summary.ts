@@ -38,7 +38,8 @@ export function summarizeDrafts(drafts: Iterable<Draft>) {
       );
       return {
         ...draft,
-        path,
+        // A comment's form is at the end of its screen, and takes the focus only on request.
+        path: keyKind === 'comment' ? `${path.split('?')[0]}?draft=comment` : path,
         kind: value.type ?? keyKind ?? ('other' as const),
         hasRecording: value.type === 'voice' && draft.filePaths.length > 0,
         text: [...texts, ...value.images.map(({ caption }) => caption)]
