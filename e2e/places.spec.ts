@@ -142,6 +142,26 @@ test('offline the map becomes a list, and a pin can still be dropped', async ({
     .toMatchObject([CHICAGO, { label: 'The bakery', lat: expect.closeTo(CHICAGO.lat, -1) }]);
 });
 
+test('a map that cannot load offline says so, until the device reconnects', async ({
+  server,
+  openApp,
+}) => {
+  const { user, path } = await createStory(server, [CHICAGO]);
+  const page = await openApp(user, `${path}/map`, { isPrivate: true });
+  await expect(getButton(page, CHICAGO.label)).toBeVisible();
+  await page.context().setOffline(true);
+  await getButton(page, 'Add').click();
+  await getButton(page.getByRole('dialog'), /^Place/).click();
+  await getButton(page, 'Zoom out').click();
+  const notice = page.getByText("The map can't load without a connection");
+  await expect(notice).toBeVisible();
+
+  const tileResponse = page.waitForResponse(/\/map\/shapes\//);
+  await page.context().setOffline(false);
+  expect((await tileResponse).ok()).toBe(true);
+  await expect(notice).toBeHidden();
+});
+
 const streetMapTest = test.extend({
   // A provider with a style and empty tiles, which answer with `tileStatus`.
   async provider({ browserName: _browserName }, use) {

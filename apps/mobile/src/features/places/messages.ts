@@ -36,6 +36,8 @@ export const messages = defineMessages('places', {
     pinAt: 'Pin at {{label}}',
     zoomIn: 'Zoom in',
     zoomOut: 'Zoom out',
+    mapOffline:
+      "The map can't load without a connection. Drop a pin anywhere and name the place, then move the pin once you're online.",
     mapUnavailable: "The map can't be shown right now.",
   },
   es: {
@@ -73,6 +75,8 @@ export const messages = defineMessages('places', {
     pinAt: 'Marcador en {{label}}',
     zoomIn: 'Acercar',
     zoomOut: 'Alejar',
+    mapOffline:
+      'El mapa no se carga sin conexión. Pon un marcador en cualquier punto, dale nombre al lugar y muévelo cuando tengas conexión.',
     mapUnavailable: 'No se puede mostrar el mapa ahora.',
   },
 });

@@ -110,6 +110,7 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
             label={t('map')}
             camera={camera}
             interaction="embedded"
+            offlineMessage={t('mapOffline')}
             markers={marker ? [{ ...marker, onDragEnd: field.dropPin }] : []}
             onPress={field.dropPin}
             onViewportChange={field.trackCenter}
