@@ -102,6 +102,11 @@ test('the owner promotes a member, transfers the story to them and leaves', asyn
   await page.getByRole('button', { name: /^Marco/ }).click();
   await expect(page.getByRole('button', { name: /^Transfer ownership/ })).toBeDisabled();
   await page.getByRole('radio', { name: /^Editor/ }).click();
+  await expect(page.getByText('Role changed')).toBeVisible();
+  await page.getByRole('radio', { name: /^Viewer/ }).click();
+  await expect(page.getByText('question links they sent will stop working')).toBeVisible();
+  await getButton(page, 'Cancel').click();
+  await expect(page.getByRole('radio', { name: /^Editor/ })).toBeChecked();
   await getButton(page, 'Transfer ownership').click();
   await getButton(page, 'Make owner').click();
   await expect(getMemberRows(page)).toHaveText([/MarcoOwner/, /Elena \(you\)Editor/]);

@@ -19,6 +19,7 @@ import {
   ListGroup,
   ListRow,
   Text,
+  useConfirm,
 } from '../../ui';
 import { OfflineNote, useIsOnline } from '../connection';
 import { messages } from './messages';
@@ -30,12 +31,24 @@ interface MemberDialogProps {
   onClose: () => void;
 }
 
-function RoleField({ member: { storyId, userId, role } }: { member: Membership }) {
+function RoleField({ member: { storyId, userId, role }, name }: MemberDialogProps) {
   const t = useMessages(messages);
   const tShared = useMessages(sharedMessages);
   const account = useAccount();
+  const confirm = useConfirm();
   const [requestedRole, setRequestedRole] = useState<AssignableRole | null>(null);
   const changeRole = useAction(async (newRole: AssignableRole) => {
+    setRequestedRole(null);
+    // The server deletes a viewer's answer links, and a promotion does not restore them.
+    const isConfirmed =
+      newRole !== 'viewer' ||
+      role === 'viewer' ||
+      (await confirm({
+        title: t('demoteTitle', { name }),
+        message: t('demoteMessage'),
+        confirmLabel: t('demoteConfirm'),
+      }));
+    if (!isConfirmed) return;
     setRequestedRole(newRole);
     await account.api.call(membersApi.setMemberRole, {
       params: { storyId, userId },
@@ -54,7 +67,7 @@ function RoleField({ member: { storyId, userId, role } }: { member: Membership }
           label: tShared(`role.${value}`),
           description: t(`role.${value}`),
         }))}
-        value={changeRole.isPending ? requestedRole : savedRole}
+        value={changeRole.isPending ? (requestedRole ?? savedRole) : savedRole}
         onChange={changeRole.run}
         isSelectionManual
       />
@@ -113,8 +126,8 @@ export function MemberDialog(props: MemberDialogProps) {
     <Dialog isOpen title={name} onClose={onClose}>
       <Text color="textMuted">{t('joined', { date: formatTimestamp(member.joinedAt) })}</Text>
       <OfflineNote message={t('offline')} />
-      <RoleField member={member} />
       <ConfirmProvider>
+        <RoleField {...props} />
         <MemberActions {...props} />
       </ConfirmProvider>
     </Dialog>

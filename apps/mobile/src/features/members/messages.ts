@@ -41,10 +41,14 @@ export const messages = defineMessages('members', {
     memberRole: 'Role',
     joined: 'Joined on {{date}}',
     roleSaved: 'Role changed',
+    demoteTitle: 'Make {{name}} a viewer?',
+    demoteMessage:
+      'They will no longer add anything. Any question links they sent will stop working for good, but the answers so far stay.',
+    demoteConfirm: 'Make viewer',
     remove: 'Remove from story',
     removeTitle: 'Remove {{name}}?',
     removeMessage:
-      'They will no longer see this story. What they added stays, with their name. You can invite them again.',
+      'They will no longer see this story, and their question links will stop working. What they added stays, with their name. You can invite them again.',
     removed: '{{name}} was removed',
 
     transfer: 'Transfer ownership',
@@ -62,7 +66,7 @@ export const messages = defineMessages('members', {
     leave: 'Leave story',
     leaveTitle: 'Leave the story of {{subjectName}}?',
     leaveMessage:
-      'What you added stays, with your name. The story will disappear from your devices, and you will need a new invite to come back.',
+      'What you added stays, with your name. The story will disappear from your devices, your question links will stop working, and you will need a new invite to come back.',
     leavePending: "Anything that hasn't uploaded yet will be kept under “Not saved”.",
     leaveConfirm: 'Leave',
     left: 'You left the story',
@@ -107,10 +111,14 @@ export const messages = defineMessages('members', {
     memberRole: 'Rol',
     joined: 'Se unió el {{date}}',
     roleSaved: 'Rol cambiado',
+    demoteTitle: '¿Dejar que {{name}} solo pueda mirar?',
+    demoteMessage:
+      'Ya no podrá añadir nada. Los enlaces de preguntas que haya enviado dejarán de funcionar para siempre, pero las respuestas recibidas se quedan.',
+    demoteConfirm: 'Cambiar el rol',
     remove: 'Quitar de la historia',
     removeTitle: '¿Quitar a {{name}}?',
     removeMessage:
-      'Ya no verá esta historia. Lo que añadió se queda, con su nombre. Puedes enviarle otra invitación.',
+      'Ya no verá esta historia y sus enlaces de preguntas dejarán de funcionar. Lo que añadió se queda, con su nombre. Puedes enviarle otra invitación.',
     removed: 'Quitaste a {{name}}',
 
     transfer: 'Transferir la historia',
@@ -128,7 +136,7 @@ export const messages = defineMessages('members', {
     leave: 'Salir de la historia',
     leaveTitle: '¿Salir de la historia de {{subjectName}}?',
     leaveMessage:
-      'Lo que añadiste se queda, con tu nombre. La historia desaparecerá de tus dispositivos y necesitarás otra invitación para volver.',
+      'Lo que añadiste se queda, con tu nombre. La historia desaparecerá de tus dispositivos, tus enlaces de preguntas dejarán de funcionar y necesitarás otra invitación para volver.',
     leavePending: 'Lo que aún no se haya subido quedará en «Sin guardar».',
     leaveConfirm: 'Salir',
     left: 'Saliste de la historia',
