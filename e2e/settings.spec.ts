@@ -157,6 +157,7 @@ test('account deletion requires a choice for each owned story, and applies it', 
     page.getByRole('radiogroup', { name: groupName }).getByRole('radio', { name }).click();
 
   await expect(getButton(page, 'Export a copy first: Grandpa')).toBeVisible();
+  await expect(page.getByText(/^1 memory · In your stories since /)).toBeVisible();
   await chooseOption('Rosa Alvarez', 'Pass it on to Marco');
   await getButton(page, 'Delete my account').click();
   await expect(page.getByText('Choose what happens to the story of Grandpa.')).toBeInViewport();

@@ -25,13 +25,13 @@ export function DeleteAccountScreen() {
       {!isLoaded && <LoadingState cardCount={1} />}
       <Column gap="xl">
         <SaveAttemptContext value={deletion.submit.saveAttempt}>
-          {deletion.ownedSummaries.map(({ story }) => (
+          {deletion.ownedSummaries.map((summary) => (
             <OwnedStoryField
-              key={story.id}
-              story={story}
-              choice={deletion.choiceByStoryId[story.id] ?? null}
+              key={summary.story.id}
+              summary={summary}
+              choice={deletion.choiceByStoryId[summary.story.id] ?? null}
               isSubmitted={deletion.submit.isSubmitted}
-              onChange={(choice) => deletion.setChoice(story.id, choice)}
+              onChange={(choice) => deletion.setChoice(summary.story.id, choice)}
             />
           ))}
         </SaveAttemptContext>

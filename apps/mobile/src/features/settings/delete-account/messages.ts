@@ -7,6 +7,7 @@ export const messages = defineMessages('deleteAccount', {
       "Your name and e-mail address are erased at once, and you are signed out everywhere. This can't be undone.",
     subscription:
       "Deleting your account doesn't cancel a subscription. Cancel it in the store where you bought it.",
+    joined: 'In your stories since {{date}}',
     ownedStory: 'You own this story. What should happen to it?',
     transfer: 'Pass it on to {{name}}',
     deleteStory: 'Delete the story',
@@ -37,6 +38,7 @@ export const messages = defineMessages('deleteAccount', {
       'Tu nombre y tu correo se borran de inmediato y se cierran todas tus sesiones. No se puede deshacer.',
     subscription:
       'Eliminar tu cuenta no cancela una suscripción. Cancélala en la tienda donde la compraste.',
+    joined: 'En tus historias desde el {{date}}',
     ownedStory: 'Eres titular de esta historia. ¿Qué hacemos con ella?',
     transfer: 'Dejársela a {{name}}',
     deleteStory: 'Eliminar la historia',
