@@ -14,7 +14,7 @@ const BUILD_COMMANDS = [
   'npm run build --workspace @storytelling/mobile',
   'npm run build --workspace @storytelling/mobile -- --development-entry',
 ];
-const JEST_COMMANDS = ['npm test --workspace @storytelling/mobile -- --maxWorkers=50%'];
+const JEST_COMMANDS = ['npm test --workspace @storytelling/mobile -- --maxWorkers=2'];
 const DATABASE_SUITE_COMMANDS = ['vitest run', 'playwright test'];
 
 /** Babel's short-lived objects outlive the young generation at its default size. */
