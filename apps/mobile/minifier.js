@@ -1,13 +1,15 @@
+const remapping = require('@jridgewell/remapping');
 const { minifySync } = require('@swc/core');
 
 /** Metro's minifier interface over SWC, which takes Terser's options and is many times faster. */
-module.exports = function minifyModule({ code, map, filename, reserved, config }) {
+module.exports = function minifyModule({ code, map, reserved, config }) {
   const { output, ...options } = config;
   const result = minifySync(code, {
     ...options,
     format: output,
     mangle: { ...config.mangle, reserved },
-    sourceMap: { content: JSON.stringify(map) },
+    sourceMap: true,
   });
-  return { code: result.code, map: { ...JSON.parse(result.map), sources: [filename] } };
+  // SWC's own composition, `sourceMap.content`, gives columns beyond the end of a line.
+  return { code: result.code, map: remapping([result.map, map], () => null) };
 };
