@@ -41,12 +41,16 @@ test.describe('with the real gazetteer', () => {
       const { user, path, pullPlaces } = await createStory(server);
       const page = await openApp(user, `${path}/map`);
       await getButton(page, 'Add the first place').click();
+      const labelField = page.getByRole('textbox', { name: 'Name of this place' });
+      await getButton(page, 'Drop a pin').click();
+      await labelField.fill('Our first house');
+      await getButton(page, /^Change/).click();
       await page
         .getByRole('textbox', { name: 'Search for a place' })
         .fill('12 Elm St, Springfield, IL');
       await getButton(page, /12 Elm St.*Springfield, Illinois/).click();
       await expect(page.getByText('This pin is approximate')).toBeVisible();
-      await page.getByRole('textbox', { name: 'Name of this place' }).fill('Our first house');
+      await expect(labelField).toHaveValue('Our first house');
       await getButton(page, 'Save').click();
 
       await getButton(page, 'Our first house').click();

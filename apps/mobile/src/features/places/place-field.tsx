@@ -23,7 +23,7 @@ import { LocationNotice } from './location-notice';
 import { MapFrame } from './map-frame';
 import { messages } from './messages';
 import { createPinMarker } from './pin';
-import { formatCoordinates, getPlaceLabel, type PlaceInput } from './place-input';
+import { formatCoordinates, getCustomLabel, getPlaceLabel, type PlaceInput } from './place-input';
 import { PlaceSearchBox } from './place-search-box';
 import { usePlaceField } from './use-place-field';
 
@@ -76,7 +76,12 @@ interface PlaceFieldProps {
 
 export function PlaceField({ value, onChange, isRequired = false, error }: PlaceFieldProps) {
   const t = useMessages(messages);
-  const { camera, location, ...field } = usePlaceField(value, onChange);
+  // Change clears the value, and the name that the user wrote goes to the next one.
+  const [previousLabel, setPreviousLabel] = useState('');
+  const { camera, location, ...field } = usePlaceField(value, (nextValue) => {
+    const isRenamed = value === null && previousLabel !== '' && getCustomLabel(nextValue) === '';
+    onChange(isRenamed ? { ...nextValue, label: previousLabel } : nextValue);
+  });
   const [isMapRequested, setIsMapRequested] = useState(isRequired);
   const [wasCleared, setWasCleared] = useState(false);
   const isMapOpen = isMapRequested || value !== null;
@@ -90,6 +95,7 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
           isRequired={isRequired}
           onClear={() => {
             setWasCleared(true);
+            if (isRequired) setPreviousLabel(getCustomLabel(value));
             onChange(null);
           }}
         />

@@ -52,6 +52,11 @@ function getDefaultLabel(value: PlaceInput): string {
   return value.address?.split(',')[0] || formatCoordinates(value);
 }
 
+/** Returns the label of `value` if a user wrote it, or else an empty string. */
+export function getCustomLabel(value: PlaceInput): string {
+  return value.label === getDefaultLabel(value) ? '' : value.label;
+}
+
 export function getPlaceLabel(value: PlaceInput): string {
   return value.label.trim() || getDefaultLabel(value);
 }
@@ -75,6 +80,5 @@ export function movePin(value: PlaceInput | null, position: Position): PlaceInpu
     (value.isApproximate ||
       getDistanceKm(getPosition(value), position) < MAX_REFINEMENT_DISTANCE_KM);
   if (isRefinement) return { ...value, lat: pin.lat, lng: pin.lng, isApproximate: false };
-  const label = value.label === getDefaultLabel(value) ? '' : value.label;
-  return { ...pin, placeId: value.placeId, label };
+  return { ...pin, placeId: value.placeId, label: getCustomLabel(value) };
 }
