@@ -214,6 +214,8 @@ test('a comment keeps its draft, posts offline, and is edited only by its author
   await page.getByRole('button', { name: 'Back' }).click();
   await page.getByRole('button', { name: 'Unfinished: Comment' }).click();
   await expect(commentField).toBeFocused();
+  await page.keyboard.type(' At noon.');
+  await expect(commentField).toHaveValue('It was Friday. At noon.');
 
   await page.context().setOffline(true);
   await page.getByRole('button', { name: 'Post comment' }).click();

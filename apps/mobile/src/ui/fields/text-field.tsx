@@ -1,5 +1,13 @@
 import { countCodePoints } from '@storytelling/domain';
-import { useId, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
+import {
+  useId,
+  useImperativeHandle,
+  useLayoutEffect,
+  useRef,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { defineMessages, useLocale, useMessages } from '../../i18n';
 import { Icon, type IconComponent } from '../icon';
@@ -27,6 +35,8 @@ const messages = defineMessages('textField', {
     tooLong_other: 'Sobran {{count}} caracteres. Acorta el texto.',
   },
 });
+
+type BrowserTextarea = TextInput & { value: string; selectionStart: number };
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -70,6 +80,12 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const [isFocused, setIsFocused] = useState(false);
+  // A browser starts a textarea's caret before its text, where typing would precede a draft.
+  const needsCaretMove = Platform.OS === 'web' && inputProps.multiline && inputProps.autoFocus;
+  useLayoutEffect(() => {
+    const textarea = inputRef.current as BrowserTextarea | null;
+    if (needsCaretMove && textarea) textarea.selectionStart = textarea.value.length;
+  }, [needsCaretMove]);
 
   const length = countCodePoints(inputProps.value.trim());
   const shownError = length > maxLength ? t('tooLong', { count: length - maxLength }) : error;
