@@ -57,5 +57,5 @@ const useStyles = createStyles(({ colors }) => ({
     justifyContent: 'center',
     backgroundColor: colors.successSurface,
   },
-  texts: { paddingHorizontal: spacing.xs, paddingVertical: spacing.sm },
+  texts: { paddingHorizontal: spacing.sm, paddingVertical: spacing.sm },
 }));
