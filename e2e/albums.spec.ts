@@ -56,7 +56,8 @@ test('an owner creates, fills, renames and deletes an album, and the photos stay
   await clickButton('Save');
   await clickButton('Back');
   const albumCard = page.getByRole('button', { name: 'Home' });
-  await expect.poll(() => albumCard.boundingBox()).toMatchObject({ x: 16, width: 171 });
+  // The card extends 2 px beyond its column on each side, for the focus ring.
+  await expect.poll(() => albumCard.boundingBox()).toMatchObject({ x: 16 - 2, width: 171 + 4 });
   await albumCard.click();
   await clickButton('Album options');
   await page.getByRole('menuitem', { name: 'Delete album' }).click();
