@@ -14,8 +14,11 @@ const BUILD_COMMANDS = [
   'npm run build --workspace @storytelling/mobile',
   'npm run build --workspace @storytelling/mobile -- --development-entry',
 ];
-const JEST_COMMANDS = ['npm test --workspace @storytelling/mobile -- --maxWorkers=2'];
-const DATABASE_SUITE_COMMANDS = ['vitest run', 'playwright test'];
+const BUILD_INDEPENDENT_COMMANDS = [
+  'npm test --workspace @storytelling/mobile -- --maxWorkers=2',
+  'vitest run',
+];
+const BROWSER_COMMANDS = ['playwright test'];
 
 /** Babel's short-lived objects outlive the young generation at its default size. */
 const NODE_OPTIONS = `--max-semi-space-size=64 ${process.env.NODE_OPTIONS ?? ''}`;
@@ -64,11 +67,11 @@ async function runCommands(
 async function runSuites(cancelSignal: AbortSignal): Promise<string[]> {
   const [failedBuilds, failedSuites] = await Promise.all([
     runCommands(BUILD_COMMANDS, { cancelSignal, isQuiet: true }),
-    runCommands(JEST_COMMANDS, { cancelSignal }),
+    runCommands(BUILD_INDEPENDENT_COMMANDS, { cancelSignal }),
     getGazetteerTemplate(),
   ]);
   if (failedBuilds.length === 0)
-    failedSuites.push(...(await runCommands(DATABASE_SUITE_COMMANDS, { cancelSignal })));
+    failedSuites.push(...(await runCommands(BROWSER_COMMANDS, { cancelSignal })));
   cancelSignal.throwIfAborted();
   return [...failedBuilds, ...failedSuites];
 }
