@@ -45,6 +45,7 @@ test.describe('with the real gazetteer', () => {
       await getButton(page, 'Drop a pin').click();
       await labelField.fill('Our first house');
       await getButton(page, /^Change/).click();
+      await expect(labelField).toHaveValue('Our first house');
       await page
         .getByRole('textbox', { name: 'Search for a place' })
         .fill('12 Elm St, Springfield, IL');

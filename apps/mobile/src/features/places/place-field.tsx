@@ -23,7 +23,7 @@ import { LocationNotice } from './location-notice';
 import { MapFrame } from './map-frame';
 import { messages } from './messages';
 import { createPinMarker } from './pin';
-import { formatCoordinates, getCustomLabel, getPlaceLabel, type PlaceInput } from './place-input';
+import { formatCoordinates, getPlaceLabel, replacePlace, type PlaceInput } from './place-input';
 import { PlaceSearchBox } from './place-search-box';
 import { usePlaceField } from './use-place-field';
 
@@ -76,11 +76,11 @@ interface PlaceFieldProps {
 
 export function PlaceField({ value, onChange, isRequired = false, error }: PlaceFieldProps) {
   const t = useMessages(messages);
-  // Change clears the value, and the name that the user wrote goes to the next one.
-  const [previousLabel, setPreviousLabel] = useState('');
+  // A required place stays in the draft, with its name, until the search replaces it.
+  const [isReplacing, setIsReplacing] = useState(false);
   const { camera, location, ...field } = usePlaceField(value, (nextValue) => {
-    const isRenamed = value === null && previousLabel !== '' && getCustomLabel(nextValue) === '';
-    onChange(isRenamed ? { ...nextValue, label: previousLabel } : nextValue);
+    if (nextValue.lat !== value?.lat || nextValue.lng !== value.lng) setIsReplacing(false);
+    onChange(nextValue);
   });
   const [isMapRequested, setIsMapRequested] = useState(isRequired);
   const [wasCleared, setWasCleared] = useState(false);
@@ -89,14 +89,14 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
 
   return (
     <Column gap="md">
-      {value ? (
+      {value && !isReplacing ? (
         <ChosenPlace
           value={value}
           isRequired={isRequired}
           onClear={() => {
             setWasCleared(true);
-            if (isRequired) setPreviousLabel(getCustomLabel(value));
-            onChange(null);
+            if (isRequired) setIsReplacing(true);
+            else onChange(null);
           }}
         />
       ) : (
@@ -105,7 +105,8 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
           isAutoFocused={wasCleared}
           onSelect={(suggestion) => {
             location.clearProblem();
-            field.showValue(suggestion.value, suggestion.zoom);
+            setIsReplacing(false);
+            field.showValue(replacePlace(value, suggestion.value), suggestion.zoom);
           }}
         />
       )}

@@ -53,7 +53,7 @@ function getDefaultLabel(value: PlaceInput): string {
 }
 
 /** Returns the label of `value` if a user wrote it, or else an empty string. */
-export function getCustomLabel(value: PlaceInput): string {
+function getCustomLabel(value: PlaceInput): string {
   return value.label === getDefaultLabel(value) ? '' : value.label;
 }
 
@@ -81,4 +81,10 @@ export function movePin(value: PlaceInput | null, position: Position): PlaceInpu
       getDistanceKm(getPosition(value), position) < MAX_REFINEMENT_DISTANCE_KM);
   if (isRefinement) return { ...value, lat: pin.lat, lng: pin.lng, isApproximate: false };
   return { ...pin, placeId: value.placeId, label: getCustomLabel(value) };
+}
+
+/** Returns `replacement` with the label that the user wrote for `value`, unless it has its own. */
+export function replacePlace(value: PlaceInput | null, replacement: PlaceInput): PlaceInput {
+  const label = getCustomLabel(replacement) || (value && getCustomLabel(value));
+  return label ? { ...replacement, label } : replacement;
 }
