@@ -1,13 +1,5 @@
 import { countCodePoints } from '@storytelling/domain';
-import {
-  useId,
-  useImperativeHandle,
-  useLayoutEffect,
-  useRef,
-  useState,
-  type ReactNode,
-  type Ref,
-} from 'react';
+import { useId, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { defineMessages, useLocale, useMessages } from '../../i18n';
 import { Icon, type IconComponent } from '../icon';
@@ -36,7 +28,11 @@ const messages = defineMessages('textField', {
   },
 });
 
-type BrowserTextarea = TextInput & { value: string; selectionStart: number };
+/** A browser starts a textarea's caret before its text, where typing would precede a draft. */
+function moveCaretToEnd(target: unknown): void {
+  const textarea = target as { value: string; selectionStart: number; selectionEnd: number };
+  if (textarea.selectionEnd === 0) textarea.selectionStart = textarea.value.length;
+}
 
 interface TextFieldProps extends Omit<TextInputProps, 'style' | 'maxLength'> {
   label: string;
@@ -80,12 +76,7 @@ export function TextField({
   const inputRef = useRef<TextInput>(null);
   useImperativeHandle<TextInput | null, TextInput | null>(ref, () => inputRef.current);
   const [isFocused, setIsFocused] = useState(false);
-  // A browser starts a textarea's caret before its text, where typing would precede a draft.
-  const needsCaretMove = Platform.OS === 'web' && inputProps.multiline && inputProps.autoFocus;
-  useLayoutEffect(() => {
-    const textarea = inputRef.current as BrowserTextarea | null;
-    if (needsCaretMove && textarea) textarea.selectionStart = textarea.value.length;
-  }, [needsCaretMove]);
+  const wasFocusedRef = useRef(false);
 
   const length = countCodePoints(inputProps.value.trim());
   const shownError = length > maxLength ? t('tooLong', { count: length - maxLength }) : error;
@@ -123,6 +114,9 @@ export function TextField({
           cursorColor={colors.accent}
           {...inputProps}
           onFocus={(event) => {
+            if (Platform.OS === 'web' && inputProps.multiline && !wasFocusedRef.current)
+              moveCaretToEnd(event.target);
+            wasFocusedRef.current = true;
             setIsFocused(true);
             onFocus?.(event);
           }}
