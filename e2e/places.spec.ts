@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
 import { getGazetteerTemplate } from '@storytelling/server/test';
-import { expect, test } from './support';
+import { expect, test, waitForDatabaseWrites } from './support';
 import { getButton } from './support/memory-editor';
 
 const CHICAGO = {
@@ -45,7 +45,10 @@ test.describe('with the real gazetteer', () => {
       await getButton(page, 'Drop a pin').click();
       await labelField.fill('Our first house');
       await getButton(page, /^Change/).click();
-      await expect(labelField).toHaveValue('Our first house');
+      await getButton(page, 'Save').click();
+      await expect(page.getByText('Search for the place, or drop a pin')).toBeVisible();
+      await waitForDatabaseWrites(page);
+      await page.reload();
       await page
         .getByRole('textbox', { name: 'Search for a place' })
         .fill('12 Elm St, Springfield, IL');
@@ -54,6 +57,7 @@ test.describe('with the real gazetteer', () => {
       await expect(labelField).toHaveValue('Our first house');
       await getButton(page, 'Save').click();
 
+      await page.getByRole('tab', { name: 'Map' }).click();
       await getButton(page, 'Our first house').click();
       await getButton(page.getByRole('region', { name: 'Our first house' }), /Place/).click();
       await expect(page).toHaveURL(/\/memories\/[\da-f-]{36}$/);

@@ -70,18 +70,21 @@ interface PlaceFieldProps {
   onChange: (value: PlaceInput | null) => void;
   /** Opens the map from the start. */
   isRequired?: boolean;
-  /** Shown while `value` is null. */
+  /** Shown while `value` is null or cleared. */
   error?: string | null;
 }
 
-export function PlaceField({ value, onChange, isRequired = false, error }: PlaceFieldProps) {
+export function PlaceField({
+  value: draftValue,
+  onChange,
+  isRequired = false,
+  error,
+}: PlaceFieldProps) {
   const t = useMessages(messages);
-  // A required place stays in the draft, with its name, until the search replaces it.
-  const [isReplacing, setIsReplacing] = useState(false);
-  const { camera, location, ...field } = usePlaceField(value, (nextValue) => {
-    if (nextValue.lat !== value?.lat || nextValue.lng !== value.lng) setIsReplacing(false);
-    onChange(nextValue);
-  });
+  const value = draftValue?.isCleared ? null : draftValue;
+  const { camera, location, ...field } = usePlaceField(value, (nextValue) =>
+    onChange(draftValue?.isCleared ? replacePlace(draftValue, nextValue) : nextValue),
+  );
   const [isMapRequested, setIsMapRequested] = useState(isRequired);
   const [wasCleared, setWasCleared] = useState(false);
   const isMapOpen = isMapRequested || value !== null;
@@ -89,14 +92,13 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
 
   return (
     <Column gap="md">
-      {value && !isReplacing ? (
+      {value ? (
         <ChosenPlace
           value={value}
           isRequired={isRequired}
           onClear={() => {
             setWasCleared(true);
-            if (isRequired) setIsReplacing(true);
-            else onChange(null);
+            onChange(isRequired ? { ...value, isCleared: true } : null);
           }}
         />
       ) : (
@@ -105,8 +107,7 @@ export function PlaceField({ value, onChange, isRequired = false, error }: Place
           isAutoFocused={wasCleared}
           onSelect={(suggestion) => {
             location.clearProblem();
-            setIsReplacing(false);
-            field.showValue(replacePlace(value, suggestion.value), suggestion.zoom);
+            field.showValue(suggestion.value, suggestion.zoom);
           }}
         />
       )}

@@ -14,6 +14,8 @@ export const placeInputSchema = z.object({
   isApproximate: z.boolean(),
   /** True when `address` follows the pin: it is the nearest town, or null until that is known. */
   isAddressDerived: z.boolean().optional(),
+  /** True after Change. The value cannot be saved, and only holds `label` for its replacement. */
+  isCleared: z.boolean().optional(),
 });
 export type PlaceInput = z.infer<typeof placeInputSchema>;
 
@@ -84,7 +86,7 @@ export function movePin(value: PlaceInput | null, position: Position): PlaceInpu
 }
 
 /** Returns `replacement` with the label that the user wrote for `value`, unless it has its own. */
-export function replacePlace(value: PlaceInput | null, replacement: PlaceInput): PlaceInput {
-  const label = getCustomLabel(replacement) || (value && getCustomLabel(value));
+export function replacePlace(value: PlaceInput, replacement: PlaceInput): PlaceInput {
+  const label = getCustomLabel(replacement) || getCustomLabel(value);
   return label ? { ...replacement, label } : replacement;
 }

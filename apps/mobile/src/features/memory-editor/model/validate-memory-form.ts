@@ -47,7 +47,7 @@ export function hasRequiredContent(form: MemoryForm): boolean {
     case 'quote':
       return form.body.trim() !== '';
     case 'place':
-      return form.place !== null;
+      return form.place !== null && !form.place.isCleared;
   }
 }
 
