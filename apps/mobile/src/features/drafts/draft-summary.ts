@@ -19,6 +19,7 @@ const storedDraftSchema = z.object({
   path: z.string(),
   value: z.looseObject({
     type: z.enum(MEMORY_TYPES).optional().catch(undefined),
+    place: z.object({ label: z.string() }).optional().catch(undefined),
     images: z.array(z.object({ caption: z.string() })).catch([]),
   }),
 });
@@ -42,7 +43,7 @@ export function summarizeDrafts(drafts: Iterable<Draft>) {
         path: keyKind === 'comment' ? `${path.split('?')[0]}?draft=comment` : path,
         kind: value.type ?? keyKind ?? ('other' as const),
         hasRecording: value.type === 'voice' && draft.filePaths.length > 0,
-        text: [...texts, ...value.images.map(({ caption }) => caption)]
+        text: [...texts, value.place?.label, ...value.images.map(({ caption }) => caption)]
           .filter(Boolean)
           .join('\n\n'),
       };
