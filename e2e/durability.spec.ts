@@ -76,6 +76,27 @@ test('typed text and scanned pages survive a reload, and the story home offers b
   await expect(getButton(page, 'Unfinished: Written She kept bees')).toBeVisible();
 });
 
+test('a draft reopens when the app was loaded at an album before it', async ({
+  server,
+  openApp,
+}) => {
+  const { owner, storyId, storyPath } = await createStoryFixture(server);
+  const albumId = await owner.createRow(storyId, 'album', { name: 'Summers' });
+  const page = await openApp(owner, `${storyPath}/albums/${albumId}`);
+  const heading = page.getByRole('heading', { name: 'Summers' });
+  await expect(heading).toBeVisible();
+  await page.reload();
+  await expect(heading).toBeVisible();
+  await getButton(page, 'Back').click();
+  await openMemoryEditor(page, 'Quote');
+  await page.getByLabel('What was said').fill('Eat first.');
+  await expect(page).toHaveURL(`${storyPath}/memories/new?type=quote`);
+  await waitForStoredDraft(page);
+  await page.goto('/');
+  await getButton(page, /^Unfinished: Quote/).click();
+  await expect(page.getByLabel('What was said')).toHaveValue('Eat first.');
+});
+
 test('an upload restarts after a reload, and finishes over a link that takes longer than 15 seconds', async ({
   server,
   openApp,

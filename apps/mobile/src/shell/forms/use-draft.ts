@@ -1,4 +1,3 @@
-import { useUnstableGlobalHref } from 'expo-router';
 import { use, useState } from 'react';
 import type { z } from 'zod';
 import { useStore } from 'zustand';
@@ -6,6 +5,7 @@ import { useDescribeError, useMessages } from '../../i18n';
 import { useToast } from '../../ui';
 import { AccountContext } from '../account/account-context';
 import { messages } from '../messages';
+import { useLocalHref } from '../navigation/use-local-href';
 import { useClient } from '../services';
 import { StoryContext } from '../story/story-context';
 import { createDraftSession, type DraftSessionOptions } from './draft-session';
@@ -29,7 +29,7 @@ export function useDraft<Value extends object>(
   const { anonymousDrafts } = useClient();
   const draftStore = use(AccountContext) ?? anonymousDrafts;
   const storyId = use(StoryContext)?.storyId ?? null;
-  const path = useUnstableGlobalHref();
+  const path = useLocalHref();
   const [{ state, ...session }] = useState(() =>
     createDraftSession({
       draftStore,

@@ -3,7 +3,7 @@ import type { EventCategory, MemoryType } from '@storytelling/domain';
 
 type Query = Readonly<Record<string, string | null | undefined>>;
 
-function appendQuery(path: string, query: Query = {}): string {
+export function appendQuery(path: string, query: Query = {}): string {
   const pairs = Object.entries(query).flatMap(([name, value]) =>
     value ? [`${name}=${encodeURIComponent(value)}`] : [],
   );
